@@ -1,0 +1,106 @@
+import * as z from 'zod';
+import { Refusal } from './errors.js';
+import { LANGUAGES, LIMITS } from './limits.js';
+
+export const PRIORITIES = ['low', 'medium', 'high', 'urgent'];
+export const ISSUE_STATUSES = ['open', 'in_progress', 'resolved'];
+export const INVITABLE_ROLES = ['cohost', 'cleaner', 'inspector'];
+
+/** A schema's error message is one of these keys, so that a form can translate it. */
+export const FIELD_PROBLEMS = {
+  name_length: `Enter 1 to ${LIMITS.nameMax} characters.`,
+  address_length: `Use at most ${LIMITS.addressNoteMax} characters.`,
+  instruction_length: `Use at most ${LIMITS.instructionMax} characters.`,
+  note_length: `Use at most ${LIMITS.noteMax} characters.`,
+  reason_length: `Enter ${LIMITS.naReasonMin} to ${LIMITS.naReasonMax} characters.`,
+  password_length: `Use ${LIMITS.passwordMin} to ${LIMITS.passwordMax} characters.`,
+  email_format: 'Enter an e-mail address, such as name@example.com.',
+  timezone_unknown: 'Choose a timezone, such as Europe/Lisbon.',
+  time_format: 'Enter a date and time.',
+  required: 'This is required.',
+};
+
+// PostgreSQL refuses NUL and UTF-8 cannot hold half a surrogate pair; neither is ever meant.
+const UNSTORABLE = /(?![\n\t])[\p{Cc}\p{Cs}]/gu;
+const tidyText = (value) => value.replace(UNSTORABLE, '').normalize('NFC').trim();
+const tidyLine = (value) => tidyText(value).replace(/\s+/g, ' ');
+
+const sized = (tidy, min, max, problem) =>
+  z
+    .string(problem)
+    .overwrite(tidy)
+    .refine((value) => {
+      const characters = [...value].length;
+      return characters >= min && characters <= max;
+    }, problem);
+
+const emptyAsNull = (schema) => schema.nullable().transform((value) => value || null);
+
+const knownZones = new Map();
+const zoneSpelling = (zone) => {
+  const key = zone.toLowerCase();
+  if (!knownZones.has(key)) {
+    try {
+      const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: zone }).resolvedOptions();
+      // Intl may answer with an older alias (Asia/Calcutta); take only its letter case.
+      knownZones.set(key, timeZone.toLowerCase() === key ? timeZone : zone);
+    } catch {
+      return null;
+    }
+  }
+  return knownZones.get(key);
+};
+
+const emailAddress = z.email({ pattern: z.regexes.unicodeEmail });
+
+export const fields = {
+  id: z.guid('required').toLowerCase(),
+  name: sized(tidyLine, 1, LIMITS.nameMax, 'name_length'),
+  addressNote: emptyAsNull(sized(tidyText, 0, LIMITS.addressNoteMax, 'address_length')),
+  instruction: emptyAsNull(sized(tidyText, 0, LIMITS.instructionMax, 'instruction_length')),
+  note: sized(tidyText, 0, LIMITS.noteMax, 'note_length'),
+  naReason: sized(tidyText, LIMITS.naReasonMin, LIMITS.naReasonMax, 'reason_length'),
+  email: z
+    .string('email_format')
+    .overwrite((value) => tidyLine(value).toLowerCase())
+    .refine(
+      (value) => emailAddress.safeParse(value).success && /@.+\..+$/.test(value),
+      'email_format',
+    ),
+  newPassword: sized(
+    (value) => value.normalize('NFC'),
+    LIMITS.passwordMin,
+    LIMITS.passwordMax,
+    'password_length',
+  ),
+  password: sized((value) => value.normalize('NFC'), 1, LIMITS.passwordMax, 'required'),
+  code: sized((value) => value.replace(/[\s-]/g, '').toUpperCase(), 1, 64, 'required'),
+  timezone: z
+    .string('timezone_unknown')
+    .trim()
+    .overwrite((zone) => zoneSpelling(zone) ?? '')
+    .min(1, 'timezone_unknown'),
+  time: z.iso
+    .datetime({ offset: true, error: 'time_format' })
+    .transform((value) => new Date(value).toISOString()),
+  sha256: z
+    .string()
+    .toLowerCase()
+    .regex(/^[0-9a-f]{64}$/),
+  round: z.int32().min(1),
+  sortOrder: z.int32(),
+  role: z.enum(INVITABLE_ROLES, 'required'),
+  priority: z.enum(PRIORITIES, 'required'),
+  issueStatus: z.enum(ISSUE_STATUSES, 'required'),
+  language: z.enum(LANGUAGES),
+};
+
+export const invalidField = (field, problem) =>
+  new Refusal('invalid_input', `${field}: ${FIELD_PROBLEMS[problem] ?? problem}`);
+
+export const parseInput = (schema, value) => {
+  const parsed = schema.safeParse(value);
+  if (parsed.success) return parsed.data;
+  const [{ path, message }] = parsed.error.issues;
+  throw invalidField(path.join('.') || 'input', message);
+};

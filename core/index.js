@@ -1,0 +1,17 @@
+export * from './errors.js';
+export * from './evidence/index.js';
+export * from './fields.js';
+export * from './ids.js';
+export * from './limits.js';
+export * from './merge.js';
+export * from './ops/apply.js';
+export * from './ops/catalogue.js';
+export { arrangeChecklist } from './ops/checklist.js';
+export { ANONYMOUS_MEMBER } from './ops/member.js';
+export { recordPhotoArrival } from './ops/photo.js';
+export * from './roles.js';
+export * from './tables.js';
+export * from './turnovers.js';
+export * from './visibility.js';
+export * from './wire.js';
+export * from './workingSet.js';

@@ -1,0 +1,91 @@
+import * as z from 'zod';
+import { ensure } from '../errors.js';
+import { fields } from '../fields.js';
+import { LIMITS } from '../limits.js';
+import { bySortOrder } from '../turnovers.js';
+import { needProperty } from './property.js';
+import { requireFields } from './scope.js';
+
+const live = (rows) => rows.filter((row) => !row.archived).sort(bySortOrder);
+
+/** A property's rooms in order, each with its items in order, without the deleted ones. */
+export const arrangeChecklist = (rooms, items) =>
+  live(rooms).map((room) => ({
+    ...room,
+    items: live(items.filter((item) => item.roomId === room.id)),
+  }));
+
+export const readChecklist = async (scope, propertyId) =>
+  arrangeChecklist(
+    await scope.where('rooms', 'propertyId', propertyId),
+    await scope.where('items', 'propertyId', propertyId),
+  );
+
+const addItem = async (scope, id, changes) => {
+  requireFields(changes, ['roomId', 'title']);
+  const { propertyId } = await scope.need('rooms', changes.roomId);
+  const checklist = await readChecklist(scope, propertyId);
+  ensure(checklist.flatMap((room) => room.items).length < LIMITS.checklistItems, 'checklist_full');
+  return scope.insert('items', { id, propertyId });
+};
+
+const archiveOp = (table) => ({
+  right: 'manage',
+  payload: z.object({ id: fields.id }),
+  run: async (scope, { id }) =>
+    scope.update(table, await scope.need(table, id), { archived: true }),
+});
+
+export const checklistOps = {
+  'room.save': {
+    right: 'manage',
+    payload: z
+      .object({ propertyId: fields.id, name: fields.name, sortOrder: fields.sortOrder })
+      .partial()
+      .extend({ id: fields.id }),
+    reads: ({ id }) => [['rooms', id]],
+    async run(scope, { id, propertyId, ...changes }) {
+      let room = await scope.find('rooms', id);
+      if (!room) {
+        requireFields({ propertyId, ...changes }, ['propertyId', 'name']);
+        await needProperty(scope, propertyId);
+        room = await scope.insert('rooms', { id, propertyId });
+      }
+      scope.merge('rooms', room, changes);
+    },
+  },
+
+  'item.save': {
+    right: 'manage',
+    payload: z
+      .object({
+        roomId: fields.id,
+        title: fields.name,
+        instruction: fields.instruction,
+        referencePhotoId: fields.id.nullable(),
+        photoRequired: z.boolean(),
+        sortOrder: fields.sortOrder,
+      })
+      .partial()
+      .extend({ id: fields.id }),
+    reads: ({ id, referencePhotoId }) => [
+      ['items', id],
+      ['photos', referencePhotoId],
+    ],
+    async run(scope, { id, ...changes }) {
+      const item = (await scope.find('items', id)) ?? (await addItem(scope, id, changes));
+      if (changes.roomId) {
+        const room = await scope.need('rooms', changes.roomId);
+        ensure(room.propertyId === item.propertyId, 'not_found');
+      }
+      if (changes.referencePhotoId) {
+        const photo = await scope.find('photos', changes.referencePhotoId);
+        ensure(photo?.itemId === id, 'photo_unknown');
+      }
+      scope.merge('items', item, changes);
+    },
+  },
+
+  'room.delete': archiveOp('rooms'),
+  'item.delete': archiveOp('items'),
+};

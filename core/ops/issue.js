@@ -1,0 +1,104 @@
+import * as z from 'zod';
+import { ensure } from '../errors.js';
+import { fields } from '../fields.js';
+import { LIMITS } from '../limits.js';
+import { can, canEditIssue, canSeeTurnover, isActive, isAssigned, isHost } from '../roles.js';
+import { needProperty } from './property.js';
+import { requireFields } from './scope.js';
+
+export const mergeIssue = (scope, issue, changes) => {
+  const merged = scope.merge('issues', issue, changes);
+  const resolvedAt = merged.status === 'resolved' ? (merged.resolvedAt ?? scope.at) : null;
+  return scope.update('issues', merged, { resolvedAt });
+};
+
+export const needIssueToEdit = async (scope, id) => {
+  const issue = await scope.need('issues', id);
+  const turnover = await scope.find('turnovers', issue.turnoverId);
+  ensure(canEditIssue(scope.actor, issue, turnover), 'forbidden');
+  return issue;
+};
+
+const worksAt = async (scope, propertyId) =>
+  isHost(scope.actor) ||
+  (await scope.where('turnovers', 'propertyId', propertyId)).some((turnover) =>
+    isAssigned(scope.actor, turnover),
+  );
+
+const raiseIssue = async (scope, payload) => {
+  requireFields(payload, ['propertyId', 'title']);
+  const { id, propertyId, turnoverItemId = null } = payload;
+  const item = turnoverItemId && (await scope.need('turnoverItems', turnoverItemId));
+  const turnoverId = item?.turnoverId ?? payload.turnoverId ?? null;
+  if (turnoverId) {
+    const turnover = await scope.need('turnovers', turnoverId);
+    ensure(canSeeTurnover(scope.actor, turnover), 'not_assigned');
+    ensure(turnover.propertyId === propertyId, 'not_found');
+  } else {
+    ensure(await worksAt(scope, propertyId), 'forbidden');
+  }
+  const property = await needProperty(scope, propertyId);
+  return scope.insert('issues', {
+    id,
+    propertyId,
+    propertyNameSnapshot: property.name,
+    turnoverId,
+    turnoverItemId,
+    createdBy: scope.actor.id,
+    createdAt: scope.at,
+  });
+};
+
+const ensureAssignable = async (scope, assigneeId) => {
+  // Assigning shows the issue to someone new, which a cleaner may not decide.
+  ensure(can(scope.actor, 'review') || assigneeId === scope.actor.id, 'forbidden');
+  ensure(isActive(await scope.find('members', assigneeId)), 'invalid_assignee');
+};
+
+const mergePhotoIds = async (scope, issue, { photoIds = [], removePhotoIds = [] }) => {
+  for (const photoId of photoIds) {
+    ensure((await scope.find('photos', photoId))?.issueId === issue.id, 'photo_unknown');
+  }
+  const merged = [...new Set([...issue.photoIds, ...photoIds])].filter(
+    (photoId) => !removePhotoIds.includes(photoId),
+  );
+  ensure(merged.length <= LIMITS.issuePhotos, 'too_many_photos');
+  return merged;
+};
+
+export const issueOps = {
+  'issue.save': {
+    duringGrace: true,
+    payload: z
+      .object({
+        propertyId: fields.id,
+        turnoverId: fields.id.nullable(),
+        turnoverItemId: fields.id.nullable(),
+        title: fields.name,
+        note: fields.note,
+        priority: fields.priority,
+        status: fields.issueStatus,
+        assigneeId: fields.id.nullable(),
+        // Adds to the issue's photos, so that two people's additions both survive.
+        photoIds: z.array(fields.id).max(50),
+        removePhotoIds: z.array(fields.id).max(50),
+      })
+      .partial()
+      .extend({ id: fields.id }),
+    reads: ({ id }) => [['issues', id]],
+    async run(scope, payload) {
+      const { id, title, note, priority, status, assigneeId } = payload;
+      const before = (await scope.find('issues', id))
+        ? await needIssueToEdit(scope, id)
+        : await raiseIssue(scope, payload);
+      if (assigneeId && assigneeId !== before.assigneeId) await ensureAssignable(scope, assigneeId);
+
+      const photoIds = await mergePhotoIds(scope, before, payload);
+      const changes = { title, note, priority, status, assigneeId };
+      const after = mergeIssue(scope, { ...before, photoIds }, changes);
+      if (after.assigneeId && ![before.assigneeId, scope.actor.id].includes(after.assigneeId)) {
+        await scope.notify(after.assigneeId, 'issue_assigned', id, after.title);
+      }
+    },
+  },
+};

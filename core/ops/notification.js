@@ -1,0 +1,16 @@
+import * as z from 'zod';
+import { ensure } from '../errors.js';
+import { fields } from '../fields.js';
+
+export const notificationOps = {
+  'notification.read': {
+    duringGrace: true,
+    payload: z.object({ id: fields.id }),
+    reads: ({ id }) => [['notifications', id]],
+    async run(scope, { id }) {
+      const notification = await scope.need('notifications', id);
+      ensure(notification.memberId === scope.actor.id, 'not_found');
+      if (!notification.readAt) scope.update('notifications', notification, { readAt: scope.at });
+    },
+  },
+};

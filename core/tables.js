@@ -1,0 +1,179 @@
+/**
+ * The synced tables, parents first, each with its fields and the value a new row starts with.
+ * Every row also has `id` and `workspaceId`. People are named by member id.
+ */
+export const TABLES = {
+  workspaces: { name: null, ownerId: null, createdAt: null, deletedAt: null },
+  members: {
+    userId: null,
+    email: null,
+    displayName: '',
+    role: null,
+    state: 'invited',
+    pushToken: null,
+    language: 'en',
+    inviteCode: null,
+    inviteExpiresAt: null,
+  },
+  properties: { name: null, addressNote: null, timezone: null, deletedAt: null, purgedAt: null },
+  rooms: { propertyId: null, name: null, sortOrder: 0, archived: false },
+  items: {
+    propertyId: null,
+    roomId: null,
+    title: null,
+    instruction: null,
+    referencePhotoId: null,
+    photoRequired: true,
+    sortOrder: 0,
+    archived: false,
+  },
+  turnovers: {
+    propertyId: null,
+    propertyNameSnapshot: null,
+    timezoneSnapshot: null,
+    cleanerId: null,
+    inspectorId: null,
+    dueAt: null,
+    state: 'scheduled',
+    round: 1,
+    createdAt: null,
+    startedAt: null,
+    submittedAt: null,
+    reviewedAt: null,
+    reviewerId: null,
+    cancelledAt: null,
+    // Server time of the approval.
+    sealedAt: null,
+    // Photos that the seal lists as never arrived, even if their bytes come later.
+    missingAtSeal: [],
+    notifiedRound: 0,
+    eventCount: 0,
+  },
+  turnoverItems: {
+    turnoverId: null,
+    itemId: null,
+    roomIdSnapshot: null,
+    roomNameSnapshot: null,
+    titleSnapshot: null,
+    instructionSnapshot: null,
+    referencePhotoIdSnapshot: null,
+    photoRequired: true,
+    // Position in the whole turnover, rooms in order.
+    sortOrder: 0,
+    status: 'pending',
+    naReason: null,
+    photoId: null,
+    reviewNote: null,
+    reviewerId: null,
+    // The round in which the cleaner has to redo this item.
+    redoRound: null,
+  },
+  photos: {
+    propertyId: null,
+    // Set for an item's photo, and for the photo of an issue that belongs to a turnover.
+    turnoverId: null,
+    turnoverItemId: null,
+    itemId: null,
+    issueId: null,
+    round: null,
+    takenBy: null,
+    sha256: null,
+    width: null,
+    height: null,
+    capturedAt: null,
+    // Server time at which the hash arrived, ahead of the bytes.
+    recordedAt: null,
+    uploadedAt: null,
+    storagePath: null,
+    // The device reported the file gone.
+    lostAt: null,
+    // Device clock minus server clock.
+    clockErrorAtCaptureMs: null,
+    clockErrorAtSendMs: null,
+    reused: false,
+    resentAfterRestore: false,
+    afterSeal: false,
+  },
+  issues: {
+    propertyId: null,
+    // An assignee may hold an issue without being allowed to see its property.
+    propertyNameSnapshot: null,
+    turnoverId: null,
+    turnoverItemId: null,
+    title: null,
+    note: '',
+    priority: 'medium',
+    status: 'open',
+    assigneeId: null,
+    photoIds: [],
+    createdBy: null,
+    createdAt: null,
+    resolvedAt: null,
+  },
+  events: {
+    turnoverId: null,
+    position: null,
+    type: null,
+    round: null,
+    actorId: null,
+    turnoverItemId: null,
+    photoId: null,
+    // The cleaner that a `created` or `reassigned` event names.
+    memberId: null,
+    note: null,
+    deviceAt: null,
+    serverAt: null,
+  },
+  notifications: {
+    memberId: null,
+    type: null,
+    targetId: null,
+    // The property's name or the issue's title.
+    subject: null,
+    createdAt: null,
+    readAt: null,
+  },
+};
+
+export const TABLE_NAMES = Object.keys(TABLES);
+
+/** Tables whose rows also carry `fieldClocks` (see merge.js). The server never sends it. */
+export const MERGED_TABLES = [
+  'workspaces',
+  'members',
+  'properties',
+  'rooms',
+  'items',
+  'turnovers',
+  'turnoverItems',
+  'issues',
+];
+
+export const EVENT_TYPES = [
+  'created',
+  'reassigned',
+  'cancelled',
+  'opened',
+  'photo',
+  'photo_lost',
+  'done',
+  'na',
+  'submitted',
+  'ok',
+  'flagged',
+  'fixes_requested',
+  'approved',
+];
+
+export const NOTIFICATION_TYPES = [
+  'turnover_submitted',
+  'fixes_requested',
+  'issue_assigned',
+  'turnover_assigned',
+];
+
+export const newRow = (table, values) => ({
+  ...TABLES[table],
+  ...(MERGED_TABLES.includes(table) && { fieldClocks: {} }),
+  ...values,
+});

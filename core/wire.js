@@ -1,0 +1,75 @@
+import * as z from 'zod';
+import { fields } from './fields.js';
+import { LIMITS } from './limits.js';
+
+const { email, password, newPassword, name, code, id, time } = fields;
+const cursor = z.string().max(16384);
+
+export const requests = {
+  signUp: z.object({ email, password: newPassword, displayName: name }),
+  signIn: z.object({ email, password }),
+  changePassword: z.object({ password, newPassword }),
+  resetPassword: z.object({ email, code, newPassword }),
+  deleteAccount: z.object({ password }),
+  push: z.object({
+    sentAt: time,
+    // Each op is checked by itself (parseOp), so that a malformed one is rejected alone.
+    ops: z.array(z.unknown()),
+    // Keeps one device's ops in order across sign-ins. Without it, the token stands for the device.
+    deviceId: id.optional(),
+    // The device's cursor. If it predates a restore, nothing is applied and `restored` is true.
+    since: cursor.optional(),
+  }),
+  pull: z.object({
+    since: cursor.optional(),
+    wait: z.coerce
+      .number()
+      .min(0)
+      .transform((seconds) => Math.min(seconds, LIMITS.pullWaitSeconds))
+      .default(0),
+  }),
+  upload: z.object({ id, capturedAt: time, resent: z.stringbool().default(false) }),
+};
+
+const serverTime = z.iso.datetime();
+const error = z.object({ code: z.string(), message: z.string() });
+
+// Rows are checked only for their id: a newer server may add fields and tables.
+const isRowList = (rows) => rows.every((row) => typeof row?.id === 'string');
+
+export const replies = {
+  refusal: z.object({ error }),
+  session: z.object({
+    token: z.string().min(1),
+    user: z.object({ id: z.string(), email: z.string(), displayName: z.string() }),
+  }),
+  push: z.object({
+    serverTime,
+    results: z.array(
+      z.object({
+        id: z.string().nullable(),
+        status: z.enum(['applied', 'rejected']),
+        error: error.optional(),
+      }),
+    ),
+    restored: z.boolean().optional(),
+  }),
+  // A device applies `resetWorkspaces`, then `removed`, then `records`.
+  pull: z.object({
+    serverTime,
+    cursor: z.string(),
+    more: z.boolean(),
+    records: z.record(z.string(), z.array(z.unknown()).refine(isRowList)),
+    // Ids by table, of rows that are gone or no longer visible.
+    removed: z.record(z.string(), z.array(z.string())),
+    // Workspaces whose rows the device drops; what it may still see arrives again.
+    resetWorkspaces: z.array(z.string()).default([]),
+    // The cursor predates a restore: the device drops all rows, and this reply starts over.
+    restored: z.boolean().default(false),
+  }),
+  upload: z.object({ storagePath: z.string(), uploadedAt: serverTime }),
+  verify: z.looseObject({
+    intact: z.boolean(),
+    photos: z.array(z.looseObject({ id: z.string(), intact: z.boolean() })),
+  }),
+};

@@ -1,0 +1,63 @@
+import js from '@eslint/js';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+const forbidImports = (group, message) => ({
+  'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
+});
+
+export default [
+  { ignores: ['**/dist/', 'data/', '**/.expo/', 'mobile/android/', 'mobile/ios/'] },
+  js.configs.recommended,
+  {
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+    },
+  },
+  { ignores: ['core/**', 'mobile/src/**'], languageOptions: { globals: globals.node } },
+  { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['core/**'],
+    ignores: ['core/test/**'],
+    rules: {
+      ...forbidImports(
+        ['**/server/**', '**/mobile/**', 'node:*', 'react*', 'expo*'],
+        'core is pure: no React and no I/O.',
+      ),
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'core has no clock: take the time as input.' },
+      ],
+    },
+  },
+  {
+    files: ['server/**'],
+    rules: forbidImports(['**/mobile/**'], 'Share code with the app through core.'),
+  },
+  {
+    files: ['mobile/**'],
+    plugins: { react, 'react-hooks': reactHooks },
+    languageOptions: {
+      parserOptions: { ecmaFeatures: { jsx: true } },
+      globals: {
+        ...globals.browser,
+        __DEV__: 'readonly',
+        require: 'readonly',
+        process: 'readonly',
+      },
+    },
+    settings: { react: { version: '19.2' } },
+    rules: {
+      ...forbidImports(['**/server/**'], 'Share code with the server through core.'),
+      'react/jsx-key': 'error',
+      'react/jsx-no-undef': 'error',
+      'react/jsx-uses-vars': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+    },
+  },
+  { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
+];
