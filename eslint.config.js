@@ -3,8 +3,8 @@ import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 
-const forbidImports = (group, message) => ({
-  'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
+const forbidImports = (group, message, paths = []) => ({
+  'no-restricted-imports': ['error', { patterns: [{ group, message }], paths }],
 });
 
 export default [
@@ -51,7 +51,9 @@ export default [
     },
     settings: { react: { version: '19.2' } },
     rules: {
-      ...forbidImports(['**/server/**'], 'Share code with the server through core.'),
+      ...forbidImports(['**/server/**'], 'Share code with the server through core.', [
+        { name: '@expo/vector-icons', message: 'This bundles every icon font. Import /Ionicons.' },
+      ]),
       'react/jsx-key': 'error',
       'react/jsx-no-undef': 'error',
       'react/jsx-uses-vars': 'error',

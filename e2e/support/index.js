@@ -1,0 +1,2 @@
+export { checkScreen, signIn } from './steps.js';
+export { startWorld } from './world.js';

@@ -1,0 +1,56 @@
+import assert from 'node:assert/strict';
+import { join } from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+
+/** Opens the app unless it is open, signs in, and waits until the form has gone. */
+export const signIn = async (page, { email, password }) => {
+  if (page.url() === 'about:blank') await page.goto('/');
+  const passwordField = page.getByLabel('Password', { exact: true });
+  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  await passwordField.fill(password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await passwordField.waitFor({ state: 'detached' });
+};
+
+// What sticks out of the window, other than inside something that scrolls sideways on purpose.
+const findOverflow = () => {
+  const scrolls = (element) =>
+    element &&
+    (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrolls(element.parentElement));
+  return [...document.querySelectorAll('[dir], input, textarea, select, [role="button"]')]
+    .filter((element) => {
+      const { left, right } = element.getBoundingClientRect();
+      return (
+        (left < -1 || right > innerWidth + 1) &&
+        element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
+        !element.closest('[aria-hidden="true"]') &&
+        !scrolls(element.parentElement)
+      );
+    })
+    .map((element) => element.ariaLabel || element.textContent);
+};
+
+/** Fails on a serious accessibility fault or sideways overflow. Saves a PNG in SCREENSHOT_DIR. */
+export const checkScreen = async (page, name) => {
+  // Half-faded text would fail the contrast check.
+  await page.evaluate(() =>
+    Promise.allSettled([
+      document.fonts.ready,
+      ...document
+        .getAnimations()
+        .filter(({ effect }) => effect.getComputedTiming().endTime !== Infinity)
+        .map(({ finished }) => finished),
+    ]),
+  );
+  if (process.env.SCREENSHOT_DIR) {
+    await page.screenshot({ path: join(process.env.SCREENSHOT_DIR, `${name}.png`) });
+  }
+
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const faults = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ help, nodes }) => nodes.map(({ html }) => `${help}: ${html.slice(0, 300)}`));
+  const overflow = (await page.evaluate(findOverflow)).map((text) => `Overflows sideways: ${text}`);
+  const problems = [...faults, ...overflow];
+  assert.deepEqual(problems, [], `Screen "${name}":\n${problems.join('\n')}`);
+};

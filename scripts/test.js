@@ -1,0 +1,41 @@
+// Runs suites by name, e.g. `node scripts/test.js node jest`. Node 20's runner takes no globs.
+import { existsSync, readdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { inRoot } from './lib/paths.js';
+import { runNode } from './lib/run.js';
+
+const NODE_FOLDERS = ['core/test', 'server/test', 'tests'];
+
+const nodeTests = (folders, suffix, ...flags) => {
+  const files = folders
+    .filter((folder) => existsSync(inRoot(folder)))
+    .flatMap((folder) =>
+      readdirSync(inRoot(folder), { recursive: true }).map((name) => join(folder, name)),
+    )
+    .filter((file) => file.endsWith(suffix));
+  if (files.length === 0) throw new Error(`No *${suffix} files in ${folders.join(', ')}.`);
+  return runNode(['--test', '--test-reporter=spec', ...flags, ...files.sort()]);
+};
+
+const SUITES = {
+  node: () => nodeTests(NODE_FOLDERS, '.test.js', '--test-concurrency=2'),
+  jest: () =>
+    runNode([createRequire(inRoot('mobile/package.json')).resolve('jest/bin/jest')], {
+      cwd: inRoot('mobile'),
+    }),
+  server: () => nodeTests(['server/test'], '.test.js', '--test-concurrency=2'),
+  e2e: () => nodeTests(['e2e'], '.test.js'),
+  slow: () => nodeTests(NODE_FOLDERS, '.slow.js'),
+  tools: () => nodeTests(NODE_FOLDERS, '.tools.js'),
+  install: () => nodeTests(['tests/install'], '.install.js', '--test-concurrency=1'),
+  phones: () => nodeTests(['tests/install'], '.phones.js', '--test-concurrency=1'),
+};
+
+for (const name of process.argv.slice(2)) {
+  if (!Object.hasOwn(SUITES, name)) {
+    console.error(`Unknown suite "${name}". Choose from: ${Object.keys(SUITES).join(', ')}.`);
+    process.exit(2);
+  }
+  await SUITES[name]();
+}
