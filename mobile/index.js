@@ -1,0 +1,5 @@
+import 'intl-pluralrules';
+import { registerRootComponent } from 'expo';
+import App from './App';
+
+registerRootComponent(App);

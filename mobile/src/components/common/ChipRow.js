@@ -1,0 +1,40 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, layout, radius, space } from '../../theme';
+import Tappable from './Tappable';
+
+/** One choice among a few `{value, label}` options. */
+const ChipRow = ({ label, options, value, onChange }) => (
+  <View role="radiogroup" aria-label={label} style={layout.wrap}>
+    {options.map((option) => {
+      const chosen = option.value === value;
+      return (
+        <Tappable
+          key={String(option.value)}
+          role="radio"
+          aria-checked={chosen}
+          onPress={() => onChange(option.value)}
+          style={[styles.chip, chosen && styles.chosen]}
+        >
+          <Text style={[styles.label, chosen && styles.chosenLabel]}>{option.label}</Text>
+        </Tappable>
+      );
+    })}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  chip: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderRadius: radius.round,
+    borderColor: colors.chipBorder,
+    backgroundColor: colors.card,
+  },
+  chosen: { borderColor: colors.accentBorder, backgroundColor: colors.accentSoft },
+  label: { fontSize: 14, fontWeight: '600', color: colors.body },
+  chosenLabel: { color: colors.accentStrong },
+});
+
+export default ChipRow;

@@ -1,0 +1,10 @@
+import { describeFieldError } from '../../utils/errorText';
+import Banner from './Banner';
+
+/** Why a form was refused, when no single field is to blame. */
+const FormProblem = ({ form }) => {
+  const problem = form.formState.errors.root;
+  return problem ? <Banner tone="error" title={describeFieldError(problem)} /> : null;
+};
+
+export default FormProblem;
