@@ -1,1 +1,6 @@
-export {};
+export * from './describe.js';
+export * from './fileNames.js';
+export * from './notes.js';
+export * from './record.js';
+export * from './texts/index.js';
+export { formatEvidenceTime } from './time.js';

@@ -1,0 +1,29 @@
+import { zonedTime } from './time.js';
+
+// Two such parts and a time stay within the 255 bytes that file systems allow.
+const PART_BYTES = 90;
+
+const utf8Length = (text) => encodeURIComponent(text).replace(/%../g, '.').length;
+
+/** Letters and digits of any script, joined by hyphens. */
+const namePart = (text) => {
+  const characters = [...(text?.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu) ?? []).join('-')];
+  while (utf8Length(characters.join('')) > PART_BYTES) characters.pop();
+  return characters.join('').replace(/-$/, '');
+};
+
+const joinParts = (parts, extension) => `${parts.filter(Boolean).join('_')}.${extension}`;
+
+/** Such as `Casa-Azul_Towels-folded_2027-01-06_14-03-22_UTC+0100.jpg`. */
+export const sharedPhotoFileName = ({ propertyName, title, capturedAt, timezone }) => {
+  const { day, clock, offset } = zonedTime(capturedAt, timezone);
+  const time = [day, clock.replace(/:/g, '-'), `UTC${offset.replace(':', '')}`];
+  return joinParts([namePart(propertyName), namePart(title), ...time], 'jpg');
+};
+
+/** The name of a record's PDF or ZIP, such as `Casa-Azul_2027-01-06_evidence.pdf`. */
+export const evidenceFileName = ({ sealed, turnover }, extension) => {
+  const { day } = zonedTime(turnover.startedAt ?? turnover.dueAt, turnover.timezone);
+  const parts = [namePart(turnover.propertyName), day, 'evidence', !sealed && 'UNSEALED'];
+  return joinParts(parts, extension);
+};

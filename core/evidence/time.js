@@ -1,0 +1,44 @@
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../limits.js';
+
+const formatters = new Map();
+const formatterFor = (locale, options) => {
+  const key = `${locale} ${JSON.stringify(options)}`;
+  if (!formatters.has(key)) formatters.set(key, new Intl.DateTimeFormat(locale, options));
+  return formatters.get(key);
+};
+
+const DATE = { year: 'numeric', month: 'numeric', day: 'numeric' };
+const CLOCK = { hour: 'numeric', minute: 'numeric', second: 'numeric', hour12: false };
+const secondsOfDay = (hour, minute, second) => (hour % 24) * 3600 + minute * 60 + second;
+
+// Hermes cannot name an offset, so it is worked out from the zone's wall clock.
+const offsetMs = (date, timeZone) => {
+  const wallClock = formatterFor('en-US', { ...DATE, ...CLOCK, timeZone }).format(date);
+  const [, day, , ...clock] = wallClock.match(/\d+/g).map(Number);
+  const utc = secondsOfDay(date.getUTCHours(), date.getUTCMinutes(), date.getUTCSeconds());
+  const gap = (secondsOfDay(...clock) - utc) * SECOND_MS;
+  return day === date.getUTCDate() ? gap : gap - Math.sign(gap) * DAY_MS;
+};
+
+const twoDigits = (number) => String(number).padStart(2, '0');
+
+/** An instant as a zone's clocks showed it: `{day: '2027-01-06', clock: '14:03:22', offset: '+01:00'}`. */
+export const zonedTime = (iso, timeZone) => {
+  const date = new Date(iso);
+  const offset = offsetMs(date, timeZone);
+  const minutes = Math.round(Math.abs(offset) / MINUTE_MS);
+  const [day, clock] = new Date(date.getTime() + offset).toISOString().split(/[T.]/);
+  const sign = offset < 0 ? '-' : '+';
+  return {
+    day,
+    clock,
+    offset: `${sign}${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`,
+  };
+};
+
+/** Such as "Jan 6, 2027, 14:03:22 UTC+01:00". The reader's own timezone plays no part. */
+export const formatEvidenceTime = (iso, timeZone, language) => {
+  const { day, clock, offset } = zonedTime(iso, timeZone);
+  const dates = formatterFor(language, { ...DATE, month: 'short', timeZone: 'UTC' });
+  return `${dates.format(new Date(`${day}T12:00:00Z`))}, ${clock} UTC${offset}`;
+};

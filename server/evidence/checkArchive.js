@@ -1,0 +1,115 @@
+import { createPublicKey, verify } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
+import yauzl from 'yauzl';
+import {
+  AFTER_SEAL_FOLDER,
+  FILES,
+  keyFingerprint,
+  MANIFEST_FORMAT,
+  readSums,
+  sha256OfStream,
+} from './format.js';
+
+// No true manifest comes near this; it bounds what a crafted ZIP can make us hold in memory.
+const MAX_HELD_BYTES = 64 * 1024 * 1024;
+
+const orNull = async (read) => {
+  try {
+    return await read();
+  } catch {
+    return null;
+  }
+};
+
+const isSignedBy = (key, bytes, signature) =>
+  key.asymmetricKeyType === 'ed25519' && verify(null, bytes, key, signature);
+
+const listEntries = async (zip, fail) => {
+  const entries = new Map();
+  for await (const entry of zip.eachEntry()) {
+    const name = entry.fileName;
+    // Packing a folder again adds entries for its subfolders.
+    if (name.endsWith('/') && entry.uncompressedSize === 0) continue;
+    if (entries.has(name)) fail(name, 'duplicate: the ZIP holds more than one file of this name');
+    entries.set(name, entry);
+  }
+  return entries;
+};
+
+const checkContents = async (zip, trustedKey) => {
+  const failures = new Map();
+  const fail = (file, problem) => {
+    if (!failures.has(file)) failures.set(file, { file, problem });
+    return null;
+  };
+  const entries = await listEntries(zip, fail);
+  const read = async (file, consume) => {
+    if (!entries.has(file)) return fail(file, 'missing');
+    const entry = entries.get(file);
+    if (consume === buffer && entry.uncompressedSize > MAX_HELD_BYTES) return fail(file, 'too big');
+    const value = await orNull(async () => consume(await zip.openReadStreamPromise(entry)));
+    return value ?? fail(file, 'unreadable');
+  };
+
+  const pem = await read(FILES.publicKey, buffer);
+  const ownKey = await orNull(() => createPublicKey(pem));
+  const key = trustedKey ?? ownKey;
+  if (!ownKey) fail(FILES.publicKey, 'not a public key');
+  else if (!ownKey.equals(key)) fail(FILES.publicKey, 'another key than the one given');
+
+  const readSigned = async (file, signatureFile) => {
+    const [bytes, signature] = [await read(file, buffer), await read(signatureFile, buffer)];
+    if (key && bytes && signature && !isSignedBy(key, bytes, signature)) {
+      fail(file, `does not match ${signatureFile}: edited, or signed with another key`);
+    }
+    return bytes?.toString();
+  };
+  const sums = readSums((await readSigned(FILES.sums, FILES.sumsSignature)) ?? '');
+  const manifestText = await readSigned(FILES.manifest, FILES.manifestSignature);
+  const manifest = await orNull(() => JSON.parse(manifestText));
+  const understood = manifest?.format === MANIFEST_FORMAT && Array.isArray(manifest.photos);
+  if (!understood) fail(FILES.manifest, `not in the format ${MANIFEST_FORMAT}`);
+  else if (!manifest.sealed) fail(FILES.manifest, 'unsealed: the turnover had not been approved');
+
+  // For a photo the seal has the last word, whatever SHA256SUMS says.
+  const photos = new Map(
+    (understood ? manifest.photos : []).filter((p) => p?.file).map((p) => [p.file, p]),
+  );
+  const afterSeal = [...sums.keys()].filter((file) => file.startsWith(`${AFTER_SEAL_FOLDER}/`));
+  const known = new Set([...Object.values(FILES), ...photos.keys(), ...afterSeal]);
+  for (const file of known) {
+    const found = await read(file, sha256OfStream);
+    const expected = photos.get(file)?.sha256 ?? sums.get(file);
+    if (found && expected && found !== expected) fail(file, 'changed');
+  }
+  for (const file of entries.keys()) {
+    if (!known.has(file)) fail(file, 'added: not part of the evidence');
+  }
+
+  const named = ({ file, problem }) => ({
+    file,
+    problem: photos.has(file) ? `${problem} (photo ${photos.get(file).id})` : problem,
+  });
+  return {
+    failures: [...failures.values()].map(named),
+    fingerprint: key && keyFingerprint(key),
+    manifest,
+    afterSeal,
+  };
+};
+
+/**
+ * Checks an evidence ZIP with nothing but its own contents and, if given, a trusted public key.
+ * `failures` names each file that is wrong, once; the ZIP is sound only when it is empty.
+ */
+export const checkArchive = async (file, trustedKey) => {
+  let zip;
+  try {
+    zip = await yauzl.openPromise(file, { autoClose: false, strictFileNames: true });
+    return await checkContents(zip, trustedKey);
+  } catch (error) {
+    return { failures: [{ file, problem: `cannot be read as a ZIP (${error.message})` }] };
+  } finally {
+    zip?.close();
+  }
+};
