@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StatusBar, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePhotoSource } from '../../store/hooks';
+import { colors, layout, space } from '../../theme';
+import AppText from '../common/AppText';
+import ChipRow from '../common/ChipRow';
+import IconButton from '../common/IconButton';
+import ZoomStage from './ZoomStage';
+
+const describeShortfall = (full, preview, t) => {
+  if (full.status === 'ready') return null;
+  if (full.status === 'loading') return t('review.viewer.loading');
+  return t(preview.status === 'ready' ? 'review.viewer.previewOnly' : 'common.photoUnavailable');
+};
+
+/** Flipping between `photos` keeps the zoom, so the same corner can be compared in each. */
+const PhotoViewer = ({ photos, firstId, onClose }) => {
+  const { t } = useTranslation();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const [chosenId, setChosenId] = useState(firstId);
+  const { photoId, label, caption } = photos.find((p) => p.photoId === chosenId) ?? photos[0];
+  const preview = usePhotoSource(photoId, 'thumb');
+  const full = usePhotoSource(photoId, 'full');
+  const safeArea = {
+    paddingTop: top,
+    paddingBottom: bottom,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+
+  return (
+    <Modal statusBarTranslucent aria-label={label} onRequestClose={onClose}>
+      <StatusBar barStyle="light-content" />
+      <GestureHandlerRootView style={[styles.viewer, safeArea]}>
+        <View style={[layout.row, styles.bar]}>
+          <View style={layout.fill}>
+            <AppText variant="cardTitle" numberOfLines={2} style={styles.text}>
+              {label}
+            </AppText>
+            <AppText variant="meta" style={styles.text}>
+              {caption ?? ' '}
+            </AppText>
+          </View>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            color={colors.onDark}
+            onPress={onClose}
+          />
+        </View>
+        <ZoomStage
+          label={label}
+          sources={{ [`${photoId} preview`]: preview.source, [photoId]: full.source }}
+        />
+        <View style={[styles.bar, styles.foot]}>
+          <AppText variant="meta" role="status" style={[styles.text, layout.centred]}>
+            {describeShortfall(full, preview, t) ?? ' '}
+          </AppText>
+          {photos.length > 1 && (
+            <ChipRow
+              label={t('review.viewer.compare')}
+              options={photos.map((photo) => ({ value: photo.photoId, label: photo.name }))}
+              value={photoId}
+              onChange={setChosenId}
+            />
+          )}
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: colors.dark },
+  bar: { paddingHorizontal: space.page, paddingVertical: space.sm },
+  foot: { alignItems: 'center', gap: space.sm, paddingBottom: space.page },
+  text: { color: colors.onDark },
+});
+
+export default PhotoViewer;

@@ -1,0 +1,23 @@
+import { evidenceRequest, readPhotoBytes } from '../store/actions';
+import { shareFailure, SHARED_FORMATS } from './sharedFormats';
+import shareTargetService from './shareTargetService';
+
+const shareService = {
+  /** The photo's exact bytes. One that is on this device needs no connection. */
+  async sharePhoto(photoId, fileName) {
+    const bytes = await readPhotoBytes(photoId);
+    await shareTargetService.offer(await shareTargetService.store(bytes, 'jpg', fileName));
+  },
+
+  /** `format` is `pdf` or `zip`. Nothing is offered unless the whole file arrived. */
+  async shareEvidence({ turnoverId, format, language, fileName }) {
+    const request = await evidenceRequest(turnoverId, format, language);
+    const copy = await shareTargetService.download(request, format, fileName);
+    const tail = String.fromCharCode(...(await shareTargetService.readTail(copy, 32)));
+    // A stream that was cut off, or a Wi-Fi login page, also answers 200.
+    if (!tail.includes(SHARED_FORMATS[format].ending)) throw shareFailure();
+    await shareTargetService.offer(copy);
+  },
+};
+
+export default shareService;

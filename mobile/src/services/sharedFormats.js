@@ -1,0 +1,20 @@
+/** `ending` is the marker within the last bytes of a complete file. */
+export const SHARED_FORMATS = {
+  jpg: { mimeType: 'image/jpeg', UTI: 'public.jpeg' },
+  pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', ending: '%%EOF' },
+  zip: { mimeType: 'application/zip', UTI: 'public.zip-archive', ending: 'PK\x05\x06' },
+};
+
+// A phone's downloader tells only the status of a refusal, not its body.
+const CODE_OF_STATUS = {
+  401: 'unauthorized',
+  403: 'forbidden',
+  404: 'not_found',
+  429: 'too_many_attempts',
+  500: 'server_error',
+};
+
+export const shareFailure = ({ status, code, cause } = {}) =>
+  Object.assign(new Error('The file could not be shared.', { cause }), {
+    code: code ?? CODE_OF_STATUS[status] ?? 'server_unreachable',
+  });
