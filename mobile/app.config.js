@@ -1,3 +1,5 @@
+import { withEntitlementsPlist } from 'expo/config-plugins.js';
+
 const prompts = (camera, gallery) => ({
   ios: { NSCameraUsageDescription: camera, NSPhotoLibraryUsageDescription: gallery },
 });
@@ -30,12 +32,21 @@ const locales = {
   ),
 };
 
+// Notifications are local. expo-notifications asks for remote ones, which a free Apple account lacks.
+const withoutRemotePush = (config) =>
+  withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+
 /** Adds to app.json what differs from one build to the next. See docs/phones.md. */
 export default ({ config }) => {
   const { APP_ID, SERVER_URL, SENTRY_DSN } = process.env;
   return {
     ...config,
     locales,
+    // The first plugin has the last word.
+    plugins: [withoutRemotePush, ...config.plugins],
     ios: {
       ...config.ios,
       bundleIdentifier: APP_ID || config.ios.bundleIdentifier,

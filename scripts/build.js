@@ -1,9 +1,9 @@
 // Builds the web app into dist/, unless dist/ was built from these same sources.
 import { createHash } from 'node:crypto';
 import * as fs from 'node:fs';
-import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { WEB_ROOT } from '../server/web/paths.js';
+import { EXPO_ENV, makeExportFolder, resolveInMobile } from './lib/mobile.js';
 import { inRoot } from './lib/paths.js';
 import { runNode } from './lib/run.js';
 
@@ -28,20 +28,16 @@ const hashSources = () =>
     .digest('hex');
 
 const exportWeb = (folder) => {
-  const expo = createRequire(inRoot('mobile/package.json')).resolve('expo/bin/cli');
+  const expo = resolveInMobile('expo/bin/cli');
   return runNode([expo, 'export', '--platform', 'web', '--output-dir', folder], {
     cwd: inRoot('mobile'),
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: EXPO_ENV,
   });
 };
 
 const build = async (sources) => {
   console.log('Building the web app.');
-  // Expo exports only inside its own project.
-  fs.mkdirSync(inRoot('mobile/.expo'), { recursive: true });
-  const work = fs.mkdtempSync(inRoot('mobile/.expo/build-'));
-  process.on('exit', () => fs.rmSync(work, { recursive: true, force: true }));
-
+  const work = makeExportFolder();
   const fresh = join(work, 'new');
   const [{ precompress, writeServiceWorker }] = await Promise.all([
     import('./lib/webFiles.js'),

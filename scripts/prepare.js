@@ -27,7 +27,10 @@ if (npm_package_resolved && isThisFolder(npm_package_resolved)) {
   if (isTemporaryClone) unlinkTemporaryClone();
   const options = {
     // The web build needs no native module compiled.
-    env: { npm_package_resolved: '', ...(isTemporaryClone && { npm_config_ignore_scripts: 'true' }) },
+    env: {
+      npm_package_resolved: '',
+      ...(isTemporaryClone && { npm_config_ignore_scripts: 'true' }),
+    },
     // `npm pack` prints the file's name on stdout.
     stdio: ['ignore', process.stderr, process.stderr],
   };

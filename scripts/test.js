@@ -1,7 +1,7 @@
 // Runs suites by name, e.g. `node scripts/test.js node jest`. Node 20's runner takes no globs.
 import { existsSync, readdirSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { resolveInMobile } from './lib/mobile.js';
 import { inRoot } from './lib/paths.js';
 import { runNode } from './lib/run.js';
 
@@ -20,10 +20,7 @@ const nodeTests = (folders, suffix, ...flags) => {
 
 const SUITES = {
   node: () => nodeTests(NODE_FOLDERS, '.test.js', '--test-concurrency=2'),
-  jest: () =>
-    runNode([createRequire(inRoot('mobile/package.json')).resolve('jest/bin/jest')], {
-      cwd: inRoot('mobile'),
-    }),
+  jest: () => runNode([resolveInMobile('jest/bin/jest')], { cwd: inRoot('mobile') }),
   server: () => nodeTests(['server/test'], '.test.js', '--test-concurrency=2'),
   e2e: () => nodeTests(['e2e'], '.test.js'),
   slow: () => nodeTests(NODE_FOLDERS, '.slow.js'),
