@@ -1,0 +1,72 @@
+import { countEvidence, displayState } from '@rental-checklist/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, layout, space } from '../../theme';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import Fact from './Fact';
+import SealBanner from './SealBanner';
+import { useTrail } from './TrailContext';
+import TurnoverHeading from './TurnoverHeading';
+
+const ALWAYS_COUNTED = ['items', 'withPhoto', 'photos'];
+
+const EvidenceSummary = ({ rows: { turnover, photos, complete }, record, broken }) => {
+  const { t } = useTranslation();
+  const { nameOf, timeOf } = useTrail();
+  const { cleanerId, reviewerId, startedAt, submittedAt, reviewedAt } = turnover;
+  const counts = countEvidence(record);
+  const shownCounts = Object.entries(counts).filter(
+    ([name, count]) => count > 0 || ALWAYS_COUNTED.includes(name),
+  );
+  const times = { due: !startedAt && turnover.dueAt, startedAt, submittedAt, reviewedAt };
+
+  return (
+    <View style={layout.stack}>
+      <TurnoverHeading {...{ turnover, complete }} state={displayState(turnover, photos)} />
+      <SealBanner turnover={turnover} broken={broken} />
+      <Card role="group" aria-label={t('evidence.summary')}>
+        <View style={styles.facts}>
+          <Fact
+            label={t(startedAt ? 'trail.cleaner' : 'evidence.assigned')}
+            value={nameOf(cleanerId)}
+          />
+          {reviewerId && <Fact label={t('trail.reviewer')} value={nameOf(reviewerId)} />}
+          {Object.entries(times).map(
+            ([name, iso]) =>
+              iso && <Fact key={name} label={t(`evidence.time.${name}`)} value={timeOf(iso)} />,
+          )}
+        </View>
+        {record.selfReviewed && <AppText variant="label">{t('trail.selfReviewed')}</AppText>}
+        <View style={styles.counts}>
+          {shownCounts.map(([name, count]) => (
+            <View key={name} accessible style={styles.count}>
+              <AppText variant="cardTitle">{count}</AppText>
+              <AppText variant="meta">{t(`trail.count.${name}`)}</AppText>
+            </View>
+          ))}
+        </View>
+        <AppText variant="meta">
+          {t('trail.timesIn', { timezone: turnover.timezoneSnapshot })}
+          {record.photos.some((photo) => photo.capturedOffline) && ` ${t('trail.offlineMeaning')}`}
+        </AppText>
+      </Card>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  facts: { gap: space.xs },
+  counts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: space.sm,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  count: { width: '33%', minWidth: 104, paddingRight: space.xs },
+});
+
+export default EvidenceSummary;

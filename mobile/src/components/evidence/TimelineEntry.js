@@ -1,0 +1,58 @@
+import { describeEvent } from '@rental-checklist/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { layout, pillTones, radius, space } from '../../theme';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import Icon from '../common/Icon';
+import Fact from './Fact';
+import { useTrail } from './TrailContext';
+
+const MARKS = {
+  created: ['calendar-outline', 'grey'],
+  reassigned: ['people-outline', 'grey'],
+  cancelled: ['close', 'red'],
+  opened: ['play', 'blue'],
+  photo: ['camera', 'blue'],
+  photo_lost: ['cloud-offline-outline', 'yellow'],
+  done: ['checkmark', 'blue'],
+  na: ['remove', 'yellow'],
+  submitted: ['send', 'blue'],
+  ok: ['checkmark', 'green'],
+  flagged: ['flag', 'red'],
+  fixes_requested: ['refresh', 'red'],
+  approved: ['lock-closed', 'green'],
+};
+
+/** One entry of core's `condenseTimeline`. */
+const TimelineEntry = ({ event, items }) => {
+  const { t } = useTranslation();
+  const { nameOf, timeOf } = useTrail();
+  const [icon, tone] = MARKS[event.type] ?? MARKS.created;
+  const { deviceAt, note, last, total } = event;
+  return (
+    <Card style={styles.entry}>
+      <View style={[styles.mark, { backgroundColor: pillTones[tone].fill }]}>
+        <Icon name={icon} size={16} color={pillTones[tone].text} />
+      </View>
+      <View style={[layout.fill, styles.text]}>
+        <AppText variant="cardTitle">{describeEvent(event, { items, nameOf, t })}</AppText>
+        {note && <AppText selectable>{t('trail.quoted', { text: note })}</AppText>}
+        <Fact label={t('trail.deviceTime')} value={timeOf(deviceAt)} />
+        {total > 1 && <Fact label={t('evidence.lastOfRun')} value={timeOf(last.deviceAt)} />}
+        <Fact
+          label={t('trail.serverTime')}
+          value={last.serverAt ? timeOf(last.serverAt) : t('evidence.notSentYet')}
+        />
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  entry: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  mark: { padding: 6, borderRadius: radius.round },
+  text: { gap: space.xs },
+});
+
+export default TimelineEntry;

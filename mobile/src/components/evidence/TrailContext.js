@@ -1,0 +1,24 @@
+import { evidenceName, formatEvidenceTime } from '@rental-checklist/core';
+import { createContext, useContext, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+const TrailContext = createContext(null);
+
+/** How one turnover's people and times are written: `{nameOf, timeOf}`. */
+export const useTrail = () => useContext(TrailContext);
+
+export const TrailProvider = ({ rows, children }) => {
+  const { t, i18n } = useTranslation();
+  const timezone = rows?.turnover.timezoneSnapshot;
+  // Held by value, so that a change elsewhere in the turnover does not redraw every card.
+  const names = JSON.stringify(rows?.members.map((m) => [m.id, evidenceName(m, t)]) ?? []);
+
+  const trail = useMemo(() => {
+    const nameById = new Map(JSON.parse(names));
+    return {
+      nameOf: (memberId) => nameById.get(memberId) ?? evidenceName(null, t),
+      timeOf: (iso) => formatEvidenceTime(iso, timezone, i18n.language),
+    };
+  }, [names, timezone, t, i18n.language]);
+  return <TrailContext value={trail}>{children}</TrailContext>;
+};

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, layout, space } from '../../theme';
+import AppText from '../common/AppText';
+import Banner from '../common/Banner';
+import Sheet from '../common/Sheet';
+import CheckPill from './CheckPill';
+import { describeKind } from './EvidencePhoto';
+import Fact from './Fact';
+import { useTrail } from './TrailContext';
+
+const STATUSES = ['intact', 'changed', 'missing'];
+
+const describeFaults = (result, sections, t) => {
+  const shown = sections.flatMap(({ name: place, data }) =>
+    data.flatMap(({ title, photos }) => photos.map((photo) => ({ photo, title, place }))),
+  );
+  return result.photos
+    .filter(({ intact }) => !intact)
+    .map(({ id, status }) => {
+      const { photo, title = id, place } = shown.find((entry) => entry.photo.id === id) ?? {};
+      return { id, status, title, detail: photo && `${place} · ${describeKind(photo, t)}` };
+    });
+};
+
+/** The server's answer to Verify, naming each photo that failed. */
+const VerifySheet = ({ result, sections, onClose }) => {
+  const { t } = useTranslation();
+  const { timeOf } = useTrail();
+  const faults = describeFaults(result, sections, t);
+  const passed = result.intact && faults.length === 0;
+  const findings = [
+    passed && t(result.sealed ? 'evidence.verify.sealHolds' : 'evidence.verify.unsealed'),
+    faults.length > 0 && t('evidence.verify.faults', { count: faults.length }),
+    result.signatureValid === false && t('trail.check.badSignature'),
+    result.recordMatches === false && t('trail.check.recordChanged'),
+    !passed && t('evidence.verify.remedy'),
+  ];
+
+  return (
+    <Sheet title={t('evidence.verify.title')} onClose={onClose}>
+      <Banner
+        tone={passed ? 'success' : 'error'}
+        title={t(passed ? 'evidence.verify.passed' : 'evidence.verify.failed')}
+        message={findings.filter(Boolean).join(' ')}
+      />
+      {faults.map(({ id, status, title, detail }) => (
+        <View key={id} role="group" aria-label={title} style={[layout.row, styles.fault]}>
+          <View style={layout.fill}>
+            <AppText variant="cardTitle">{title}</AppText>
+            <AppText variant="meta">{detail}</AppText>
+          </View>
+          <CheckPill status={status} />
+        </View>
+      ))}
+      <View style={styles.facts}>
+        {STATUSES.map((status) => (
+          <Fact
+            key={status}
+            label={t(`trail.check.${status}`)}
+            value={result.photos.filter((photo) => photo.status === status).length}
+          />
+        ))}
+        <Fact label={t('evidence.verify.checkedAt')} value={timeOf(result.checkedAt)} />
+      </View>
+      <AppText variant="meta">{t('evidence.verify.method')}</AppText>
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  fault: { paddingBottom: space.gap, borderBottomWidth: 1, borderColor: colors.border },
+  facts: { gap: space.xs },
+});
+
+export default VerifySheet;

@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  displayState,
+  flagIssueIdFor,
+  isHost,
+  isOpenWork,
+  itemsToRedo,
+  progressOf,
+} from '@rental-checklist/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAccount } from '../../store/hooks';
+import { layout } from '../../theme';
+import { formatDateTime } from '../../utils/dates';
+import ActionButton from '../common/ActionButton';
+import AppText from '../common/AppText';
+import Banner from '../common/Banner';
+import LinkCard from '../common/LinkCard';
+import SealBanner from '../evidence/SealBanner';
+import { useTrail } from '../evidence/TrailContext';
+import TurnoverHeading from '../evidence/TurnoverHeading';
+
+/** Where the work stands while it is in the cleaner's hands. */
+const WorkBanner = ({ turnover, turnoverItems }) => {
+  const { t } = useTranslation();
+  const { nameOf } = useTrail();
+  const redo = itemsToRedo(turnover, turnoverItems);
+  const name = nameOf(turnover.cleanerId);
+  return turnover.state === 'needs_fixes' ? (
+    <Banner
+      tone="warning"
+      icon="refresh"
+      title={t('review.work.needs_fixes', { name: nameOf(turnover.reviewerId) })}
+      message={t('review.toRedo', { name, count: redo.length })}
+    />
+  ) : (
+    <Banner
+      icon="time-outline"
+      title={t(`review.work.${turnover.state}`, { name })}
+      message={`${t('review.progress', progressOf(turnoverItems))} ${t('review.afterFinish')}`}
+    />
+  );
+};
+
+const ReviewSummary = ({ rows }) => {
+  const { turnover, turnoverItems, photos, issues, complete } = rows;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { member } = useAccount();
+  const { nameOf } = useTrail();
+  const open = isOpenWork(turnover);
+  const finished = ['submitted', 'approved'].includes(turnover.state);
+  const time = formatDateTime(
+    finished ? turnover.submittedAt : turnover.dueAt,
+    turnover.timezoneSnapshot,
+  );
+  // A flag's issue is on its item's card.
+  const reported = issues.filter(({ id, turnoverItemId }) => id !== flagIssueIdFor(turnoverItemId));
+
+  return (
+    <View style={layout.stack}>
+      <TurnoverHeading {...{ turnover, complete }} state={displayState(turnover, photos)}>
+        <AppText>
+          {t(finished ? 'review.finishedBy' : 'review.dueFor', {
+            name: nameOf(turnover.cleanerId),
+            time,
+          })}
+        </AppText>
+        {turnover.inspectorId && (
+          <AppText>{t('review.inspector', { name: nameOf(turnover.inspectorId) })}</AppText>
+        )}
+      </TurnoverHeading>
+      {!open && <SealBanner turnover={turnover} />}
+      {open && !finished && <WorkBanner {...{ turnover, turnoverItems }} />}
+      {open && isHost(member) && (
+        <ActionButton
+          small
+          variant="outline"
+          icon="people-outline"
+          title={t('review.plan')}
+          onPress={() => navigation.navigate('TurnoverPlan', { turnoverId: turnover.id })}
+        />
+      )}
+      {reported.map((issue) => (
+        <LinkCard
+          key={issue.id}
+          icon={issue.status === 'resolved' ? 'checkmark-circle-outline' : 'alert-circle-outline'}
+          title={issue.title}
+          detail={t('review.reportedBy', { name: nameOf(issue.createdBy) })}
+          onPress={() => navigation.navigate('IssueEdit', { issueId: issue.id })}
+        />
+      ))}
+    </View>
+  );
+};
+
+export default ReviewSummary;

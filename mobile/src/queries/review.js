@@ -1,0 +1,27 @@
+/**
+ * Every row of one turnover, in the shape that core's `buildEvidence` takes, with the team.
+ * `complete` is false while some of them have yet to reach this device.
+ */
+export const turnoverInFull = async (db, { turnoverId, workspaceId }) => {
+  const turnover = await db.get('turnovers', turnoverId);
+  if (!turnover || turnover.workspaceId !== workspaceId) return null;
+  const [turnoverItems, ownPhotos, events, issues] = await Promise.all(
+    ['turnoverItems', 'photos', 'events', 'issues'].map((table) =>
+      db.find(table, { where: { turnoverId } }),
+    ),
+  );
+  const referenceIds = turnoverItems.map((item) => item.referencePhotoIdSnapshot).filter(Boolean);
+  const references = await db.getMany('photos', [...new Set(referenceIds)]);
+  const photos = [...ownPhotos, ...references.filter(Boolean)];
+  const members = await db.find('members', { where: { workspaceId } });
+
+  const heldIds = new Set([...photos, ...turnoverItems].map(({ id }) => id));
+  const namedIds = [...events, ...turnoverItems]
+    .flatMap((row) => [row.photoId, row.turnoverItemId, row.referencePhotoIdSnapshot])
+    .filter(Boolean);
+  const complete =
+    turnoverItems.length > 0 &&
+    events.length >= turnover.eventCount &&
+    namedIds.every((id) => heldIds.has(id));
+  return { turnover, turnoverItems, photos, events, issues, members, complete };
+};

@@ -1,0 +1,64 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Page from '../../components/common/Page';
+import QueryView from '../../components/common/QueryView';
+import ButtonPair from '../../components/evidence/ButtonPair';
+import EvidenceList from '../../components/evidence/EvidenceList';
+import { arrangeEvidence } from '../../components/evidence/evidenceSections';
+import ShareSheet from '../../components/evidence/ShareSheet';
+import { TrailProvider } from '../../components/evidence/TrailContext';
+import VerifySheet from '../../components/evidence/VerifySheet';
+import { useTurnoverInFull } from '../../components/review/useTurnoverInFull';
+import { verifyTurnover } from '../../store/actions';
+
+const EvidenceScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const { turnoverId } = route.params;
+  const query = useTurnoverInFull(turnoverId);
+  const rows = query.data;
+  const evidence = useMemo(() => rows && arrangeEvidence(rows, t), [rows, t]);
+  const [sheet, setSheet] = useState(null);
+  const [verified, setVerified] = useState(null);
+  const closeSheet = () => setSheet(null);
+
+  const verify = async () => {
+    // An earlier finding must not pass for the answer to a check that failed.
+    setVerified(null);
+    setVerified(await verifyTurnover(turnoverId));
+    setSheet('verify');
+  };
+  const footer = rows && (
+    <ButtonPair
+      secondary={{
+        title: t('evidence.verify.action'),
+        icon: 'shield-checkmark-outline',
+        onPress: verify,
+      }}
+      primary={{
+        title: t('common.share'),
+        icon: 'share-outline',
+        onPress: () => setSheet('share'),
+      }}
+    />
+  );
+
+  return (
+    <TrailProvider rows={rows}>
+      <Page scroll={false} footer={footer}>
+        <QueryView query={query}>
+          {() => (
+            <>
+              <EvidenceList {...evidence} {...{ rows, verified }} />
+              {sheet === 'share' && <ShareSheet record={evidence.record} onClose={closeSheet} />}
+              {sheet === 'verify' && (
+                <VerifySheet result={verified} sections={evidence.sections} onClose={closeSheet} />
+              )}
+            </>
+          )}
+        </QueryView>
+      </Page>
+    </TrailProvider>
+  );
+};
+
+export default EvidenceScreen;
