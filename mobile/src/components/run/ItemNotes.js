@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text, View } from 'react-native';
+import { retryEntry } from '../../store/actions';
+import { useOutbox } from '../../store/hooks';
+import { bannerTones, layout, radius, space } from '../../theme';
+import { describeErrorCode } from '../../utils/errorText';
+import AppText from '../common/AppText';
+import Banner from '../common/Banner';
+import ZoomablePhoto from '../review/ZoomablePhoto';
+
+/** Why the reviewer sent an item back, beside the photo that they judged. */
+export const RedoReason = ({ item, earlierPhoto }) => {
+  const { t } = useTranslation();
+  const neverArrived = earlierPhoto && !earlierPhoto.uploadedAt;
+  const fallback = neverArrived ? t('run.redo.neverArrived') : t('run.redo.noNote');
+  return (
+    <View style={[layout.row, styles.reason]}>
+      <View style={layout.fill}>
+        <Text style={styles.reasonTitle}>{t('run.redo.why')}</Text>
+        <AppText variant="label">{item.reviewNote ?? fallback}</AppText>
+      </View>
+      {earlierPhoto?.uploadedAt && (
+        <ZoomablePhoto
+          photoId={earlierPhoto.id}
+          label={t('run.redo.earlierPhoto', { title: item.titleSnapshot })}
+          style={styles.earlier}
+        />
+      )}
+    </View>
+  );
+};
+
+const UploadProblem = ({ photoId }) => {
+  const { t } = useTranslation();
+  const entry = useOutbox().notSent.find((unsent) => unsent.photoId === photoId);
+  if (!entry) return null;
+  return (
+    <Banner
+      tone="error"
+      title={t('run.problem.notSent')}
+      message={describeErrorCode(entry.lastError)}
+      actionLabel={t('common.retry')}
+      onAction={() => retryEntry(entry.id)}
+    />
+  );
+};
+
+/** What went wrong with an item's photo, and what to do about it. */
+export const PhotoProblem = ({ item, uploadFailed, editable, onRetake }) => {
+  const { t } = useTranslation();
+  const retake = editable && { actionLabel: t('run.retake'), onAction: onRetake };
+  if (item.saveError) {
+    const message = describeErrorCode(item.saveError);
+    return <Banner tone="error" title={t('run.problem.notSaved')} message={message} {...retake} />;
+  }
+  if (item.photoLost) {
+    const message = editable ? t('run.problem.goneRetake') : t('run.problem.goneHostKnows');
+    return <Banner tone="error" title={t('run.problem.gone')} message={message} {...retake} />;
+  }
+  return uploadFailed ? <UploadProblem photoId={item.photoId} /> : null;
+};
+
+const styles = StyleSheet.create({
+  reason: {
+    padding: space.gap,
+    borderRadius: radius.control,
+    backgroundColor: bannerTones.warning.fill,
+  },
+  reasonTitle: { fontSize: 13, fontWeight: '800', color: bannerTones.warning.text },
+  earlier: { width: 72 },
+});

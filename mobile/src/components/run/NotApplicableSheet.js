@@ -1,0 +1,55 @@
+import { fields } from '@rental-checklist/core';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { confirmDiscard, useCheckedForm } from '../../utils/forms';
+import ActionButton from '../common/ActionButton';
+import ChipRow from '../common/ChipRow';
+import FormProblem from '../common/FormProblem';
+import Sheet from '../common/Sheet';
+import TextField from '../common/TextField';
+import { markNotApplicable } from './runActions';
+
+const schema = z.object({ naReason: fields.naReason });
+
+/** Asks why an item does not apply. The usual reasons are one tap, for a cleaner with one hand. */
+const NotApplicableSheet = ({ turnover, item, onSaved, onClose }) => {
+  const { t } = useTranslation();
+  const saved = item.naReason ?? '';
+  const form = useCheckedForm({
+    schema,
+    defaultValues: { naReason: saved },
+    onSubmit: async ({ naReason }) => {
+      await markNotApplicable(turnover, item, naReason);
+      onSaved();
+    },
+  });
+  const usual = [t('run.na.absent'), t('run.na.noAccess'), t('run.na.broken')];
+  const reason = form.watch('naReason');
+
+  const close = async () => {
+    const typed = ![saved, '', ...usual].includes(reason);
+    if (!typed || (await confirmDiscard())) onClose();
+  };
+
+  return (
+    <Sheet title={item.titleSnapshot} onClose={close}>
+      <TextField
+        control={form.control}
+        name="naReason"
+        label={t('run.na.reason')}
+        returnKeyType="done"
+        onSubmitEditing={form.submit}
+      />
+      <ChipRow
+        label={t('run.na.usual')}
+        options={usual.map((text) => ({ value: text, label: text }))}
+        value={reason}
+        onChange={(text) => form.setValue('naReason', text, { shouldValidate: true })}
+      />
+      <FormProblem form={form} />
+      <ActionButton title={t('run.na.save')} onPress={form.submit} />
+    </Sheet>
+  );
+};
+
+export default NotApplicableSheet;

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, layout, radius, space } from '../../theme';
+import Icon from '../common/Icon';
+import Photo from '../common/Photo';
+import Tappable from '../common/Tappable';
+
+/** The reference over a corner of the live picture. A tap enlarges it. */
+const ReferenceInset = ({ item, next }) => {
+  const { t } = useTranslation();
+  const [enlargedId, setEnlargedId] = useState(null);
+  const enlarged = enlargedId === item.id;
+  if (!item.referencePhotoIdSnapshot) return null;
+  const label = t('run.referenceOf', { title: item.titleSnapshot });
+
+  // The next reference loads unseen, so that it is there the moment the camera moves on.
+  const layers = [item, next].filter((layer) => layer?.referencePhotoIdSnapshot);
+  return (
+    <Tappable
+      aria-label={label}
+      aria-expanded={enlarged}
+      onPress={() => setEnlargedId(enlarged ? null : item.id)}
+      style={[styles.inset, enlarged ? styles.enlarged : styles.corner]}
+    >
+      {layers.map((layer) => (
+        <View
+          key={layer.id}
+          aria-hidden={layer !== item}
+          style={[StyleSheet.absoluteFill, layer !== item && styles.unseen]}
+        >
+          <Photo
+            photoId={layer.referencePhotoIdSnapshot}
+            label={label}
+            size={enlarged && layer === item ? 'full' : 'thumb'}
+            fit="contain"
+            style={styles.photo}
+          />
+        </View>
+      ))}
+      <View style={[layout.row, styles.tag]}>
+        <Text style={styles.tagText}>{t('common.reference')}</Text>
+        <Icon name={enlarged ? 'contract' : 'expand'} size={13} color={colors.onDark} />
+      </View>
+    </Tappable>
+  );
+};
+
+const styles = StyleSheet.create({
+  inset: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.sm,
+    overflow: 'hidden',
+    borderWidth: 2,
+    borderRadius: radius.card,
+    borderColor: colors.onDark,
+    backgroundColor: colors.ink,
+  },
+  corner: { width: '44%', maxWidth: 260, aspectRatio: 4 / 3 },
+  enlarged: { right: space.sm, bottom: space.sm },
+  photo: { flex: 1, aspectRatio: 'auto', borderRadius: 0, backgroundColor: colors.ink },
+  unseen: { opacity: 0 },
+  tag: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    gap: space.xs,
+    paddingVertical: 2,
+    paddingHorizontal: space.sm,
+    borderTopRightRadius: radius.control,
+    backgroundColor: colors.ink,
+  },
+  tagText: { fontSize: 12, fontWeight: '700', color: colors.onDark },
+});
+
+export default ReferenceInset;

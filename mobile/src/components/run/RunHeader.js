@@ -1,0 +1,45 @@
+import { progressOf } from '@rental-checklist/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReadyOffline } from '../../store/hooks';
+import { colors, layout, space } from '../../theme';
+import AppText from '../common/AppText';
+import Pill from '../common/Pill';
+import ProgressBar from './ProgressBar';
+
+const OfflinePill = ({ turnoverId }) => {
+  const { t } = useTranslation();
+  return useReadyOffline(turnoverId) ? (
+    <Pill tone="green" label={t('run.readyOffline')} />
+  ) : (
+    <Pill label={t('run.notReadyOffline')} />
+  );
+};
+
+/** Stays above the list. Children are the room tabs. */
+const RunHeader = ({ turnover, items, working, children }) => {
+  const { t } = useTranslation();
+  const progress = progressOf(items);
+  return (
+    <View style={styles.header}>
+      <View style={[layout.column, styles.progress, children && styles.aboveTabs]}>
+        <View style={[layout.wrap, styles.apart]}>
+          <AppText variant="cardTitle">{t('run.progress', progress)}</AppText>
+          {working && <OfflinePill turnoverId={turnover.id} />}
+        </View>
+        <ProgressBar progress={progress} />
+      </View>
+      <View style={[layout.column, styles.tabs]}>{children}</View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  progress: { gap: space.sm, paddingVertical: space.md },
+  aboveTabs: { paddingBottom: space.xs },
+  apart: { justifyContent: 'space-between' },
+  tabs: { padding: 0 },
+});
+
+export default RunHeader;

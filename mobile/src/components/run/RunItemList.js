@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { FlatList } from 'react-native';
+import { layout } from '../../theme';
+import NotApplicableSheet from './NotApplicableSheet';
+import { markDone } from './runActions';
+import RunItemCard from './RunItemCard';
+import { photosSentBack } from './runState';
+
+/** The cards of one room, or of everything that has to be redone. */
+const RunItemList = ({ run, items, member, editable, redo, onShoot, header, footer }) => {
+  const { turnover, photos, issues } = run;
+  const { id: turnoverId, propertyId, round } = turnover;
+  const navigation = useNavigation();
+  const [askingWhy, setAskingWhy] = useState(null);
+
+  const actions = useMemo(
+    () => ({
+      shoot: onShoot,
+      markDone: (item) => markDone({ round }, item),
+      notApplicable: setAskingWhy,
+      reportIssue: (item) =>
+        navigation.navigate('IssueEdit', { propertyId, turnoverId, turnoverItemId: item.id }),
+    }),
+    [navigation, onShoot, propertyId, turnoverId, round],
+  );
+  const earlierPhotos = redo && photosSentBack(photos, items[0].redoRound);
+  const failed = new Set(photos.filter((p) => p.uploadState === 'failed').map((p) => p.id));
+  const reported = new Set(
+    issues.filter((issue) => issue.createdBy === member.id).map((issue) => issue.turnoverItemId),
+  );
+
+  return (
+    <>
+      <FlatList
+        data={items}
+        tabIndex={0}
+        initialNumToRender={4}
+        windowSize={7}
+        contentContainerStyle={layout.column}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        renderItem={({ item }) => (
+          <RunItemCard
+            item={item}
+            actions={editable ? actions : null}
+            redo={redo}
+            earlierPhoto={redo && earlierPhotos.get(item.id)}
+            uploadFailed={failed.has(item.photoId)}
+            reported={reported.has(item.id)}
+          />
+        )}
+      />
+      {editable && askingWhy && (
+        <NotApplicableSheet
+          turnover={turnover}
+          item={askingWhy}
+          onSaved={() => setAskingWhy(null)}
+          onClose={() => setAskingWhy(null)}
+        />
+      )}
+    </>
+  );
+};
+
+export default RunItemList;

@@ -1,0 +1,70 @@
+import { awaitedPhotos, canRun, LIMITS } from '@rental-checklist/core';
+import { useTranslation } from 'react-i18next';
+import { useOutbox } from '../../store/hooks';
+import Banner from '../common/Banner';
+
+const SubmittedNotice = ({ turnover, photos }) => {
+  const { t } = useTranslation();
+  const { waiting, notSent } = useOutbox();
+  const count = awaitedPhotos(turnover, photos).length;
+  const submitUnsent = [...waiting, ...notSent].some(
+    ({ op, payload, state }) =>
+      op === 'turnover.submit' && payload.id === turnover.id && state !== 'refused',
+  );
+  if (count === 0 && !submitUnsent) {
+    return <Banner tone="success" title={t('run.sent.title')} message={t('run.sent.message')} />;
+  }
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-upload"
+      title={t('common.state.waiting_upload')}
+      message={count > 0 ? t('run.waitingPhotos', { count }) : t('run.waitingConnection')}
+    />
+  );
+};
+
+/** Says where the turnover stands, whenever that is anything but plain work in progress. */
+const RunNotice = ({ member, turnover, photos, redoCount, lowStorage }) => {
+  const { t } = useTranslation();
+  if (turnover.cancelledAt) {
+    return (
+      <Banner tone="error" title={t('run.cancelled.title')} message={t('run.cancelled.message')} />
+    );
+  }
+  if (turnover.state === 'approved') {
+    return (
+      <Banner tone="success" title={t('run.approved.title')} message={t('run.approved.message')} />
+    );
+  }
+  if (!canRun(member, turnover)) {
+    return (
+      <Banner
+        tone="warning"
+        title={t('run.reassigned.title')}
+        message={t('run.reassigned.message')}
+      />
+    );
+  }
+  if (turnover.state === 'submitted') return <SubmittedNotice {...{ turnover, photos }} />;
+  if (lowStorage) {
+    const megabytes = LIMITS.lowStorageBytes / 2 ** 20;
+    return (
+      <Banner
+        tone="warning"
+        title={t('run.lowStorage.title')}
+        message={t('run.lowStorage.message', { megabytes })}
+      />
+    );
+  }
+  if (redoCount === 0) return null;
+  return (
+    <Banner
+      icon="refresh-circle"
+      title={t('run.redo.title', { count: redoCount })}
+      message={t('run.redo.message')}
+    />
+  );
+};
+
+export default RunNotice;

@@ -1,0 +1,145 @@
+import { progressOf } from '@rental-checklist/core';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text, View } from 'react-native';
+import AppText from '../../components/common/AppText';
+import CameraFrame from '../../components/run/CameraFrame';
+import CaptureControls from '../../components/run/CaptureControls';
+import NotApplicableSheet from '../../components/run/NotApplicableSheet';
+import ProgressBar from '../../components/run/ProgressBar';
+import ReferenceInset from '../../components/run/ReferenceInset';
+import { saveShot } from '../../components/run/runActions';
+import { canWorkOn, nextToShoot } from '../../components/run/runState';
+import Shutter from '../../components/run/Shutter';
+import { useCamera } from '../../components/run/useCamera';
+import { useRun } from '../../components/run/useRun';
+import Viewfinder from '../../components/run/Viewfinder';
+import { useAccount } from '../../store/hooks';
+import { bannerTones, colors, layout, space } from '../../theme';
+import { showError } from '../../utils/errorText';
+
+const ItemHeading = ({ item, round }) => (
+  <View aria-live="polite" style={styles.heading}>
+    <AppText variant="title" numberOfLines={2} style={styles.title}>
+      {item.titleSnapshot}
+    </AppText>
+    {item.redoRound === round && item.reviewNote && (
+      <Text numberOfLines={3} style={[styles.detail, styles.redo]}>
+        {item.reviewNote}
+      </Text>
+    )}
+    {item.instructionSnapshot && (
+      <Text numberOfLines={3} style={styles.detail}>
+        {item.instructionSnapshot}
+      </Text>
+    )}
+  </View>
+);
+
+const Capture = ({ run: { turnover, items }, firstItem, onClose }) => {
+  const { t } = useTranslation();
+  const camera = useCamera();
+  const [itemId, setItemId] = useState(firstItem.id);
+  // Opened on a finished item, the camera takes that one photo and closes.
+  const [single] = useState(firstItem.status !== 'pending');
+  const [passed, setPassed] = useState(new Set());
+  const [lastShot, setLastShot] = useState(null);
+  const [askingWhy, setAskingWhy] = useState(false);
+  const item = items.find(({ id }) => id === itemId);
+  const next = single ? null : nextToShoot(items, item, passed);
+  const progress = progressOf(items);
+
+  const moveOn = () => {
+    setAskingWhy(false);
+    if (!next) return onClose(item);
+    setPassed(new Set(passed).add(item.id));
+    return setItemId(next.id);
+  };
+
+  const keep = async (shot) => {
+    const saving = saveShot(turnover, item, shot);
+    setLastShot({ item, shot });
+    moveOn();
+    try {
+      const photoId = await saving;
+      setLastShot((last) => (last?.shot === shot ? { item, photoId } : last));
+    } catch (error) {
+      showError(error);
+      setLastShot(null);
+      setItemId(item.id);
+    }
+  };
+
+  const retake = () => {
+    setItemId(lastShot.item.id);
+    setLastShot(null);
+  };
+
+  return (
+    <CameraFrame
+      camera={camera}
+      onClose={() => onClose(item)}
+      caption={
+        <View style={styles.caption}>
+          <Text numberOfLines={1} style={[styles.detail, layout.centred]}>
+            {`${item.roomNameSnapshot} · ${t('run.progress', progress)}`}
+          </Text>
+          <ProgressBar progress={progress} style={styles.progress} />
+        </View>
+      }
+      heading={<ItemHeading item={item} round={turnover.round} />}
+      controls={
+        <CaptureControls
+          shutter={<Shutter camera={camera} onShot={keep} />}
+          lastShot={lastShot}
+          onRetake={retake}
+          onNotApplicable={() => setAskingWhy(true)}
+          onSkip={moveOn}
+        />
+      }
+    >
+      <Viewfinder camera={camera} deniedHint={t('run.camera.deniedInRun')}>
+        <ReferenceInset item={item} next={next} />
+      </Viewfinder>
+      {askingWhy && (
+        <NotApplicableSheet
+          {...{ turnover, item }}
+          onSaved={moveOn}
+          onClose={() => setAskingWhy(false)}
+        />
+      )}
+    </CameraFrame>
+  );
+};
+
+const CaptureScreen = ({ route: { params }, navigation }) => {
+  const { turnoverId, turnoverItemId } = params;
+  const { member } = useAccount();
+  const { data: run, loading } = useRun(turnoverId);
+  const firstItem = run?.items.find(({ id }) => id === turnoverItemId);
+  const usable = Boolean(firstItem) && canWorkOn(member, run.turnover);
+
+  // The list explains a turnover that was cancelled or reassigned in the middle of the run.
+  useEffect(() => {
+    if (!loading && !usable) navigation.popTo('TurnoverRun', { turnoverId });
+  }, [loading, usable, navigation, turnoverId]);
+
+  const close = ({ roomIdSnapshot: roomId }) => {
+    // A slow camera can answer after the cleaner has left.
+    if (navigation.isFocused()) navigation.popTo('TurnoverRun', { turnoverId, roomId });
+  };
+  if (!usable) return <View style={styles.blank} />;
+  return <Capture run={run} firstItem={firstItem} onClose={close} />;
+};
+
+const styles = StyleSheet.create({
+  blank: { flex: 1, backgroundColor: colors.dark },
+  caption: { gap: 6 },
+  progress: { height: 4, backgroundColor: colors.body },
+  heading: { gap: 2, paddingTop: space.sm, paddingHorizontal: space.sm },
+  title: { color: colors.onDark },
+  detail: { fontSize: 14, color: colors.chipBorder },
+  redo: { fontWeight: '700', color: bannerTones.warning.border },
+});
+
+export default CaptureScreen;

@@ -1,0 +1,117 @@
+import { groupByRoom, itemsBlockingFinish, itemsToRedo } from '@rental-checklist/core';
+import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import ActionButton from '../../components/common/ActionButton';
+import Page from '../../components/common/Page';
+import FinishBar from '../../components/run/FinishBar';
+import RoomTabs from '../../components/run/RoomTabs';
+import RunDetails from '../../components/run/RunDetails';
+import RunHeader from '../../components/run/RunHeader';
+import RunItemList from '../../components/run/RunItemList';
+import RunNotice from '../../components/run/RunNotice';
+import { canStart, canWorkOn } from '../../components/run/runState';
+import RunUnavailable from '../../components/run/RunUnavailable';
+import { useRun } from '../../components/run/useRun';
+import { useStart } from '../../components/run/useStart';
+import { useAccount } from '../../store/hooks';
+import { layout } from '../../theme';
+
+const firstOpenRoomId = (items) =>
+  (itemsBlockingFinish(items)[0] ?? items.find((item) => item.status === 'pending') ?? items[0])
+    ?.roomIdSnapshot;
+
+const RunView = ({ run, member, chosenRoomId, navigation }) => {
+  const { t } = useTranslation();
+  const { turnover, items, photos, property } = run;
+  const { id: turnoverId, propertyNameSnapshot: title } = turnover;
+  const start = useStart(member, turnover);
+  const editable = canWorkOn(member, turnover);
+  const working = editable || canStart(member, turnover);
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  // Fixed on arrival, so that ticking a room's last item does not swap the list under the finger.
+  const [openRoomId] = useState(() => firstOpenRoomId(items));
+  const rooms = groupByRoom(items);
+  const room = rooms.find(({ id }) => id === (chosenRoomId ?? openRoomId)) ?? rooms[0];
+  const toRedo = itemsToRedo(turnover, items);
+  const redo = toRedo.length > 0;
+  const nextRoom = !redo && rooms[rooms.indexOf(room) + 1];
+  const chooseRoom = (roomId) => navigation.setParams({ roomId });
+  const shoot = useCallback(
+    (item) => navigation.navigate('Capture', { turnoverId, turnoverItemId: item.id }),
+    [navigation, turnoverId],
+  );
+
+  const mainAction = () => {
+    if (editable) return <FinishBar {...{ turnover, items }} roomId={room?.id} onShoot={shoot} />;
+    if (start.offered) {
+      const label = start.lowStorage ? t('run.lowStorage.startAnyway') : t('run.start');
+      return <ActionButton title={label} onPress={start.start} />;
+    }
+    if (working) return null;
+    if (turnover.state === 'approved') {
+      const openEvidence = () => navigation.replace('Evidence', { turnoverId });
+      return <ActionButton title={t('run.approved.evidence')} onPress={openEvidence} />;
+    }
+    return <ActionButton title={t('run.leave')} onPress={() => navigation.popToTop()} />;
+  };
+
+  return (
+    <Page scroll={false} footer={mainAction()}>
+      <RunHeader {...{ turnover, items, working }}>
+        {!redo && room && <RoomTabs rooms={rooms} roomId={room.id} onChoose={chooseRoom} />}
+      </RunHeader>
+      <RunItemList
+        // A new room or a new notice starts at the top.
+        key={`${redo || room?.id} ${editable}`}
+        {...{ run, member, editable, redo }}
+        items={redo ? toRedo : room?.items}
+        onShoot={shoot}
+        header={
+          <View style={layout.stack}>
+            <RunNotice
+              {...{ member, turnover, photos }}
+              redoCount={toRedo.length}
+              lowStorage={start.lowStorage}
+            />
+            {working && <RunDetails {...{ turnover, property }} />}
+          </View>
+        }
+        footer={
+          nextRoom ? (
+            <ActionButton
+              variant="outline"
+              title={t('run.nextRoom', { name: nextRoom.name })}
+              onPress={() => chooseRoom(nextRoom.id)}
+            />
+          ) : null
+        }
+      />
+    </Page>
+  );
+};
+
+const TurnoverRunScreen = ({ route: { params }, navigation }) => {
+  const { member } = useAccount();
+  const query = useRun(params.turnoverId);
+  const shownId = query.data?.turnover.id;
+  const [seenId, setSeenId] = useState(null);
+  useEffect(() => {
+    if (shownId) setSeenId(shownId);
+  }, [shownId]);
+
+  if (!query.data || query.error) {
+    return <RunUnavailable query={query} wasHere={seenId === params.turnoverId} />;
+  }
+  return (
+    <RunView
+      key={shownId}
+      run={query.data}
+      chosenRoomId={params.roomId}
+      {...{ member, navigation }}
+    />
+  );
+};
+
+export default TurnoverRunScreen;
