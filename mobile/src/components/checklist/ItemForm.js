@@ -1,0 +1,134 @@
+import { useNavigation } from '@react-navigation/native';
+import { fields } from '@rental-checklist/core';
+import { useRef, useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import * as z from 'zod';
+import { newId, performWithPhotos } from '../../store/actions';
+import { showSuccess } from '../../utils/errorText';
+import { changedValues, useCheckedForm, useDiscardGuard } from '../../utils/forms';
+import ActionButton from '../common/ActionButton';
+import FieldFrame from '../common/FieldFrame';
+import FormProblem from '../common/FormProblem';
+import Page from '../common/Page';
+import TextField from '../common/TextField';
+import ToggleRow from '../common/ToggleRow';
+import Fact from '../properties/Fact';
+import { useHeaderTitle } from '../properties/useHeaderTitle';
+import PhotoSourceButtons from '../run/PhotoSourceButtons';
+import DraftPhoto from './DraftPhoto';
+
+const schema = z.object({
+  title: fields.name,
+  instruction: fields.instruction,
+  photoRequired: z.boolean(),
+});
+
+const BLANK = { title: '', instruction: null, photoRequired: true };
+
+// The item has to exist before its photo, and the photo before the link to it.
+const saveItem = (id, changes, photo, linkedPhotoId) => {
+  const referencePhotoId = photo?.id ?? null;
+  return performWithPhotos({
+    before: [['item.save', { id, ...changes }]],
+    photos: photo?.prepared ? [{ ...photo, target: { itemId: id } }] : [],
+    after: referencePhotoId === linkedPhotoId ? [] : [['item.save', { id, referencePhotoId }]],
+  });
+};
+
+/** Edits `item`, or adds items to the end of `room`, which is at `sortOrder`. */
+const ItemForm = ({ room, item, sortOrder }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [original] = useState(() => (item ? schema.parse(item) : BLANK));
+  const [linkedPhotoId] = useState(item?.referencePhotoId ?? null);
+  const [photo, setPhoto] = useState(linkedPhotoId && { id: linkedPhotoId });
+  const addingAnother = useRef(false);
+  useHeaderTitle(room.name);
+
+  const save = async (values) => {
+    const changes = item
+      ? changedValues(values, original)
+      : { ...values, roomId: room.id, sortOrder };
+    await saveItem(item?.id ?? newId(), changes, photo, linkedPhotoId);
+    if (addingAnother.current) {
+      showSuccess(t('checklist.added', { name: values.title }));
+      setPhoto(null);
+      form.reset(BLANK, { keepFieldsRef: true });
+      form.setFocus('title');
+    } else {
+      allowLeaving();
+      navigation.goBack();
+    }
+  };
+  const form = useCheckedForm({ schema, defaultValues: original, onSubmit: save });
+  const photoChanged = (photo?.id ?? null) !== linkedPhotoId;
+  const allowLeaving = useDiscardGuard(form.formState.isDirty || photoChanged);
+  const submit = (another) => () => {
+    addingAnother.current = another;
+    return form.submit();
+  };
+
+  const footer = (
+    <>
+      <FormProblem form={form} />
+      {!item && (
+        <ActionButton
+          small
+          variant="outline"
+          title={t('checklist.saveAndAdd')}
+          onPress={submit(true)}
+        />
+      )}
+      <ActionButton title={t('common.save')} onPress={submit(false)} />
+    </>
+  );
+  return (
+    <Page footer={footer}>
+      <TextField
+        control={form.control}
+        name="title"
+        label={t('checklist.title')}
+        autoFocus={!item}
+        blurOnSubmit={false}
+        onSubmitEditing={submit(!item)}
+      />
+      <TextField
+        control={form.control}
+        name="instruction"
+        label={t('checklist.instruction')}
+        hint={t('checklist.instructionHint')}
+        multiline
+      />
+      <FieldFrame label={t('checklist.reference')} hint={!photo && t('checklist.referenceHint')}>
+        {photo && (
+          <DraftPhoto
+            photo={photo}
+            label={t('checklist.reference')}
+            onRemove={() => setPhoto(null)}
+            style={styles.photo}
+          />
+        )}
+        <PhotoSourceButtons onPhoto={(taken) => setPhoto({ ...taken, id: newId() })} />
+      </FieldFrame>
+      <Controller
+        control={form.control}
+        name="photoRequired"
+        render={({ field }) => (
+          <ToggleRow
+            label={t('checklist.photoRequired')}
+            hint={t('checklist.photoRequiredHint')}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      {item && <Fact icon="information-circle-outline">{t('checklist.futureOnly')}</Fact>}
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({ photo: { width: '100%', maxWidth: 240 } });
+
+export default ItemForm;

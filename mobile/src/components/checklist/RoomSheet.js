@@ -1,0 +1,42 @@
+import { fields } from '@rental-checklist/core';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { confirmDiscard, useCheckedForm } from '../../utils/forms';
+import ActionButton from '../common/ActionButton';
+import FormProblem from '../common/FormProblem';
+import Sheet from '../common/Sheet';
+import TextField from '../common/TextField';
+
+const schema = z.object({ name: fields.name });
+
+/** Asks for a room's name. */
+const RoomSheet = ({ title, name = '', onSave, onClose }) => {
+  const { t } = useTranslation();
+  const form = useCheckedForm({
+    schema,
+    defaultValues: { name },
+    onSubmit: async (values) => {
+      await onSave(values);
+      onClose();
+    },
+  });
+  const { isDirty } = form.formState;
+  const close = async () => {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  };
+  return (
+    <Sheet title={title} onClose={close}>
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('checklist.roomName')}
+        autoFocus
+        onSubmitEditing={form.submit}
+      />
+      <FormProblem form={form} />
+      <ActionButton title={t('common.save')} onPress={form.submit} />
+    </Sheet>
+  );
+};
+
+export default RoomSheet;

@@ -1,0 +1,20 @@
+import { FlatList } from 'react-native';
+import { layout } from '../../theme';
+import QueryView from '../common/QueryView';
+
+/** A page that is the list of a `usePagedQuery`. `header` stays while it loads or fails. */
+const PagedList = ({ query, header, empty, ...props }) => (
+  <FlatList
+    tabIndex={0}
+    data={query.error ? [] : query.data?.rows}
+    keyExtractor={(row) => row.id}
+    onEndReached={query.showMore}
+    onEndReachedThreshold={0.5}
+    contentContainerStyle={layout.column}
+    ListHeaderComponent={header}
+    ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
+    {...props}
+  />
+);
+
+export default PagedList;

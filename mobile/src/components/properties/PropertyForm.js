@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { fields, LIMITS } from '@rental-checklist/core';
+import zoneNames from '@vvo/tzdb/time-zones-names.json';
+import { getCalendars } from 'expo-localization';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { newId, perform } from '../../store/actions';
+import { layout } from '../../theme';
+import { changedValues, useCheckedForm, useDiscardGuard } from '../../utils/forms';
+import ActionButton from '../common/ActionButton';
+import AppText from '../common/AppText';
+import { confirm } from '../common/confirm';
+import DropdownField from '../common/DropdownField';
+import FormProblem from '../common/FormProblem';
+import Page from '../common/Page';
+import TextField from '../common/TextField';
+
+const schema = z.object({
+  name: fields.name,
+  addressNote: fields.addressNote,
+  timezone: fields.timezone,
+});
+
+// A device may name its zone by an alias that the list lacks, such as Asia/Calcutta.
+const zoneOptions = (current) =>
+  [...new Set([...zoneNames, current])]
+    .sort()
+    .map((zone) => ({ value: zone, label: zone.replaceAll('_', ' ') }));
+
+const PropertyForm = ({ property, beingCleaned }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [original] = useState(() => ({
+    name: property?.name ?? '',
+    addressNote: property?.addressNote ?? null,
+    timezone: property?.timezone ?? getCalendars()[0].timeZone ?? 'UTC',
+  }));
+  const zones = useMemo(() => zoneOptions(original.timezone), [original]);
+
+  const save = async (values) => {
+    const id = property?.id ?? newId();
+    await perform('property.save', {
+      id,
+      ...(property ? changedValues(values, original) : values),
+    });
+    allowLeaving();
+    if (property) navigation.goBack();
+    else navigation.replace('Property', { propertyId: id });
+  };
+  const form = useCheckedForm({ schema, defaultValues: original, onSubmit: save });
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+
+  const remove = async () => {
+    const agreed = await confirm({
+      title: t('properties.deleteTitle', { name: property.name }),
+      message: t('properties.deleteHint', LIMITS),
+      confirmLabel: t('common.delete'),
+      danger: true,
+    });
+    if (!agreed) return;
+    await perform('property.delete', { id: property.id });
+    allowLeaving();
+    navigation.popToTop();
+  };
+
+  const footer = (
+    <>
+      <FormProblem form={form} />
+      <ActionButton title={t('common.save')} onPress={form.submit} />
+    </>
+  );
+  return (
+    <Page footer={footer}>
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('properties.name')}
+        autoFocus={!property}
+        onSubmitEditing={form.submit}
+      />
+      <TextField
+        control={form.control}
+        name="addressNote"
+        label={t('properties.addressNote')}
+        hint={t('properties.addressNoteHint')}
+        multiline
+      />
+      <DropdownField
+        control={form.control}
+        name="timezone"
+        label={t('properties.timezone')}
+        hint={t('properties.timezoneHint')}
+        options={zones}
+      />
+      {property && (
+        <ActionButton
+          variant="dangerText"
+          icon="trash-outline"
+          title={t('properties.delete')}
+          disabled={beingCleaned}
+          onPress={remove}
+        />
+      )}
+      {beingCleaned && (
+        <AppText variant="meta" style={layout.centred}>
+          {t('properties.deleteBlocked')}
+        </AppText>
+      )}
+    </Page>
+  );
+};
+
+export default PropertyForm;

@@ -1,0 +1,85 @@
+import { isHost, TURNOVER_STATES } from '@rental-checklist/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { historyQuery } from '../../queries/turnovers';
+import { usePagedQuery } from '../../queries/usePagedQuery';
+import { useAccount, useSyncStatus } from '../../store/hooks';
+import { layout } from '../../theme';
+import AppText from '../common/AppText';
+import Banner from '../common/Banner';
+import Dropdown from '../common/Dropdown';
+import EmptyState from '../common/EmptyState';
+import Page from '../common/Page';
+import { describeDeletion, restoreProperty } from './deletion';
+import Fact from './Fact';
+import PagedList from './PagedList';
+import StartTurnoverButton from './StartTurnoverButton';
+import TurnoverRow from './TurnoverRow';
+
+const PAGE_SIZE = 20;
+
+const renderTurnover = ({ item }) => <TurnoverRow turnover={item} />;
+
+const HistoryPending = () => {
+  const { t } = useTranslation();
+  const { historyLoaded } = useSyncStatus();
+  return historyLoaded ? null : (
+    <AppText variant="meta" style={layout.centred}>
+      {t('properties.historyPending')}
+    </AppText>
+  );
+};
+
+const TurnoversTab = ({ property }) => {
+  const { t } = useTranslation();
+  const host = isHost(useAccount().member);
+  const { id: propertyId, workspaceId, addressNote, deletedAt, purgedAt } = property;
+  const [state, setState] = useState(null);
+  const query = usePagedQuery(historyQuery, { workspaceId, propertyId, state }, PAGE_SIZE);
+  const canStart = host && !deletedAt;
+
+  const states = [...TURNOVER_STATES, 'cancelled'].map((value) => ({
+    value,
+    label: t(`common.state.${value}`),
+  }));
+  const header = (
+    <View style={layout.stack}>
+      {deletedAt && (
+        <Banner
+          tone="warning"
+          title={t('properties.deleted')}
+          message={host && describeDeletion(property)}
+          actionLabel={host && !purgedAt && t('common.restore')}
+          onAction={() => restoreProperty(property)}
+        />
+      )}
+      {addressNote && <Fact icon="location-outline">{addressNote}</Fact>}
+      <Dropdown
+        label={t('properties.state')}
+        options={[{ value: null, label: t('common.all') }, ...states]}
+        value={state}
+        onChange={setState}
+      />
+    </View>
+  );
+  const empty = (
+    <EmptyState
+      icon="calendar-outline"
+      title={state ? t('properties.noTurnoversInState') : t('properties.noTurnovers')}
+      message={canStart && !state && t('properties.noTurnoversHint')}
+    />
+  );
+
+  return (
+    <Page scroll={false} footer={canStart && <StartTurnoverButton propertyId={propertyId} />}>
+      <PagedList
+        {...{ query, header, empty }}
+        renderItem={renderTurnover}
+        ListFooterComponent={HistoryPending}
+      />
+    </Page>
+  );
+};
+
+export default TurnoversTab;

@@ -1,0 +1,71 @@
+import { canEditIssue, ISSUE_STATUSES, PRIORITIES } from '@rental-checklist/core';
+import { getInWorkspace } from './getInWorkspace';
+import { readLiveProperties } from './liveProperties';
+
+export const UNRESOLVED = ISSUE_STATUSES.filter((status) => status !== 'resolved');
+
+const STATUS_GROUPS = { unresolved: UNRESOLVED, all: ISSUE_STATUSES };
+
+// The list runs from the most urgent unresolved issues to the resolved ones. Each stretch of it is
+// read by itself, newest first, so that an index finds a page without sorting every issue.
+const stretchesOf = ({ status, priority }) => {
+  const statuses = STATUS_GROUPS[status] ?? [status];
+  const priorities = priority ? [priority] : [...PRIORITIES].reverse();
+  const unresolved = statuses.filter((one) => UNRESOLVED.includes(one));
+  return [
+    ...priorities.map((one) => ({ status: unresolved, priority: one })),
+    { status: statuses.filter((one) => one === 'resolved'), priority: priorities },
+  ].filter((stretch) => stretch.status.length > 0);
+};
+
+const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
+
+/** `status` is an issue's, `unresolved` or `all`. `propertyId` and `priority` may be null. */
+export const issueListQuery = async (db, { workspaceId, propertyId, limit, ...filter }) => {
+  const properties = await db.find('properties', { where: { workspaceId } });
+  const deletedIds = properties.filter(({ deletedAt }) => deletedAt).map(({ id }) => id);
+  const place = propertyId ? { propertyId } : { workspaceId, propertyId: { not: deletedIds } };
+
+  const issues = [];
+  for (const stretch of stretchesOf(filter)) {
+    if (issues.length === limit) break;
+    const page = { orderBy: 'createdAt desc', limit: limit - issues.length };
+    issues.push(...(await db.find('issues', { where: { ...place, ...stretch }, ...page })));
+  }
+
+  const itemIds = issues.map((issue) => issue.turnoverItemId).filter(Boolean);
+  const items = byId(await db.find('turnoverItems', { where: { id: itemIds } }));
+  const members = byId(await db.find('members', { where: { workspaceId } }));
+  const places = byId(properties);
+  const rows = issues.map((issue) => ({
+    ...issue,
+    propertyName: places.get(issue.propertyId)?.name ?? issue.propertyNameSnapshot,
+    assignee: members.get(issue.assigneeId),
+    coverId: issue.photoIds[0] ?? items.get(issue.turnoverItemId)?.photoId,
+  }));
+  return { rows };
+};
+
+export const propertyChoicesQuery = (db, { workspaceId }) => readLiveProperties(db, workspaceId);
+
+/** An issue with what it is about, or what a new one would be about. */
+export const issueQuery = async (db, { member, issueId, ...about }) => {
+  const { workspaceId } = member;
+  const get = (table, id) => getInWorkspace(db, table, id, workspaceId);
+  const issue = await get('issues', issueId);
+  if (issueId && !issue) return null;
+
+  const { propertyId, turnoverId, turnoverItemId } = issue ?? about;
+  const item = await get('turnoverItems', turnoverItemId);
+  const turnover = await get('turnovers', item?.turnoverId ?? turnoverId);
+  const property = await get('properties', turnover?.propertyId ?? propertyId);
+  return {
+    issue,
+    item,
+    turnover,
+    property,
+    editable: !issue || canEditIssue(member, issue, turnover),
+    members: await db.find('members', { where: { workspaceId } }),
+    propertyChoices: issue || property ? [] : await readLiveProperties(db, workspaceId),
+  };
+};

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import BuilderList from '../../components/checklist/BuilderList';
+import OptionsSheet from '../../components/checklist/OptionsSheet';
+import RoomSheet from '../../components/checklist/RoomSheet';
+import ActionButton from '../../components/common/ActionButton';
+import EmptyState from '../../components/common/EmptyState';
+import Page from '../../components/common/Page';
+import Fact from '../../components/properties/Fact';
+import QueryPage from '../../components/properties/QueryPage';
+import { checklistQuery, nextSortOrder } from '../../queries/checklist';
+import { newId, perform } from '../../store/actions';
+import { useAccount, useLocalQuery } from '../../store/hooks';
+import { space } from '../../theme';
+
+const Builder = ({ propertyId, rooms }) => {
+  const { t } = useTranslation();
+  const [openRoomId, setOpenRoomId] = useState(rooms[0]?.id);
+  const [adding, setAdding] = useState(false);
+  const [options, setOptions] = useState(null);
+  const openItems = rooms.find(({ id }) => id === openRoomId)?.items ?? [];
+
+  const addRoom = async ({ name }) => {
+    const id = newId();
+    await perform('room.save', { id, propertyId, name, sortOrder: nextSortOrder(rooms) });
+    setOpenRoomId(id);
+  };
+
+  const footer = (
+    <ActionButton icon="add" title={t('checklist.addRoom')} onPress={() => setAdding(true)} />
+  );
+  return (
+    <Page scroll={false} footer={footer}>
+      <BuilderList
+        {...{ rooms, openRoomId }}
+        onOpenRoom={setOpenRoomId}
+        onOptions={setOptions}
+        ListHeaderComponentStyle={styles.notice}
+        ListHeaderComponent={
+          <Fact icon="information-circle-outline">{t('checklist.futureOnly')}</Fact>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="bed-outline"
+            title={t('checklist.noRooms')}
+            message={t('checklist.noRoomsHint')}
+          />
+        }
+      />
+      {adding && (
+        <RoomSheet
+          title={t('checklist.newRoom')}
+          onSave={addRoom}
+          onClose={() => setAdding(false)}
+        />
+      )}
+      {options && (
+        <OptionsSheet
+          {...options}
+          siblings={options.kind === 'room' ? rooms : openItems}
+          onClose={() => setOptions(null)}
+        />
+      )}
+    </Page>
+  );
+};
+
+const ChecklistBuilderScreen = ({ route }) => {
+  const { workspace } = useAccount();
+  const { propertyId } = route.params;
+  const query = useLocalQuery(checklistQuery, { workspaceId: workspace.id, propertyId });
+  return <QueryPage query={query}>{(rooms) => <Builder {...{ propertyId, rooms }} />}</QueryPage>;
+};
+
+const styles = StyleSheet.create({ notice: { marginBottom: space.md } });
+
+export default ChecklistBuilderScreen;

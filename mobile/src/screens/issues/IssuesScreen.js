@@ -1,0 +1,5 @@
+import IssueList from '../../components/issues/IssueList';
+
+const IssuesScreen = () => <IssueList />;
+
+export default IssuesScreen;
