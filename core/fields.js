@@ -64,7 +64,10 @@ export const fields = {
     .string('email_format')
     .overwrite((value) => tidyLine(value).toLowerCase())
     .refine(
-      (value) => emailAddress.safeParse(value).success && /@.+\..+$/.test(value),
+      (value) =>
+        value.length <= LIMITS.emailMax &&
+        emailAddress.safeParse(value).success &&
+        /@.+\..+$/.test(value),
       'email_format',
     ),
   newPassword: sized(

@@ -11,6 +11,7 @@ export const LIMITS = {
   noteMax: 2000,
   naReasonMin: 3,
   naReasonMax: 200,
+  emailMax: 254,
   passwordMin: 8,
   passwordMax: 200,
   issuePhotos: 5,

@@ -1,9 +1,11 @@
 import { canSeeIssue, isActive, isAssigned, isHost } from './roles.js';
 import { TABLE_NAMES } from './tables.js';
 
+const withoutClocks = ({ fieldClocks, ...shown }) => shown;
+
 /** A row as `viewer`, a member of its workspace, receives it. */
 export const presentRow = (table, row, viewer) => {
-  const { fieldClocks, ...shown } = row;
+  const shown = row.fieldClocks ? withoutClocks(row) : row;
   if (table === 'workspaces' && !isActive(viewer)) {
     return { ...shown, ownerId: null, createdAt: null };
   }

@@ -29,6 +29,7 @@ export const requests = {
       .default(0),
   }),
   upload: z.object({ id, capturedAt: time, resent: z.stringbool().default(false) }),
+  photo: z.object({ size: z.enum(['full', 'thumb']).default('full') }),
 };
 
 const serverTime = z.iso.datetime();
@@ -39,6 +40,7 @@ const isRowList = (rows) => rows.every((row) => typeof row?.id === 'string');
 
 export const replies = {
   refusal: z.object({ error }),
+  done: z.object({}),
   session: z.object({
     token: z.string().min(1),
     user: z.object({ id: z.string(), email: z.string(), displayName: z.string() }),

@@ -1,0 +1,46 @@
+import { sql } from 'kysely';
+import { ensure, LIMITS, MINUTE_MS } from '#core';
+import { digest } from './secrets.js';
+
+// A subject is stored as a hash, so the table names no account and no address.
+const limit = (kind, name, max) => ({ subject: digest(`${kind}:${name}`), max });
+
+export const passwordLimit = (email) => limit('password', email, LIMITS.attemptsPerSecret);
+export const resetLimit = (email) => limit('reset', email, LIMITS.attemptsPerSecret);
+export const inviteLimit = (memberId) => limit('invite', memberId, LIMITS.attemptsPerSecret);
+export const addressLimit = (ip) => limit('address', ip, LIMITS.attemptsPerAddress);
+
+export const subjectsOf = (limits) => limits.map(({ subject }) => subject);
+
+export const hasAttemptsLeft = async (db, limits, now) => {
+  const counts = await db
+    .selectFrom('attempts')
+    .select(['subject', 'failures'])
+    .where('subject', 'in', subjectsOf(limits))
+    .where('expiresAt', '>', new Date(now).toISOString())
+    .execute();
+  return !limits.some(({ subject, max }) =>
+    counts.some((count) => count.subject === subject && count.failures >= max),
+  );
+};
+
+export const ensureAttemptsLeft = async (db, limits, now) =>
+  ensure(await hasAttemptsLeft(db, limits, now), 'too_many_attempts');
+
+export const countFailure = (db, limits, now) => {
+  const expiresAt = new Date(now + LIMITS.attemptWindowMinutes * MINUTE_MS).toISOString();
+  const running = sql`"attempts"."expiresAt" > ${new Date(now).toISOString()}`;
+  return db
+    .insertInto('attempts')
+    .values(limits.map(({ subject }) => ({ subject, expiresAt, failures: 1 })))
+    .onConflict((conflict) =>
+      conflict.column('subject').doUpdateSet({
+        failures: sql`case when ${running} then "attempts"."failures" + 1 else 1 end`,
+        expiresAt: sql`case when ${running} then "attempts"."expiresAt" else ${expiresAt} end`,
+      }),
+    )
+    .execute();
+};
+
+export const forgetFailures = (db, limits) =>
+  db.deleteFrom('attempts').where('subject', 'in', subjectsOf(limits)).execute();

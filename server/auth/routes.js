@@ -1,0 +1,35 @@
+import { replies, requests } from '#core';
+import { changePassword, resetPassword, signIn, signOut, signUp } from './accounts.js';
+import { deleteAccount } from './deleteAccount.js';
+
+const authRoutes = async (app) => {
+  const open = (summary, body) => ({
+    schema: { summary, body, response: { 200: replies.session } },
+  });
+  const signedIn = (summary, body) => ({
+    onRequest: app.authenticate,
+    schema: { summary, ...(body && { body }), response: { 200: replies.done } },
+  });
+  const run = (action) => (request) => action(app, request);
+
+  app.post('/auth/signup', open('Create an account', requests.signUp), run(signUp));
+  app.post('/auth/signin', open('Sign in', requests.signIn), run(signIn));
+  app.post(
+    '/auth/reset',
+    open("Set a new password with the operator's code", requests.resetPassword),
+    run(resetPassword),
+  );
+  app.post('/auth/signout', signedIn('Revoke this token'), run(signOut));
+  app.post(
+    '/auth/password',
+    signedIn('Change the password and revoke the other tokens', requests.changePassword),
+    run(changePassword),
+  );
+  app.delete(
+    '/account',
+    signedIn('Delete the account and anonymise its work', requests.deleteAccount),
+    run(deleteAccount),
+  );
+};
+
+export default authRoutes;

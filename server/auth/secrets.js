@@ -1,0 +1,9 @@
+import { createHash, randomInt } from 'node:crypto';
+
+// No 0, O, 1, I or L: people read these codes out and type them.
+const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+
+export const newCode = (length) =>
+  Array.from({ length }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
+
+export const digest = (text) => createHash('sha256').update(text).digest('hex');

@@ -1,0 +1,66 @@
+import { PostgresAdapter, sql } from 'kysely';
+
+// The few things that SQLite and PostgreSQL spell differently.
+
+export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
+
+/** A list of strings as a table with one column, `value`. One parameter, whatever its length. */
+export const listTable = (db, values) =>
+  isPostgres(db)
+    ? sql`(select unnest(${values}::text[]) as value)`
+    : sql`json_each(${JSON.stringify(values)})`;
+
+export const oneOf = (db, column, values) =>
+  isPostgres(db)
+    ? sql`${sql.ref(column)} = any(${values}::text[])`
+    : sql`${sql.ref(column)} in (select value from ${listTable(db, values)})`;
+
+export const quoteName = (name) => `"${name}"`;
+
+/** A query that yields `rows` with the given columns of `table`, from one parameter. */
+export const selectGiven = (db, table, columns, rows) => {
+  if (isPostgres(db)) {
+    const given = sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})`;
+    return sql`select ${sql.raw(columns.map(quoteName).join())} from ${given}`;
+  }
+  const tuples = rows.map((row) => columns.map((column) => row[column]));
+  const picks = columns.map((column, index) => `value ->> ${index} as ${quoteName(column)}`);
+  return sql`select ${sql.raw(picks.join())} from jsonb_each(${JSON.stringify(tuples)})`;
+};
+
+/**
+ * Holds `keys` until the transaction ends, across processes. SQLite has one writer at a time, so
+ * there any write, even of nothing, takes the only lock.
+ */
+export const lock = (trx, keys) =>
+  (isPostgres(trx)
+    ? sql`select pg_advisory_xact_lock(hashtextextended(value, 0))
+          from ${listTable(trx, [...new Set(keys)].sort())} as keys`
+    : sql`delete from "meta" where false`
+  ).execute(trx);
+
+const LOST_A_RACE = ['23505', '40P01'];
+const TRIES = 3;
+
+/** Runs `work(trx)` holding `keys`. It is run again if it collides with another transaction. */
+export const writeLocked = async (db, keys, work) => {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await db.transaction().execute(async (trx) => {
+        await lock(trx, keys);
+        return work(trx);
+      });
+    } catch (error) {
+      if (attempt === TRIES || !LOST_A_RACE.includes(error.code)) throw error;
+    }
+  }
+};
+
+/** Runs `work(trx)` on one unchanging state of the database. */
+export const readSnapshot = (db, work) =>
+  db.transaction().setIsolationLevel('repeatable read').execute(work);
+
+/** Drops the old copies of deleted rows that SQLite's write-ahead log still holds. */
+export const flushDeleted = async (db) => {
+  if (!isPostgres(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
+};

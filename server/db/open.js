@@ -1,0 +1,82 @@
+import { closeSync, mkdirSync, openSync } from 'node:fs';
+import { join } from 'node:path';
+import Database from 'better-sqlite3';
+import { Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
+import pg from 'pg';
+import * as tables from './migrations/001-tables.js';
+import * as immutability from './migrations/002-immutability.js';
+
+const MIGRATIONS = { '001-tables': tables, '002-immutability': immutability };
+
+const CACHED_STATEMENTS = 500;
+
+// Kysely prepares every query anew, which costs more than running most of ours.
+const cacheStatements = (database) => {
+  const prepare = database.prepare.bind(database);
+  const statements = new Map();
+  database.prepare = (text) => {
+    if (!statements.has(text)) {
+      if (statements.size === CACHED_STATEMENTS) statements.clear();
+      statements.set(text, prepare(text));
+    }
+    return statements.get(text);
+  };
+};
+
+// Kysely would migrate SQLite outside a transaction, and a kill would leave half a schema.
+class AtomicSqliteDialect extends SqliteDialect {
+  createAdapter() {
+    return Object.defineProperty(super.createAdapter(), 'supportsTransactionalDdl', {
+      value: true,
+    });
+  }
+}
+
+const privateFile = (dataDir) => {
+  const file = join(dataDir, 'database.sqlite');
+  closeSync(openSync(file, 'a', 0o600));
+  return file;
+};
+
+const sqliteDialect = (file) => {
+  const database = new Database(file);
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  database.pragma('secure_delete = ON');
+  // Without this, REPLACE would delete a sealed row behind the triggers' back.
+  database.pragma('recursive_triggers = ON');
+  cacheStatements(database);
+  return new AtomicSqliteDialect({ database });
+};
+
+const postgresDialect = (connectionString) => {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({ connectionString, types, options: '-c jit=off' });
+  // A lost connection fails the query that needs it, and the pool opens another.
+  const ignore = () => {};
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return new PostgresDialect({ pool });
+};
+
+const migrate = async (db) => {
+  const provider = { getMigrations: async () => MIGRATIONS };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+};
+
+/** PostgreSQL if `databaseUrl` is given, or else SQLite in `dataDir`. Migrated and ready. */
+export const openDatabase = async ({ dataDir, databaseUrl, inMemory = false }) => {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const dialect = databaseUrl
+    ? postgresDialect(databaseUrl)
+    : sqliteDialect(inMemory ? ':memory:' : privateFile(dataDir));
+  const db = new Kysely({ dialect });
+  try {
+    await migrate(db);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return db;
+};

@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import pLimit from 'p-limit';
+import sharp from 'sharp';
+import { Refusal } from '#core';
+
+const LONG_EDGE = 560;
+const QUALITY = 65;
+const AT_ONCE = 2;
+
+// Each file is read once, so libvips' cache would only hold memory and open files.
+sharp.cache(false);
+
+const shrink = (path) =>
+  sharp(path, { autoOrient: true, failOn: 'none' })
+    .resize(LONG_EDGE, LONG_EDGE, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality: QUALITY })
+    .toBuffer()
+    .catch(() => {
+      throw new Refusal('photo_damaged');
+    });
+
+/** Small copies of photos, made when first asked for. The folder is a cache and can be emptied. */
+export const createPreviews = ({ dataDir, photoStore, log }) => {
+  const pathOf = (storagePath) => join(dataDir, 'previews', storagePath);
+  const queue = pLimit(AT_ONCE);
+  const inProgress = new Map();
+
+  const save = async (path, bytes) => {
+    const draft = `${path}.${randomUUID()}`;
+    try {
+      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+      await writeFile(draft, bytes, { flush: true });
+      await rename(draft, path);
+    } catch (err) {
+      log.warn({ err }, 'could not cache a preview');
+      await rm(draft, { force: true }).catch(() => {});
+    }
+  };
+
+  const make = async (storagePath) => {
+    const bytes = await queue(() => shrink(photoStore.pathOf(storagePath)));
+    await save(pathOf(storagePath), bytes);
+    return bytes;
+  };
+
+  const makeOnce = (storagePath) => {
+    if (!inProgress.has(storagePath)) {
+      inProgress.set(
+        storagePath,
+        make(storagePath).finally(() => inProgress.delete(storagePath)),
+      );
+    }
+    return inProgress.get(storagePath);
+  };
+
+  return {
+    read: (storagePath) => readFile(pathOf(storagePath)).catch(() => makeOnce(storagePath)),
+    erase: (storagePath) => rm(pathOf(storagePath), { recursive: true, force: true }),
+  };
+};

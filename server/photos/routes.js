@@ -1,0 +1,70 @@
+import { open } from 'node:fs/promises';
+import multipart from '@fastify/multipart';
+import * as z from 'zod';
+import { ensure, fields, Refusal, replies, requests } from '#core';
+import { readRows } from '../db/rows.js';
+import { canSeePhoto } from './access.js';
+import { answerUpload, FORM_LIMITS } from './upload.js';
+
+const FOR_A_YEAR = 'private, max-age=31536000, immutable';
+
+const openOriginal = async (app, { storagePath }) => {
+  const handle = await open(app.photoStore.pathOf(storagePath)).catch((error) => {
+    throw error.code === 'ENOENT' ? new Refusal('photo_damaged') : error;
+  });
+  return { length: (await handle.stat()).size, body: handle.createReadStream() };
+};
+
+const openPreview = async (app, { storagePath }) => {
+  const body = await app.previews.read(storagePath);
+  return { length: body.length, body };
+};
+
+const sendPhoto = async (app, { user, params, query: { size }, headers }, reply) => {
+  const [photo] = await readRows(app.db, 'photos', 'id', [params.id]);
+  ensure(photo && (await canSeePhoto(app.db, user, photo)), 'not_found');
+  ensure(photo.uploadedAt, 'photo_not_arrived');
+
+  const etag = `"${photo.sha256}-${size}"`;
+  // `Vary` keeps a browser from answering one account with what another fetched.
+  const caching = { etag, 'cache-control': FOR_A_YEAR, vary: 'Authorization' };
+  if (headers['if-none-match'] === etag) return reply.code(304).headers(caching).send();
+  const { length, body } = await (size === 'thumb' ? openPreview : openOriginal)(app, photo);
+  return reply
+    .headers({ ...caching, 'content-length': length })
+    .type('image/jpeg')
+    .send(body);
+};
+
+const photoRoutes = async (app) => {
+  await app.register(multipart, { limits: FORM_LIMITS });
+
+  app.post(
+    '/photos',
+    {
+      onRequest: app.authenticate,
+      config: { form: requests.upload.extend({ file: z.file() }) },
+      schema: {
+        summary: 'Upload the bytes of a recorded photo',
+        consumes: ['multipart/form-data'],
+        response: { 200: replies.upload },
+      },
+    },
+    (request) => answerUpload(app, request),
+  );
+
+  app.get(
+    '/photos/:id',
+    {
+      onRequest: app.authenticate,
+      schema: {
+        summary: "Get a photo's exact bytes, or a preview",
+        params: z.object({ id: fields.id }),
+        querystring: requests.photo,
+      },
+    },
+    (request, reply) => sendPhoto(app, request, reply),
+  );
+};
+
+export default photoRoutes;

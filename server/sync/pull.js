@@ -1,0 +1,95 @@
+import { sql } from 'kysely';
+import { readSnapshot } from '../db/dialect.js';
+import { encodeCursor, openCursor, readCounters } from './cursor.js';
+import { createPage } from './page.js';
+import { grantsBetween, isSameViewer, stepsOf } from './steps.js';
+import { viewOf } from './visibility.js';
+
+// The first page is small, so that the app is usable at once; history follows in large ones.
+export const PAGE_SIZES = { first: 2000, later: 10000 };
+
+const NO_VIEWER = { memberId: null, view: 'none' };
+
+/** For each workspace that the user is in or the cursor names: where the device is, and should be. */
+const readStandings = async (db, user, positions) => {
+  const { rows: members } = await sql`select "id", "workspaceId", "role", "state" from "members"
+    where ("userId" = ${user.id} and "state" = 'active')
+       or ("email" = ${user.email} and "state" = 'invited')`.execute(db);
+  const memberOf = new Map(members.map((member) => [member.workspaceId, member]));
+  const ids = [...new Set([...Object.keys(positions), ...memberOf.keys()])];
+  const counters = await readCounters(db, ids);
+  return ids.map((workspaceId) => {
+    const member = memberOf.get(workspaceId);
+    const viewer = member ? { memberId: member.id, view: viewOf(member) } : NO_VIEWER;
+    const { seq, purgeSeq } = counters.get(workspaceId);
+    return { workspaceId, member, purgeSeq, target: { ...viewer, seq }, ...positions[workspaceId] };
+  });
+};
+
+const isCurrent = ({ held, pass, target }) =>
+  !pass && held?.seq === target.seq && isSameViewer(held, target);
+
+// Purged rows can't be listed any more, and half a pass under another role can't be finished.
+const mustStartOver = ({ held, pass, target, purgeSeq }) =>
+  (held ?? pass)?.seq < purgeSeq || (pass && !isSameViewer(pass, target));
+
+const changedGrantEdges = async (db, held, target) => {
+  const any = (edge) => sql`exists ${grantsBetween(edge, held, target)} as ${sql.ref(edge)}`;
+  return (await sql`select ${any('fromSeq')}, ${any('untilSeq')}`.execute(db)).rows[0];
+};
+
+/** Takes one workspace's pass as far as the page has room for. */
+const advance = async (db, page, standing, { withHistory }) => {
+  const { workspaceId, member, held, pass } = standing;
+  const steps = stepsOf(workspaceId, held, pass);
+  const edges = steps.some((step) => step.edge) && (await changedGrantEdges(db, held, pass));
+  for (; pass.step < steps.length; pass.step += 1) {
+    const step = steps[pass.step];
+    if (page.room === 0 || (step.history && !withHistory)) return;
+    if (step.edge && !edges[step.edge]) continue;
+    pass.after = (await page.add(step, pass.after, member)) ?? 0;
+    if (pass.after) return;
+  }
+  const { memberId, view, seq } = pass;
+  Object.assign(standing, { held: { memberId, view, seq }, pass: undefined });
+};
+
+const fillPage = async (db, page, standings) => {
+  for (const standing of standings.filter((each) => !isCurrent(each))) {
+    if (mustStartOver(standing)) {
+      page.reset(standing.workspaceId);
+      Object.assign(standing, { held: undefined, pass: undefined });
+    }
+    standing.pass ??= { ...standing.target, step: 0, after: 0 };
+  }
+  for (const withHistory of [false, true]) {
+    for (const standing of standings) {
+      if (standing.pass) await advance(db, page, standing, { withHistory });
+    }
+  }
+};
+
+const positionsOf = (standings) =>
+  Object.fromEntries(
+    standings
+      .filter(({ held, pass }) => pass || held.view !== 'none')
+      .map(({ workspaceId, held, pass }) => [workspaceId, { held, pass }]),
+  );
+
+/** The next page for a user's cursor, as `{reply, positions, empty}`. */
+export const readPage = ({ db, pageSizes }, user, since) =>
+  readSnapshot(db, async (trx) => {
+    const { key, positions: earlier, restored } = await openCursor(trx, user.id, since);
+    const page = createPage(trx, since && !restored ? pageSizes.later : pageSizes.first);
+    const standings = await readStandings(trx, user, earlier);
+    await fillPage(trx, page, standings);
+
+    const positions = positionsOf(standings);
+    const more = !standings.every(isCurrent);
+    const cursor = encodeCursor(key, user.id, positions);
+    return {
+      reply: { cursor, more, ...page.contents(), restored },
+      positions,
+      empty: page.isEmpty() && !more && !restored,
+    };
+  });

@@ -1,0 +1,43 @@
+import compress from '@fastify/compress';
+import { replies, requests } from '#core';
+import { answerPush } from './push.js';
+import { answerPull } from './waitingPull.js';
+
+const syncRoutes = async (app) => {
+  // A page of history shrinks several times over even at the fastest level.
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 1, chunkSize: 256 * 1024 },
+    threshold: 16 * 1024,
+    globalDecompression: false,
+  });
+  const stamped = (reply) => ({ serverTime: new Date(app.now()).toISOString(), ...reply });
+
+  app.post(
+    '/sync/push',
+    {
+      onRequest: app.authenticate,
+      schema: {
+        summary: 'Apply a batch of ops',
+        body: requests.push,
+        response: { 200: replies.push },
+      },
+    },
+    async (request) => stamped(await answerPush(app, request)),
+  );
+
+  app.get(
+    '/sync/pull',
+    {
+      onRequest: app.authenticate,
+      schema: {
+        summary: 'Get what changed since a cursor',
+        querystring: requests.pull,
+        response: { 200: replies.pull },
+      },
+    },
+    async (request, reply) => stamped(await answerPull(app, request, reply.raw)),
+  );
+};
+
+export default syncRoutes;

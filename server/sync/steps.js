@@ -1,0 +1,98 @@
+import { sql } from 'kysely';
+import { TABLE_NAMES } from '#core';
+import { visibleAt, visibleSince } from './visibility.js';
+
+/**
+ * A pass takes a device from the state `held` to the state `target` in steps. A step selects rows of
+ * one table to send or, with `removes`, to drop. The same two states always give the same steps.
+ * Conditions are functions, so that a step that is skipped costs nothing.
+ */
+
+const allOf = (...conditions) =>
+  conditions.every(Boolean) ? sql.join(conditions, sql` and `) : null;
+
+const inWorkspace = (workspaceId) => sql`r."workspaceId" = ${workspaceId}`;
+
+const sendStep = (target, table, narrow, traits) => ({
+  table,
+  condition: () => allOf(narrow, visibleSince(table, target)),
+  ...traits,
+});
+
+const removeStep = (held, target, table, narrow, traits) => ({
+  table,
+  removes: true,
+  condition: () =>
+    allOf(narrow, visibleAt(table, held), sql`not (${visibleSince(table, target) ?? sql`false`})`),
+  ...traits,
+});
+
+/** Every way in which rows hang on the turnovers and issues that `targets` selects. */
+const pathsFrom = (targets) => [
+  ['properties', sql`r."id" in (select "propertyId" from "turnovers" where "id" in ${targets})`],
+  ['turnovers', sql`r."id" in ${targets}`],
+  ['turnoverItems', sql`r."turnoverId" in ${targets}`],
+  ['photos', sql`r."turnoverId" in ${targets}`],
+  ['photos', sql`r."issueId" in ${targets}`],
+  [
+    'photos',
+    sql`r."id" in (select "referencePhotoIdSnapshot" from "turnoverItems"
+      where "turnoverId" in ${targets})`,
+  ],
+  ['issues', sql`r."turnoverId" in ${targets}`],
+  ['issues', sql`r."id" in ${targets}`],
+  ['events', sql`r."turnoverId" in ${targets}`],
+];
+
+/** The grants whose `edge`, fromSeq or untilSeq, lies between the two states. */
+export const grantsBetween = (edge, held, target) =>
+  sql`(select "targetId" from "grants" where "holderId" = ${held.memberId}
+    and ${sql.ref(edge)} > ${held.seq} and ${sql.ref(edge)} <= ${target.seq})`;
+
+const changeSteps = (workspaceId, held, target) => {
+  const own = inWorkspace(workspaceId);
+  const changed = TABLE_NAMES.map((table) => sendStep(target, table, own, { above: held.seq }));
+  if (target.view !== 'assigned') return changed;
+  const lost = pathsFrom(grantsBetween('untilSeq', held, target)).map(([table, path]) =>
+    removeStep(held, target, table, path, { edge: 'untilSeq' }),
+  );
+  const gained = pathsFrom(grantsBetween('fromSeq', held, target)).map(([table, path]) =>
+    sendStep(target, table, sql`${path} and r."seq" <= ${held.seq}`, { edge: 'fromSeq' }),
+  );
+  return [...lost, ...changed, ...gained];
+};
+
+// A turnover never reopens, so one that closes between two pages is sent twice, never missed.
+const everythingSteps = (workspaceId, target) => {
+  const open = sql`(select "id" from "turnovers" where "workspaceId" = ${workspaceId}
+    and "state" <> 'approved' and "cancelledAt" is null)`;
+  const own = inWorkspace(workspaceId);
+  const first = (table, narrow = own) => sendStep(target, table, narrow);
+  const later = (table, narrow) => sendStep(target, table, allOf(own, narrow), { history: true });
+  const children = ['turnoverItems', 'photos', 'events'];
+  return [
+    ...['workspaces', 'members', 'properties'].map((table) => first(table)),
+    first('turnovers', sql`r."id" in ${open}`),
+    first('issues', sql`${own} and r."status" <> 'resolved'`),
+    ...children.map((table) => first(table, sql`r."turnoverId" in ${open}`)),
+    first('photos', sql`${own} and r."turnoverId" is null`),
+    ...['rooms', 'items', 'notifications'].map((table) => first(table)),
+    later('turnovers', sql`r."id" not in ${open}`),
+    later('issues', sql`r."status" = 'resolved'`),
+    ...children.map((table) =>
+      later(table, sql`r."turnoverId" is not null and r."turnoverId" not in ${open}`),
+    ),
+  ];
+};
+
+export const isSameViewer = (a, b) => a.memberId === b.memberId && a.view === b.view;
+
+export const stepsOf = (workspaceId, held, target) => {
+  if (!held) return everythingSteps(workspaceId, target);
+  if (isSameViewer(held, target)) return changeSteps(workspaceId, held, target);
+  // Another role sees other rows, and other fields of the same rows.
+  return [
+    ...TABLE_NAMES.map((table) => removeStep(held, target, table, inWorkspace(workspaceId))),
+    ...everythingSteps(workspaceId, target),
+  ];
+};

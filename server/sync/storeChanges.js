@@ -1,0 +1,58 @@
+import { sql } from 'kysely';
+import { TABLE_NAMES } from '#core';
+import { insertRows, updateRows } from '../db/rows.js';
+import { currentHolders, updateGrants } from './grants.js';
+import { hostsTopic } from './wakeUps.js';
+
+/** Raises a workspace's counter by `count`, and resolves to its new value. */
+export const raiseCounter = async (trx, workspaceId, count) => {
+  const { rows } = await sql`insert into "counters" ("workspaceId", "seq", "purgeSeq")
+    values (${workspaceId}, ${count}, 0)
+    on conflict ("workspaceId") do update set "seq" = "counters"."seq" + excluded."seq"
+    returning "seq"`.execute(trx);
+  return rows[0].seq;
+};
+
+const numberChanges = async (trx, changes) => {
+  const numbered = [];
+  for (const workspaceId of new Set(changes.map(({ after }) => after.workspaceId))) {
+    const own = changes.filter(({ after }) => after.workspaceId === workspaceId);
+    let seq = (await raiseCounter(trx, workspaceId, own.length)) - own.length;
+    for (const change of own) numbered.push({ ...change, after: { ...change.after, seq: ++seq } });
+  }
+  return numbered;
+};
+
+const concernsWholeTeam = ({ table, before, after }) =>
+  table === 'workspaces' ||
+  (table === 'members' && after.state !== 'invited') ||
+  Boolean(before && (table === 'properties' || (table === 'photos' && after.itemId)));
+
+// Only those who may see a change are woken, so one cleaner's upload costs the others nothing.
+const audienceOf = async (trx, changes) => {
+  const topics = [];
+  const targetIds = new Set();
+  for (const change of changes) {
+    const { table, before, after } = change;
+    topics.push(table === 'notifications' ? after.memberId : hostsTopic(after.workspaceId));
+    if (concernsWholeTeam(change)) topics.push(after.workspaceId);
+    if (table === 'members') topics.push(before?.email, after.email);
+    if (table === 'turnovers' || table === 'issues') targetIds.add(after.id);
+    for (const id of [after.turnoverId, after.issueId]) if (id) targetIds.add(id);
+  }
+  return targetIds.size > 0 ? [...topics, ...(await currentHolders(trx, [...targetIds]))] : topics;
+};
+
+/** Stores a working set's changes, a table at a time. The caller holds their workspaces' locks. */
+export const storeChanges = async (trx, changes, wake) => {
+  const numbered = await numberChanges(trx, changes);
+  for (const table of TABLE_NAMES) {
+    const own = numbered.filter((change) => change.table === table);
+    const rowsWhere = (stored) =>
+      own.filter(({ before }) => Boolean(before) === stored).map(({ after }) => after);
+    await insertRows(trx, table, rowsWhere(false));
+    await updateRows(trx, table, rowsWhere(true));
+  }
+  wake(await updateGrants(trx, numbered));
+  wake(await audienceOf(trx, numbered));
+};
