@@ -1,0 +1,65 @@
+import { clear, delMany, get, keys, promisifyRequest, set } from 'idb-keyval';
+
+// idb-keyval's own store lets the browser report a write before it is on disk.
+const openDurableStore = (name) => {
+  const request = indexedDB.open(name);
+  request.onupgradeneeded = () => request.result.createObjectStore('files');
+  const opened = promisifyRequest(request);
+  return async (mode, use) =>
+    use((await opened).transaction('files', mode, { durability: 'strict' }).objectStore('files'));
+};
+
+const photoFileService = {
+  async freeBytes() {
+    const { quota, usage } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+
+  openFolder(folderName) {
+    const store = openDurableStore(`photos-${folderName}`);
+    const urls = new Map();
+
+    // Bytes rather than a Blob, which Safari's private windows cannot store.
+    const write = (name, bytes) => set(name, bytes, store);
+    const read = async (name) => (await get(name, store)) ?? null;
+    const readFile = async (name) => {
+      const bytes = await read(name);
+      return bytes && new File([bytes], name, { type: 'image/jpeg' });
+    };
+    const forget = (names) => {
+      for (const name of names) {
+        if (urls.has(name)) URL.revokeObjectURL(urls.get(name));
+        urls.delete(name);
+      }
+    };
+
+    return {
+      write,
+      read,
+      formPart: readFile,
+      list: () => keys(store),
+
+      async adopt(name, uri) {
+        await write(name, new Uint8Array(await (await fetch(uri)).arrayBuffer()));
+      },
+
+      async uriOf(name) {
+        const file = !urls.has(name) && (await readFile(name));
+        if (file && !urls.has(name)) urls.set(name, URL.createObjectURL(file));
+        return urls.get(name) ?? null;
+      },
+
+      async remove(names) {
+        await delMany(names, store);
+        forget(names);
+      },
+
+      async removeAll() {
+        await clear(store);
+        forget([...urls.keys()]);
+      },
+    };
+  },
+};
+
+export default photoFileService;

@@ -1,0 +1,28 @@
+import { engine } from './index';
+
+export const {
+  acceptInvite,
+  capturePhoto,
+  changePassword,
+  chooseWorkspace,
+  createWorkspace,
+  deleteAccount,
+  discardEntry,
+  evidenceRequest,
+  newId,
+  perform,
+  performAll,
+  performWithPhotos,
+  prefetchPreviews,
+  readPhotoBytes,
+  resetPassword,
+  retryEntry,
+  setPreferences,
+  setServerUrl,
+  signIn,
+  signOut,
+  signUp,
+  subscribeToAlerts,
+  syncNow,
+  verifyTurnover,
+} = engine.actions;

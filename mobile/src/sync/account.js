@@ -1,0 +1,84 @@
+import pLimit from 'p-limit';
+import { deriveId } from '@rental-checklist/core';
+import { createConnection } from './database/connection.js';
+import { readMeta, writeMeta } from './database/meta.js';
+import { migrate } from './database/migrations.js';
+import { findRows } from './database/rows.js';
+import { createEmitter } from './emitter.js';
+import { createOverlay } from './outbox/overlay.js';
+import { trackFolder } from './photos/folder.js';
+
+/** Names the database and the photo folder of one user on one server. */
+export const storageNameOf = (serverUrl, user) => deriveId(serverUrl, user.id);
+
+const readDeviceId = async (db, newId) => {
+  const stored = (await db.read(readMeta)).deviceId;
+  const deviceId = stored ?? newId();
+  if (!stored) await db.write((sql) => writeMeta(sql, { deviceId }));
+  return deviceId;
+};
+
+/** All that this device holds for one account. It needs no token and no network. */
+export const openAccount = async (platform, { serverUrl, user, onNotification }) => {
+  const name = storageNameOf(serverUrl, user);
+  const db = createConnection(await platform.database.open(name));
+  let deviceId;
+  try {
+    await migrate(db);
+    deviceId = await readDeviceId(db, platform.newId);
+  } catch (error) {
+    await db.close();
+    throw error;
+  }
+  const overlay = createOverlay({ user, deviceId });
+  const inUserOrder = pLimit(1);
+
+  return {
+    name,
+    user,
+    platform,
+    db,
+    overlay,
+    onNotification,
+    files: trackFolder(platform.photoFiles.openFolder(name)),
+    /** Emits the ids of photos whose file or row has changed. */
+    photoChanges: createEmitter(),
+    /** Keeps the user's actions in order, though some of them write a file first. */
+    inUserOrder,
+    oneDecodeAtATime: pLimit(1),
+    nowIso: () => new Date(platform.clock.now()).toISOString(),
+
+    /** A transaction that may rebase the overlay. */
+    rewrite: (work) =>
+      db.write(work).catch((error) => {
+        overlay.forgetLookups();
+        throw error;
+      }),
+
+    close: () => inUserOrder(db.close),
+  };
+};
+
+export const MEMBERSHIP_TABLES = ['members', 'workspaces', 'meta'];
+
+export const readMemberships = async (sql, user) => {
+  const { cursor, historyLoaded } = await readMeta(sql);
+  const workspaces = await findRows(sql, 'workspaces');
+  const own = [
+    ...(await findRows(sql, 'members', { userId: user.id, state: 'active' })),
+    ...(await findRows(sql, 'members', { email: user.email, state: 'invited' })),
+  ];
+  const pairs = own
+    .map((member) => ({
+      member,
+      workspace: workspaces.find(({ id }) => id === member.workspaceId),
+    }))
+    .filter(({ workspace }) => workspace)
+    .sort((a, b) => (a.workspace.name + a.member.id < b.workspace.name + b.member.id ? -1 : 1));
+  return {
+    loaded: cursor !== null,
+    historyLoaded,
+    memberships: pairs.filter(({ member }) => member.state === 'active'),
+    invites: pairs.filter(({ member }) => member.state === 'invited'),
+  };
+};

@@ -1,0 +1,80 @@
+import { configureStore } from '@reduxjs/toolkit';
+import createSagaMiddleware from 'redux-saga';
+import { SECOND_MS } from '@rental-checklist/core';
+import { createAccountActions } from './accountActions.js';
+import { createAlerts } from './alerts.js';
+import { createSessions } from './sessions.js';
+import { accountChanged, connectionChanged, reducer, syncChanged, syncRequested } from './state.js';
+import { createWorkActions } from './workActions.js';
+
+// iOS gives a background task about half a minute.
+const BACKGROUND_SECONDS = 25;
+
+/**
+ * The app's data layer. It touches the device only through `platform` (see store/index.js), so the
+ * same code runs on a phone, in a browser and under Node.
+ */
+export const createEngine = (platform) => {
+  const sagas = createSagaMiddleware({ onError: platform.crashReports.reportError });
+  const store = configureStore({
+    reducer,
+    middleware: () => [sagas],
+    enhancers: (standard) => standard({ autoBatch: false }),
+  });
+  const alerts = createAlerts(platform, store);
+  const sessions = createSessions({ platform, store, alerts, runSaga: sagas.run });
+  const parts = { platform, store, sessions, runSaga: sagas.run };
+  const actions = {
+    ...createAccountActions(parts),
+    ...createWorkActions(parts),
+    subscribeToAlerts: alerts.subscribe,
+  };
+
+  const listen = () => {
+    alerts.start();
+    platform.network.onConnection((connected) => {
+      if (connected === store.getState().sync.connected) return;
+      store.dispatch(connectionChanged(connected));
+      if (connected) store.dispatch(syncRequested());
+    });
+    platform.network.onForeground((inFront) => {
+      store.dispatch(syncChanged({ inFront }));
+      if (inFront) store.dispatch(syncRequested());
+    });
+  };
+
+  let listening = false;
+  let starting = null;
+
+  /** Safe to call again: it does nothing unless the last start failed. */
+  const start = () => {
+    if (!listening) listen();
+    listening = true;
+    starting ??= sessions.resume().catch((error) => {
+      starting = null;
+      platform.crashReports.reportError(error);
+      store.dispatch(accountChanged({ status: 'failed' }));
+    });
+    return starting;
+  };
+
+  /** The system's background task: hears what is new, and sends what it can in the time. */
+  const syncInBackground = async () => {
+    await start();
+    if (!(await actions.syncNow())) return;
+    for (let second = 0; second < BACKGROUND_SECONDS; second += 1) {
+      const { pendingOps, pendingPhotos } = store.getState().sync;
+      if (pendingOps + pendingPhotos === 0) return;
+      await new Promise((resolve) => platform.clock.setTimeout(resolve, SECOND_MS));
+    }
+  };
+
+  return {
+    store,
+    actions,
+    start,
+    syncInBackground,
+    session: sessions.current,
+    stop: sessions.close,
+  };
+};

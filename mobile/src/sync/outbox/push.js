@@ -1,0 +1,92 @@
+import { LIMITS } from '@rental-checklist/core';
+import { IN_LIST } from '../database/connection.js';
+import { readMeta } from '../database/meta.js';
+import { COUNT_ATTEMPT } from '../retry.js';
+import { QUIET_OPS, selectOps, toWire, UNSENT } from './table.js';
+
+// UTF-8 takes at most three bytes for each unit of a JavaScript string.
+const MAX_BATCH_LENGTH = LIMITS.pushBytes / 3 - 20_000;
+
+/** The ops to send next, in order, with the state that the reply will be judged against. */
+export const readBatch = ({ db }, failures) =>
+  db.read(async (sql) => {
+    // Each failure halves the batch, in case it is the size that a proxy or a weak signal drops.
+    const limit = Math.ceil(LIMITS.pushOps / 2 ** Math.min(failures, 9));
+    if (!(await sql.first(`SELECT 1 FROM outbox WHERE state = 'waiting' LIMIT 1`))) return null;
+    const ops = [];
+    let length = 0;
+    for (const op of await selectOps(sql, `${UNSENT} ORDER BY seq LIMIT ?`, limit)) {
+      length += JSON.stringify(toWire(op)).length;
+      if (op.state === 'held' || length > MAX_BATCH_LENGTH) break;
+      ops.push(op);
+    }
+    const meta = ops.length > 0 && (await readMeta(sql));
+    // Without a cursor, a restore between this push and the first pull would go unnoticed.
+    return meta.cursor ? { ops, meta } : null;
+  });
+
+export const pushRequest = (account, { ops, meta }) => ({
+  sentAt: account.nowIso(),
+  deviceId: meta.deviceId,
+  since: meta.cursor ?? undefined,
+  ops: ops.map(toWire),
+});
+
+const storeRefusal = async (sql, op, code) => {
+  // After a restore, what an op builds on may be with another device that has yet to resend it.
+  const parked =
+    code !== 'invite_code_wrong' &&
+    (op.resent ||
+      (await sql.first(
+        `SELECT 1 FROM outbox WHERE state = 'refused' AND parked AND resent AND workspaceId = ?
+         AND (turnoverId IS ? OR ? = 'not_a_member') LIMIT 1`,
+        op.workspaceId,
+        op.turnoverId,
+        code,
+      )));
+  if (!parked && QUIET_OPS.includes(op.op)) {
+    await sql.run('DELETE FROM outbox WHERE id = ?', op.id);
+    return;
+  }
+  await sql.run(
+    `UPDATE outbox SET state = 'refused', lastError = ?, parked = ? WHERE id = ?`,
+    code,
+    parked ? 1 : 0,
+    op.id,
+  );
+};
+
+/** Records the server's answers, and resolves to the ops that it refused for the first time. */
+export const storeResults = (account, { ops, meta }, results) =>
+  account.rewrite(async (sql) => {
+    if ((await readMeta(sql)).restores !== meta.restores) return [];
+    const resultOf = new Map(results.map((result) => [result.id, result]));
+    const withStatus = (status) => ops.filter((op) => resultOf.get(op.id).status === status);
+    const applied = withStatus('applied');
+    await sql.run(
+      `UPDATE outbox SET state = 'acked', lastError = NULL, parked = 0, ackedAt = ?
+       WHERE id ${IN_LIST}`,
+      account.nowIso(),
+      applied.map((op) => op.id),
+    );
+    await sql.run(
+      `UPDATE uploads SET state = 'waiting' WHERE state = 'local' AND photoId ${IN_LIST}`,
+      applied.filter((op) => op.op === 'photo.add').map((op) => op.photoId),
+    );
+
+    const refused = withStatus('rejected').map((op) => ({
+      ...op,
+      lastError: resultOf.get(op.id).error?.code ?? 'invalid_input',
+    }));
+    for (const op of refused) await storeRefusal(sql, op, op.lastError);
+    if (refused.length > 0) await account.overlay.rebase(sql);
+    return refused.filter((op) => !op.parked && !op.resent && !QUIET_OPS.includes(op.op));
+  });
+
+/** Counts a failed try against the whole queue, and resolves to the ops that have now failed. */
+export const countPushFailure = ({ db }, code) =>
+  db.write(async (sql) => {
+    const ids = await sql.column(`SELECT id FROM outbox WHERE state = 'waiting'`);
+    await sql.run(`UPDATE outbox SET ${COUNT_ATTEMPT} WHERE state = 'waiting'`, code);
+    return selectOps(sql, `state = 'failed' AND id ${IN_LIST}`, ids);
+  });

@@ -1,0 +1,44 @@
+/**
+ * An op's `state` in the Outbox:
+ * - `held`: a photo.add whose shot is not compressed yet; ops behind it keep their place
+ * - `waiting`, or `failed` once its retries are used up
+ * - `acked`: applied by the server, but no pull has brought its effect yet
+ * - `settled`: kept for 30 days, in case the server is restored from a backup
+ * - `refused`: in the "Not sent" list; if also `parked`, it is retried when a pull brings changes
+ */
+export const UNSENT = `state IN ('held', 'waiting', 'failed')`;
+
+/** Ops that hold nothing the user typed or shot, so that their refusal is no news. */
+export const QUIET_OPS = [
+  'turnover.open',
+  'notification.read',
+  'member.savePreferences',
+  'photo.reportLost',
+];
+
+export const selectOps = async (sql, condition, ...params) =>
+  (await sql.all(`SELECT * FROM outbox WHERE ${condition}`, ...params)).map((row) => ({
+    ...row,
+    payload: JSON.parse(row.payload),
+  }));
+
+export const selectPhotoOp = async (sql, photoId) =>
+  (await selectOps(sql, `photoId = ? AND op = 'photo.add'`, photoId))[0];
+
+const COLUMNS = 'id op workspaceId at payload turnoverId photoId state resent ackedAt'.split(' ');
+
+export const insertOps = (sql, ops) =>
+  sql.run(
+    `INSERT INTO outbox (${COLUMNS}) SELECT ${COLUMNS.map((name) => `value->>'${name}'`)}
+     FROM json_each(?) ORDER BY key`,
+    ops.map((op) => ({ state: 'waiting', resent: 0, ...op })),
+  );
+
+export const toWire = ({ id, op, workspaceId, at, payload, resent }) => ({
+  id,
+  op,
+  workspaceId,
+  at,
+  payload,
+  ...(resent && { resent: true }),
+});

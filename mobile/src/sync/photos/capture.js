@@ -1,0 +1,178 @@
+import { fields, parseInput } from '@rental-checklist/core';
+import { readMeta } from '../database/meta.js';
+import { getRow } from '../database/rows.js';
+import { isDeviceFull } from '../errors.js';
+import { draftsIn, enqueue } from '../outbox/enqueue.js';
+import { selectOps } from '../outbox/table.js';
+import { withRoom } from './cache.js';
+import { isShotName, parseShotName, photoFileName, shotFileName } from './fileNames.js';
+
+// Stands in for what compression will tell. A `held` op is never sent.
+const NOT_YET_MEASURED = { sha256: '0'.repeat(64), width: 1, height: 1 };
+const DECODE_ATTEMPTS = 3;
+
+const addUpload = (sql, photoId, fileName, bytes = null) =>
+  sql.run(
+    `INSERT INTO uploads (photoId, fileName, bytes, state) VALUES (?, ?, ?, 'local')`,
+    photoId,
+    fileName,
+    bytes,
+  );
+
+// The ops take their place in the Outbox at once, so that what the user does next comes after them.
+const recordShot = (account, fileName, { recovered = false } = {}) =>
+  account.db.write(async (sql) => {
+    const { photoId, workspaceId, turnoverItemId, round, capturedAt } = parseShotName(fileName);
+    const { clockErrorMs } = await readMeta(sql);
+    const photo = { id: photoId, capturedAt, turnoverItemId, round, clockErrorMs };
+    const drafts = [{ op: 'photo.add', payload: { ...photo, ...NOT_YET_MEASURED }, state: 'held' }];
+    // A recovered shot must not undo what the cleaner has done since.
+    if (!recovered || (await getRow(sql, 'turnoverItems', turnoverItemId))?.status === 'pending') {
+      drafts.push({ op: 'turnoverItem.complete', payload: { id: turnoverItemId, photoId, round } });
+    }
+    const placed = drafts.map((draft) => ({ ...draft, workspaceId, at: capturedAt }));
+    await enqueue(account, sql, placed, { regardless: true });
+    await addUpload(sql, photoId, fileName);
+  });
+
+/** The shutter's path: one file move and one transaction. Resolves to the photo's id. */
+export const capturePhoto = (account, chosenWorkspaceId, { uri, capturedAt, target }) =>
+  account.inUserOrder(async () => {
+    const photoId = account.platform.newId();
+    const turnoverItemId = parseInput(fields.id, target.turnoverItemId);
+    const item = await account.db.read((sql) => getRow(sql, 'turnoverItems', turnoverItemId));
+    const fileName = shotFileName({
+      photoId,
+      workspaceId: item?.workspaceId ?? parseInput(fields.id, chosenWorkspaceId),
+      turnoverItemId,
+      round: parseInput(fields.round, target.round),
+      capturedAt: parseInput(fields.time, capturedAt),
+    });
+    await withRoom(account, () => account.files.adopt(fileName, uri));
+    await withRoom(account, () => recordShot(account, fileName));
+    return photoId;
+  });
+
+/** Reference and issue photos, already compressed: the files first, then one transaction. */
+export const performWithPhotos = (account, workspaceId, { before = [], photos = [], after = [] }) =>
+  account.inUserOrder(async () => {
+    const records = [];
+    for (const { id, prepared, capturedAt, target } of photos) {
+      const { bytes, width, height } = prepared;
+      const fileName = photoFileName(parseInput(fields.id, id));
+      await withRoom(account, () => account.files.write(fileName, bytes));
+      const sha256 = await account.platform.sha256(bytes);
+      records.push({ id, capturedAt, sha256, width, height, ...target });
+    }
+    await account.db.write(async (sql) => {
+      const { clockErrorMs } = await readMeta(sql);
+      const adds = records.map((record) => ['photo.add', { ...record, clockErrorMs }]);
+      await enqueue(account, sql, draftsIn(workspaceId, [...before, ...adds, ...after]));
+      for (const { id, prepared } of photos) {
+        await addUpload(sql, id, photoFileName(id), prepared.bytes.length);
+      }
+    });
+  });
+
+const giveUpOnShot = (account, { id, photoId }, code) =>
+  account.rewrite(async (sql) => {
+    await sql.run(`UPDATE outbox SET state = 'refused', lastError = ? WHERE id = ?`, code, id);
+    if (code === 'file_gone') {
+      await sql.run(
+        'UPDATE uploads SET state = ?, lastError = ? WHERE photoId = ?',
+        code,
+        code,
+        photoId,
+      );
+    }
+    await account.overlay.rebase(sql);
+  });
+
+const compress = async (account, op, shotName) => {
+  const { db, files, platform } = account;
+  const uri = await files.uriOf(shotName);
+  if (!uri) return giveUpOnShot(account, op, 'file_gone');
+  const { bytes, width, height } = await platform.prepareImage(uri, op.payload.capturedAt);
+  const measured = { sha256: await platform.sha256(bytes), width, height };
+  const fileName = photoFileName(op.photoId);
+  await withRoom(account, () => files.write(fileName, bytes));
+  await db.write(async (sql) => {
+    await sql.run(
+      `UPDATE outbox SET state = 'waiting', attempts = 0, lastError = NULL,
+       payload = json_patch(payload, ?) WHERE id = ?`,
+      measured,
+      op.id,
+    );
+    await sql.run(
+      'UPDATE photos SET data = json_patch(data, ?) WHERE id = ?',
+      measured,
+      op.photoId,
+    );
+    await sql.run(
+      'UPDATE uploads SET fileName = ?, bytes = ? WHERE photoId = ?',
+      fileName,
+      bytes.length,
+      op.photoId,
+    );
+  });
+  account.photoChanges.emit([op.photoId]);
+  // If this fails, the next launch clears it away.
+  await files.remove([shotName]).catch(() => {});
+};
+
+const noteCompressionFault = async (account, op, error) => {
+  // A full disk passes. A shot that cannot be decoded must not hold up the ops behind it.
+  const [code, tries] = isDeviceFull(error) ? ['device_full', 0] : ['photo_unreadable', 1];
+  if (op.attempts + tries >= DECODE_ATTEMPTS) return giveUpOnShot(account, op, code);
+  await account.db.write((sql) =>
+    sql.run(
+      'UPDATE outbox SET attempts = attempts + ?, lastError = ? WHERE id = ?',
+      tries,
+      code,
+      op.id,
+    ),
+  );
+  throw error;
+};
+
+/** Compresses the oldest raw shot. Resolves to false if there is none. */
+export const compressNextShot = (account) =>
+  account.oneDecodeAtATime(async () => {
+    const shot = await account.db.read(async (sql) => {
+      const [op] = await selectOps(sql, `state = 'held' ORDER BY seq LIMIT 1`);
+      const upload = 'SELECT fileName FROM uploads WHERE photoId = ?';
+      return op && { op, ...(await sql.first(upload, op.photoId)) };
+    });
+    if (!shot) return false;
+    await compress(account, shot.op, shot.fileName).catch((error) =>
+      noteCompressionFault(account, shot.op, error),
+    );
+    return true;
+  });
+
+export const readPendingCaptures = async (sql) =>
+  (await selectOps(sql, `state = 'held' ORDER BY seq`)).map(({ photoId, payload, lastError }) => ({
+    photoId,
+    target: { turnoverItemId: payload.turnoverItemId, round: payload.round },
+    capturedAt: payload.capturedAt,
+    error: lastError,
+  }));
+
+/** Takes up the shots that a kill left without a row, and clears away other stray files. */
+export const recoverFiles = async (account) => {
+  const { db, files } = account;
+  const names = await files.listEarlier();
+  const { kept, recorded } = await db.read(async (sql) => ({
+    kept: new Set(
+      await sql.column(`SELECT fileName FROM cache
+        UNION ALL SELECT fileName FROM uploads WHERE state != 'uploaded'`),
+    ),
+    recorded: new Set(await sql.column('SELECT photoId FROM uploads')),
+  }));
+  const strays = names.filter((name) => !kept.has(name));
+  const isUnrecordedShot = (name) => isShotName(name) && !recorded.has(parseShotName(name).photoId);
+  for (const name of strays.filter(isUnrecordedShot)) {
+    await account.inUserOrder(() => recordShot(account, name, { recovered: true }));
+  }
+  await files.removeEarlier(strays.filter((name) => !isUnrecordedShot(name)));
+};

@@ -1,0 +1,44 @@
+import { TURNOVER_STATES } from '@rental-checklist/core';
+import { IN_LIST } from '../database/connection.js';
+
+export const REFERENCE_TABLES = ['members', 'turnovers', 'turnoverItems', 'photos', 'cache'];
+
+const OPEN_STATES = TURNOVER_STATES.filter((state) => state !== 'approved');
+
+const HELD = `(
+  EXISTS (SELECT 1 FROM cache WHERE fileName = referenceId || '.jpg') OR
+  EXISTS (SELECT 1 FROM uploads WHERE photoId = referenceId AND state != 'uploaded'))`;
+
+/** The reference photos of these turnovers, as `{id, held, uploaded, lost}`. */
+const readReferences = (sql, turnoverIds) =>
+  sql.all(
+    `SELECT referenceId AS id, ${HELD} AS held,
+       photos.data->>'uploadedAt' IS NOT NULL AS uploaded,
+       photos.data->>'lostAt' IS NOT NULL AS lost
+     FROM (SELECT DISTINCT data->>'referencePhotoIdSnapshot' AS referenceId FROM turnoverItems
+           WHERE data->>'turnoverId' ${IN_LIST})
+     LEFT JOIN photos ON photos.id = referenceId WHERE referenceId IS NOT NULL`,
+    turnoverIds,
+  );
+
+/** The reference photos of the open turnovers that this user cleans or inspects. */
+export const readAssignedReferences = async (sql, userId) => {
+  const turnoverIds = await sql.column(
+    `SELECT turnovers.id FROM members CROSS JOIN turnovers
+     WHERE members.data->>'userId' = ?
+       AND turnovers.data->>'workspaceId' = members.data->>'workspaceId'
+       AND turnovers.data->>'state' ${IN_LIST} AND turnovers.data->>'cancelledAt' IS NULL
+       AND members.id IN (turnovers.data->>'cleanerId', turnovers.data->>'inspectorId')`,
+    userId,
+    OPEN_STATES,
+  );
+  return turnoverIds.length > 0 ? readReferences(sql, turnoverIds) : [];
+};
+
+export const isReadyOffline = async (sql, turnoverId) =>
+  Boolean(
+    await sql.first(`SELECT 1 FROM turnoverItems WHERE data->>'turnoverId' = ?`, turnoverId),
+  ) &&
+  (await readReferences(sql, [turnoverId])).every(
+    ({ held, uploaded, lost }) => held || (lost && !uploaded),
+  );

@@ -1,0 +1,67 @@
+import { all, call, put, select, take } from 'redux-saga/effects';
+import { MEMBERSHIP_TABLES } from '../account.js';
+import { ENTRY_TABLES } from '../outbox/entries.js';
+import { pruneHistory } from '../outbox/history.js';
+import { trimCache } from '../photos/cache.js';
+import { compressNextShot, recoverFiles } from '../photos/capture.js';
+import { reviveFailed } from '../retry.js';
+import { pullEnded, pullStarted, queuesUrged, syncRequested } from '../state.js';
+import { commitTo, keepDraining, reportUnexpected, signal } from './effects.js';
+import { pullSaga } from './pullSaga.js';
+import { pushSaga } from './pushSaga.js';
+import { uploadSaga } from './uploadSaga.js';
+
+function* reviveSaga({ account }) {
+  const requests = yield signal(syncRequested.type);
+  while (true) {
+    try {
+      yield call(reviveFailed, account);
+    } catch (error) {
+      reportUnexpected(account.platform, error);
+    }
+    yield put(queuesUrged());
+    yield take(requests);
+  }
+}
+
+/** Everything that runs while an account is signed in. */
+export function* sessionSaga(session) {
+  const { account, library } = session;
+  const after = (wakeOn, job) =>
+    call(keepDraining, account.platform, wakeOn, function* step() {
+      yield call(job);
+      return false;
+    });
+
+  let tidied = false;
+  const tidyOnce = async () => {
+    if (tidied) return;
+    await recoverFiles(account);
+    await pruneHistory(account);
+    tidied = true;
+  };
+
+  function* prefetch() {
+    if (yield select((state) => state.sync.online)) yield call(library.prefetchReferences);
+  }
+
+  yield all([
+    after([commitTo(ENTRY_TABLES)], session.publishCounts),
+    after([commitTo(MEMBERSHIP_TABLES)], session.publishMemberships),
+    call(pullSaga, session),
+    call(pushSaga, session),
+    call(uploadSaga, session),
+    call(keepDraining, account.platform, [commitTo(['outbox'])], () => compressNextShot(account)),
+    after([commitTo(['meta'])], prefetch),
+    after([commitTo(['cache'])], () => trimCache(account)),
+    after([], tidyOnce),
+    call(reviveSaga, session),
+  ]);
+}
+
+/** Resolves, to whether it caught up, when a pull that began after this request has ended. */
+export function* requestSync() {
+  yield put(syncRequested());
+  yield take(pullStarted.type);
+  return (yield take(pullEnded.type)).payload;
+}

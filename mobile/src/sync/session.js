@@ -1,0 +1,78 @@
+import { readMemberships } from './account.js';
+import { createApi } from './api.js';
+import { SyncError } from './errors.js';
+import { draftsIn, enqueue } from './outbox/enqueue.js';
+import { countEntries, readEntries } from './outbox/entries.js';
+import { createLibrary } from './photos/library.js';
+import { accountChanged, syncChanged } from './state.js';
+
+/** An open account together with its token: what the sagas work on. */
+export const createSession = ({ account, serverUrl, token, store, alerts, onExpired }) => {
+  const { platform, db, user } = account;
+  const registered = new Set();
+
+  // Read when first needed: a locked keychain throws, which is a passing fault and no sign-out.
+  const readToken = async () => {
+    if (token) return token;
+    const saved = await platform.tokens.read().catch((cause) => {
+      throw new SyncError('offline', { cause });
+    });
+    if (saved?.account === account.name) return (token = saved.token);
+    onExpired();
+    throw new SyncError('unauthorized');
+  };
+
+  const api = createApi({
+    transport: platform.transport,
+    serverUrl,
+    isConnected: () => store.getState().sync.connected,
+    readToken,
+    onUnauthorized: onExpired,
+  });
+
+  const registerForPush = async (member) => {
+    registered.add(member.id);
+    const pushToken = await alerts.register(member.id);
+    if (!pushToken || pushToken === member.pushToken) return;
+    const drafts = draftsIn(member.workspaceId, [['member.savePreferences', { pushToken }]]);
+    await db.write((sql) => enqueue(account, sql, drafts, { regardless: true }));
+  };
+
+  const session = {
+    account,
+    api,
+    library: createLibrary(account, api),
+    ended: false,
+    // An earlier launch may have been killed before it evicted what the user lost.
+    mayHaveLostAccess: true,
+
+    async publishMemberships() {
+      const { historyLoaded, ...known } = await db.read((sql) => readMemberships(sql, user));
+      if (session.ended) return;
+      store.dispatch(accountChanged(known));
+      store.dispatch(syncChanged({ historyLoaded }));
+      for (const { member } of known.memberships) {
+        if (!registered.has(member.id)) {
+          registerForPush(member).catch(platform.crashReports.reportError);
+        }
+      }
+    },
+
+    async publishCounts() {
+      const counts = await db.read(countEntries);
+      if (!session.ended) store.dispatch(syncChanged(counts));
+    },
+
+    /** `refused` are Outbox or upload rows that have just joined the "Not sent" list. */
+    async announceRefusals(refused) {
+      const ids = new Set(refused.flatMap(({ id, photoId }) => [id, photoId]));
+      const { notSent } = await db.read(readEntries);
+      for (const entry of notSent.filter(({ id }) => ids.has(id))) {
+        const { op, lastError: code, attempts } = entry;
+        platform.crashReports.reportFailedOp({ op, code, attempts });
+        alerts.onRefused(entry);
+      }
+    },
+  };
+  return session;
+};

@@ -1,0 +1,104 @@
+import pLimit from 'p-limit';
+import { openAccount, storageNameOf } from './account.js';
+import { sessionSaga } from './sagas/sessionSaga.js';
+import { createSession } from './session.js';
+import { accountChanged, committed, preferencesChanged, pullEnded, signedOut } from './state.js';
+import { SyncError } from './errors.js';
+
+/** Signs accounts in and out of the device, one change at a time. */
+export const createSessions = ({ platform, store, alerts, runSaga }) => {
+  const inTurn = pLimit(1);
+  // Stays open after a sign-out, so that a shot taken as the token expires still has a home.
+  let account = null;
+  let session = null;
+  let stopRunning = null;
+
+  const stop = () => {
+    if (!session) return;
+    session.ended = true;
+    stopRunning?.();
+    [session, stopRunning] = [null, null];
+  };
+
+  const closeAccount = async () => {
+    const closing = account;
+    account = null;
+    await closing?.close();
+  };
+
+  const end = async (ending) => {
+    if (ending !== session) return;
+    stop();
+    store.dispatch(signedOut());
+    await platform.settings.save({ user: null });
+    await platform.tokens.clear();
+  };
+
+  const begin = async ({ serverUrl, user, token, workspaceId = null }) => {
+    stop();
+    if (account?.name !== storageNameOf(serverUrl, user)) {
+      await closeAccount();
+      account = await openAccount(platform, { serverUrl, user, onNotification: alerts.onPulled });
+    }
+    const onExpired = () => inTurn(end, begun).catch(platform.crashReports.reportError);
+    const begun = createSession({ account, serverUrl, token, store, alerts, onExpired });
+    session = begun;
+    await session.publishMemberships();
+    await session.publishCounts();
+    store.dispatch(accountChanged({ status: 'signedIn', user, workspaceId }));
+
+    const unsubscribe = account.db.onCommit((tables) => store.dispatch(committed(tables)));
+    const task = runSaga(sessionSaga, session);
+    stopRunning = () => {
+      unsubscribe();
+      task.cancel();
+      store.dispatch(pullEnded(false));
+    };
+  };
+
+  const resume = async () => {
+    const { serverUrl, user, workspaceId, preferences = {} } = await platform.settings.load();
+    const chosenUrl = serverUrl ?? platform.defaultServerUrl;
+    store.dispatch(preferencesChanged(preferences));
+    store.dispatch(accountChanged({ serverUrl: chosenUrl }));
+    if (user) return begin({ serverUrl: chosenUrl, user, workspaceId });
+    store.dispatch(signedOut());
+    // The keychain outlives a reinstall. If it is locked now, the next sign-in overwrites it.
+    await platform.tokens.clear().catch(() => {});
+  };
+
+  const need = (value) => {
+    if (!value) throw new SyncError('unauthorized');
+    return value;
+  };
+
+  return {
+    current: () => session,
+    needSession: () => need(session),
+    needAccount: () => need(account),
+    resume: () => inTurn(resume),
+    end: (ending) => inTurn(end, ending),
+
+    signIn: ({ serverUrl, user, token }) =>
+      inTurn(async () => {
+        await platform.tokens.save({ account: storageNameOf(serverUrl, user), token });
+        await platform.settings.save({ serverUrl, user });
+        const { workspaceId } = await platform.settings.load();
+        await begin({ serverUrl, user, token, workspaceId });
+      }),
+
+    /** Deletes all that the device holds for the account. */
+    erase: (ending) =>
+      inTurn(async () => {
+        await end(ending);
+        await closeAccount();
+        await platform.database.remove(ending.account.name);
+        await ending.account.files.removeAll();
+      }),
+
+    async close() {
+      stop();
+      await closeAccount();
+    },
+  };
+};
