@@ -36,6 +36,7 @@ export default async (app, { webRoot, sentryDsn = '' }) => {
     serve: false,
     preCompressed: true,
     dotfiles: 'ignore',
+    setHeaders: (response) => response.setHeader('vary', 'accept-encoding'),
   });
 
   const sendFilledIn = async (reply, name, type, mark, text) => {
@@ -47,14 +48,12 @@ export default async (app, { webRoot, sentryDsn = '' }) => {
   };
 
   // A change of settings changes the worker, so browsers replace their cached page.
-  const settingsHash = createHash('sha256')
-    .update(sentryDsn ?? '')
-    .digest('hex');
+  const settingsHash = createHash('sha256').update(sentryDsn).digest('hex');
   app.get('/sw.js', HIDDEN, (request, reply) =>
     sendFilledIn(reply, 'sw.js', 'text/javascript', SETTINGS_MARK, settingsHash),
   );
 
-  const dsnTag = DSN_TAG + encodeURIComponent(sentryDsn ?? '');
+  const dsnTag = DSN_TAG + encodeURIComponent(sentryDsn);
   app.get('/*', HIDDEN, (request, reply) => {
     const path = request.params['*'];
     if (API_PATH.test(request.url)) return reply.callNotFound();

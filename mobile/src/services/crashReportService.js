@@ -26,7 +26,12 @@ const crashReportService = {
   },
 
   reportFailedOp: ({ op, code, attempts }) => {
-    Sentry.captureMessage(FAILED_OP, { level: 'warning', tags: { op, code, attempts } });
+    Sentry.captureMessage(FAILED_OP, {
+      level: 'warning',
+      tags: { op, code, attempts },
+      // Without it, the SDK would drop a different op's failure as a repeat.
+      fingerprint: [op, code],
+    });
   },
 };
 

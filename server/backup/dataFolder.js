@@ -1,0 +1,39 @@
+import { accessSync, constants, existsSync, mkdirSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { openDatabase } from '../db/open.js';
+import { KEY_FILE } from '../evidence/key.js';
+
+export const DATABASE_FILE = 'database.sqlite';
+
+/** Everything that the server keeps in DATA_DIR. */
+export const DATA_ENTRIES = [
+  DATABASE_FILE,
+  `${DATABASE_FILE}-wal`,
+  `${DATABASE_FILE}-shm`,
+  KEY_FILE,
+  'photos',
+  'previews',
+];
+
+/** Makes a private folder, or checks that the one that is there can be written. */
+export const ensureWritableFolder = (path) => {
+  // Node's recursive mkdir never returns where the system refuses with ENOENT, as under /proc.
+  if (!existsSync(dirname(path))) ensureWritableFolder(dirname(path));
+  try {
+    mkdirSync(path, { mode: 0o700 });
+  } catch (error) {
+    if (error.code !== 'EEXIST') throw error;
+  }
+  accessSync(path, constants.W_OK);
+};
+
+/** Unlike `openDatabase`, makes nothing new where a mistyped setting points. */
+export const openExistingDatabase = (settings) => {
+  const { dataDir, databaseUrl } = settings;
+  for (const name of databaseUrl ? [KEY_FILE] : [DATABASE_FILE, KEY_FILE]) {
+    if (!existsSync(join(dataDir, name))) {
+      throw new Error(`${dataDir} has no ${name}. Use the server's DATA_DIR and DATABASE_URL.`);
+    }
+  }
+  return openDatabase(settings);
+};
