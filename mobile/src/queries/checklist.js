@@ -1,6 +1,7 @@
 import { arrangeChecklist } from '@rental-checklist/core';
-import { getInWorkspace } from './getInWorkspace';
+import { getInWorkspace } from './getInWorkspace.js';
 
+/** The rooms, each with its items, of one property or of a list of them. */
 export const readRooms = async (db, propertyId) => {
   const where = { propertyId, archived: false };
   return arrangeChecklist(await db.find('rooms', { where }), await db.find('items', { where }));

@@ -1,6 +1,6 @@
 import { canEditIssue, ISSUE_STATUSES, PRIORITIES } from '@rental-checklist/core';
-import { getInWorkspace } from './getInWorkspace';
-import { readLiveProperties } from './liveProperties';
+import { getInWorkspace } from './getInWorkspace.js';
+import { readProperties } from './propertyList.js';
 
 export const UNRESOLVED = ISSUE_STATUSES.filter((status) => status !== 'resolved');
 
@@ -22,8 +22,7 @@ const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 
 /** `status` is an issue's, `unresolved` or `all`. `propertyId` and `priority` may be null. */
 export const issueListQuery = async (db, { workspaceId, propertyId, limit, ...filter }) => {
-  const properties = await db.find('properties', { where: { workspaceId } });
-  const deletedIds = properties.filter(({ deletedAt }) => deletedAt).map(({ id }) => id);
+  const { all: properties, deletedIds } = await readProperties(db, workspaceId);
   const place = propertyId ? { propertyId } : { workspaceId, propertyId: { not: deletedIds } };
 
   const issues = [];
@@ -33,8 +32,8 @@ export const issueListQuery = async (db, { workspaceId, propertyId, limit, ...fi
     issues.push(...(await db.find('issues', { where: { ...place, ...stretch }, ...page })));
   }
 
-  const itemIds = issues.map((issue) => issue.turnoverItemId).filter(Boolean);
-  const items = byId(await db.find('turnoverItems', { where: { id: itemIds } }));
+  const itemIds = issues.map((issue) => issue.turnoverItemId);
+  const items = byId(await db.getMany('turnoverItems', itemIds));
   const members = byId(await db.find('members', { where: { workspaceId } }));
   const places = byId(properties);
   const rows = issues.map((issue) => ({
@@ -46,7 +45,8 @@ export const issueListQuery = async (db, { workspaceId, propertyId, limit, ...fi
   return { rows };
 };
 
-export const propertyChoicesQuery = (db, { workspaceId }) => readLiveProperties(db, workspaceId);
+export const propertyChoicesQuery = async (db, { workspaceId }) =>
+  (await readProperties(db, workspaceId)).live;
 
 /** An issue with what it is about, or what a new one would be about. */
 export const issueQuery = async (db, { member, issueId, ...about }) => {
@@ -66,6 +66,6 @@ export const issueQuery = async (db, { member, issueId, ...about }) => {
     property,
     editable: !issue || canEditIssue(member, issue, turnover),
     members: await db.find('members', { where: { workspaceId } }),
-    propertyChoices: issue || property ? [] : await readLiveProperties(db, workspaceId),
+    propertyChoices: issue || property ? [] : await propertyChoicesQuery(db, member),
   };
 };

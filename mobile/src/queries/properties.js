@@ -1,40 +1,51 @@
 import { isHost } from '@rental-checklist/core';
-import { readRooms } from './checklist';
-import { getInWorkspace } from './getInWorkspace';
-import { readLiveProperties } from './liveProperties';
-import { UNRESOLVED } from './issues';
-import { readAgenda, readLastTurnover, withShownState } from './turnovers';
+import { readRooms } from './checklist.js';
+import { getInWorkspace } from './getInWorkspace.js';
+import { readProperties } from './propertyList.js';
+import { UNRESOLVED } from './issues.js';
+import { readAgenda, readLastTurnover, withShownState } from './turnovers.js';
 
-const readCoverId = async (db, member, property, lastTurnover) => {
-  if (isHost(member)) {
-    const items = (await readRooms(db, property.id)).flatMap((room) => room.items);
-    return items.find((item) => item.referencePhotoId)?.referencePhotoId;
-  }
-  // Other roles never receive the checklist itself, only their turnovers' copies of it.
-  if (!lastTurnover) return undefined;
-  const where = { turnoverId: lastTurnover.id, referencePhotoIdSnapshot: { not: null } };
+const readChecklistCovers = async (db, propertyIds) => {
+  const rooms = await readRooms(db, propertyIds);
+  return propertyIds.map(
+    (id) =>
+      rooms
+        .filter((room) => room.propertyId === id)
+        .flatMap((room) => room.items)
+        .find((item) => item.referencePhotoId)?.referencePhotoId,
+  );
+};
+
+// Cleaners and inspectors never receive a checklist, only their turnovers' copies of it.
+const readSnapshotCover = async (db, turnover) => {
+  if (!turnover) return undefined;
+  const where = { turnoverId: turnover.id, referencePhotoIdSnapshot: { not: null } };
   const [item] = await db.find('turnoverItems', { where, orderBy: 'sortOrder', limit: 1 });
   return item?.referencePhotoIdSnapshot;
 };
 
-const summarise = async (db, member, property) => {
-  const last = await readLastTurnover(db, property.id);
-  const [lastTurnover] = await withShownState(db, last ? [last] : []);
-  return {
+const summarise = async (db, member, properties) => {
+  const ids = properties.map(({ id }) => id);
+  const latest = await Promise.all(ids.map((id) => readLastTurnover(db, id)));
+  const turnovers = await withShownState(db, latest.filter(Boolean));
+  const counts = await db.countBy('issues', 'propertyId', { propertyId: ids, status: UNRESOLVED });
+  const coverIds = isHost(member)
+    ? await readChecklistCovers(db, ids)
+    : await Promise.all(latest.map((turnover) => readSnapshotCover(db, turnover)));
+  return properties.map((property, index) => ({
     ...property,
-    lastTurnover,
-    coverId: await readCoverId(db, member, property, last),
-    openIssues: await db.count('issues', { propertyId: property.id, status: UNRESOLVED }),
-  };
+    lastTurnover: turnovers.find(({ propertyId }) => propertyId === property.id),
+    coverId: coverIds[index],
+    openIssues: counts[property.id] ?? 0,
+  }));
 };
 
 export const homeQuery = async (db, { member, agendaLimit, limit }) => {
-  const { workspaceId } = member;
-  const shown = (await readLiveProperties(db, workspaceId)).slice(0, limit);
+  const { live, deletedIds } = await readProperties(db, member.workspaceId);
   return {
-    rows: await Promise.all(shown.map((property) => summarise(db, member, property))),
-    agenda: await readAgenda(db, member, agendaLimit),
-    deletedCount: await db.count('properties', { workspaceId, deletedAt: { not: null } }),
+    rows: await summarise(db, member, live.slice(0, limit)),
+    agenda: await readAgenda(db, member, deletedIds, agendaLimit),
+    deletedCount: deletedIds.length,
   };
 };
 

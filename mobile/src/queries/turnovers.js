@@ -1,6 +1,6 @@
 import { can, displayState, isHost } from '@rental-checklist/core';
-import { readRooms } from './checklist';
-import { getInWorkspace } from './getInWorkspace';
+import { readRooms } from './checklist.js';
+import { getInWorkspace } from './getInWorkspace.js';
 
 /** Adds `shownState`. Only a submitted turnover's depends on photos, so only those are read. */
 export const withShownState = async (db, turnovers) => {
@@ -40,15 +40,13 @@ export const historyQuery = async (db, { workspaceId, propertyId, state, limit }
   return { rows };
 };
 
-const readToClean = async (db, { id, workspaceId }) => {
+const readToClean = async (db, { id, workspaceId }, deletedIds) => {
   const state = ['scheduled', 'in_progress', 'needs_fixes'];
   const where = { workspaceId, state, cleanerId: id, cancelledAt: null };
   const turnovers = await db.find('turnovers', { where, orderBy: 'dueAt' });
-  const deleted = await db.find('properties', { where: { workspaceId, deletedAt: { not: null } } });
   // Work begun at a property that was then deleted can still be finished.
   return turnovers.filter(
-    (turnover) =>
-      turnover.state !== 'scheduled' || !deleted.some(({ id }) => id === turnover.propertyId),
+    (turnover) => turnover.state !== 'scheduled' || !deletedIds.includes(turnover.propertyId),
   );
 };
 
@@ -64,8 +62,8 @@ const readToReview = (db, member, limit) => {
 };
 
 /** The turnovers that wait for this member, soonest first, at most `limit` of each kind. */
-export const readAgenda = async (db, member, limit) => ({
-  toClean: await withShownState(db, (await readToClean(db, member)).slice(0, limit)),
+export const readAgenda = async (db, member, deletedIds, limit) => ({
+  toClean: await withShownState(db, (await readToClean(db, member, deletedIds)).slice(0, limit)),
   toReview: await withShownState(db, await readToReview(db, member, limit)),
 });
 
