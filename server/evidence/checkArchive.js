@@ -57,19 +57,23 @@ const checkContents = async (zip, trustedKey) => {
   if (!ownKey) fail(FILES.publicKey, 'not a public key');
   else if (!ownKey.equals(key)) fail(FILES.publicKey, 'another key than the one given');
 
-  const readSigned = async (file, signatureFile) => {
-    const [bytes, signature] = [await read(file, buffer), await read(signatureFile, buffer)];
+  const checkSignature = async (file, bytes, signatureFile) => {
+    const signature = await read(signatureFile, buffer);
     if (key && bytes && signature && !isSignedBy(key, bytes, signature)) {
       fail(file, `does not match ${signatureFile}: edited, or signed with another key`);
     }
-    return bytes?.toString();
   };
-  const sums = readSums((await readSigned(FILES.sums, FILES.sumsSignature)) ?? '');
-  const manifestText = await readSigned(FILES.manifest, FILES.manifestSignature);
-  const manifest = await orNull(() => JSON.parse(manifestText));
+  const sumsBytes = await read(FILES.sums, buffer);
+  await checkSignature(FILES.sums, sumsBytes, FILES.sumsSignature);
+  const sums = readSums(String(sumsBytes));
+
+  const manifestBytes = await read(FILES.manifest, buffer);
+  const manifest = await orNull(() => JSON.parse(manifestBytes));
+  const unsealed = manifest?.sealed === false;
+  if (unsealed) fail(FILES.manifest, 'unsealed: the turnover had not been approved');
+  else await checkSignature(FILES.manifest, manifestBytes, FILES.manifestSignature);
   const understood = manifest?.format === MANIFEST_FORMAT && Array.isArray(manifest.photos);
   if (!understood) fail(FILES.manifest, `not in the format ${MANIFEST_FORMAT}`);
-  else if (!manifest.sealed) fail(FILES.manifest, 'unsealed: the turnover had not been approved');
 
   // For a photo the seal has the last word, whatever SHA256SUMS says.
   const photos = new Map(
@@ -77,12 +81,14 @@ const checkContents = async (zip, trustedKey) => {
   );
   const afterSeal = [...sums.keys()].filter((file) => file.startsWith(`${AFTER_SEAL_FOLDER}/`));
   const known = new Set([...Object.values(FILES), ...photos.keys(), ...afterSeal]);
+  if (unsealed) known.delete(FILES.manifestSignature);
   for (const file of known) {
     const found = await read(file, sha256OfStream);
     const expected = photos.get(file)?.sha256 ?? sums.get(file);
     if (found && expected && found !== expected) fail(file, 'changed');
   }
-  for (const file of entries.keys()) {
+  // Without a manifest every photo would look added, which would only bury the real failure.
+  for (const file of understood ? entries.keys() : []) {
     if (!known.has(file)) fail(file, 'added: not part of the evidence');
   }
 

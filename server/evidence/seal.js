@@ -1,11 +1,8 @@
 import { sign } from 'node:crypto';
 import { buildEvidence } from '#core';
-import { readRows } from '../db/rows.js';
+import { insertMany, readRows } from '../db/rows.js';
 import { writeManifest } from './manifest.js';
 import { readEvidenceRows } from './rows.js';
-
-// Keeps one INSERT within both databases' limit on parameters.
-const ROWS_PER_INSERT = 5000;
 
 /** Signs a turnover's evidence, in the transaction that approved it. */
 export const sealTurnover = async ({ trx, signingKey, turnoverId }) => {
@@ -14,13 +11,11 @@ export const sealTurnover = async ({ trx, signingKey, turnoverId }) => {
   const manifest = writeManifest(record);
   const signature = sign(null, Buffer.from(manifest), signingKey.privateKey).toString('base64');
   const { workspaceId, sealedAt } = turnover;
+  // First, because once the seal exists a trigger searches its manifest for each photo added.
+  const named = record.photos.map(({ id }) => ({ turnoverId, photoId: id, workspaceId }));
+  await insertMany(trx, 'sealedPhotos', named);
   await trx
     .insertInto('seals')
     .values({ turnoverId, workspaceId, manifest, signature, sealedAt })
     .execute();
-
-  const named = record.photos.map(({ id }) => ({ turnoverId, photoId: id, workspaceId }));
-  while (named.length > 0) {
-    await trx.insertInto('sealedPhotos').values(named.splice(0, ROWS_PER_INSERT)).execute();
-  }
 };

@@ -6,7 +6,7 @@ export default {
   timesIn: 'Alle Zeiten gelten in der Zeitzone der Unterkunft, {{timezone}}.',
   captured: 'Aufgenommen',
   uploaded: 'Hochgeladen',
-  takenBy: 'Aufgenommen von',
+  takenBy: 'Foto von',
   fingerprint: 'Fingerabdruck (SHA-256)',
   round: 'Runde {{round}}',
   replaced: 'Ersetzt',

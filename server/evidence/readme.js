@@ -1,0 +1,44 @@
+import { isDamaged } from './dossier.js';
+import { AFTER_SEAL_FOLDER, FILES, PHOTO_FOLDER } from './format.js';
+import { describeSeal } from './wording.js';
+
+const opensslCheck = (file, signature) =>
+  `openssl pkeyutl -verify -rawin -pubin -inkey ${FILES.publicKey} -in ${file} -sigfile ${signature}`;
+
+const indented = (lines) =>
+  lines
+    .filter(Boolean)
+    .map((line) => `    ${line}`)
+    .join('\n');
+
+/** The ZIP's README, for someone who has never seen the app. */
+export const writeReadme = (dossier, wording) => {
+  const { record, later, signature } = dossier;
+  const { t } = wording;
+  const seal = describeSeal(dossier, wording);
+  const leftOut = [...record.photos, ...later.photos].filter(isDamaged);
+  const listing = (name, key) => `${name.padEnd(15)} ${t(key)}`;
+  const paragraphs = [
+    `${t('title')}: ${record.turnover.propertyName}`,
+    `${seal.title.toUpperCase()}. ${seal.body}`,
+    indented([
+      listing(FILES.report, 'readme.report'),
+      listing(`${PHOTO_FOLDER}/`, 'readme.photos'),
+      later.photos.length > 0 && listing(`${AFTER_SEAL_FOLDER}/`, 'trail.later.body'),
+      listing(FILES.manifest, 'readme.manifest'),
+      signature && listing(FILES.manifestSignature, 'readme.seal'),
+      listing(FILES.sums, 'readme.sums'),
+    ]),
+    leftOut.length > 0 && t('readme.leftOut'),
+    indented(leftOut.map(({ file, status }) => `${file}: ${t(`trail.check.${status}`)}`)),
+    t('readme.commands'),
+    indented([
+      signature && opensslCheck(FILES.manifest, FILES.manifestSignature),
+      opensslCheck(FILES.sums, FILES.sumsSignature),
+      `sha256sum -c ${FILES.sums}`,
+    ]),
+    t('readme.key'),
+    signature && t('check.limits'),
+  ];
+  return `${paragraphs.filter(Boolean).join('\n\n')}\n`;
+};

@@ -1,0 +1,72 @@
+export default {
+  title: 'Nachweis der Reinigung',
+  page: 'Seite {{page}} von {{pages}}',
+  due: 'Fällig',
+  started: 'Begonnen',
+  firstPhoto: 'Erstes Foto',
+  lastPhoto: 'Letztes Foto',
+  finished: 'Abgeschlossen',
+  approved: 'Freigegeben',
+  cancelled: 'Abgesagt',
+  allIntact:
+    'Beim Erstellen dieses Berichts war die Signatur gültig, und jedes Foto stimmte mit dem Siegel überein.',
+  damaged: {
+    changed: 'Die gespeicherte Datei wurde seit dem Upload verändert und wird daher nicht gezeigt.',
+    missing: 'Die gespeicherte Datei fehlt auf dem Server.',
+  },
+  undecodable:
+    'Diese Datei ist unverändert, ließ sich aber nicht darstellen. Sie liegt im Nachweis-ZIP.',
+  remarks: {
+    title: 'Gut zu wissen',
+    changed: 'Gespeicherte Fotos, die verändert wurden und nicht gezeigt werden: {{total}}',
+    missing: 'Gespeicherte Fotos, die fehlen: {{total}}',
+    rounds: 'Es wurden Nachbesserungen angefordert; die Arbeit umfasste {{total}} Runden.',
+    pending: 'Nicht erledigte Punkte: {{total}}',
+    replaced: 'Ersetzte Fotos, nach der Checkliste gezeigt: {{total}}',
+    neverArrived: 'Aufgenommene Fotos, die nie angekommen sind: {{total}}',
+    capturedOffline:
+      'Offline aufgenommene, also mehr als 24 Stunden später hochgeladene Fotos: {{total}}',
+    noted: 'Fotos mit einem Hinweis zu Zeit oder Datei: {{total}}',
+    issues: 'Probleme zu dieser Reinigung: {{total}}',
+    later: 'Nach dem Siegel eingegangene Fotos, gesondert gezeigt: {{total}}',
+  },
+  contents: {
+    title: 'Inhalt',
+    page: 'Seite {{page}}',
+  },
+  replacedPhotos: 'Ersetzte Fotos und frühere Runden',
+  issues: {
+    title: 'Probleme',
+    body: 'Titel, Notizen und Status zeigen den heutigen Stand. Das Siegel umfasst nur die Fotos.',
+    open: 'Offen',
+    in_progress: 'In Arbeit',
+    resolved: 'Erledigt',
+  },
+  check: {
+    title: 'So lesen und prüfen Sie diesen Bericht',
+    pairs:
+      'Dieser Bericht betrifft die Reinigung zwischen zwei Aufenthalten. Die Referenz zeigt jeweils den Sollzustand, das Foto der Reinigung das Ergebnis.',
+    times: 'Die Aufnahmezeit stammt vom aufnehmenden Gerät, die Upload-Zeit vom Server.',
+    originals:
+      'Die Fotos hier sind verkleinerte Kopien. Der Code bei jedem ist der SHA-256-Fingerabdruck des Originals. Bitten Sie den Absender um das Nachweis-ZIP: Es enthält die Originale und erklärt die Prüfung mit gängigen Programmen.',
+    limits:
+      'Ein Siegel zeigt, dass sich seit der Freigabe nichts geändert hat. Es zeigt nicht, dass eine Szene nicht gestellt war oder dass der Inhaber des Serverschlüssels ehrlich ist.',
+    undrawable: '□ steht für ein Zeichen, das die Schrift dieses Berichts nicht darstellen kann.',
+    made: 'Bericht erstellt',
+    turnover: 'ID der Reinigung',
+    manifest: 'Versiegelte Daten (SHA-256)',
+    key: 'Serverschlüssel (SHA-256)',
+  },
+  readme: {
+    report: 'Bitte zuerst lesen: Übersicht, Fotos mit Zeiten und Verlauf.',
+    photos: 'Die Originalfotos, Byte für Byte.',
+    manifest: 'Alle Punkte, Ereignisse und Fotos, mit Zeiten in UTC und SHA-256.',
+    seal: 'Das Siegel: die Signatur des Servers für manifest.json, erstellt bei der Freigabe.',
+    sums: 'Die Fingerabdrücke der übrigen Dateien, signiert beim Erstellen dieses ZIPs.',
+    leftOut:
+      'Diese Fotos sind auf dem Server verändert oder fehlen. Sie sind nicht enthalten, die Prüfung wird sie daher nennen:',
+    commands:
+      'Führen Sie zur Prüfung diese Befehle in diesem Ordner aus. Jeder muss gelingen; eine Datei, die SHA256SUMS nicht nennt, gehört nicht zum Nachweis.',
+    key: 'Ein Schlüssel in einem ZIP zeigt nicht, wer signiert hat. Vergleichen Sie public-key.pem mit dem Schlüssel, den der Server unter /evidence-key veröffentlicht.',
+  },
+};

@@ -1,0 +1,71 @@
+export default {
+  title: 'Turnover evidence report',
+  page: 'Page {{page}} of {{pages}}',
+  due: 'Due',
+  started: 'Started',
+  firstPhoto: 'First photo',
+  lastPhoto: 'Last photo',
+  finished: 'Finished',
+  approved: 'Approved',
+  cancelled: 'Cancelled',
+  allIntact: 'When this report was made, the signature was valid and every photo matched the seal.',
+  damaged: {
+    changed: 'The stored file has changed since it was uploaded, so it is not shown.',
+    missing: 'The stored file is missing from the server.',
+  },
+  undecodable: 'This file is intact but could not be drawn. It is in the evidence ZIP.',
+  remarks: {
+    title: 'Worth knowing',
+    changed: 'Stored photos that have changed, and are not shown: {{total}}',
+    missing: 'Stored photos that are missing: {{total}}',
+    rounds: 'Fixes were requested, so the work took {{total}} rounds.',
+    pending: 'Items not done: {{total}}',
+    replaced: 'Photos that were replaced, shown after the checklist: {{total}}',
+    neverArrived: 'Photos that were taken but never arrived: {{total}}',
+    capturedOffline:
+      'Photos captured offline, that is, uploaded more than 24 hours after they were taken: {{total}}',
+    noted: 'Photos with a note about their time or file: {{total}}',
+    issues: 'Issues linked to this turnover: {{total}}',
+    later: 'Photos that came after the seal, shown apart: {{total}}',
+  },
+  contents: {
+    title: 'Contents',
+    page: 'page {{page}}',
+  },
+  replacedPhotos: 'Replaced photos and earlier rounds',
+  issues: {
+    title: 'Issues',
+    body: 'Titles, notes and states are as they stand today. The seal covers only the photos.',
+    open: 'Open',
+    in_progress: 'In progress',
+    resolved: 'Resolved',
+  },
+  check: {
+    title: 'How to read and check this report',
+    pairs:
+      'A turnover is the cleaning between two stays. For each item, the reference shows how it should look, and the turnover photo how it was left.',
+    times:
+      'The capture time comes from the device that took the photo; the upload time comes from the server.',
+    originals:
+      'The photos here are reduced copies. The code with each is the SHA-256 fingerprint of its original. Ask the sender for the evidence ZIP: it holds the originals and says how to check them with common tools.',
+    limits:
+      'A seal shows that nothing has changed since the approval. It does not show that a scene was not staged, or that whoever holds the server’s key is honest.',
+    undrawable: '□ stands for a character that this report’s font cannot draw.',
+    made: 'Report made',
+    turnover: 'Turnover id',
+    manifest: 'Sealed record (SHA-256)',
+    key: 'Server’s key (SHA-256)',
+  },
+  readme: {
+    report: 'Read this first: the summary, the photos with their times, and the timeline.',
+    photos: 'The original photos, byte for byte.',
+    manifest: 'Every item, event and photo, with its times in UTC and its SHA-256.',
+    seal: 'The seal: the server’s signature of manifest.json, made at the approval.',
+    sums: 'The fingerprints of the other files, signed when this ZIP was made.',
+    leftOut:
+      'These photos have changed or are missing on the server. They are left out, so the check will name them:',
+    commands:
+      'To check the files, run these commands in this folder. Each must succeed, and a file that SHA256SUMS does not list is no part of the evidence.',
+    key: 'A key inside a ZIP does not show who signed. Compare public-key.pem with the key that the server publishes at /evidence-key.',
+  },
+};

@@ -1,0 +1,72 @@
+export default {
+  title: 'Informe de pruebas de la limpieza',
+  page: 'Página {{page}} de {{pages}}',
+  due: 'Hora límite',
+  started: 'Inicio',
+  firstPhoto: 'Primera foto',
+  lastPhoto: 'Última foto',
+  finished: 'Fin',
+  approved: 'Aprobada',
+  cancelled: 'Cancelada',
+  allIntact:
+    'Al crear este informe, la firma era válida y todas las fotos coincidían con el sello.',
+  damaged: {
+    changed: 'El archivo guardado ha cambiado desde que se subió, por lo que no se muestra.',
+    missing: 'El archivo guardado falta en el servidor.',
+  },
+  undecodable: 'Este archivo está intacto, pero no se pudo dibujar. Está en el ZIP de pruebas.',
+  remarks: {
+    title: 'Conviene saber',
+    changed: 'Fotos guardadas que han cambiado y no se muestran: {{total}}',
+    missing: 'Fotos guardadas que faltan: {{total}}',
+    rounds: 'Se pidieron correcciones, así que el trabajo llevó {{total}} rondas.',
+    pending: 'Elementos sin hacer: {{total}}',
+    replaced: 'Fotos sustituidas, mostradas tras la lista: {{total}}',
+    neverArrived: 'Fotos tomadas que nunca llegaron: {{total}}',
+    capturedOffline:
+      'Fotos tomadas sin conexión, es decir, subidas más de 24 horas después: {{total}}',
+    noted: 'Fotos con una nota sobre su hora o su archivo: {{total}}',
+    issues: 'Incidencias vinculadas a esta limpieza: {{total}}',
+    later: 'Fotos llegadas después del sello, mostradas aparte: {{total}}',
+  },
+  contents: {
+    title: 'Contenido',
+    page: 'pág. {{page}}',
+  },
+  replacedPhotos: 'Fotos sustituidas y rondas anteriores',
+  issues: {
+    title: 'Incidencias',
+    body: 'Los títulos, notas y estados son los de hoy. El sello solo cubre las fotos.',
+    open: 'Abierta',
+    in_progress: 'En curso',
+    resolved: 'Resuelta',
+  },
+  check: {
+    title: 'Cómo leer y comprobar este informe',
+    pairs:
+      'Este informe documenta la limpieza entre dos estancias. En cada elemento, la referencia muestra cómo debe quedar, y la foto de la limpieza, cómo quedó.',
+    times:
+      'La hora de captura procede del dispositivo que tomó la foto; la de subida, del servidor.',
+    originals:
+      'Las fotos de este informe son copias reducidas. El código de cada una es la huella SHA-256 del original. Pide al remitente el ZIP de pruebas: contiene los originales y explica cómo comprobarlos con herramientas comunes.',
+    limits:
+      'Un sello demuestra que nada ha cambiado desde la aprobación. No demuestra que una escena no se preparara ni que quien tiene la clave del servidor sea honesto.',
+    undrawable: '□ sustituye a un carácter que la fuente de este informe no puede dibujar.',
+    made: 'Informe creado',
+    turnover: 'Id. de la limpieza',
+    manifest: 'Registro sellado (SHA-256)',
+    key: 'Clave del servidor (SHA-256)',
+  },
+  readme: {
+    report: 'Lee esto primero: el resumen, las fotos con sus horas y la cronología.',
+    photos: 'Las fotos originales, byte a byte.',
+    manifest: 'Cada elemento, evento y foto, con sus horas en UTC y su SHA-256.',
+    seal: 'El sello: la firma de manifest.json que hizo el servidor en la aprobación.',
+    sums: 'Las huellas de los demás archivos, firmadas al crear este ZIP.',
+    leftOut:
+      'Estas fotos han cambiado o faltan en el servidor. No se incluyen, así que la comprobación las señalará:',
+    commands:
+      'Para comprobar los archivos, ejecuta estos comandos en esta carpeta. Todos deben terminar bien, y un archivo que no figure en SHA256SUMS no forma parte de las pruebas.',
+    key: 'Una clave dentro de un ZIP no demuestra quién firmó. Compara public-key.pem con la clave que el servidor publica en /evidence-key.',
+  },
+};

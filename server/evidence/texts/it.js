@@ -1,0 +1,72 @@
+export default {
+  title: 'Rapporto di prova della pulizia',
+  page: 'Pagina {{page}} di {{pages}}',
+  due: 'Scadenza',
+  started: 'Inizio',
+  firstPhoto: 'Prima foto',
+  lastPhoto: 'Ultima foto',
+  finished: 'Fine',
+  approved: 'Approvata',
+  cancelled: 'Annullata',
+  allIntact:
+    'Alla creazione di questo rapporto la firma era valida e ogni foto corrispondeva al sigillo.',
+  damaged: {
+    changed: 'Il file conservato è cambiato dopo il caricamento, quindi non viene mostrato.',
+    missing: 'Il file non si trova più sul server.',
+  },
+  undecodable:
+    'Questo file è integro ma non è stato possibile mostrarlo. Si trova nello ZIP delle prove.',
+  remarks: {
+    title: 'Da sapere',
+    changed: 'Foto conservate che sono cambiate e non vengono mostrate: {{total}}',
+    missing: 'Foto conservate che mancano: {{total}}',
+    rounds: 'Sono state chieste correzioni, quindi il lavoro ha richiesto {{total}} giri.',
+    pending: 'Voci non fatte: {{total}}',
+    replaced: 'Foto sostituite, mostrate dopo la lista: {{total}}',
+    neverArrived: 'Foto scattate ma mai arrivate: {{total}}',
+    capturedOffline: 'Foto scattate offline, cioè caricate più di 24 ore dopo: {{total}}',
+    noted: 'Foto con una nota sull’orario o sul file: {{total}}',
+    issues: 'Problemi collegati a questa pulizia: {{total}}',
+    later: 'Foto arrivate dopo il sigillo, mostrate a parte: {{total}}',
+  },
+  contents: {
+    title: 'Indice',
+    page: 'pag. {{page}}',
+  },
+  replacedPhotos: 'Foto sostituite e giri precedenti',
+  issues: {
+    title: 'Problemi',
+    body: 'Titoli, note e stati sono quelli di oggi. Il sigillo copre solo le foto.',
+    open: 'Aperto',
+    in_progress: 'In corso',
+    resolved: 'Risolto',
+  },
+  check: {
+    title: 'Come leggere e verificare questo rapporto',
+    pairs:
+      'Questo rapporto riguarda la pulizia tra due soggiorni. Per ogni voce, il riferimento mostra come deve apparire e la foto della pulizia come è stata lasciata.',
+    times:
+      'L’ora dello scatto viene dal dispositivo che ha scattato la foto; quella di caricamento dal server.',
+    originals:
+      'Le foto qui sono copie ridotte. Il codice di ciascuna è l’impronta SHA-256 dell’originale. Chiedi al mittente lo ZIP delle prove: contiene gli originali e spiega come verificarli con strumenti comuni.',
+    limits:
+      'Un sigillo dimostra che nulla è cambiato dall’approvazione. Non dimostra che una scena non sia stata allestita, né che chi detiene la chiave del server sia onesto.',
+    undrawable: '□ sostituisce un carattere che il font di questo rapporto non può mostrare.',
+    made: 'Rapporto creato',
+    turnover: 'ID della pulizia',
+    manifest: 'Dati sigillati (SHA-256)',
+    key: 'Chiave del server (SHA-256)',
+  },
+  readme: {
+    report: 'Da leggere per primo: il riepilogo, le foto con gli orari e la cronologia.',
+    photos: 'Le foto originali, byte per byte.',
+    manifest: 'Ogni voce, evento e foto, con gli orari in UTC e lo SHA-256.',
+    seal: 'Il sigillo: la firma di manifest.json apposta dal server all’approvazione.',
+    sums: 'Le impronte degli altri file, firmate alla creazione di questo ZIP.',
+    leftOut:
+      'Queste foto sono cambiate o mancano sul server. Sono escluse, quindi la verifica le segnalerà:',
+    commands:
+      'Per verificare i file, esegui questi comandi in questa cartella. Devono riuscire tutti, e un file non elencato in SHA256SUMS non fa parte delle prove.',
+    key: 'Una chiave dentro uno ZIP non dimostra chi ha firmato. Confronta public-key.pem con la chiave che il server pubblica in /evidence-key.',
+  },
+};

@@ -1,0 +1,194 @@
+import assert from 'node:assert/strict';
+import { createHash } from 'node:crypto';
+import { once } from 'node:events';
+import fs from 'node:fs';
+import { readdir, readFile, rm } from 'node:fs/promises';
+import { get } from 'node:http';
+import { syncBuiltinESMExports } from 'node:module';
+import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import { after, before, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import sharp from 'sharp';
+import { LANGUAGES } from '#core';
+import { readRows } from '../../db/rows.js';
+import { streamArchive } from '../../evidence/archive.js';
+import { openDossier } from '../../evidence/dossier.js';
+import { PAGE } from '../../evidence/report/style.js';
+import { widthOf } from '../../evidence/report/type.js';
+import { wordingFor } from '../../evidence/wording.js';
+import {
+  approvedTurnover,
+  createChecklist,
+  createTeam,
+  drawPhoto,
+  runTurnover,
+  scheduleTurnover,
+  startTestServer,
+  submittedTurnover,
+} from '../support/index.js';
+import {
+  damageStored,
+  evidenceOf,
+  filesOf,
+  pageCount,
+  raiseIssue,
+  reportPages,
+  retake,
+  secondRound,
+  storedPath,
+} from './support.js';
+
+const { PHOTO_SAMPLES } = process.env;
+const LONG_TITLE =
+  'Duschkabinenglasabtrennung streifenfrei poliert, Abflusssieb von Haaren befreit';
+
+let server, team;
+
+before(async () => {
+  server = await startTestServer();
+  const accounts = { cleaner: { displayName: 'Łucja Żółć' }, owner: { displayName: 'Ștefan' } };
+  team = await createTeam(server, { accounts });
+});
+after(() => server.close());
+
+/** Cycles through `jpegs`, with a tail that makes each file a different one. */
+const cycle = (jpegs) => {
+  let count = 0;
+  return () => Buffer.concat([jpegs[count % jpegs.length], Buffer.from(String((count += 1)))]);
+};
+
+/** 40 items with references, 10 retakes, an issue, and a second round for `redone` of them. */
+const fullTurnover = async (photoFor, redone) => {
+  const titles = Array.from({ length: 8 }, (_, index) => (index % 2 ? LONG_TITLE : 'Bett gemacht'));
+  const names = ['Bad', 'Küche', 'Flur', 'Wohnzimmer', 'Schlafzimmer im Obergeschoss'];
+  const rooms = Object.fromEntries(names.map((name) => [name, titles]));
+  const checklist = await createChecklist(team.owner, { rooms, photoFor });
+  const turnover = await scheduleTurnover(team, checklist);
+  const { id, items } = await runTurnover(team.cleaner, turnover, { submit: false, photoFor });
+  for (const item of items.slice(0, 10)) await retake(team.cleaner, item, { bytes: photoFor() });
+  await raiseIssue(team.cleaner, turnover, {}, { bytes: photoFor() });
+  await team.cleaner.perform('turnover.submit', { id, round: 1 });
+  await secondRound(team, turnover, items.slice(0, redone), { photoFor });
+  await team.owner.perform('turnover.approve', { id, round: 2 });
+  return turnover;
+};
+
+const assertInsideMargins = (pages) => {
+  for (const mark of pages.flatMap((page) => page.marks)) {
+    const width = mark.kind === 'line' ? widthOf(mark.text, mark.style) : mark.width;
+    assert.ok(mark.x + width <= PAGE.width - PAGE.margin + 0.01, mark.text);
+    assert.ok(mark.y + (mark.height ?? mark.style.size) < PAGE.height - 10, mark.text);
+  }
+};
+
+const assertFitsDispute = async (turnover, { photos, longEdge }) => {
+  const pdf = await evidenceOf(team.owner, turnover, 'evidence.pdf?lang=de');
+  assert.ok(pdf.length <= 4_500_000, `${pdf.length} bytes`);
+  assert.ok(pageCount(pdf) <= 19, `${pageCount(pdf)} pages`);
+  assert.equal(pdf.toString('latin1').match(/\/DCTDecode/g).length, photos);
+  for (const language of LANGUAGES) {
+    const pages = await reportPages(server, turnover, language);
+    assert.ok(pages.length <= 19, `${pages.length} pages in ${language}`);
+    assertInsideMargins(pages);
+    const results = pages
+      .flatMap((page) => page.photos)
+      .filter(({ photo }) => photo.kind === 'item' && !photo.replaced);
+    assert.equal(results.length, 40);
+    for (const { width, height } of results) assert.ok(Math.max(width, height) >= longEdge);
+  }
+};
+
+// Noise as coarse as the report's own pixels, which no reduction can smooth away.
+const staticPhoto = (width, height) =>
+  sharp(createHash('shake128', { outputLength: width * height * 3 }).digest(), {
+    raw: { width, height, channels: 3 },
+  })
+    .jpeg({ quality: 70 })
+    .toBuffer();
+
+test('40 items of pure noise, all redone, still fit a card dispute', async () => {
+  const photoFor = cycle([await staticPhoto(480, 360), await staticPhoto(360, 480)]);
+  await assertFitsDispute(await fullTurnover(photoFor, 40), { photos: 131, longEdge: 100 });
+});
+
+test('40 items of real photos fit a card dispute', { skip: !PHOTO_SAMPLES }, async () => {
+  const folder = join(PHOTO_SAMPLES, 'rooms');
+  const jpegs = await Promise.all((await readdir(folder)).map((f) => readFile(join(folder, f))));
+  await assertFitsDispute(await fullTurnover(cycle(jpegs), 5), { photos: 96, longEdge: 200 });
+});
+
+test('the longest and least drawable text stays on the page', async () => {
+  const titles = ['W'.repeat(80), '浴室のタオル 🧺 ✅', 'غرفة 12 (النوم) and חדר', '\u200b\u202e'];
+  const checklist = await createChecklist(team.owner, {
+    name: '‱'.repeat(80),
+    rooms: { ['Ж'.repeat(80)]: titles },
+  });
+  const turnover = await submittedTurnover(team, checklist);
+  const verdicts = ['‱'.repeat(2000), 'line\n'.repeat(400)].map((note, index) => [
+    'turnoverItem.review',
+    { id: turnover.items[index].id, verdict: 'flagged', note },
+  ]);
+  await team.owner.performAll([...verdicts, ['turnover.approve', { id: turnover.id, round: 1 }]]);
+
+  const pages = await reportPages(server, turnover);
+  assertInsideMargins(pages);
+  assert.match(pages.map((page) => page.text).join(), /□ stands for a character/);
+  assert.equal(pageCount(await evidenceOf(team.owner, turnover, 'evidence.pdf')), pages.length);
+});
+
+test('a sealed file that cannot be decoded costs the report only its picture', async () => {
+  const cutOff = (await drawPhoto('cut', 400)).subarray(0, 2000);
+  const checklist = await createChecklist(team.owner);
+  const turnover = await approvedTurnover(team, checklist, { photoFor: () => cutOff });
+  const files = await filesOf(team.owner, turnover);
+  assert.equal(
+    files
+      .get('report.pdf')
+      .toString('latin1')
+      .match(/\/DCTDecode/g).length,
+    2,
+  );
+  assert.deepEqual(files.get('photos/0002-bathroom-towels-folded.jpg'), cutOff);
+});
+
+test('a photo damaged during an export fails it, rather than passing as intact', async () => {
+  const turnover = await approvedTurnover(team, await createChecklist(team.owner));
+  const [row] = await readRows(server.app.db, 'turnovers', 'id', [turnover.id]);
+  const dossier = await openDossier(server.app, row);
+  const archive = () =>
+    buffer(streamArchive(dossier, wordingFor(dossier, 'en'), server.app.signingKey));
+  await damageStored(server, turnover.photos[0]);
+  await assert.rejects(archive(), /changed while it was being read/);
+  await rm(storedPath(server, turnover.photos[0]));
+  await assert.rejects(archive(), { code: 'ENOENT' });
+});
+
+test('the ZIP opens one photo at a time, and closes it when the reader hangs up', async (t) => {
+  const small = await drawPhoto('heavy');
+  // More in all than a connection's buffers can hold.
+  const photoFor = cycle([Buffer.concat([small, Buffer.alloc(4_000_000)])]);
+  const rooms = { Hall: Array.from({ length: 12 }, (_, index) => `Item ${index}`) };
+  const checklist = await createChecklist(team.owner, { rooms, references: false });
+  const { id } = await approvedTurnover(team, checklist, { photoFor });
+
+  const url = `${server.url}/turnovers/${id}/evidence.zip`;
+  const request = get(url, { headers: { authorization: `Bearer ${team.owner.token}` } });
+  const [response] = await once(request, 'response');
+  const { mock } = t.mock.method(fs, 'createReadStream');
+  syncBuiltinESMExports();
+  t.after(() => {
+    mock.restore();
+    syncBuiltinESMExports();
+  });
+  const stillOpen = () => mock.calls.filter(({ result }) => !result.destroyed);
+
+  let received = 0;
+  for await (const chunk of response) {
+    received += chunk.length;
+    assert.ok(stillOpen().length <= 1);
+    if (received > 1_000_000) break;
+  }
+  while (stillOpen().length > 0) await sleep(10, null, { signal: t.signal });
+  assert.ok(mock.callCount() > 0 && mock.callCount() < 12, `${mock.callCount()} photos opened`);
+});
