@@ -1,0 +1,27 @@
+// expo-sqlite's async API over a real SQLite file.
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
+import Database from 'better-sqlite3';
+import { disk } from './disk';
+
+const pathOf = (name) => join(disk.documents, name);
+
+// expo-sqlite binds a whole number as an integer and a boolean as 0 or 1.
+const bind = (params) =>
+  params.map((value) =>
+    typeof value === 'boolean' || Number.isInteger(value) ? BigInt(value) : value,
+  );
+
+export const openDatabaseAsync = async (name) => {
+  const database = new Database(pathOf(name));
+  return {
+    execAsync: async (text) => void database.exec(text),
+    runAsync: async (text, params) => database.prepare(text).run(bind(params)),
+    // Copied, because the native module's objects come from outside Jest's sandbox.
+    getAllAsync: async (text, params) =>
+      Array.from(database.prepare(text).all(bind(params)), (row) => ({ ...row })),
+    closeAsync: async () => void database.close(),
+  };
+};
+
+export const deleteDatabaseAsync = async (name) => rmSync(pathOf(name));
