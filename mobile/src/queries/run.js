@@ -1,14 +1,32 @@
 import { bySortOrder } from '@rental-checklist/core';
 
-export const readRun = async (db, { turnoverId, workspaceId }) => {
+/** All that the camera needs. It runs again after every shot, so it reads nothing else. */
+export const runItemsQuery = async (db, { turnoverId, workspaceId }) => {
   const turnover = await db.get('turnovers', turnoverId);
-  if (turnover?.workspaceId !== workspaceId) return null;
-  const ofTurnover = { where: { turnoverId } };
-  const [property, items, photos, issues] = await Promise.all([
+  if (!turnover || turnover.workspaceId !== workspaceId) return null;
+  const items = await db.find('turnoverItems', { where: { turnoverId } });
+  return { turnover, items: items.sort(bySortOrder) };
+};
+
+// An item whose photo file is gone is open again, for as long as it can be retaken.
+const withoutLostPhoto = (item, turnover) => {
+  const reopened = turnover.state === 'in_progress' && item.status === 'done';
+  return { ...item, photoId: null, photoLost: true, ...(reopened && { status: 'pending' }) };
+};
+
+export const runQuery = async (db, params) => {
+  const run = await runItemsQuery(db, params);
+  if (!run) return null;
+  const { turnover } = run;
+  const ofTurnover = { where: { turnoverId: turnover.id } };
+  const [property, photos, issues] = await Promise.all([
     db.get('properties', turnover.propertyId),
-    db.find('turnoverItems', ofTurnover),
     db.find('photos', ofTurnover),
     db.find('issues', ofTurnover),
   ]);
-  return { turnover, property, items: [...items].sort(bySortOrder), photos, issues };
+  const lost = new Set(photos.filter((photo) => photo.lostAt).map((photo) => photo.id));
+  const items = run.items.map((item) =>
+    lost.has(item.photoId) ? withoutLostPhoto(item, turnover) : item,
+  );
+  return { turnover, property, items, photos, issues };
 };

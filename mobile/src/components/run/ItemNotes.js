@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { retryEntry } from '../../store/actions';
-import { useOutbox } from '../../store/hooks';
 import { bannerTones, layout, radius, space } from '../../theme';
 import { describeErrorCode } from '../../utils/errorText';
 import AppText from '../common/AppText';
@@ -30,9 +29,22 @@ export const RedoReason = ({ item, earlierPhoto }) => {
   );
 };
 
-const UploadProblem = ({ photoId }) => {
+/** What went wrong with an item's photo, and what to do about it. `stuck` is its Outbox entry. */
+export const PhotoProblem = ({ item, stuck, editable, onRetake }) => {
   const { t } = useTranslation();
-  const entry = useOutbox().notSent.find((unsent) => unsent.photoId === photoId);
+  // A newer photo, or N/A, has taken the place of the stuck one.
+  const entry = stuck && (item.status === 'pending' || stuck.photoId === item.photoId) && stuck;
+  if (item.photoLost || entry?.state === 'file_gone') {
+    return (
+      <Banner
+        tone="error"
+        title={t('run.problem.gone')}
+        message={editable ? t('run.problem.goneRetake') : t('run.problem.goneHostKnows')}
+        actionLabel={editable && t('run.retake')}
+        onAction={onRetake}
+      />
+    );
+  }
   if (!entry) return null;
   return (
     <Banner
@@ -43,21 +55,6 @@ const UploadProblem = ({ photoId }) => {
       onAction={() => retryEntry(entry.id)}
     />
   );
-};
-
-/** What went wrong with an item's photo, and what to do about it. */
-export const PhotoProblem = ({ item, uploadFailed, editable, onRetake }) => {
-  const { t } = useTranslation();
-  const retake = editable && { actionLabel: t('run.retake'), onAction: onRetake };
-  if (item.saveError) {
-    const message = describeErrorCode(item.saveError);
-    return <Banner tone="error" title={t('run.problem.notSaved')} message={message} {...retake} />;
-  }
-  if (item.photoLost) {
-    const message = editable ? t('run.problem.goneRetake') : t('run.problem.goneHostKnows');
-    return <Banner tone="error" title={t('run.problem.gone')} message={message} {...retake} />;
-  }
-  return uploadFailed ? <UploadProblem photoId={item.photoId} /> : null;
 };
 
 const styles = StyleSheet.create({

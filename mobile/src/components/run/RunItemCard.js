@@ -63,7 +63,7 @@ const ItemActions = ({ item, actions }) => {
 };
 
 /** `actions` is null once the turnover can no longer be changed. `redo` marks a second round. */
-const RunItemCard = ({ item, actions, redo, earlierPhoto, uploadFailed, reported }) => {
+const RunItemCard = ({ item, actions, redo, earlierPhoto, stuck, reported }) => {
   const { t } = useTranslation();
   const title = item.titleSnapshot;
   const editable = Boolean(actions);
@@ -96,7 +96,7 @@ const RunItemCard = ({ item, actions, redo, earlierPhoto, uploadFailed, reported
         }
       />
       {item.naReason && <AppText>{t('run.na.given', { reason: item.naReason })}</AppText>}
-      <PhotoProblem {...{ item, uploadFailed, editable }} onRetake={shoot} />
+      <PhotoProblem {...{ item, stuck, editable }} onRetake={shoot} />
       {reported && <Pill tone="blue" label={t('run.issueReported')} />}
       {editable && <ItemActions {...{ item, actions }} />}
     </Card>

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
+import { useOutbox } from '../../store/hooks';
 import { layout } from '../../theme';
 import NotApplicableSheet from './NotApplicableSheet';
 import { markDone } from './runActions';
 import RunItemCard from './RunItemCard';
-import { photosSentBack } from './runState';
+import { photosSentBack, stuckPhotos } from './runState';
 
 /** The cards of one room, or of everything that has to be redone. */
 const RunItemList = ({ run, items, member, editable, redo, onShoot, header, footer }) => {
@@ -25,7 +26,7 @@ const RunItemList = ({ run, items, member, editable, redo, onShoot, header, foot
     [navigation, onShoot, propertyId, turnoverId, round],
   );
   const earlierPhotos = redo && photosSentBack(photos, items[0].redoRound);
-  const failed = new Set(photos.filter((p) => p.uploadState === 'failed').map((p) => p.id));
+  const stuck = stuckPhotos(turnover, useOutbox());
   const reported = new Set(
     issues.filter((issue) => issue.createdBy === member.id).map((issue) => issue.turnoverItemId),
   );
@@ -46,7 +47,7 @@ const RunItemList = ({ run, items, member, editable, redo, onShoot, header, foot
             actions={editable ? actions : null}
             redo={redo}
             earlierPhoto={redo && earlierPhotos.get(item.id)}
-            uploadFailed={failed.has(item.photoId)}
+            stuck={stuck.get(item.id)}
             reported={reported.has(item.id)}
           />
         )}

@@ -8,26 +8,16 @@ export const canStart = (member, turnover) =>
   ['scheduled', 'needs_fixes'].includes(turnover.state) &&
   !turnover.cancelledAt;
 
-/**
- * The items as the cleaner should see them. A shot that is still being compressed counts as done.
- * An item whose photo file is gone is open again, for as long as it can be retaken.
- */
-export const itemsAsShown = ({ turnover, items, photos }, captures) => {
-  const shots = new Map(
-    captures
-      .filter(({ target }) => target.round === turnover.round)
-      .map((capture) => [capture.target.turnoverItemId, capture]),
+/** The Outbox entries of this round's photos that are stuck, by item; the latest of each. */
+export const stuckPhotos = ({ id, round }, { waiting, notSent }) =>
+  new Map(
+    [...notSent, ...waiting]
+      .filter(({ kind, turnoverId }) => kind === 'photo' && turnoverId === id)
+      .filter(({ state, lastError }) => state !== 'waiting' || lastError === 'device_full')
+      .filter(({ payload }) => payload.turnoverItemId && payload.round === round)
+      .sort((a, b) => Date.parse(a.at) - Date.parse(b.at))
+      .map((entry) => [entry.payload.turnoverItemId, entry]),
   );
-  const lost = new Set(photos.filter((photo) => photo.lostAt).map((photo) => photo.id));
-  return items.map((item) => {
-    const shot = shots.get(item.id);
-    if (shot?.error) return { ...item, saveError: shot.error };
-    if (shot) return { ...item, status: 'done', photoId: shot.photoId, naReason: null };
-    if (!lost.has(item.photoId)) return item;
-    const reopened = turnover.state === 'in_progress' && item.status === 'done';
-    return { ...item, photoId: null, photoLost: true, ...(reopened && { status: 'pending' }) };
-  });
-};
 
 /** The first item after `current` that needs a photo, going round the end, except those `passed`. */
 export const nextToShoot = (items, current, passed) => {

@@ -12,9 +12,9 @@ import { saveShot } from '../../components/run/runActions';
 import { canWorkOn, nextToShoot } from '../../components/run/runState';
 import Shutter from '../../components/run/Shutter';
 import { useCamera } from '../../components/run/useCamera';
-import { useRun } from '../../components/run/useRun';
 import Viewfinder from '../../components/run/Viewfinder';
-import { useAccount } from '../../store/hooks';
+import { runItemsQuery } from '../../queries/run';
+import { useAccount, useLocalQuery } from '../../store/hooks';
 import { bannerTones, colors, layout, space } from '../../theme';
 import { showError } from '../../utils/errorText';
 
@@ -114,8 +114,9 @@ const Capture = ({ run: { turnover, items }, firstItem, onClose }) => {
 
 const CaptureScreen = ({ route: { params }, navigation }) => {
   const { turnoverId, turnoverItemId } = params;
-  const { member } = useAccount();
-  const { data: run, loading } = useRun(turnoverId);
+  const { member, workspace } = useAccount();
+  const workspaceId = workspace?.id;
+  const { data: run, loading } = useLocalQuery(runItemsQuery, { turnoverId, workspaceId });
   const firstItem = run?.items.find(({ id }) => id === turnoverItemId);
   const usable = Boolean(firstItem) && canWorkOn(member, run.turnover);
 

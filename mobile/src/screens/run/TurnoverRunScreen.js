@@ -12,9 +12,9 @@ import RunItemList from '../../components/run/RunItemList';
 import RunNotice from '../../components/run/RunNotice';
 import { canStart, canWorkOn } from '../../components/run/runState';
 import RunUnavailable from '../../components/run/RunUnavailable';
-import { useRun } from '../../components/run/useRun';
 import { useStart } from '../../components/run/useStart';
-import { useAccount } from '../../store/hooks';
+import { runQuery } from '../../queries/run';
+import { useAccount, useLocalQuery } from '../../store/hooks';
 import { layout } from '../../theme';
 
 const firstOpenRoomId = (items) =>
@@ -93,8 +93,9 @@ const RunView = ({ run, member, chosenRoomId, navigation }) => {
 };
 
 const TurnoverRunScreen = ({ route: { params }, navigation }) => {
-  const { member } = useAccount();
-  const query = useRun(params.turnoverId);
+  const { turnoverId, roomId } = params;
+  const { member, workspace } = useAccount();
+  const query = useLocalQuery(runQuery, { turnoverId, workspaceId: workspace?.id });
   const shownId = query.data?.turnover.id;
   const [seenId, setSeenId] = useState(null);
   useEffect(() => {
@@ -102,15 +103,10 @@ const TurnoverRunScreen = ({ route: { params }, navigation }) => {
   }, [shownId]);
 
   if (!query.data || query.error) {
-    return <RunUnavailable query={query} wasHere={seenId === params.turnoverId} />;
+    return <RunUnavailable query={query} wasHere={seenId === turnoverId} />;
   }
   return (
-    <RunView
-      key={shownId}
-      run={query.data}
-      chosenRoomId={params.roomId}
-      {...{ member, navigation }}
-    />
+    <RunView key={shownId} run={query.data} chosenRoomId={roomId} {...{ member, navigation }} />
   );
 };
 
