@@ -25,3 +25,5 @@ export const turnoverInFull = async (db, { turnoverId, workspaceId }) => {
     namedIds.every((id) => heldIds.has(id));
   return { turnover, turnoverItems, photos, events, issues, members, complete };
 };
+
+export const photoRow = (db, photoId) => db.get('photos', photoId);

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { nameFullDisk } from '../sync/errors';
 import { shareFailure, SHARED_FORMATS } from './sharedFormats';
 
 // The receiving app may read a copy after the sheet has closed, so each stays until the next
@@ -11,13 +12,6 @@ const replaceCopy = (format, fileName) => {
   return new File(folder, fileName);
 };
 
-const failureOf = (cause) =>
-  shareFailure({
-    cause,
-    status: /status:? (\d{3})/.exec(cause.message)?.[1],
-    code: /ENOSPC|space/i.test(cause.message) ? 'device_full' : undefined,
-  });
-
 /** Where shared files go: a temporary copy on disk, then the system's share sheet. */
 const shareTargetService = {
   async store(bytes, format, fileName) {
@@ -26,7 +20,7 @@ const shareTargetService = {
       file.write(bytes);
       return { file, format };
     } catch (cause) {
-      throw shareFailure({ cause, code: 'device_full' });
+      throw nameFullDisk(cause);
     }
   },
 
@@ -38,7 +32,7 @@ const shareTargetService = {
     } catch (cause) {
       // Android leaves what had arrived.
       if (file.exists) file.delete();
-      throw failureOf(cause);
+      throw shareFailure({ cause, status: /status:? (\d{3})/.exec(cause.message)?.[1] });
     }
   },
 

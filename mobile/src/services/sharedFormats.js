@@ -1,3 +1,5 @@
+import { isDeviceFull, SyncError } from '../sync/errors';
+
 /** `ending` is the marker within the last bytes of a complete file. */
 export const SHARED_FORMATS = {
   jpg: { mimeType: 'image/jpeg', UTI: 'public.jpeg' },
@@ -14,7 +16,7 @@ const CODE_OF_STATUS = {
   500: 'server_error',
 };
 
-export const shareFailure = ({ status, code, cause } = {}) =>
-  Object.assign(new Error('The file could not be shared.', { cause }), {
-    code: code ?? CODE_OF_STATUS[status] ?? 'server_unreachable',
-  });
+export const shareFailure = ({ status, cause } = {}) => {
+  const code = isDeviceFull(cause) ? 'device_full' : CODE_OF_STATUS[status];
+  return new SyncError(code ?? 'server_unreachable', { cause });
+};

@@ -22,6 +22,8 @@ const EvidencePhoto = ({ photo, title, turnover, unsealed, check }) => {
   const { nameOf, timeOf } = useTrail();
   const { id, kind, round, replaced, neverArrived, capturedAt, uploadedAt } = photo;
   const hasFile = useHasFile(photo, neverArrived);
+  // Before the server has the hash, the shot may still be uncompressed, with neither hash nor time.
+  const fingerprinted = Boolean(photo.recordedAt);
   const small = kind === 'reference' || replaced;
   const name = describeKind(photo, t);
   const label = t('review.photoOf', { name, title });
@@ -48,7 +50,7 @@ const EvidencePhoto = ({ photo, title, turnover, unsealed, check }) => {
           {unsealed && <Pill tone="yellow" label={t('trail.seal.unsealed.title')} />}
           {check && !neverArrived && <CheckPill status={check} />}
         </View>
-        {hasFile && (
+        {hasFile && fingerprinted && (
           <IconButton icon="share-outline" label={t('evidence.sharePhoto')} onPress={share} />
         )}
       </View>
@@ -56,7 +58,9 @@ const EvidencePhoto = ({ photo, title, turnover, unsealed, check }) => {
         <Fact label={t('trail.captured')} value={timeOf(capturedAt)} />
         <Fact label={t('trail.uploaded')} value={uploadedAt ? timeOf(uploadedAt) : noUpload} />
         <Fact label={t('trail.takenBy')} value={nameOf(photo.takenBy)} />
-        <Fact label="SHA-256" value={`${photo.sha256.slice(0, SHOWN_HASH_LENGTH)}…`} />
+        {fingerprinted && (
+          <Fact label="SHA-256" value={`${photo.sha256.slice(0, SHOWN_HASH_LENGTH)}…`} />
+        )}
       </PhotoNotes>
     </View>
   );

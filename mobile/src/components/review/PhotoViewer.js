@@ -3,17 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { Modal, StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePhotoSource } from '../../store/hooks';
+import { photoRow } from '../../queries/review';
+import { useLocalQuery, usePhotoSource } from '../../store/hooks';
 import { colors, layout, space } from '../../theme';
 import AppText from '../common/AppText';
 import ChipRow from '../common/ChipRow';
 import IconButton from '../common/IconButton';
 import ZoomStage from './ZoomStage';
 
-const describeShortfall = (full, preview, t) => {
-  if (full.status === 'ready') return null;
-  if (full.status === 'loading') return t('review.viewer.loading');
-  return t(preview.status === 'ready' ? 'review.viewer.previewOnly' : 'common.photoUnavailable');
+const describeShortfall = (status, smaller, t) => {
+  if (status === 'loading') return t('review.viewer.loading');
+  if (status === 'unavailable') return t('common.photoUnavailable');
+  // The engine answers with the preview when it cannot get the full size.
+  return smaller ? t('review.viewer.previewOnly') : ' ';
 };
 
 /** Flipping between `photos` keeps the zoom, so the same corner can be compared in each. */
@@ -24,6 +26,8 @@ const PhotoViewer = ({ photos, firstId, onClose }) => {
   const { photoId, label, caption } = photos.find((p) => p.photoId === chosenId) ?? photos[0];
   const preview = usePhotoSource(photoId, 'thumb');
   const full = usePhotoSource(photoId, 'full');
+  const row = useLocalQuery(photoRow, photoId).data;
+  const [widths, setWidths] = useState({});
   const safeArea = {
     paddingTop: top,
     paddingBottom: bottom,
@@ -53,11 +57,13 @@ const PhotoViewer = ({ photos, firstId, onClose }) => {
         </View>
         <ZoomStage
           label={label}
+          shape={row ? row.width / row.height : 4 / 3}
+          onLoad={(uri, width) => setWidths((known) => ({ ...known, [uri]: width }))}
           sources={{ [`${photoId} preview`]: preview.source, [photoId]: full.source }}
         />
         <View style={[styles.bar, styles.foot]}>
           <AppText variant="meta" role="status" style={[styles.text, layout.centred]}>
-            {describeShortfall(full, preview, t) ?? ' '}
+            {describeShortfall(full.status, widths[full.source?.uri] < row?.width, t)}
           </AppText>
           {photos.length > 1 && (
             <ChipRow

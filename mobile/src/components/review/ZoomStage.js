@@ -11,11 +11,10 @@ const BUTTON_STEP = 2;
 const WHEEL_PIXELS_TO_DOUBLE = 300;
 
 /** Pinch, pan, double tap, wheel and buttons. `sources` are drawn in order, each over the last. */
-const ZoomStage = ({ sources, label }) => {
+const ZoomStage = ({ sources, shape, label, onLoad }) => {
   const { t } = useTranslation();
   const zoom = useRef(null);
   const [stage, setStage] = useState({ width: 1, height: 1 });
-  const [shape, setShape] = useState(4 / 3);
 
   const zoomBy = (factor) => zoom.current.zoom(zoom.current.getState().scale * factor);
 
@@ -51,7 +50,7 @@ const ZoomStage = ({ sources, label }) => {
                     contentFit="contain"
                     allowDownscaling={false}
                     cachePolicy="none"
-                    onLoad={({ source: { width, height } }) => setShape(width / height)}
+                    onLoad={(event) => onLoad(source.uri, event.source.width)}
                     style={StyleSheet.absoluteFill}
                   />
                 ),

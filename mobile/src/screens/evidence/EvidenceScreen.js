@@ -11,9 +11,8 @@ import VerifySheet from '../../components/evidence/VerifySheet';
 import { useTurnoverInFull } from '../../components/review/useTurnoverInFull';
 import { verifyTurnover } from '../../store/actions';
 
-const EvidenceScreen = ({ route }) => {
+const EvidencePage = ({ turnoverId }) => {
   const { t } = useTranslation();
-  const { turnoverId } = route.params;
   const query = useTurnoverInFull(turnoverId);
   const rows = query.data;
   const evidence = useMemo(() => rows && arrangeEvidence(rows, t), [rows, t]);
@@ -60,5 +59,10 @@ const EvidenceScreen = ({ route }) => {
     </TrailProvider>
   );
 };
+
+// A notification can swap the turnover under an open screen; nothing may carry over.
+const EvidenceScreen = ({ route: { params } }) => (
+  <EvidencePage key={params.turnoverId} turnoverId={params.turnoverId} />
+);
 
 export default EvidenceScreen;

@@ -38,7 +38,7 @@ const TurnoverReviewScreen = ({ navigation, route }) => {
           {(rows) => (
             <>
               <LostDecisions {...rows} />
-              <ReviewList rows={rows} />
+              <ReviewList key={rows.turnover.id} rows={rows} />
             </>
           )}
         </QueryView>

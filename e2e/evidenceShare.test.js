@@ -1,0 +1,106 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { after, before, test } from 'node:test';
+import exifr from 'exifr';
+import { checkArchive } from '../server/evidence/checkArchive.js';
+import { scheduleTurnover, sha256Of, submittedTurnover } from '../server/test/support/index.js';
+import {
+  button,
+  card,
+  openAs,
+  sees,
+  serverRow,
+  setUpProperty,
+  shootAndFinish,
+} from './reviewSupport.js';
+import { checkScreen, startWorld } from './support/index.js';
+
+let world;
+before(async () => (world = await startWorld()));
+after(() => world.close());
+
+const download = async (page, control) => {
+  const [file] = await Promise.all([page.waitForEvent('download'), control.click()]);
+  const path = await file.path();
+  return { name: file.suggestedFilename(), path, bytes: await readFile(path) };
+};
+
+test('a photo from the app’s camera, the report and the full set are downloaded', async (t) => {
+  const { team, checklist } = await setUpProperty(world, {
+    timezone: 'UTC',
+    rooms: { Bathroom: ['Towels folded'] },
+  });
+  const { id } = await scheduleTurnover(team, checklist);
+  const cleaner = await openAs(t, world, team.cleaner, `/run/${id}`, {
+    geolocation: { latitude: 38.7, longitude: -9.1 },
+  });
+  await shootAndFinish(cleaner.page);
+  const stored = await serverRow(team.owner, 'photos', (row) => row.turnoverId && row.uploadedAt);
+  await team.owner.perform('turnover.approve', { id, round: 1 });
+  const { page } = await openAs(t, world, team.owner, `/evidence/${id}`);
+  const [day, clock] = stored.capturedAt.split(/[T.]/);
+
+  const shot = card(page, 'Turnover photo: Towels folded');
+  const photo = await download(page, button(shot, 'Share this photo'));
+  assert.equal(
+    photo.name,
+    `Casa-Azul_Towels-folded_${day}_${clock.replaceAll(':', '-')}_UTC+0000.jpg`,
+  );
+  assert.equal(sha256Of(photo.bytes), stored.sha256);
+  assert.deepEqual(photo.bytes, (await team.owner.download(stored.id)).body);
+  const exif = await exifr.parse(photo.bytes, { gps: true, reviveValues: false });
+  const taken = exif.DateTimeOriginal.replace(/:(..):(..) /, '-$1-$2T') + exif.OffsetTimeOriginal;
+  assert.equal(Date.parse(taken), Date.parse(`${day}T${clock}Z`));
+  assert.deepEqual(
+    Object.keys(exif).filter((tag) => /gps|latitude|longitude/i.test(tag)),
+    [],
+  );
+
+  await button(page, 'Share').click();
+  await checkScreen(page, 'evidence-share');
+  const report = await download(page, button(page, 'PDF report'));
+  assert.match(report.name, /^Casa-Azul_\d{4}-\d\d-\d\d_evidence\.pdf$/);
+  assert.equal(report.bytes.toString('latin1', 0, 5), '%PDF-');
+  const archive = await download(page, button(page, 'Full set (ZIP)'));
+  assert.equal(archive.name, report.name.replace('.pdf', '.zip'));
+  assert.deepEqual((await checkArchive(archive.path)).failures, []);
+});
+
+test('a failed download gives a reason and no file; an unsealed one is marked', async (t) => {
+  const { team, checklist } = await setUpProperty(world);
+  const { id } = await submittedTurnover(team, checklist);
+  const { page, context } = await openAs(t, world, team.owner, `/review/${id}`);
+  const files = [];
+  page.on('download', (file) => files.push(file.suggestedFilename()));
+  await button(page, 'Evidence').click();
+  await button(page, 'Share').click();
+  await sees(page, 'What you share now is marked as unsealed.');
+
+  const failsWith = async (name) => {
+    await button(page, name).click();
+    await sees(page, 'Nothing was shared');
+    const reason = await page.getByRole('dialog').getByRole('alert').innerText();
+    await checkScreen(page, 'evidence-share-failed');
+    await button(page, 'Close').click();
+    await button(page, 'Share').click();
+    return reason;
+  };
+  const once = { path: '/turnovers', times: 1 };
+  world.server.faults.refuse('not_found', once);
+  const refused = await failsWith('PDF report');
+  world.server.faults.fail(200, once);
+  const loginPage = await failsWith('PDF report');
+  assert.notEqual(refused, loginPage);
+
+  const { body } = await team.owner.request('GET', `/turnovers/${id}/evidence.zip`);
+  const cutShort = (route) => route.fulfill({ body: body.subarray(0, body.length >> 1) });
+  await context.route('**/evidence.zip*', cutShort, { times: 1 });
+  assert.equal(await failsWith('Full set (ZIP)'), loginPage);
+  await context.setOffline(true);
+  await failsWith('Full set (ZIP)');
+  await context.setOffline(false);
+  assert.deepEqual(files, []);
+
+  const report = await download(page, button(page, 'PDF report'));
+  assert.match(report.name, /_evidence_UNSEALED\.pdf$/);
+});

@@ -1,0 +1,119 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { drawPhoto, submittedTurnover } from '../server/test/support/index.js';
+import {
+  approve,
+  button,
+  card,
+  eventually,
+  flag,
+  openAs,
+  requestFixes,
+  roomPhoto,
+  scrollTo,
+  sees,
+  serverRow,
+  setUpProperty,
+  showsImages,
+} from './reviewSupport.js';
+import { checkScreen, startWorld } from './support/index.js';
+
+let world;
+before(async () => (world = await startWorld()));
+after(() => world.close());
+
+test('a long turnover is reviewed offline on the previews fetched when it opened', async (t) => {
+  const titles = Array.from({ length: 40 }, (_, index) => `Shelf ${index + 1}`);
+  const { team, checklist } = await setUpProperty(world, {
+    rooms: { Pantry: titles },
+    photoFor: undefined,
+  });
+  const { id } = await submittedTurnover(team, checklist, {
+    photoFor: (item) => drawPhoto(item.id, 640),
+  });
+  const { page, context } = await openAs(t, world, team.owner);
+  const fetched = [];
+  context.on('requestfinished', (request) => {
+    if (request.url().includes('/photos/')) fetched.push(request.url());
+  });
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.goto(`/review/${id}`);
+  await eventually(() => new Set(fetched).size >= 80);
+  assert.deepEqual(
+    fetched.filter((url) => !url.endsWith('size=thumb')),
+    [],
+  );
+  assert.equal(await card(page, 'Shelf 40').count(), 0, 'the list draws only what is near');
+
+  await context.setOffline(true);
+  await scrollTo(page, card(page, 'Shelf 40'));
+  await showsImages(card(page, 'Shelf 40'), 2);
+  await page.reload();
+  await scrollTo(page, card(page, 'Shelf 40'));
+  await showsImages(card(page, 'Shelf 40'), 2);
+  await button(page, 'Enlarge: Result: Shelf 40').click();
+  await sees(page, /This is a preview/);
+  await showsImages(page.getByRole('dialog'), 1);
+  await button(page, 'Close').click();
+
+  await flag(page, 'Shelf 40', 'Dusty');
+  await approve(page);
+  await button(page, 'View evidence').click();
+  await sees(page, 'Waiting for the seal');
+  await checkScreen(page, 'evidence-pending');
+  await context.setOffline(false);
+  await sees(page, 'Sealed');
+  await serverRow(team.owner, 'turnoverItems', ({ reviewNote }) => reviewNote === 'Dusty');
+  assert.equal(fetched.length, 80, 'no preview is fetched twice');
+});
+
+const twoReviewers = async (t) => {
+  const { team, checklist } = await setUpProperty(world);
+  const turnover = await submittedTurnover(team, checklist, { photoFor: roomPhoto });
+  const host = await openAs(t, world, team.owner, `/review/${turnover.id}`);
+  const inspector = await openAs(t, world, team.inspector, `/review/${turnover.id}`);
+  for (const { page } of [host, inspector]) await showsImages(card(page, 'Sink clean'), 2);
+  return { team, host, inspector };
+};
+
+test('a reviewer whose verdict lost to a later one is told', async (t) => {
+  const { team, host, inspector } = await twoReviewers(t);
+  await button(host.page, 'OK: Sink clean').click();
+  await sees(card(inspector.page, 'Sink clean'), 'Marked OK by Olivia');
+  await flag(inspector.page, 'Sink clean', 'Crumbs');
+  await sees(card(host.page, 'Sink clean'), 'Ines flagged this after you marked it OK');
+
+  await inspector.context.setOffline(true);
+  await flag(inspector.page, 'Towels folded', 'Stain on towel');
+  // Longer than the error of a clock that is corrected over one request.
+  await host.page.waitForTimeout(3000);
+  await button(host.page, 'OK: Towels folded').click();
+  await serverRow(team.owner, 'turnoverItems', ({ status }) => status === 'ok');
+  await checkScreen(host.page, 'review-overruled');
+  await inspector.context.setOffline(false);
+
+  await sees(inspector.page, 'Your decision was not applied');
+  await sees(card(inspector.page, 'Towels folded'), 'Marked OK by Olivia');
+  await checkScreen(inspector.page, 'review-lost');
+  await button(inspector.page, 'See details').click();
+  await sees(inspector.page, 'You flagged “Towels folded”');
+  await sees(inspector.page, 'Your note: Stain on towel');
+  await checkScreen(inspector.page, 'review-lost-sheet');
+  await button(inspector.page, 'Got it').click();
+  await button(inspector.page, 'See details').waitFor({ state: 'detached' });
+});
+
+test('an offline approval loses to fixes that were requested meanwhile', async (t) => {
+  const { team, host, inspector } = await twoReviewers(t);
+  await host.context.setOffline(true);
+  await approve(host.page);
+  await sees(host.page, 'Waiting for the seal');
+  await flag(inspector.page, 'Towels folded', 'Stain on towel');
+  await requestFixes(inspector.page);
+  await serverRow(team.owner, 'turnovers', ({ state }) => state === 'needs_fixes');
+
+  await host.context.setOffline(false);
+  await sees(host.page, 'Ines requested fixes');
+  await button(host.page, 'See details').click();
+  await sees(host.page, 'You approved the turnover');
+});

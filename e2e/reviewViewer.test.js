@@ -1,0 +1,130 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { submittedTurnover } from '../server/test/support/index.js';
+import {
+  button,
+  card,
+  eventually,
+  openAs,
+  roomPhoto,
+  sees,
+  setUpProperty,
+  showsImages,
+} from './reviewSupport.js';
+import { checkScreen, startWorld } from './support/index.js';
+
+let world;
+before(async () => (world = await startWorld()));
+after(() => world.close());
+
+const openViewer = async (t, options) => {
+  const { team, checklist } = await setUpProperty(world);
+  const turnover = await submittedTurnover(team, checklist, { photoFor: roomPhoto });
+  const { page, context } = await openAs(t, world, team.owner, `/review/${turnover.id}`, options);
+  await showsImages(card(page, 'Towels folded'), 2);
+  if (options) await checkScreen(page, 'review-laptop');
+  await button(page, 'Enlarge: Result: Towels folded').click();
+  const dialog = page.getByRole('dialog');
+  await showsImages(dialog, 2);
+  const widths = await dialog.locator('img').evaluateAll((all) => all.map((i) => i.naturalWidth));
+  assert.equal(widths.at(-1), turnover.photos[0].payload.width);
+  const picture = dialog.getByRole('img', { name: /Towels folded/ });
+  // Where the picture is, once it has stopped moving.
+  const settled = async () => {
+    let last;
+    return eventually(async () => {
+      const [earlier, box] = [last, await picture.boundingBox()];
+      last = box;
+      return JSON.stringify(earlier) === JSON.stringify(box) && box;
+    });
+  };
+  const becomes = async (test) => {
+    await eventually(async () => test(await picture.boundingBox()));
+    return settled();
+  };
+  return { page, context, becomes, fitted: await settled() };
+};
+
+test('fingers pinch and pan the full-size photo, and the zoom stays on flipping', async (t) => {
+  const { page, context, becomes, fitted } = await openViewer(t);
+  assert.equal(Math.round(fitted.width), 390);
+  await checkScreen(page, 'photo-viewer');
+  const browser = await context.newCDPSession(page);
+  const touch = async (fingersAt) => {
+    for (let step = 0; step <= 10; step += 1) {
+      const touchPoints = fingersAt(step).map((x, id) => ({ id, x, y: 400 }));
+      const type = step === 0 ? 'touchStart' : 'touchMove';
+      await browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+    }
+    await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  };
+
+  await touch((step) => [165 - step * 12, 225 + step * 12]);
+  const pinched = await becomes(({ width }) => width > fitted.width * 1.5);
+  await touch((step) => [250 - step * 10]);
+  const panned = await becomes(({ x }) => x < pinched.x - 30);
+
+  await page.getByRole('radio', { name: 'Reference' }).click();
+  await page.getByRole('dialog', { name: 'Reference: Towels folded' }).waitFor();
+  await becomes(({ x }) => Math.abs(x - panned.x) < 2);
+});
+
+test('a mouse zooms by double click, wheel and buttons, and drags', async (t) => {
+  const laptop = { viewport: { width: 1280, height: 800 }, hasTouch: false };
+  const { page, becomes, fitted } = await openViewer(t, laptop);
+  const isFitted = ({ width }) => Math.abs(width - fitted.width) < 2;
+
+  await button(page, 'Zoom in').click();
+  await becomes(({ width }) => Math.abs(width - fitted.width * 2) < 2);
+  await button(page, 'Zoom out').click();
+  await becomes(isFitted);
+
+  await page.mouse.dblclick(640, 400);
+  const zoomed = await becomes(({ width }) => width > fitted.width * 2);
+  await page.mouse.down();
+  await page.mouse.move(500, 400, { steps: 8 });
+  await page.mouse.up();
+  await becomes(({ x }) => x < zoomed.x - 50);
+  await page.mouse.wheel(0, 2000);
+  await becomes(isFitted);
+
+  await page.keyboard.press('Escape');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+});
+
+test('review and evidence fit a small phone in German', async (t) => {
+  const title = 'Handtücher gefaltet und auf der Badewannenablage ausgerichtet';
+  const { team, checklist } = await setUpProperty(world, {
+    name: 'Ferienwohnung Donaudampfschifffahrtsblick',
+    rooms: { Gästebadezimmer: [title] },
+  });
+  const { id, items } = await submittedTurnover(team, checklist, { photoFor: roomPhoto });
+  const verdict = { id: items[0].id, verdict: 'flagged', note: 'Fleck auf dem Handtuch' };
+  await team.inspector.perform('turnoverItem.review', verdict);
+  const viewport = { width: 320, height: 568 };
+  const { page, context } = await openAs(t, world, team.owner, null, { viewport });
+  await context.addInitScript(() =>
+    Object.defineProperty(navigator, 'languages', { value: ['de-DE'] }),
+  );
+  await page.goto(`/review/${id}`);
+  await sees(page, 'Beanstandet von Ines');
+  await checkScreen(page, 'review-german');
+
+  await button(page, 'Große Fotos zeigen').click();
+  const result = button(page, `Vergrößern: Ergebnis: ${title}`);
+  await eventually(async () => (await result.boundingBox())?.width > 250);
+  await showsImages(card(page, title), 2);
+  await button(page, `OK: ${title}`).scrollIntoViewIfNeeded();
+  await checkScreen(page, 'review-german-large');
+
+  await button(page, 'Nachweis').click();
+  await sees(page, 'Nicht versiegelt');
+  await checkScreen(page, 'evidence-german');
+  await card(page, `Vorlage: ${title}`).scrollIntoViewIfNeeded();
+  await checkScreen(page, 'evidence-german-photos');
+  await button(page, 'Teilen').click();
+  await checkScreen(page, 'evidence-german-share');
+  const request = page.waitForRequest('**/evidence.pdf?lang=de');
+  await button(page, 'PDF-Bericht').click();
+  await request;
+});
