@@ -30,3 +30,9 @@ export const runQuery = async (db, params) => {
   );
   return { turnover, property, items, photos, issues };
 };
+
+/** Those of these photos that were taken with the phone upright. */
+export const portraitIdsQuery = async (db, photoIds) =>
+  (await db.getMany('photos', photoIds))
+    .filter(({ width, height }) => height > width)
+    .map((photo) => photo.id);

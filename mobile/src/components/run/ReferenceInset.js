@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
+import { portraitIdsQuery } from '../../queries/run';
+import { useLocalQuery } from '../../store/hooks';
 import { colors, layout, radius, space } from '../../theme';
 import Icon from '../common/Icon';
 import Photo from '../common/Photo';
@@ -11,17 +13,20 @@ const ReferenceInset = ({ item, next }) => {
   const { t } = useTranslation();
   const [enlargedId, setEnlargedId] = useState(null);
   const enlarged = enlargedId === item.id;
-  if (!item.referencePhotoIdSnapshot) return null;
-  const label = t('run.referenceOf', { title: item.titleSnapshot });
-
   // The next reference loads unseen, so that it is there the moment the camera moves on.
   const layers = [item, next].filter((layer) => layer?.referencePhotoIdSnapshot);
+  const photoIds = layers.map((layer) => layer.referencePhotoIdSnapshot);
+  const { data: portraitIds } = useLocalQuery(portraitIdsQuery, photoIds);
+  if (!item.referencePhotoIdSnapshot || !portraitIds) return null;
+
+  const corner = portraitIds.includes(photoIds[0]) ? styles.portrait : styles.landscape;
+  const label = t('run.referenceOf', { title: item.titleSnapshot });
   return (
     <Tappable
       aria-label={label}
       aria-expanded={enlarged}
       onPress={() => setEnlargedId(enlarged ? null : item.id)}
-      style={[styles.inset, enlarged ? styles.enlarged : styles.corner]}
+      style={[styles.inset, enlarged ? styles.enlarged : corner]}
     >
       {layers.map((layer) => (
         <View
@@ -57,7 +62,8 @@ const styles = StyleSheet.create({
     borderColor: colors.onDark,
     backgroundColor: colors.ink,
   },
-  corner: { width: '44%', maxWidth: 260, aspectRatio: 4 / 3 },
+  landscape: { width: '44%', maxWidth: 240, aspectRatio: 4 / 3 },
+  portrait: { width: '34%', maxWidth: 180, aspectRatio: 3 / 4 },
   enlarged: { right: space.sm, bottom: space.sm },
   photo: { flex: 1, aspectRatio: 'auto', borderRadius: 0, backgroundColor: colors.ink },
   unseen: { opacity: 0 },

@@ -21,17 +21,18 @@ const StatusPill = ({ item: { status, photoRequired } }) => {
   return <Pill tone="green" label={t('common.done')} />;
 };
 
-const EmptyResult = ({ item, editable, onShoot }) => {
+const EmptyResult = ({ item, editable, onShoot, style }) => {
   const { t } = useTranslation();
-  if (item.naReason) return <Photo emptyIcon="remove-circle-outline" emptyText={t('common.na')} />;
+  if (item.naReason)
+    return <Photo emptyIcon="remove-circle-outline" emptyText={t('common.na')} style={style} />;
   if (!editable || item.status !== 'pending') {
-    return <Photo emptyIcon="camera-outline" emptyText={t('run.noPhoto')} />;
+    return <Photo emptyIcon="camera-outline" emptyText={t('run.noPhoto')} style={style} />;
   }
   return (
     <Tappable
       aria-label={t('run.takePhotoOf', { title: item.titleSnapshot })}
       onPress={onShoot}
-      style={styles.slot}
+      style={[styles.slot, style]}
     >
       <Icon name="camera" size={30} color={colors.accentStrong} />
       <Text style={styles.slotLabel}>{t('run.camera.shutter')}</Text>
@@ -63,10 +64,11 @@ const ItemActions = ({ item, actions }) => {
 };
 
 /** `actions` is null once the turnover can no longer be changed. `redo` marks a second round. */
-const RunItemCard = ({ item, actions, redo, earlierPhoto, stuck, reported }) => {
+const RunItemCard = ({ item, actions, portrait, redo, earlierPhoto, stuck, reported }) => {
   const { t } = useTranslation();
   const title = item.titleSnapshot;
   const editable = Boolean(actions);
+  const shape = portrait && styles.portrait;
   const shoot = () => actions.shoot(item);
   return (
     <Card role="group" aria-label={title}>
@@ -85,13 +87,18 @@ const RunItemCard = ({ item, actions, redo, earlierPhoto, stuck, reported }) => 
             photoId={item.referencePhotoIdSnapshot}
             label={t('run.referenceOf', { title })}
             emptyText={t('common.noReference')}
+            style={shape}
           />
         }
         result={
           item.photoId ? (
-            <ZoomablePhoto photoId={item.photoId} label={t('run.resultOf', { title })} />
+            <ZoomablePhoto
+              photoId={item.photoId}
+              label={t('run.resultOf', { title })}
+              style={shape}
+            />
           ) : (
-            <EmptyResult {...{ item, editable }} onShoot={shoot} />
+            <EmptyResult {...{ item, editable }} onShoot={shoot} style={shape} />
           )
         }
       />
@@ -116,6 +123,7 @@ const styles = StyleSheet.create({
     borderColor: colors.accentBorder,
     backgroundColor: colors.accentSoft,
   },
+  portrait: { aspectRatio: 3 / 4 },
   slotLabel: { fontSize: 14, fontWeight: '700', textAlign: 'center', color: colors.accentStrong },
   actions: {
     flexDirection: 'row',

@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
-import { useOutbox } from '../../store/hooks';
+import { portraitIdsQuery } from '../../queries/run';
+import { useLocalQuery, useOutbox } from '../../store/hooks';
 import { layout } from '../../theme';
 import NotApplicableSheet from './NotApplicableSheet';
 import { markDone } from './runActions';
 import RunItemCard from './RunItemCard';
 import { photosSentBack, stuckPhotos } from './runState';
+
+// A pair takes the shape of its reference, so that an upright photo is not cropped by half.
+const shapingPhotoId = (item) => item.referencePhotoIdSnapshot ?? item.photoId;
 
 /** The cards of one room, or of everything that has to be redone. */
 const RunItemList = ({ run, items, member, editable, redo, onShoot, header, footer }) => {
@@ -30,6 +34,8 @@ const RunItemList = ({ run, items, member, editable, redo, onShoot, header, foot
   const reported = new Set(
     issues.filter((issue) => issue.createdBy === member.id).map((issue) => issue.turnoverItemId),
   );
+  const portraits = useLocalQuery(portraitIdsQuery, items.map(shapingPhotoId));
+  if (portraits.loading) return null;
 
   return (
     <>
@@ -45,6 +51,7 @@ const RunItemList = ({ run, items, member, editable, redo, onShoot, header, foot
           <RunItemCard
             item={item}
             actions={editable ? actions : null}
+            portrait={portraits.data?.includes(shapingPhotoId(item))}
             redo={redo}
             earlierPhoto={redo && earlierPhotos.get(item.id)}
             stuck={stuck.get(item.id)}

@@ -5,6 +5,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import AppText from '../../components/common/AppText';
 import CameraFrame from '../../components/run/CameraFrame';
 import CaptureControls from '../../components/run/CaptureControls';
+import ItemGuidance from '../../components/run/ItemGuidance';
 import NotApplicableSheet from '../../components/run/NotApplicableSheet';
 import ProgressBar from '../../components/run/ProgressBar';
 import ReferenceInset from '../../components/run/ReferenceInset';
@@ -15,26 +16,8 @@ import { useCamera } from '../../components/run/useCamera';
 import Viewfinder from '../../components/run/Viewfinder';
 import { runItemsQuery } from '../../queries/run';
 import { useAccount, useLocalQuery } from '../../store/hooks';
-import { bannerTones, colors, layout, space } from '../../theme';
+import { colors, layout, space } from '../../theme';
 import { showError } from '../../utils/errorText';
-
-const ItemHeading = ({ item, round }) => (
-  <View aria-live="polite" style={styles.heading}>
-    <AppText variant="title" numberOfLines={2} style={styles.title}>
-      {item.titleSnapshot}
-    </AppText>
-    {item.redoRound === round && item.reviewNote && (
-      <Text numberOfLines={3} style={[styles.detail, styles.redo]}>
-        {item.reviewNote}
-      </Text>
-    )}
-    {item.instructionSnapshot && (
-      <Text numberOfLines={3} style={styles.detail}>
-        {item.instructionSnapshot}
-      </Text>
-    )}
-  </View>
-);
 
 const Capture = ({ run: { turnover, items }, firstItem, onClose }) => {
   const { t } = useTranslation();
@@ -59,9 +42,11 @@ const Capture = ({ run: { turnover, items }, firstItem, onClose }) => {
   const keep = async (shot) => {
     const saving = saveShot(turnover, item, shot);
     setLastShot({ item, shot });
-    moveOn();
+    if (next) moveOn();
     try {
       const photoId = await saving;
+      // The last shot is saved first, so that the list it returns to already counts it.
+      if (!next) onClose(item);
       setLastShot((last) => (last?.shot === shot ? { item, photoId } : last));
     } catch (error) {
       showError(error);
@@ -87,7 +72,11 @@ const Capture = ({ run: { turnover, items }, firstItem, onClose }) => {
           <ProgressBar progress={progress} style={styles.progress} />
         </View>
       }
-      heading={<ItemHeading item={item} round={turnover.round} />}
+      heading={
+        <AppText variant="title" aria-live="polite" numberOfLines={2} style={styles.title}>
+          {item.titleSnapshot}
+        </AppText>
+      }
       controls={
         <CaptureControls
           shutter={<Shutter camera={camera} onShot={keep} />}
@@ -99,6 +88,7 @@ const Capture = ({ run: { turnover, items }, firstItem, onClose }) => {
       }
     >
       <Viewfinder camera={camera} deniedHint={t('run.camera.deniedInRun')}>
+        <ItemGuidance item={item} round={turnover.round} />
         <ReferenceInset item={item} next={next} />
       </Viewfinder>
       {askingWhy && (
@@ -137,10 +127,8 @@ const styles = StyleSheet.create({
   blank: { flex: 1, backgroundColor: colors.dark },
   caption: { gap: 6 },
   progress: { height: 4, backgroundColor: colors.body },
-  heading: { gap: 2, paddingTop: space.sm, paddingHorizontal: space.sm },
-  title: { color: colors.onDark },
+  title: { paddingTop: space.xs, paddingHorizontal: space.sm, color: colors.onDark },
   detail: { fontSize: 14, color: colors.chipBorder },
-  redo: { fontWeight: '700', color: bannerTones.warning.border },
 });
 
 export default CaptureScreen;

@@ -66,7 +66,7 @@ const RunView = ({ run, member, chosenRoomId, navigation }) => {
         // A new room or a new notice starts at the top.
         key={`${redo || room?.id} ${editable}`}
         {...{ run, member, editable, redo }}
-        items={redo ? toRedo : room?.items}
+        items={redo ? toRedo : (room?.items ?? [])}
         onShoot={shoot}
         header={
           <View style={layout.stack}>
