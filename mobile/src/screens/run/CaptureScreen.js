@@ -66,9 +66,12 @@ const Capture = ({ run: { turnover, items }, firstItem, onClose }) => {
       onClose={() => onClose(item)}
       caption={
         <View style={styles.caption}>
-          <Text numberOfLines={1} style={[styles.detail, layout.centred]}>
-            {`${item.roomNameSnapshot} · ${t('run.progress', progress)}`}
-          </Text>
+          <View style={layout.row}>
+            <Text numberOfLines={1} style={[styles.detail, layout.fill]}>
+              {item.roomNameSnapshot}
+            </Text>
+            <Text style={styles.detail}>{`${progress.completed}/${progress.total}`}</Text>
+          </View>
           <ProgressBar progress={progress} style={styles.progress} />
         </View>
       }

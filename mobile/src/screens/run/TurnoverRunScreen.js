@@ -1,7 +1,7 @@
-import { groupByRoom, itemsBlockingFinish, itemsToRedo } from '@rental-checklist/core';
+import { groupByRoom, isOpenWork, itemsBlockingFinish, itemsToRedo } from '@rental-checklist/core';
 import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import ActionButton from '../../components/common/ActionButton';
 import Page from '../../components/common/Page';
 import FinishBar from '../../components/run/FinishBar';
@@ -17,6 +17,9 @@ import { runQuery } from '../../queries/run';
 import { useAccount, useLocalQuery } from '../../store/hooks';
 import { layout } from '../../theme';
 
+// In a lower window, such as a phone held sideways, the header scrolls away with the list.
+const ROOM_FOR_HEADER = 500;
+
 const firstOpenRoomId = (items) =>
   (itemsBlockingFinish(items)[0] ?? items.find((item) => item.status === 'pending') ?? items[0])
     ?.roomIdSnapshot;
@@ -25,6 +28,7 @@ const RunView = ({ run, member, chosenRoomId, navigation }) => {
   const { t } = useTranslation();
   const { turnover, items, photos, property } = run;
   const { id: turnoverId, propertyNameSnapshot: title } = turnover;
+  const cramped = useWindowDimensions().height < ROOM_FOR_HEADER;
   const start = useStart(member, turnover);
   const editable = canWorkOn(member, turnover);
   const working = editable || canStart(member, turnover);
@@ -50,18 +54,21 @@ const RunView = ({ run, member, chosenRoomId, navigation }) => {
       return <ActionButton title={label} onPress={start.start} />;
     }
     if (working) return null;
-    if (turnover.state === 'approved') {
+    if (!isOpenWork(turnover)) {
       const openEvidence = () => navigation.replace('Evidence', { turnoverId });
-      return <ActionButton title={t('run.approved.evidence')} onPress={openEvidence} />;
+      return <ActionButton title={t('run.viewEvidence')} onPress={openEvidence} />;
     }
     return <ActionButton title={t('run.leave')} onPress={() => navigation.popToTop()} />;
   };
 
+  const progress = (
+    <RunHeader {...{ turnover, items, working }}>
+      {!redo && room && <RoomTabs rooms={rooms} roomId={room.id} onChoose={chooseRoom} />}
+    </RunHeader>
+  );
   return (
     <Page scroll={false} footer={mainAction()}>
-      <RunHeader {...{ turnover, items, working }}>
-        {!redo && room && <RoomTabs rooms={rooms} roomId={room.id} onChoose={chooseRoom} />}
-      </RunHeader>
+      {!cramped && progress}
       <RunItemList
         // A new room or a new notice starts at the top.
         key={`${redo || room?.id} ${editable}`}
@@ -70,6 +77,7 @@ const RunView = ({ run, member, chosenRoomId, navigation }) => {
         onShoot={shoot}
         header={
           <View style={layout.stack}>
+            {cramped && progress}
             <RunNotice
               {...{ member, turnover, photos }}
               redoCount={toRedo.length}
