@@ -19,12 +19,15 @@ import { useAccount, useLocalQuery } from '../../store/hooks';
 import { colors, layout, space } from '../../theme';
 import { showError } from '../../utils/errorText';
 
-const Capture = ({ run: { turnover, items }, firstItem, onClose }) => {
+// A reloaded page names the item at which the camera was opened, which may be long done.
+const startingItem = (items, asked, single) =>
+  single || asked.status === 'pending' ? asked : (nextToShoot(items, asked, new Set()) ?? asked);
+
+/** With `single` the camera takes one photo and closes. */
+const Capture = ({ run: { turnover, items }, asked, single, onClose }) => {
   const { t } = useTranslation();
   const camera = useCamera();
-  const [itemId, setItemId] = useState(firstItem.id);
-  // Opened on a finished item, the camera takes that one photo and closes.
-  const [single] = useState(firstItem.status !== 'pending');
+  const [itemId, setItemId] = useState(() => startingItem(items, asked, single).id);
   const [passed, setPassed] = useState(new Set());
   const [lastShot, setLastShot] = useState(null);
   const [askingWhy, setAskingWhy] = useState(false);
@@ -106,12 +109,12 @@ const Capture = ({ run: { turnover, items }, firstItem, onClose }) => {
 };
 
 const CaptureScreen = ({ route: { params }, navigation }) => {
-  const { turnoverId, turnoverItemId } = params;
+  const { turnoverId, turnoverItemId, retake } = params;
   const { member, workspace } = useAccount();
   const workspaceId = workspace?.id;
   const { data: run, loading } = useLocalQuery(runItemsQuery, { turnoverId, workspaceId });
-  const firstItem = run?.items.find(({ id }) => id === turnoverItemId);
-  const usable = Boolean(firstItem) && canWorkOn(member, run.turnover);
+  const asked = run?.items.find(({ id }) => id === turnoverItemId);
+  const usable = Boolean(asked) && canWorkOn(member, run.turnover);
 
   // The list explains a turnover that was cancelled or reassigned in the middle of the run.
   useEffect(() => {
@@ -123,7 +126,7 @@ const CaptureScreen = ({ route: { params }, navigation }) => {
     if (navigation.isFocused()) navigation.popTo('TurnoverRun', { turnoverId, roomId });
   };
   if (!usable) return <View style={styles.blank} />;
-  return <Capture run={run} firstItem={firstItem} onClose={close} />;
+  return <Capture run={run} asked={asked} single={Boolean(retake)} onClose={close} />;
 };
 
 const styles = StyleSheet.create({

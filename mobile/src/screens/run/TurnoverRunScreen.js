@@ -43,7 +43,10 @@ const RunView = ({ run, member, chosenRoomId, navigation }) => {
   const nextRoom = !redo && rooms[rooms.indexOf(room) + 1];
   const chooseRoom = (roomId) => navigation.setParams({ roomId });
   const shoot = useCallback(
-    (item) => navigation.navigate('Capture', { turnoverId, turnoverItemId: item.id }),
+    ({ id, status, photoLost }) => {
+      const retake = status !== 'pending' || photoLost;
+      navigation.navigate('Capture', { turnoverId, turnoverItemId: id, ...(retake && { retake }) });
+    },
     [navigation, turnoverId],
   );
 
