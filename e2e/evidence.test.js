@@ -70,6 +70,7 @@ test('history opens read-only evidence that a checklist edit does not change', a
   await button(page, 'Save').click();
   await button(page, 'Save').waitFor({ state: 'detached' });
   await page.goto(`/property/${checklist.propertyId}`);
+  await page.getByRole('tab', { name: /Checklist/ }).click();
   await sees(page, 'Towels rolled');
   await page.getByRole('tab', { name: /Turnovers/ }).click();
   await page.getByRole('button', { name: /Approved/ }).click();

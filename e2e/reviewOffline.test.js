@@ -89,6 +89,7 @@ test('a reviewer whose verdict lost to a later one is told', async (t) => {
   await host.page.waitForTimeout(3000);
   await button(host.page, 'OK: Towels folded').click();
   await serverRow(team.owner, 'turnoverItems', ({ status }) => status === 'ok');
+  await sees(card(host.page, 'Towels folded'), 'Marked OK by Olivia');
   await checkScreen(host.page, 'review-overruled');
   await inspector.context.setOffline(false);
 

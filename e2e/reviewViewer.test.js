@@ -110,7 +110,7 @@ test('review and evidence fit a small phone in German', async (t) => {
   await sees(page, 'Beanstandet von Ines');
   await checkScreen(page, 'review-german');
 
-  await button(page, 'Große Fotos zeigen').click();
+  await button(page, 'Große Fotos').click();
   const result = button(page, `Vergrößern: Ergebnis: ${title}`);
   await eventually(async () => (await result.boundingBox())?.width > 250);
   await showsImages(card(page, title), 2);
@@ -120,7 +120,7 @@ test('review and evidence fit a small phone in German', async (t) => {
   await button(page, 'Nachweis').click();
   await sees(page, 'Nicht versiegelt');
   await checkScreen(page, 'evidence-german');
-  await card(page, `Vorlage: ${title}`).scrollIntoViewIfNeeded();
+  await page.getByText('SHA-256').last().scrollIntoViewIfNeeded();
   await checkScreen(page, 'evidence-german-photos');
   await button(page, 'Teilen').click();
   await checkScreen(page, 'evidence-german-share');

@@ -10,9 +10,8 @@ export const turnoverInFull = async (db, { turnoverId, workspaceId }) => {
       db.find(table, { where: { turnoverId } }),
     ),
   );
-  const referenceIds = turnoverItems.map((item) => item.referencePhotoIdSnapshot).filter(Boolean);
-  const references = await db.getMany('photos', [...new Set(referenceIds)]);
-  const photos = [...ownPhotos, ...references.filter(Boolean)];
+  const referenceIds = turnoverItems.map((item) => item.referencePhotoIdSnapshot);
+  const photos = [...ownPhotos, ...(await db.getMany('photos', referenceIds))];
   const members = await db.find('members', { where: { workspaceId } });
 
   const heldIds = new Set([...photos, ...turnoverItems].map(({ id }) => id));

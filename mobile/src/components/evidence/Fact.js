@@ -3,12 +3,12 @@ import { layout, space } from '../../theme';
 import AppText from '../common/AppText';
 
 /** A label and its value on one line, or on two where they do not fit. */
-const Fact = ({ label, value, valueStyle }) => (
+const Fact = ({ label, value, labelWidth = 84 }) => (
   <View style={styles.fact}>
-    <AppText variant="meta" style={styles.label}>
+    <AppText variant="meta" style={{ minWidth: labelWidth }}>
       {label}
     </AppText>
-    <AppText selectable variant="label" style={[layout.shrink, styles.value, valueStyle]}>
+    <AppText selectable variant="label" style={[layout.shrink, styles.value]}>
       {value}
     </AppText>
   </View>
@@ -16,7 +16,6 @@ const Fact = ({ label, value, valueStyle }) => (
 
 const styles = StyleSheet.create({
   fact: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
-  label: { minWidth: 84 },
   value: { fontSize: 13 },
 });
 

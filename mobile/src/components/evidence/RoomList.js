@@ -11,11 +11,12 @@ const renderHeading = ({ section: { name, detail } }) =>
   );
 
 /** A page-long list of tall cards in `{key, name?, detail?, data}` sections; entries have an `id`. */
-const RoomList = ({ sections, header, renderEntry }) => (
+const RoomList = ({ sections, header, footer, renderEntry }) => (
   <SectionList
     tabIndex={0}
     sections={sections}
     ListHeaderComponent={header}
+    ListFooterComponent={footer}
     renderSectionHeader={renderHeading}
     renderItem={({ item }) => <View style={styles.entry}>{renderEntry(item)}</View>}
     stickySectionHeadersEnabled

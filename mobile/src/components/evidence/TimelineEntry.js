@@ -30,29 +30,32 @@ const TimelineEntry = ({ event, items }) => {
   const { nameOf, timeOf } = useTrail();
   const [icon, tone] = MARKS[event.type] ?? MARKS.created;
   const { deviceAt, note, last, total } = event;
+  const times = [
+    [t('trail.deviceTime'), timeOf(deviceAt)],
+    total > 1 && [t('evidence.lastOfRun'), timeOf(last.deviceAt)],
+    [t('trail.serverTime'), last.serverAt ? timeOf(last.serverAt) : t('evidence.notSentYet')],
+  ];
   return (
     <Card style={styles.entry}>
-      <View style={[styles.mark, { backgroundColor: pillTones[tone].fill }]}>
-        <Icon name={icon} size={16} color={pillTones[tone].text} />
+      <View style={layout.row}>
+        <View style={[styles.mark, { backgroundColor: pillTones[tone].fill }]}>
+          <Icon name={icon} size={16} color={pillTones[tone].text} />
+        </View>
+        <AppText variant="cardTitle" style={layout.fill}>
+          {describeEvent(event, { items, nameOf, t })}
+        </AppText>
       </View>
-      <View style={[layout.fill, styles.text]}>
-        <AppText variant="cardTitle">{describeEvent(event, { items, nameOf, t })}</AppText>
-        {note && <AppText selectable>{t('trail.quoted', { text: note })}</AppText>}
-        <Fact label={t('trail.deviceTime')} value={timeOf(deviceAt)} />
-        {total > 1 && <Fact label={t('evidence.lastOfRun')} value={timeOf(last.deviceAt)} />}
-        <Fact
-          label={t('trail.serverTime')}
-          value={last.serverAt ? timeOf(last.serverAt) : t('evidence.notSentYet')}
-        />
-      </View>
+      {note && <AppText selectable>{t('trail.quoted', { text: note })}</AppText>}
+      {times.filter(Boolean).map(([label, value]) => (
+        <Fact key={label} {...{ label, value }} labelWidth={116} />
+      ))}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  entry: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  entry: { gap: space.xs },
   mark: { padding: 6, borderRadius: radius.round },
-  text: { gap: space.xs },
 });
 
 export default TimelineEntry;

@@ -38,7 +38,7 @@ const LostDecisions = ({ turnover, turnoverItems }) => {
   };
 
   return (
-    <View style={[layout.column, { paddingBottom: 0 }]}>
+    <View style={layout.column}>
       <Banner
         tone="error"
         title={title}

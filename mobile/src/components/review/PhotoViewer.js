@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { photoRow } from '../../queries/review';
 import { useLocalQuery, usePhotoSource } from '../../store/hooks';
 import { colors, layout, space } from '../../theme';
+import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
-import ChipRow from '../common/ChipRow';
 import IconButton from '../common/IconButton';
 import ZoomStage from './ZoomStage';
 
@@ -66,12 +66,19 @@ const PhotoViewer = ({ photos, firstId, onClose }) => {
             {describeShortfall(full.status, widths[full.source?.uri] < row?.width, t)}
           </AppText>
           {photos.length > 1 && (
-            <ChipRow
-              label={t('review.viewer.compare')}
-              options={photos.map((photo) => ({ value: photo.photoId, label: photo.name }))}
-              value={photoId}
-              onChange={setChosenId}
-            />
+            <View role="radiogroup" aria-label={t('review.viewer.compare')} style={layout.wrap}>
+              {photos.map((photo) => (
+                <ActionButton
+                  key={photo.photoId}
+                  small
+                  role="radio"
+                  aria-checked={photo.photoId === photoId}
+                  title={photo.name}
+                  variant={photo.photoId === photoId ? 'filled' : 'grey'}
+                  onPress={() => setChosenId(photo.photoId)}
+                />
+              ))}
+            </View>
           )}
         </View>
       </GestureHandlerRootView>

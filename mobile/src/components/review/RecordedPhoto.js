@@ -3,8 +3,13 @@ import { useAccount } from '../../store/hooks';
 import Photo from '../common/Photo';
 import ZoomablePhoto from './ZoomablePhoto';
 
+// An upright photo at a laptop's width would not fit the window.
+const TALLEST = 520;
+
 /** A photo's own shape, within reason, so that no corner of the room is cropped away. */
 export const frameOf = (photo) => ({
+  width: '100%',
+  maxHeight: TALLEST,
   aspectRatio: photo ? Math.min(Math.max(photo.width / photo.height, 3 / 4), 16 / 9) : 4 / 3,
 });
 

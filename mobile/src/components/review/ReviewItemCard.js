@@ -3,7 +3,7 @@ import { photoNotes } from '@rental-checklist/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { bannerTones, layout } from '../../theme';
+import { bannerTones, colors, layout, space } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import Banner from '../common/Banner';
@@ -114,6 +114,7 @@ const ReviewItemCard = ({
           message={overruled.note && t('review.yourNote', { note: overruled.note })}
         />
       )}
+      {onAccept && <VerdictButtons {...{ item, onAccept, onFlag }} />}
       {(reviewerId || issue) && (
         <View style={[layout.wrap, styles.byline]}>
           <AppText variant="meta" style={layout.shrink}>
@@ -126,19 +127,20 @@ const ReviewItemCard = ({
               icon="alert-circle-outline"
               title={t(issue.status === 'resolved' ? 'review.resolvedIssue' : 'review.viewIssue')}
               onPress={() => navigation.navigate('IssueEdit', { issueId: issue.id })}
+              style={styles.issueLink}
             />
           )}
         </View>
       )}
-      {onAccept && <VerdictButtons {...{ item, onAccept, onFlag }} />}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  unusual: { borderColor: bannerTones.warning.text },
-  flagged: { borderColor: bannerTones.error.text },
+  unusual: { borderColor: bannerTones.warning.border },
+  flagged: { borderColor: colors.danger },
   byline: { justifyContent: 'space-between', rowGap: 0 },
+  issueLink: { marginVertical: -space.sm, paddingHorizontal: 0 },
 });
 
 export default memo(ReviewItemCard);

@@ -1,14 +1,16 @@
 import { isOpenWork } from '@rental-checklist/core';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { perform, setPreferences } from '../../store/actions';
 import { useAccount, usePreferences } from '../../store/hooks';
-import { layout } from '../../theme';
+import { layout, space } from '../../theme';
+import ActionButton from '../common/ActionButton';
+import AppText from '../common/AppText';
 import ChipRow from '../common/ChipRow';
-import IconButton from '../common/IconButton';
 import RoomList from '../evidence/RoomList';
 import FlagSheet from './FlagSheet';
+import PlanButton from './PlanButton';
 import { reviewSections, standsOut } from './reviewEntries';
 import ReviewItemCard from './ReviewItemCard';
 import ReviewSummary from './ReviewSummary';
@@ -39,26 +41,34 @@ const ReviewList = ({ rows }) => {
   const shared = { createdAt, round, finished, large: largePhotos };
   const verdicts = deciding && { onAccept, onFlag };
 
+  const total = countEntries(all);
   const filters = [
-    { value: false, label: `${t('common.all')} (${countEntries(all)})` },
-    few.length > 0 && { value: true, label: `${t('review.needsLook')} (${countEntries(few)})` },
+    { value: false, label: `${t('common.all')} (${total})` },
+    { value: true, label: `${t('review.needsLook')} (${countEntries(few)})` },
   ];
+  const judged = rows.turnoverItems.filter((item) => item.reviewerId).length;
   const header = (
     <View style={layout.stack}>
       <ReviewSummary rows={rows} />
-      <View style={layout.row}>
-        <View style={layout.fill}>
-          <ChipRow
-            label={t('review.filter')}
-            options={filters.filter(Boolean)}
-            value={showsFew}
-            onChange={setWantsFew}
-          />
-        </View>
-        <IconButton
-          icon={largePhotos ? 'contract-outline' : 'expand-outline'}
-          label={t(largePhotos ? 'review.sideBySide' : 'review.largePhotos')}
+      {few.length > 0 && (
+        <ChipRow
+          label={t('review.filter')}
+          options={filters}
+          value={showsFew}
+          onChange={setWantsFew}
+        />
+      )}
+      <View style={[layout.row, styles.tools]}>
+        <AppText variant="label" style={layout.fill}>
+          {deciding && t('review.judged', { judged, total })}
+        </AppText>
+        <ActionButton
+          small
+          variant="text"
+          icon={largePhotos ? 'copy-outline' : 'expand-outline'}
+          title={t(largePhotos ? 'review.sideBySide' : 'review.largePhotos')}
           onPress={() => setPreferences({ largePhotos: !largePhotos })}
+          style={styles.sizeButton}
         />
       </View>
     </View>
@@ -67,13 +77,21 @@ const ReviewList = ({ rows }) => {
   return (
     <>
       <RoomList
+        // A new state starts at the top, where its banner is.
+        key={state}
         sections={showsFew ? few : all}
         header={header}
+        footer={deciding ? <PlanButton turnover={rows.turnover} variant="text" /> : null}
         renderEntry={(entry) => <ReviewItemCard {...entry} {...shared} {...verdicts} />}
       />
       {flagging && <FlagSheet {...flagging} onClose={() => setFlagging(null)} />}
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  tools: { marginVertical: -space.sm },
+  sizeButton: { flexShrink: 1, paddingRight: 0 },
+});
 
 export default ReviewList;

@@ -2,23 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import {
   displayState,
   flagIssueIdFor,
-  isHost,
   isOpenWork,
   itemsToRedo,
   progressOf,
 } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAccount } from '../../store/hooks';
 import { layout } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
-import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import Banner from '../common/Banner';
 import LinkCard from '../common/LinkCard';
 import SealBanner from '../evidence/SealBanner';
 import { useTrail } from '../evidence/TrailContext';
 import TurnoverHeading from '../evidence/TurnoverHeading';
+import PlanButton from './PlanButton';
 
 /** Where the work stands while it is in the cleaner's hands. */
 const WorkBanner = ({ turnover, turnoverItems }) => {
@@ -46,7 +44,6 @@ const ReviewSummary = ({ rows }) => {
   const { turnover, turnoverItems, photos, issues, complete } = rows;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { member } = useAccount();
   const { nameOf } = useTrail();
   const open = isOpenWork(turnover);
   const finished = ['submitted', 'approved'].includes(turnover.state);
@@ -72,15 +69,7 @@ const ReviewSummary = ({ rows }) => {
       </TurnoverHeading>
       {!open && <SealBanner turnover={turnover} />}
       {open && !finished && <WorkBanner {...{ turnover, turnoverItems }} />}
-      {open && isHost(member) && (
-        <ActionButton
-          small
-          variant="outline"
-          icon="people-outline"
-          title={t('review.plan')}
-          onPress={() => navigation.navigate('TurnoverPlan', { turnoverId: turnover.id })}
-        />
-      )}
+      {!finished && <PlanButton turnover={turnover} variant="outline" />}
       {reported.map((issue) => (
         <LinkCard
           key={issue.id}
