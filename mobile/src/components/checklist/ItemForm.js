@@ -44,13 +44,17 @@ const ItemForm = ({ room, item, sortOrder }) => {
   const [original] = useState(() => (item ? schema.parse(item) : BLANK));
   const [linkedPhotoId] = useState(item?.referencePhotoId ?? null);
   const [photo, setPhoto] = useState(linkedPhotoId && { id: linkedPhotoId });
+  const [preparing, setPreparing] = useState(false);
   const addingAnother = useRef(false);
+  // A quick typist adds the next item before the room has been read again.
+  const lastPlace = useRef(-1);
   useHeaderTitle(room.name);
 
   const save = async (values) => {
+    lastPlace.current = Math.max(sortOrder, lastPlace.current + 1);
     const changes = item
       ? changedValues(values, original)
-      : { ...values, roomId: room.id, sortOrder };
+      : { ...values, roomId: room.id, sortOrder: lastPlace.current };
     await saveItem(item?.id ?? newId(), changes, photo, linkedPhotoId);
     if (addingAnother.current) {
       showSuccess(t('checklist.added', { name: values.title }));
@@ -64,7 +68,7 @@ const ItemForm = ({ room, item, sortOrder }) => {
   };
   const form = useCheckedForm({ schema, defaultValues: original, onSubmit: save });
   const photoChanged = (photo?.id ?? null) !== linkedPhotoId;
-  const allowLeaving = useDiscardGuard(form.formState.isDirty || photoChanged);
+  const allowLeaving = useDiscardGuard(form.formState.isDirty || photoChanged || preparing);
   const submit = (another) => () => {
     addingAnother.current = another;
     return form.submit();
@@ -78,10 +82,11 @@ const ItemForm = ({ room, item, sortOrder }) => {
           small
           variant="outline"
           title={t('checklist.saveAndAdd')}
+          disabled={preparing}
           onPress={submit(true)}
         />
       )}
-      <ActionButton title={t('common.save')} onPress={submit(false)} />
+      <ActionButton title={t('common.save')} disabled={preparing} onPress={submit(false)} />
     </>
   );
   return (
@@ -92,7 +97,7 @@ const ItemForm = ({ room, item, sortOrder }) => {
         label={t('checklist.title')}
         autoFocus={!item}
         blurOnSubmit={false}
-        onSubmitEditing={submit(!item)}
+        onSubmitEditing={preparing ? undefined : submit(!item)}
       />
       <TextField
         control={form.control}
@@ -101,17 +106,6 @@ const ItemForm = ({ room, item, sortOrder }) => {
         hint={t('checklist.instructionHint')}
         multiline
       />
-      <FieldFrame label={t('checklist.reference')} hint={!photo && t('checklist.referenceHint')}>
-        {photo && (
-          <DraftPhoto
-            photo={photo}
-            label={t('checklist.reference')}
-            onRemove={() => setPhoto(null)}
-            style={styles.photo}
-          />
-        )}
-        <PhotoSourceButtons onPhoto={(taken) => setPhoto({ ...taken, id: newId() })} />
-      </FieldFrame>
       <Controller
         control={form.control}
         name="photoRequired"
@@ -124,11 +118,25 @@ const ItemForm = ({ room, item, sortOrder }) => {
           />
         )}
       />
+      <FieldFrame label={t('checklist.reference')} hint={!photo && t('checklist.referenceHint')}>
+        {photo && (
+          <DraftPhoto
+            photo={photo}
+            label={t('checklist.reference')}
+            onRemove={() => setPhoto(null)}
+            style={styles.photo}
+          />
+        )}
+        <PhotoSourceButtons
+          onPreparing={setPreparing}
+          onPhoto={(taken) => setPhoto({ ...taken, id: newId() })}
+        />
+      </FieldFrame>
       {item && <Fact icon="information-circle-outline">{t('checklist.futureOnly')}</Fact>}
     </Page>
   );
 };
 
-const styles = StyleSheet.create({ photo: { width: '100%', maxWidth: 240 } });
+const styles = StyleSheet.create({ photo: { width: '100%', maxWidth: 400 } });
 
 export default ItemForm;

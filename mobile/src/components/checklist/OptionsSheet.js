@@ -1,6 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { perform } from '../../store/actions';
+import { layout, space } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import Sheet from '../common/Sheet';
@@ -10,60 +11,57 @@ import RoomSheet from './RoomSheet';
 /** Moves, renames or deletes the room or item `id` among its `siblings`. */
 const OptionsSheet = ({ kind, id, siblings, onClose }) => {
   const { t } = useTranslation();
-  const [renaming, setRenaming] = useState(false);
   const place = siblings.findIndex((sibling) => sibling.id === id);
   const row = siblings[place];
   if (!row) return null;
 
-  if (renaming) {
-    return (
-      <RoomSheet
-        title={t('checklist.rename')}
-        name={row.name}
-        onSave={(values) => perform('room.save', { id, ...values })}
-        onClose={onClose}
-      />
-    );
-  }
-
+  const moveButton = (step, icon, title) => (
+    <ActionButton
+      {...{ icon, title }}
+      small
+      variant="grey"
+      disabled={!siblings[place + step]}
+      onPress={() => moveBy(kind, siblings, row, step)}
+      style={styles.move}
+    />
+  );
   const remove = async () => {
     if (await deleteAfterAsking(kind, row)) onClose();
   };
-  return (
-    <Sheet title={row.name ?? row.title} onClose={onClose}>
-      <AppText variant="meta" aria-live="polite">
+  const actions = (
+    <>
+      <AppText variant="label" aria-live="polite" style={styles.position}>
         {t('checklist.position', { place: place + 1, total: siblings.length })}
       </AppText>
-      <ActionButton
-        variant="grey"
-        icon="arrow-up"
-        title={t('checklist.moveUp')}
-        disabled={place === 0}
-        onPress={() => moveBy(kind, siblings, row, -1)}
-      />
-      <ActionButton
-        variant="grey"
-        icon="arrow-down"
-        title={t('checklist.moveDown')}
-        disabled={place === siblings.length - 1}
-        onPress={() => moveBy(kind, siblings, row, 1)}
-      />
-      {kind === 'room' && (
-        <ActionButton
-          variant="grey"
-          icon="create-outline"
-          title={t('checklist.rename')}
-          onPress={() => setRenaming(true)}
-        />
-      )}
+      <View style={layout.wrap}>
+        {moveButton(-1, 'arrow-up', t('checklist.moveUp'))}
+        {moveButton(1, 'arrow-down', t('checklist.moveDown'))}
+      </View>
       <ActionButton
         variant="dangerText"
         icon="trash-outline"
         title={kind === 'room' ? t('checklist.deleteRoom') : t('checklist.deleteItem')}
         onPress={remove}
       />
+    </>
+  );
+
+  return kind === 'room' ? (
+    <RoomSheet
+      title={row.name}
+      name={row.name}
+      onSave={(values) => perform('room.save', { id, ...values })}
+      onClose={onClose}
+    >
+      {actions}
+    </RoomSheet>
+  ) : (
+    <Sheet title={row.title} onClose={onClose}>
+      {actions}
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({ position: { marginTop: space.sm }, move: { flexGrow: 1 } });
 
 export default OptionsSheet;

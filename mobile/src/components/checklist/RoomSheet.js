@@ -9,8 +9,8 @@ import TextField from '../common/TextField';
 
 const schema = z.object({ name: fields.name });
 
-/** Asks for a room's name. */
-const RoomSheet = ({ title, name = '', onSave, onClose }) => {
+/** Asks for a new room's name, or renames the room called `name`. Children go beneath. */
+const RoomSheet = ({ title, name = '', onSave, onClose, children }) => {
   const { t } = useTranslation();
   const form = useCheckedForm({
     schema,
@@ -30,11 +30,12 @@ const RoomSheet = ({ title, name = '', onSave, onClose }) => {
         control={form.control}
         name="name"
         label={t('checklist.roomName')}
-        autoFocus
+        autoFocus={!name}
         onSubmitEditing={form.submit}
       />
       <FormProblem form={form} />
-      <ActionButton title={t('common.save')} onPress={form.submit} />
+      <ActionButton title={name ? t('checklist.rename') : t('common.save')} onPress={form.submit} />
+      {children}
     </Sheet>
   );
 };

@@ -16,6 +16,7 @@ import TextField from '../common/TextField';
 import { memberOptions } from '../properties/memberOptions';
 import PhotoSourceButtons from '../run/PhotoSourceButtons';
 import { priorityOptions, propertyOptions, statusOptions } from './choices';
+import FieldPair from './FieldPair';
 import IssueOrigin from './IssueOrigin';
 import IssuePhotos from './IssuePhotos';
 import { saveIssue } from './saveIssue';
@@ -46,6 +47,7 @@ const IssueForm = (found) => {
   // Changes are measured from what the form first showed, so that others' later edits survive.
   const [original] = useState(() => (issue ? schema.parse(issue) : blankIssue(found)));
   const [added, setAdded] = useState([]);
+  const [preparing, setPreparing] = useState(false);
   const [removedIds, setRemovedIds] = useState([]);
 
   const save = async (values) => {
@@ -64,7 +66,8 @@ const IssueForm = (found) => {
     fieldOfRefusal: { invalid_assignee: 'assigneeId' },
   });
   const { control, formState } = form;
-  const allowLeaving = useDiscardGuard(formState.isDirty || added.length + removedIds.length > 0);
+  const photosChanged = preparing || added.length + removedIds.length > 0;
+  const allowLeaving = useDiscardGuard(formState.isDirty || photosChanged);
 
   const hiddenIds = [...removedIds, ...added.map(({ id }) => id)];
   const stored = (issue?.photoIds ?? []).filter((id) => !hiddenIds.includes(id));
@@ -79,7 +82,7 @@ const IssueForm = (found) => {
   const footer = (
     <>
       <FormProblem form={form} />
-      <ActionButton title={t('common.save')} onPress={form.submit} />
+      <ActionButton title={t('common.save')} disabled={preparing} onPress={form.submit} />
     </>
   );
   return (
@@ -99,25 +102,31 @@ const IssueForm = (found) => {
       )}
       <TextField control={control} name="title" label={t('issues.title')} />
       <TextField control={control} name="note" label={t('issues.note')} multiline />
+      <FieldPair>
+        <DropdownField
+          control={control}
+          name="priority"
+          label={t('issues.priority')}
+          options={priorityOptions()}
+        />
+        <DropdownField
+          control={control}
+          name="status"
+          label={t('issues.status')}
+          options={statusOptions()}
+        />
+      </FieldPair>
       <FieldFrame label={t('issues.photos', { ...LIMITS, taken: photos.length })}>
         <IssuePhotos photos={photos} onRemove={removePhoto} />
         {photos.length < LIMITS.issuePhotos && (
           // Photos of a turnover's issue become its evidence, which only the camera may supply.
-          <PhotoSourceButtons gallery={!issue?.turnoverId && !turnover} onPhoto={addPhoto} />
+          <PhotoSourceButtons
+            gallery={!issue?.turnoverId && !turnover}
+            onPreparing={setPreparing}
+            onPhoto={addPhoto}
+          />
         )}
       </FieldFrame>
-      <DropdownField
-        control={control}
-        name="priority"
-        label={t('issues.priority')}
-        options={priorityOptions()}
-      />
-      <DropdownField
-        control={control}
-        name="status"
-        label={t('issues.status')}
-        options={statusOptions()}
-      />
       <DropdownField
         control={control}
         name="assigneeId"

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { issueListQuery, propertyChoicesQuery } from '../../queries/issues';
 import { usePagedQuery } from '../../queries/usePagedQuery';
 import { useAccount, useLocalQuery } from '../../store/hooks';
-import { layout, space } from '../../theme';
+import { space } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import ChipRow from '../common/ChipRow';
 import Dropdown from '../common/Dropdown';
@@ -13,6 +13,7 @@ import EmptyState from '../common/EmptyState';
 import Page from '../common/Page';
 import PagedList from '../properties/PagedList';
 import { priorityOptions, propertyOptions, statusOptions } from './choices';
+import FieldPair from './FieldPair';
 import IssueRow from './IssueRow';
 
 const PAGE_SIZE = 15;
@@ -36,28 +37,25 @@ const IssueList = ({ property }) => {
   const all = { value: null, label: t('common.all') };
   const header = (
     <View style={styles.filters}>
-      <View style={[layout.wrap, styles.dropdowns]}>
+      <FieldPair>
         {!property && (
-          <View style={styles.dropdown}>
-            <Dropdown
-              label={t('common.screen.Property')}
-              options={[all, ...propertyOptions(properties ?? [])]}
-              {...control('propertyId')}
-            />
-          </View>
-        )}
-        <View style={styles.dropdown}>
           <Dropdown
-            label={t('issues.status')}
-            options={[
-              { value: 'unresolved', label: t('issues.unresolved') },
-              ...statusOptions(),
-              { ...all, value: 'all' },
-            ]}
-            {...control('status')}
+            label={t('common.screen.Property')}
+            options={[all, ...propertyOptions(properties ?? [])]}
+            {...control('propertyId')}
           />
-        </View>
-      </View>
+        )}
+
+        <Dropdown
+          label={t('issues.status')}
+          options={[
+            { value: 'unresolved', label: t('issues.unresolved') },
+            ...statusOptions(),
+            { ...all, value: 'all' },
+          ]}
+          {...control('status')}
+        />
+      </FieldPair>
       <ChipRow
         label={t('issues.priority')}
         options={[all, ...priorityOptions()]}
@@ -103,8 +101,6 @@ const IssueList = ({ property }) => {
 
 const styles = StyleSheet.create({
   filters: { gap: space.xs, marginBottom: space.xs },
-  dropdowns: { alignItems: 'flex-end' },
-  dropdown: { flexGrow: 1, flexBasis: 130 },
 });
 
 export default IssueList;

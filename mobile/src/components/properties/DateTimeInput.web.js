@@ -25,7 +25,7 @@ const inputStyle = {
   padding: '0 14px',
   border: 0,
   borderRadius: radius.control,
-  font: '16px system-ui, sans-serif',
+  font: '16px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
   color: colors.ink,
   background: 'none',
 };

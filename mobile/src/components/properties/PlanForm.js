@@ -101,6 +101,7 @@ const PlanForm = ({ property, turnover, members, previous, itemCount }) => {
         control={form.control}
         name="cleanerId"
         label={t('common.role.cleaner')}
+        hint={turnover?.state === 'in_progress' && t('properties.begunHint')}
         options={[
           { value: null, label: t('properties.choose') },
           ...memberOptions(members, canClean, original.cleanerId),

@@ -27,9 +27,7 @@ const TurnoverRow = ({ turnover }) => {
         <AppText variant="cardTitle">{time}</AppText>
         <View style={layout.wrap}>
           <StatePill state={turnover.shownState} />
-          <View style={layout.shrink}>
-            <Fact icon="person-outline">{memberName(turnover.cleaner)}</Fact>
-          </View>
+          <Fact icon="person-outline">{memberName(turnover.cleaner)}</Fact>
         </View>
       </Tappable>
       {isHost(member) && isOpenWork(turnover) && (

@@ -10,12 +10,14 @@ import { useHeaderButton } from '../../components/properties/useHeaderButton';
 import { useHeaderTitle } from '../../components/properties/useHeaderTitle';
 import { propertyQuery } from '../../queries/properties';
 import { useAccount, useLocalQuery } from '../../store/hooks';
+import { colors } from '../../theme';
 
 const Tabs = createBottomTabNavigator();
 
 const tabOptions = (tabBarLabel, icon) => ({
   headerShown: false,
   tabBarLabel,
+  tabBarInactiveTintColor: colors.muted,
   tabBarIcon: ({ focused, ...props }) => (
     <Icon name={focused ? icon : `${icon}-outline`} {...props} />
   ),
