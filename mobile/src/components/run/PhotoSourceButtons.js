@@ -36,8 +36,11 @@ const pickFromGallery = async () => {
   return assets && { uri: assets[0].uri, capturedAt: new Date().toISOString() };
 };
 
-/** Gets one reference or issue photo, and calls `onPhoto({prepared, capturedAt, previewUri})`. */
-const PhotoSourceButtons = ({ onPhoto, gallery = true }) => {
+/**
+ * Gets one reference or issue photo, and calls `onPhoto({prepared, capturedAt, previewUri})`.
+ * `onPreparing(busy)` lets the form hold Save while the photo is being compressed.
+ */
+const PhotoSourceButtons = ({ onPhoto, onPreparing, gallery = true }) => {
   const { t } = useTranslation();
   const [problem, setProblem] = useState(null);
   const [answerCamera, setAnswerCamera] = useState(null);
@@ -50,12 +53,15 @@ const PhotoSourceButtons = ({ onPhoto, gallery = true }) => {
     try {
       const picture = await source();
       if (!picture) return;
+      onPreparing(true);
       const { capturedAt } = picture;
       const previewUri = await picture.uri;
       const prepared = await imageService.prepare(previewUri, capturedAt);
       await onPhoto({ prepared, capturedAt, previewUri });
     } catch (error) {
       setProblem(codeToShow(error));
+    } finally {
+      onPreparing(false);
     }
   };
 
