@@ -6,8 +6,11 @@ import EvidencePhoto from './EvidencePhoto';
 import ItemHeading from './ItemHeading';
 import Remark from './Remark';
 
-const ItemResult = ({ item: { title, instruction, status, photoId, naReason, reviewNote } }) => {
+const ItemResult = ({ item }) => {
   const { t } = useTranslation();
+  const { title, instruction, status, photoId, naReason } = item;
+  // A redone item keeps the note on its earlier photo, which belongs in the timeline, not here.
+  const reviewNote = item.reviewerId && item.reviewNote;
   return (
     <>
       <ItemHeading {...{ title, instruction, status }} />

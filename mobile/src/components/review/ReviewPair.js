@@ -24,7 +24,7 @@ const ReviewPair = ({ title, reference, earlier, photo, neverArrived, large, chi
   };
   const set = Object.values(views).filter(Boolean);
   const enlarged = large && photo;
-  const style = frameOf(photo ?? reference);
+  const style = frameOf(enlarged ? reference : (photo ?? reference));
 
   const referenceSide = reference ? (
     <RecordedPhoto photo={reference} label={views.reference.label} set={set} style={style} />

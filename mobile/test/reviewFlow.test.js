@@ -1,0 +1,144 @@
+// Review and evidence as a phone renders them, and files on their way to its share sheet.
+import { createHash } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { turnoverItemIdFor } from '@rental-checklist/core';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import { Alert } from 'react-native';
+import sharp from 'sharp';
+import App from '../App';
+import { navigationRef } from '../src/navigation/NotificationOpener';
+import shareService from '../src/services/shareService';
+import { engine, store } from '../src/store';
+import * as actions from '../src/store/actions';
+import { selectAccount } from '../src/sync/state';
+import { disk, nativeFileSystem } from './device/disk';
+import { setOnline } from './device/http';
+import { startHost } from './host';
+
+configure({ asyncUtilTimeout: 60_000 });
+
+const [propertyId, roomId, itemId, turnoverId] = Array.from({ length: 4 }, actions.newId);
+
+// A host who cleans the property alone.
+const cleanAndSubmit = async () => {
+  const capturedAt = new Date().toISOString();
+  const cleanerId = selectAccount(store.getState()).member.id;
+  await actions.performAll([
+    ['property.save', { id: propertyId, name: 'Casa São João', timezone: 'Europe/Lisbon' }],
+    ['room.save', { id: roomId, propertyId, name: 'Bathroom', sortOrder: 0 }],
+    ['item.save', { id: itemId, roomId, title: 'Towels', photoRequired: true, sortOrder: 0 }],
+    ['turnover.create', { id: turnoverId, propertyId, cleanerId, dueAt: capturedAt }],
+    ['turnover.open', { id: turnoverId, round: 1 }],
+  ]);
+  const shot = join(disk.cache, 'shot.jpg');
+  await sharp({ create: { width: 800, height: 600, channels: 3, background: 'teal' } }).toFile(
+    shot,
+  );
+  const target = { turnoverItemId: turnoverItemIdFor(turnoverId, itemId), round: 1 };
+  await actions.capturePhoto({ uri: disk.uriOf(shot), capturedAt, target });
+  await actions.perform('turnover.submit', { id: turnoverId, round: 1 });
+  await actions.syncNow();
+};
+
+let host;
+beforeAll(async () => {
+  host = await startHost();
+  await engine.start();
+  await actions.setServerUrl((await host.ask('signInDetails')).url);
+  await actions.signUp({ email: 'ana@example.com', password: 'correct horse', displayName: 'Ana' });
+  await actions.createWorkspace('Riverside Stays');
+  await cleanAndSubmit();
+});
+afterAll(async () => {
+  await engine.stop();
+  await host.stop();
+});
+afterEach(() => {
+  jest.restoreAllMocks();
+  shareAsync.mockClear();
+});
+
+const tap = async (name) => {
+  const control = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+};
+
+const shareBy = async (name) => {
+  shareAsync.mockClear();
+  await tap(name);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [[uri, { mimeType }]] = shareAsync.mock.calls;
+  const path = disk.pathOf(uri);
+  return { name: basename(path), mimeType, bytes: readFileSync(path) };
+};
+
+const shareZip = (fileName, id = turnoverId) =>
+  shareService.shareEvidence({ turnoverId: id, format: 'zip', language: 'en', fileName });
+const zipCopies = () => readdirSync(join(disk.cache, 'shared', 'zip'));
+
+test('a host zooms, flags, approves, verifies and shares', async () => {
+  jest.spyOn(Alert, 'alert').mockImplementation((title, message, [, agree]) => agree.onPress());
+  render(<App />);
+  await screen.findByText('To review');
+  await act(async () => navigationRef.navigate('TurnoverReview', { turnoverId }));
+  await tap('Enlarge: Result: Towels');
+  await screen.findByRole('button', { name: 'Zoom in' });
+  await tap('Close');
+  await tap('Flag: Towels');
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Stain on towel');
+  await tap('Flag item');
+  await screen.findByText('Flagged by Ana');
+  await tap('Approve');
+  await screen.findByText('Sealed');
+
+  await tap('View evidence');
+  await screen.findByText('The same person cleaned and reviewed this turnover.');
+  await tap('Verify');
+  await screen.findByText('Everything is intact');
+  await tap('Close');
+
+  const photo = await shareBy('Share this photo');
+  expect(photo.mimeType).toBe('image/jpeg');
+  expect(photo.name).toMatch(/^Casa-São-João_Towels_[\d_-]+UTC\+0[01]00\.jpg$/);
+  const fingerprint = createHash('sha256').update(photo.bytes).digest('hex');
+  expect(screen.getByText(`${fingerprint.slice(0, 16)}…`)).toBeOnTheScreen();
+
+  await tap('Share');
+  const report = await shareBy('PDF report');
+  expect([report.mimeType, report.bytes.toString('latin1', 0, 4)]).toEqual([
+    'application/pdf',
+    '%PDF',
+  ]);
+  expect((await shareBy('Full set (ZIP)')).name).toMatch(/_evidence\.zip$/);
+});
+
+test('only the latest copy of a format is kept', async () => {
+  await shareZip('first.zip');
+  await shareZip('second.zip');
+  expect(zipCopies()).toEqual(['second.zip']);
+});
+
+test('a download that fails has a code, and nothing reaches the share sheet', async () => {
+  const failsWith = (code, id) => expect(shareZip('set.zip', id)).rejects.toMatchObject({ code });
+  await failsWith('not_found', actions.newId());
+
+  const download = jest.spyOn(nativeFileSystem, 'downloadFileAsync');
+  download.mockImplementationOnce(async (url, file) => {
+    file.write('PK half of it');
+    throw new Error('write failed: ENOSPC (No space left on device)');
+  });
+  await failsWith('device_full');
+  expect(zipCopies()).toEqual([]);
+
+  download.mockImplementationOnce(async (url, file) => {
+    file.write('<h1>Wi-Fi login</h1>');
+    return file.uri;
+  });
+  await failsWith('server_unreachable');
+
+  setOnline(false);
+  await failsWith('server_unreachable');
+  expect(shareAsync).not.toHaveBeenCalled();
+});
