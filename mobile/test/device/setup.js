@@ -59,6 +59,11 @@ jest.mock('expo-background-task', () => ({
   registerTaskAsync: jest.fn(),
   BackgroundTaskResult: { Success: 1 },
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
 jest.mock('@sentry/react-native', () => ({

@@ -1,0 +1,57 @@
+import { createChecklist, createTeam, scheduleTurnover } from '../server/test/support/index.js';
+import { button, roomPhoto } from './hostSteps.js';
+import { signIn } from './support/index.js';
+
+// The shutter takes a tap within 400 ms of the last for a double tap.
+const AIMING_MS = 450;
+
+export const ADDRESS_NOTE = 'Rua do Sol 12, second floor. Key box code 4821.';
+
+export const itemCard = (page, title) => page.getByRole('group', { name: title, exact: true });
+export const shutter = (page) => button(page, 'Take photo');
+export const aimingAt = (page, title) => page.getByRole('heading', { name: title, exact: true });
+
+/** Rooms of ten items each, titled "Item 1" and so on. */
+export const roomsOf = (count) =>
+  Object.fromEntries(
+    Array.from({ length: Math.ceil(count / 10) }, (_, room) => [
+      `Room ${room + 1}`,
+      Array.from(
+        { length: Math.min(10, count - room * 10) },
+        (_, i) => `Item ${room * 10 + i + 1}`,
+      ),
+    ]),
+  );
+
+/** A team with one scheduled turnover. `rooms` and `photoFor` are `createChecklist`'s. */
+export const planTurnover = async (server, { rooms, photoFor = (item, at) => roomPhoto(at) }) => {
+  const team = await createTeam(server);
+  const checklist = await createChecklist(team.owner, { rooms, photoFor });
+  await team.owner.perform('property.save', {
+    id: checklist.propertyId,
+    addressNote: ADDRESS_NOTE,
+  });
+  return { ...team, turnover: await scheduleTurnover(team, checklist) };
+};
+
+/** Signs the cleaner in and opens the turnover from the home screen. */
+export const openRun = async (page, cleaner) => {
+  await signIn(page, cleaner);
+  await page
+    .getByRole('button')
+    .filter({ hasText: /Casa Azul/ })
+    .first()
+    .click();
+  await page.getByRole('progressbar', { name: /\d+ of \d+ done/ }).waitFor();
+};
+
+export const shoot = async (page, title) => {
+  await aimingAt(page, title).waitFor();
+  await page.waitForTimeout(AIMING_MS);
+  await shutter(page).click();
+};
+
+export const finish = async (page) => {
+  await button(page, 'Finish').click();
+  await button(page, 'Finish and send').click();
+};

@@ -1,0 +1,196 @@
+// The whole app, through its native services, on real SQLite and files, against the real server.
+import { createHash } from 'node:crypto';
+import { readdirSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Alert, Linking } from 'react-native';
+import sharp from 'sharp';
+import { stampOf } from '../../tests/photos/cases';
+import App from '../App';
+import imageService from '../src/services/imageService';
+import { engine } from '../src/store';
+import { setServerUrl, signIn } from '../src/store/actions';
+import { lens } from './device/camera';
+import { disk } from './device/disk';
+import { radio, setOnline } from './device/http';
+import { startHost } from './host';
+import { button, press } from './steps';
+
+let host;
+beforeAll(async () => {
+  host = await startHost();
+  const { url, email, password } = await host.ask('signInDetails');
+  await engine.start();
+  await setServerUrl(url);
+  await signIn({ email, password });
+});
+afterAll(async () => {
+  await engine.stop();
+  await host.stop();
+});
+afterEach(async () => {
+  jest.restoreAllMocks();
+  Object.assign(lens, { allowed: true, hold: null });
+  disk.freeBytes = 8 * 2 ** 30;
+  await host.ask('heal');
+  await host.ask('cancelTurnovers');
+  await act(async () => setOnline(true));
+});
+
+let taps = 0;
+const shoot = async (title) => {
+  await screen.findByRole('heading', { name: title });
+  await press('Take photo', { timeStamp: (taps += 1) * 1000 });
+};
+
+const finish = async () => {
+  const alert = jest.spyOn(Alert, 'alert').mockImplementation((title, message, [, agree]) => {
+    agree.onPress();
+  });
+  await press('Finish');
+  expect(alert.mock.calls[0][0]).toBe('Finish this turnover?');
+};
+
+const openTurnover = async (name, titles) => {
+  const turnover = await host.ask('schedule', { name, rooms: { Bathroom: titles } });
+  render(<App />);
+  const [card] = await screen.findAllByRole('button', { name: new RegExp(name) });
+  await act(async () => fireEvent.press(card));
+  await screen.findByText(`0 of ${titles.length} done`);
+  return turnover;
+};
+
+const arrivedPhotos = async (turnover, count) => {
+  let arrived;
+  await waitFor(async () => {
+    const { photos } = await host.ask('rows');
+    arrived = photos.filter((photo) => photo.turnoverId === turnover.id && photo.uploadedAt);
+    expect(arrived).toHaveLength(count);
+  });
+  return arrived;
+};
+
+const gate = () => {
+  let open;
+  return { passed: new Promise((resolve) => (open = resolve)), open };
+};
+
+test('a turnover done offline arrives whole, uploaded the way a phone needs', async () => {
+  const turnover = await openTurnover('Casa Azul', ['Towels folded', 'Mirror clean']);
+  await screen.findByText('Ready offline');
+  await act(async () => setOnline(false));
+  expect(await button('Finish')).toBeDisabled();
+
+  await press('Take photos');
+  await shoot('Towels folded');
+  await shoot('Mirror clean');
+  await screen.findByText('2 of 2 done');
+  await screen.findByLabelText('Your photo: Towels folded');
+  await finish();
+  await screen.findByText(/^2 photos left to upload/);
+  expect((await host.ask('rows')).notifications).toEqual([]);
+
+  await act(async () => setOnline(true));
+  await screen.findByText('Sent for review');
+  for (const photo of await arrivedPhotos(turnover, 2)) {
+    const bytes = Buffer.from(await host.ask('download', photo.id));
+    expect(createHash('sha256').update(bytes).digest('hex')).toBe(photo.sha256);
+    expect(await sharp(bytes).metadata()).toMatchObject({ width: 1200, height: 1600 });
+    expect(new Date(await stampOf(bytes)).toISOString()).toBe(photo.capturedAt);
+  }
+  const { notifications } = await host.ask('rows');
+  expect(notifications).toMatchObject([{ type: 'turnover_submitted', targetId: turnover.id }]);
+
+  const upload = radio.requests.find(({ parts }) => parts);
+  expect(upload.timeout).toBeGreaterThanOrEqual(120_000);
+  expect(upload.parts.at(-1)).toMatchObject({
+    fieldName: 'file',
+    type: 'image/jpeg',
+    uri: expect.stringContaining(disk.uriOf(disk.documents)),
+  });
+});
+
+test('a camera that never answers gives the shutter back', async () => {
+  const turnover = await openTurnover('Casa Verde', ['Towels folded']);
+  await press('Take photos');
+  lens.hold = new Promise(() => {});
+  await shoot('Towels folded');
+  await screen.findByText('No photo was taken. Try again.');
+  lens.hold = null;
+  await shoot('Towels folded');
+  await screen.findByText('1 of 1 done');
+  await arrivedPhotos(turnover, 1);
+});
+
+test('closing the camera loses neither a shot on its way nor one being compressed', async () => {
+  const turnover = await openTurnover('Casa Rosa', ['Towels folded', 'Mirror clean', 'Bin empty']);
+  const [compression, camera] = [gate(), gate()];
+  const { prepare } = imageService;
+  jest.spyOn(imageService, 'prepare').mockImplementation(async (...shot) => {
+    await compression.passed;
+    return prepare(...shot);
+  });
+
+  await press('Take photos');
+  await shoot('Towels folded');
+  await screen.findByRole('heading', { name: 'Mirror clean' });
+  lens.hold = camera.passed;
+  await shoot('Mirror clean');
+  const tapped = new Date().toISOString();
+  await press('Close camera');
+  await screen.findByText('1 of 3 done');
+  camera.open();
+  await screen.findByText('2 of 3 done');
+
+  compression.open();
+  const photos = await arrivedPhotos(turnover, 2);
+  expect(photos.every(({ capturedAt }) => capturedAt <= tapped)).toBe(true);
+});
+
+test('a photo whose file is gone reopens its item for a retake', async () => {
+  const turnover = await openTurnover('Casa Branca', ['Towels folded']);
+  await screen.findByText('Ready offline');
+  const folder = join(disk.documents, 'photos', readdirSync(join(disk.documents, 'photos'))[0]);
+  const earlier = readdirSync(folder);
+  const added = () => readdirSync(folder).filter((name) => !earlier.includes(name));
+  await act(async () => setOnline(false));
+  await press('Take photos');
+  await shoot('Towels folded');
+  await waitFor(() => expect(added()).toEqual([expect.stringMatching(/^[\da-f-]+\.jpg$/)]));
+  rmSync(join(folder, added()[0]));
+
+  await act(async () => setOnline(true));
+  await screen.findByText('The photo is gone from this device');
+  await screen.findByText('0 of 1 done');
+  expect(await button('Finish')).toBeDisabled();
+  await press('Retake');
+  await shoot('Towels folded');
+  await screen.findByText('1 of 1 done');
+  expect(screen.queryByText('The photo is gone from this device')).toBeNull();
+  await arrivedPhotos(turnover, 1);
+});
+
+test('a refused upload shows on its item, with Retry', async () => {
+  const turnover = await openTurnover('Casa Amarela', ['Towels folded']);
+  await screen.findByText('Ready offline');
+  await host.ask('refuseUploads', 'forbidden');
+  await press('Take photos');
+  await shoot('Towels folded');
+  await screen.findByText('This photo was not sent');
+  await host.ask('heal');
+  await press('Retry');
+  await arrivedPhotos(turnover, 1);
+});
+
+test('low storage holds the start, and a denied camera leads to the settings', async () => {
+  disk.freeBytes = 200 * 2 ** 20 - 1;
+  lens.allowed = false;
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await openTurnover('Casa Preta', ['Towels folded']);
+  await screen.findByText('Storage is almost full');
+  await press('Start anyway');
+  await press('Take photos');
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalledTimes(1);
+  expect(await button('Take photo')).toBeDisabled();
+});

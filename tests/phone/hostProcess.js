@@ -1,0 +1,31 @@
+// The real server and a host, in a process of their own, for the app under Jest to talk to.
+import { isOpenWork } from '#core';
+import {
+  createChecklist,
+  createTeam,
+  scheduleTurnover,
+  startTestServer,
+} from '../../server/test/support/index.js';
+
+const server = await startTestServer();
+const team = await createTeam(server);
+const { owner, cleaner } = team;
+
+const calls = {
+  signInDetails: () => ({ url: server.url, email: cleaner.email, password: cleaner.password }),
+  schedule: async (checklist) => scheduleTurnover(team, await createChecklist(owner, checklist)),
+  async cancelTurnovers() {
+    const open = (await owner.sync()).turnovers.filter(isOpenWork);
+    await owner.performAll(open.map(({ id }) => ['turnover.cancel', { id }]));
+  },
+  rows: () => owner.sync(),
+  download: async (photoId) => (await owner.download(photoId)).body,
+  refuseUploads: (code) => server.faults.refuse(code, { path: '/photos' }),
+  heal: () => server.faults.clear(),
+};
+
+process.on('message', async ({ id, call, input }) =>
+  process.send({ id, answer: await calls[call](input) }),
+);
+process.on('disconnect', () => server.close());
+process.send({ id: 'ready' });
