@@ -1,0 +1,73 @@
+import { readdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { readSnapshot } from '../db/dialect.js';
+import { openDatabase } from '../db/open.js';
+import { readRows } from '../db/rows.js';
+import { KEY_FILE } from '../evidence/key.js';
+import { copyTables } from './copyTables.js';
+import {
+  DATA_ENTRIES,
+  DATABASE_FILE,
+  ensureWritableFolder,
+  openExistingDatabase,
+} from './dataFolder.js';
+import { copyFile, forEachFile, hashFile, SUMS_FILE, writeSums } from './files.js';
+
+/** Writes one moment of the database as SQLite, and resolves to the photos stored by then. */
+const saveDatabase = async (db, folder) => {
+  const copy = await openDatabase({ dataDir: folder });
+  try {
+    await copy
+      .transaction()
+      .execute((target) => readSnapshot(db, (source) => copyTables(source, target)));
+    return await copy
+      .selectFrom('photos')
+      .select(['id', 'storagePath', 'sha256'])
+      .where('storagePath', 'is not', null)
+      .execute();
+  } finally {
+    await copy.destroy();
+  }
+};
+
+const save = async (db, dataDir, folder) => {
+  const sums = [];
+  const faults = [];
+  await forEachFile(await saveDatabase(db, folder), async ({ id, storagePath, sha256 }) => {
+    const file = `photos/${storagePath}`;
+    const sum = await copyFile(file, dataDir, folder);
+    if (sum) sums.push([file, sum]);
+    // A photo that was purged since the snapshot is no fault: a restored server purges its row too.
+    if (sum !== sha256 && (await readRows(db, 'photos', 'id', [id])).length > 0) {
+      faults.push({ file, problem: sum ? 'changed' : 'missing' });
+    }
+  });
+  await writeSums(folder, [
+    ...sums,
+    [KEY_FILE, await copyFile(KEY_FILE, dataDir, folder)],
+    [DATABASE_FILE, await hashFile(join(folder, DATABASE_FILE))],
+  ]);
+  return { photos: sums.length, faults };
+};
+
+/**
+ * Fills `folder` with a data folder for SQLite and its checksums, whichever database is in use.
+ * A photo that is already damaged on the server is listed in `faults`, and stops nothing.
+ */
+export const makeBackup = async (settings, folder) => {
+  const db = await openExistingDatabase(settings);
+  try {
+    ensureWritableFolder(folder);
+    if ((await readdir(folder)).length > 0) {
+      throw new Error(`${folder} is not empty. Give a new folder for each backup.`);
+    }
+    return await save(db, settings.dataDir, folder).catch(async (error) => {
+      for (const name of [SUMS_FILE, ...DATA_ENTRIES]) {
+        await rm(join(folder, name), { recursive: true, force: true });
+      }
+      throw error;
+    });
+  } finally {
+    await db.destroy();
+  }
+};
