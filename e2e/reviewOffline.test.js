@@ -16,7 +16,7 @@ import {
   setUpProperty,
   showsImages,
 } from './reviewSupport.js';
-import { checkScreen, startWorld } from './support/index.js';
+import { checkScreen, signIn, startWorld } from './support/index.js';
 
 let world;
 before(async () => (world = await startWorld()));
@@ -31,14 +31,16 @@ test('a long turnover is reviewed offline on the previews fetched when it opened
   const { id } = await submittedTurnover(team, checklist, {
     photoFor: (item) => drawPhoto(item.id, 640),
   });
-  const { page, context } = await openAs(t, world, team.owner);
+  const { page, context } = await world.newPhone();
+  t.after(() => context.close());
   const fetched = [];
   context.on('requestfinished', (request) => {
     if (request.url().includes('/photos/')) fetched.push(request.url());
   });
+  await signIn(page, team.owner);
   await page.evaluate(() => navigator.serviceWorker.ready);
   await page.goto(`/review/${id}`);
-  await eventually(() => new Set(fetched).size >= 80);
+  for (const count of [20, 40, 60, 80]) await eventually(() => new Set(fetched).size >= count);
   assert.deepEqual(
     fetched.filter((url) => !url.endsWith('size=thumb')),
     [],

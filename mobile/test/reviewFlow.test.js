@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { turnoverItemIdFor } from '@rental-checklist/core';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { Alert } from 'react-native';
 import sharp from 'sharp';
@@ -16,8 +16,7 @@ import { selectAccount } from '../src/sync/state';
 import { disk, nativeFileSystem } from './device/disk';
 import { setOnline } from './device/http';
 import { startHost } from './host';
-
-configure({ asyncUtilTimeout: 60_000 });
+import { press } from './steps';
 
 const [propertyId, roomId, itemId, turnoverId] = Array.from({ length: 4 }, actions.newId);
 
@@ -60,14 +59,9 @@ afterEach(() => {
   shareAsync.mockClear();
 });
 
-const tap = async (name) => {
-  const control = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(control));
-};
-
 const shareBy = async (name) => {
   shareAsync.mockClear();
-  await tap(name);
+  await press(name);
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   const [[uri, { mimeType }]] = shareAsync.mock.calls;
   const path = disk.pathOf(uri);
@@ -83,21 +77,21 @@ test('a host zooms, flags, approves, verifies and shares', async () => {
   render(<App />);
   await screen.findByText('To review');
   await act(async () => navigationRef.navigate('TurnoverReview', { turnoverId }));
-  await tap('Enlarge: Result: Towels');
+  await press('Enlarge: Result: Towels');
   await screen.findByRole('button', { name: 'Zoom in' });
-  await tap('Close');
-  await tap('Flag: Towels');
+  await press('Close');
+  await press('Flag: Towels');
   fireEvent.changeText(await screen.findByLabelText('Note'), 'Stain on towel');
-  await tap('Flag item');
+  await press('Flag item');
   await screen.findByText('Flagged by Ana');
-  await tap('Approve');
+  await press('Approve');
   await screen.findByText('Sealed');
 
-  await tap('View evidence');
+  await press('View evidence');
   await screen.findByText('The same person cleaned and reviewed this turnover.');
-  await tap('Verify');
+  await press('Verify');
   await screen.findByText('Everything is intact');
-  await tap('Close');
+  await press('Close');
 
   const photo = await shareBy('Share this photo');
   expect(photo.mimeType).toBe('image/jpeg');
@@ -105,7 +99,7 @@ test('a host zooms, flags, approves, verifies and shares', async () => {
   const fingerprint = createHash('sha256').update(photo.bytes).digest('hex');
   expect(screen.getByText(`${fingerprint.slice(0, 16)}…`)).toBeOnTheScreen();
 
-  await tap('Share');
+  await press('Share');
   const report = await shareBy('PDF report');
   expect([report.mimeType, report.bytes.toString('latin1', 0, 4)]).toEqual([
     'application/pdf',
