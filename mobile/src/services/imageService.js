@@ -2,7 +2,8 @@ import { LIMITS } from '@rental-checklist/core';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import pLimit from 'p-limit';
-import { stampJpeg, storedSize, undecodable } from './photoFormat';
+import { fitWithin } from './fitWithin';
+import { stampJpeg, undecodable } from './photoFormat';
 
 // A decoded 12-megapixel photo takes 48 MB, which the garbage collector does not see.
 const oneAtATime = pLimit(1);
@@ -16,7 +17,7 @@ const compress = async (uri) => {
       const file = new File(uri);
       throw undecodable(file.exists ? await file.bytes() : new Uint8Array(), error);
     });
-    resized = await context.resize(storedSize(original)).renderAsync();
+    resized = await context.resize(fitWithin(original, LIMITS.photoLongEdge)).renderAsync();
     return await resized.saveAsync({ format: SaveFormat.JPEG, compress: LIMITS.photoQuality });
   } finally {
     [resized, original, context].forEach((native) => native?.release());

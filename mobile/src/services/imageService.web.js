@@ -1,7 +1,7 @@
 import { LIMITS } from '@rental-checklist/core';
 import pLimit from 'p-limit';
 import { encodeJpeg } from './jpegEncoder.web';
-import { stampJpeg, storedSize, undecodable } from './photoFormat';
+import { stampJpeg, undecodable } from './photoFormat';
 
 const oneAtATime = pLimit(1);
 
@@ -12,12 +12,9 @@ const imageService = {
   prepare: (uri, capturedAt) =>
     oneAtATime(async () => {
       const file = await (await fetch(uri)).blob();
-      // The browser turns the pixels upright as it decodes them.
-      const picture = await createImageBitmap(file).catch(async (error) => {
+      const { jpeg, ...size } = await encodeJpeg(file, LIMITS.photoQuality).catch(async (error) => {
         throw undecodable(await bytesOf(file.slice(0, 12)), error);
       });
-      const size = storedSize(picture);
-      const jpeg = await encodeJpeg(picture, size, LIMITS.photoQuality);
       return { bytes: stampJpeg(await bytesOf(jpeg), capturedAt), ...size };
     }),
 };

@@ -1,3 +1,5 @@
+import { LIMITS } from '@rental-checklist/core';
+
 let worker = null;
 
 const startWorker = () => {
@@ -11,19 +13,20 @@ const startWorker = () => {
 /** Loads the worker ahead of the first photo, while the network may still be there. */
 export const warmUpEncoder = () => (worker ??= startWorker());
 
-/** Draws `picture` at `size` and encodes it off the main thread. The picture is used up. */
-export const encodeJpeg = (picture, size, quality) =>
+/** `{jpeg, width, height}` from a file or a camera frame, off the main thread. A frame is used up. */
+export const encodeJpeg = (source, quality) =>
   new Promise((resolve, reject) => {
     const encoder = warmUpEncoder();
     const { port1, port2 } = new MessageChannel();
-    const settle = ({ jpeg, error }) => {
+    const settle = ({ encoded, error }) => {
       port1.close();
       encoder.removeEventListener('error', fail);
-      if (jpeg) resolve(jpeg);
+      if (encoded) resolve(encoded);
       else reject(error);
     };
     const fail = () => settle({ error: new Error('The JPEG encoder did not start.') });
     encoder.addEventListener('error', fail);
     port1.onmessage = ({ data }) => settle(data);
-    encoder.postMessage({ picture, size, quality }, [picture, port2]);
+    const moved = source instanceof Blob ? [port2] : [port2, source];
+    encoder.postMessage({ source, longEdge: LIMITS.photoLongEdge, quality }, moved);
   });

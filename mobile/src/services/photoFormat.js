@@ -1,4 +1,3 @@
-import { LIMITS } from '@rental-checklist/core';
 import piexif from 'piexifjs';
 
 // This tag is newer than the library's table.
@@ -7,13 +6,6 @@ piexif.TAGS.Exif[OFFSET_TIME_ORIGINAL] = { name: 'OffsetTimeOriginal', type: 'As
 
 const [JFIF, EXIF_OR_XMP, IPTC, START_OF_SCAN] = [0xe0, 0xe1, 0xed, 0xda];
 const HEIC_BRAND = /^ftyp(hei[cxms]|hev[cxms]|m[is]f1)$/;
-
-/** The size at which a picture is stored: never larger than it was. */
-export const storedSize = ({ width, height }) => {
-  const scale = Math.min(1, LIMITS.photoLongEdge / Math.max(width, height));
-  const scaled = (edge) => Math.max(1, Math.round(edge * scale));
-  return { width: scaled(width), height: scaled(height) };
-};
 
 const exifSegment = (capturedAt) => {
   const moment = new Date(capturedAt);

@@ -1,7 +1,6 @@
 import { t } from 'i18next';
 import { confirm } from '../components/common/confirm';
 import { encodeJpeg, warmUpEncoder } from './jpegEncoder.web';
-import { storedSize } from './photoFormat';
 
 // A browser gives 640×480 unless it is asked for more.
 const FULL_SIZE = { width: { ideal: 1920 }, height: { ideal: 1440 } };
@@ -11,6 +10,12 @@ const SHOT_QUALITY = 0.92;
 const nextEvent = (target, type) =>
   new Promise((resolve) => target.addEventListener(type, resolve, { once: true }));
 const nextFrame = () => new Promise(requestAnimationFrame);
+
+// A VideoFrame costs no copy, but only a browser that knows its rotation draws it upright.
+const catchFrame = (video) =>
+  'rotation' in (window.VideoFrame?.prototype ?? {})
+    ? new VideoFrame(video)
+    : createImageBitmap(video);
 
 const shutterService = {
   async tune({ frame }) {
@@ -35,10 +40,8 @@ const shutterService = {
     // A stopped camera leaves its last picture on show, which must not pass for a new one.
     const [track] = video.srcObject.getVideoTracks();
     if (track.readyState !== 'live' || track.muted) throw new Error('The camera has stopped.');
-    const picture = await createImageBitmap(video);
-    return {
-      uri: encodeJpeg(picture, storedSize(picture), SHOT_QUALITY).then(URL.createObjectURL),
-    };
+    const encoding = encodeJpeg(await catchFrame(video), SHOT_QUALITY);
+    return { uri: encoding.then(({ jpeg }) => URL.createObjectURL(jpeg)) };
   },
 
   release: (uri) => URL.revokeObjectURL(uri),

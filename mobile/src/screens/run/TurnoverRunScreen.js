@@ -12,9 +12,10 @@ import RunItemList from '../../components/run/RunItemList';
 import RunNotice from '../../components/run/RunNotice';
 import { canStart, canWorkOn } from '../../components/run/runState';
 import RunUnavailable from '../../components/run/RunUnavailable';
+import { useFocusedQuery } from '../../components/run/useFocusedQuery';
 import { useStart } from '../../components/run/useStart';
 import { runQuery } from '../../queries/run';
-import { useAccount, useLocalQuery } from '../../store/hooks';
+import { useAccount } from '../../store/hooks';
 import { layout } from '../../theme';
 
 // In a lower window, such as a phone held sideways, the header scrolls away with the list.
@@ -106,7 +107,7 @@ const RunView = ({ run, member, chosenRoomId, navigation }) => {
 const TurnoverRunScreen = ({ route: { params }, navigation }) => {
   const { turnoverId, roomId } = params;
   const { member, workspace } = useAccount();
-  const query = useLocalQuery(runQuery, { turnoverId, workspaceId: workspace?.id });
+  const query = useFocusedQuery(runQuery, { turnoverId, workspaceId: workspace?.id });
   const shownId = query.data?.turnover.id;
   const [seenId, setSeenId] = useState(null);
   useEffect(() => {
