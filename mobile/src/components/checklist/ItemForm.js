@@ -9,13 +9,13 @@ import { newId, performWithPhotos } from '../../store/actions';
 import { showSuccess } from '../../utils/errorText';
 import { changedValues, useCheckedForm, useDiscardGuard } from '../../utils/forms';
 import ActionButton from '../common/ActionButton';
+import AppText from '../common/AppText';
 import FieldFrame from '../common/FieldFrame';
 import FormProblem from '../common/FormProblem';
 import Page from '../common/Page';
 import TextField from '../common/TextField';
 import ToggleRow from '../common/ToggleRow';
 import Fact from '../properties/Fact';
-import { useHeaderTitle } from '../properties/useHeaderTitle';
 import PhotoSourceButtons from '../run/PhotoSourceButtons';
 import DraftPhoto from './DraftPhoto';
 
@@ -48,7 +48,6 @@ const ItemForm = ({ room, item, sortOrder }) => {
   const addingAnother = useRef(false);
   // A quick typist adds the next item before the room has been read again.
   const lastPlace = useRef(-1);
-  useHeaderTitle(room.name);
 
   const save = async (values) => {
     lastPlace.current = Math.max(sortOrder, lastPlace.current + 1);
@@ -91,6 +90,7 @@ const ItemForm = ({ room, item, sortOrder }) => {
   );
   return (
     <Page footer={footer}>
+      <AppText variant="section">{room.name}</AppText>
       <TextField
         control={form.control}
         name="title"
@@ -137,6 +137,6 @@ const ItemForm = ({ room, item, sortOrder }) => {
   );
 };
 
-const styles = StyleSheet.create({ photo: { width: '100%', maxWidth: 400 } });
+const styles = StyleSheet.create({ photo: { width: '100%', maxWidth: 280, alignSelf: 'center' } });
 
 export default ItemForm;

@@ -1,0 +1,194 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { arrangeChecklist } from '#core';
+import { createChecklist, createTeam } from '../server/test/support/index.js';
+import {
+  button,
+  card,
+  eventually,
+  field,
+  onServer,
+  phoneOf,
+  pickFromGallery,
+  roomPhoto,
+  showsPicture,
+  text,
+} from './hostSteps.js';
+import { checkScreen, startWorld } from './support/index.js';
+
+let world;
+before(async () => {
+  world = await startWorld();
+});
+after(() => world.close());
+
+const outline = ({ rooms, items }) =>
+  arrangeChecklist(rooms, items).map((room) => [room.name, ...room.items.map((one) => one.title)]);
+
+const openBuilder = async (t, checklist) => {
+  const { owner } = await createTeam(world.server, { roles: [] });
+  await createChecklist(owner, { references: false, ...checklist });
+  const phone = await phoneOf(t, world, owner);
+  await card(phone.page, 'Casa Azul').click();
+  await button(phone.page, 'Edit checklist').click();
+  await button(phone.page, 'Add room').waitFor();
+  return { owner, ...phone };
+};
+
+/** Slides a finger `distance` down from `from`, and rests before lifting it. */
+const swipe = async (page, from, distance) => {
+  const device = await page.context().newCDPSession(page);
+  const touch = async (type, ...touchPoints) => {
+    await device.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  };
+  await touch('touchStart', from);
+  for (let step = 1; step <= 25; step += 1) {
+    await touch('touchMove', { x: from.x, y: from.y + (distance * Math.min(step, 15)) / 15 });
+  }
+  await touch('touchEnd');
+};
+
+const handleOf = async (page, name) => {
+  const handle = page.getByTestId(`drag ${name}`);
+  // Waits until the row has stopped moving.
+  await handle.hover();
+  const { x, y, width, height } = await handle.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+};
+
+// The list clears its last drag once the browser is idle, which would end the next one.
+const settled = (page) => page.evaluate(() => new Promise((done) => requestIdleCallback(done)));
+
+/** Drags one row's handle to a little past another's. */
+const drag = async (page, name, pastName) => {
+  await settled(page);
+  const [from, to] = [await handleOf(page, name), await handleOf(page, pastName)];
+  await swipe(page, from, to.y - from.y + Math.sign(to.y - from.y) * 20);
+};
+
+test('acceptance 2: a room, an item and its reference photo are still there after a restart', async (t) => {
+  const { owner, page, context } = await openBuilder(t, { rooms: {} });
+  await checkScreen(page, 'builder-empty');
+  await button(page, 'Add room').click();
+  await field(page, 'Room name').fill('Bathroom');
+  await checkScreen(page, 'builder-new-room');
+  await button(page, 'Save').click();
+  await button(page, 'Add item').click();
+  await field(page, 'Title').fill('Towels folded');
+  await pickFromGallery(page, await roomPhoto(0));
+  await button(page, 'Remove: Reference photo').waitFor();
+  await checkScreen(page, 'item-edit');
+  await button(page, 'Save').click();
+  await showsPicture(card(page, 'Towels folded'));
+  await onServer(
+    owner,
+    ({ items, photos }) =>
+      photos.map(({ id, uploadedAt }) => Boolean(uploadedAt) && id === items[0].referencePhotoId),
+    [true],
+  );
+
+  await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
+  await context.setOffline(true);
+  await page.goto('/');
+  await card(page, 'Casa Azul').click();
+  await page.getByRole('heading', { name: 'Bathroom' }).waitFor();
+  await showsPicture(card(page, 'Towels folded'));
+});
+
+test('items are added one after another, and a refused one keeps what was typed', async (t) => {
+  const { owner, page } = await openBuilder(t, { rooms: { Kitchen: [] } });
+  await button(page, 'Add item').click();
+  await field(page, 'Instruction').fill('No streaks');
+  await page.getByRole('switch', { name: 'Photo required' }).click();
+  await button(page, 'Save and add another').click();
+  await page.getByRole('alert').getByText('1 to 80').waitFor();
+  assert.equal(await field(page, 'Instruction').inputValue(), 'No streaks');
+
+  for (const title of ['Hob', 'Sink', 'Fridge']) {
+    await page.keyboard.type(title);
+    await page.keyboard.press('Enter');
+    await eventually(() => field(page, 'Title').inputValue(), '');
+  }
+  await onServer(owner, outline, [['Kitchen', 'Hob', 'Sink', 'Fridge']]);
+  const { items } = await owner.sync();
+  const optional = items.filter((item) => !item.photoRequired || item.instruction);
+  assert.deepEqual(
+    optional.map((item) => [item.title, item.instruction]),
+    [['Hob', 'No streaks']],
+  );
+});
+
+test('rooms and items are dragged into order, also far down a long list', async (t) => {
+  const shelves = Array.from({ length: 12 }, (_, index) => `Shelf ${index + 1}`);
+  const rooms = { Bathroom: ['Towels', 'Mirror', 'Shower'], Kitchen: [], Pantry: shelves };
+  const { owner, page } = await openBuilder(t, { rooms });
+
+  await drag(page, 'Towels', 'Shower');
+  const bathroom = ['Bathroom', 'Mirror', 'Shower', 'Towels'];
+  await onServer(owner, outline, [bathroom, ['Kitchen'], ['Pantry', ...shelves]]);
+  await drag(page, 'Kitchen', 'Bathroom');
+  await onServer(owner, outline, [['Kitchen'], bathroom, ['Pantry', ...shelves]]);
+
+  await settled(page);
+  const { x, y } = await handleOf(page, 'Mirror');
+  await handleOf(page, 'Kitchen');
+  await page.mouse.down();
+  await page.mouse.move(x, y - 20, { steps: 30 });
+  await page.mouse.up();
+  await onServer(owner, outline, [bathroom, ['Kitchen'], ['Pantry', ...shelves]]);
+
+  await card(page, 'Pantry').click();
+  await card(page, 'Shelf 12').waitFor();
+  await swipe(page, { x: 200, y: 720 }, -640);
+  await eventually(async () => (await card(page, 'Shelf 12').boundingBox()).y < 700, true);
+  const pantryEnd = (rows) => outline(rows)[2].slice(-4);
+  await drag(page, 'Shelf 11', 'Shelf 9');
+  await onServer(owner, pantryEnd, ['Shelf 11', 'Shelf 9', 'Shelf 10', 'Shelf 12']);
+  await drag(page, 'Shelf 10', 'Shelf 11');
+  await onServer(owner, pantryEnd, ['Shelf 10', 'Shelf 11', 'Shelf 9', 'Shelf 12']);
+});
+
+test('rooms and items are moved, renamed and deleted without dragging', async (t) => {
+  const { owner, page } = await openBuilder(t, {
+    rooms: { Bedroom: ['Bed made', 'Wardrobe empty'], Kitchen: ['Sink clean'], Terrace: [] },
+    references: true,
+    photoFor: (_, index) => roomPhoto(index),
+  });
+  await text(page, 'Edits apply to future turnovers only.').waitFor();
+  await showsPicture(card(page, 'Bed made'));
+  await checkScreen(page, 'builder');
+
+  await button(page, 'Options for Kitchen').press('Enter');
+  await button(page, 'Move up').press('Enter');
+  await text(page, 'Position 1 of 3').waitFor();
+  await checkScreen(page, 'builder-options');
+  await field(page, 'Room name').fill('Galley');
+  await button(page, 'Rename').click();
+
+  await button(page, 'Options for Terrace').click();
+  await button(page, 'Delete room').click();
+  await button(page, 'Delete').click();
+  await button(page, 'Options for Wardrobe empty').click();
+  await button(page, 'Delete item').click();
+  await button(page, 'Cancel').click();
+  await button(page, 'Close').click();
+  await button(page, 'Options for Bed made').click();
+  await button(page, 'Delete item').click();
+  await button(page, 'Delete').click();
+
+  await card(page, 'Wardrobe empty').click();
+  await field(page, 'Title').fill('Hangers in a row');
+  await button(page, 'Remove: Reference photo').click();
+  await button(page, 'Save').click();
+  await onServer(owner, outline, [
+    ['Galley', 'Sink clean'],
+    ['Bedroom', 'Hangers in a row'],
+  ]);
+  const { items } = await owner.sync();
+  assert.equal(items.find((item) => item.title === 'Hangers in a row').referencePhotoId, null);
+
+  await page.goBack();
+  await page.getByRole('heading', { name: 'Galley' }).waitFor();
+  await checkScreen(page, 'property-checklist');
+});

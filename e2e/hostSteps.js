@@ -1,0 +1,53 @@
+import assert from 'node:assert/strict';
+import { setTimeout as pause } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
+import { roomPhoto as photoOfItem } from './reviewSupport.js';
+import { signIn } from './support/index.js';
+
+const PATIENCE_MS = 30_000;
+
+// Screens further down the stack stay in the page, hidden.
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+export const card = (scope, text) => scope.getByRole('button').filter({ hasText: text });
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+export const dropdown = (page, name) => page.getByRole('combobox', { name, exact: true });
+export const text = (page, words) =>
+  page.getByText(words, { exact: true }).filter({ visible: true });
+export const tab = (page, name) => page.getByRole('tab', { name });
+export const goBack = (page) => page.getByRole('link', { name: /back/i }).click();
+
+/** A new phone, signed in as `client`, that closes with the test. */
+export const phoneOf = async (t, world, client, options) => {
+  const phone = await world.newPhone(options);
+  t.after(() => phone.context.close());
+  await signIn(phone.page, client);
+  return phone;
+};
+
+/** Waits until `read` gives `expected`. */
+export const eventually = async (read, expected) => {
+  const deadline = Date.now() + PATIENCE_MS;
+  while (Date.now() < deadline) {
+    if (isDeepStrictEqual(await read(), expected)) return;
+    await pause(100);
+  }
+  assert.deepEqual(await read(), expected);
+};
+
+/** Waits until `pick`, given the rows that the server holds for `client`, gives `expected`. */
+export const onServer = (client, pick, expected) =>
+  eventually(async () => pick(await client.sync()), expected);
+
+export const roomPhoto = (index) => photoOfItem(null, index);
+
+export const pickFromGallery = async (page, buffer) => {
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Gallery').click();
+  await (await choosing).setFiles({ name: 'room.jpg', mimeType: 'image/jpeg', buffer });
+};
+
+export const showsPicture = (scope) =>
+  eventually(
+    () => scope.locator('img').evaluateAll((images) => images.some((one) => one.naturalWidth > 0)),
+    true,
+  );

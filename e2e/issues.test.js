@@ -1,0 +1,213 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, before, test } from 'node:test';
+import { flagIssueIdFor } from '#core';
+import {
+  addPhoto,
+  createChecklist,
+  createTeam,
+  scheduleTurnover,
+  submittedTurnover,
+} from '../server/test/support/index.js';
+import {
+  button,
+  card,
+  dropdown,
+  eventually,
+  field,
+  onServer,
+  phoneOf,
+  pickFromGallery,
+  roomPhoto,
+  showsPicture,
+  tab,
+  text,
+} from './hostSteps.js';
+import { checkScreen, startWorld } from './support/index.js';
+
+let world;
+before(async () => {
+  world = await startWorld();
+});
+after(() => world.close());
+
+const photoFor = (_, index) => roomPhoto(index);
+
+const raise = async (client, { propertyId }, title, details) => {
+  const id = randomUUID();
+  await client.perform('issue.save', { id, propertyId, title, ...details });
+  return id;
+};
+
+const attachPhoto = async (client, issueId, index) => {
+  const { id } = await addPhoto(client, { issueId }, { bytes: await roomPhoto(index) });
+  await client.perform('issue.save', { id: issueId, photoIds: [id] });
+  return id;
+};
+
+test('acceptance 10: filtering to urgent shows only urgent issues', async (t) => {
+  const { owner, cleaner } = await createTeam(world.server);
+  const azul = await createChecklist(owner, { references: false });
+  const loft = await createChecklist(owner, { name: 'Harbour Loft', references: false });
+  const { page } = await phoneOf(t, world, owner);
+  await tab(page, 'Issues').click();
+  await page.getByRole('heading', { name: 'No open issues' }).waitFor();
+  await checkScreen(page, 'issues-empty');
+
+  await attachPhoto(owner, await raise(owner, azul, 'Gas smell', { priority: 'urgent' }), 1);
+  await raise(owner, azul, 'Loose handle', { priority: 'low' });
+  await raise(owner, loft, 'No hot water', {
+    priority: 'urgent',
+    status: 'in_progress',
+    assigneeId: cleaner.memberId,
+  });
+  await raise(owner, loft, 'Torn curtain', { priority: 'high' });
+  await raise(owner, loft, 'Broken lock', { priority: 'urgent', status: 'resolved' });
+  const titles = async () => {
+    const rows = await card(page, /Low|High|Urgent/).allInnerTexts();
+    return rows.map((row) => row.split('\n')[0]);
+  };
+  await eventually(titles, ['No hot water', 'Gas smell', 'Torn curtain', 'Loose handle']);
+  await showsPicture(card(page, 'Gas smell'));
+  await checkScreen(page, 'issues');
+
+  await page.getByRole('radio', { name: 'Urgent' }).click();
+  await eventually(titles, ['No hot water', 'Gas smell']);
+  await dropdown(page, 'Status').selectOption('All');
+  await eventually(titles, ['No hot water', 'Gas smell', 'Broken lock']);
+  await dropdown(page, 'Property').selectOption('Casa Azul');
+  await eventually(titles, ['Gas smell']);
+  await dropdown(page, 'Status').selectOption('Resolved');
+  await button(page, 'Clear filters').click();
+
+  await owner.perform('property.delete', { id: loft.propertyId });
+  await eventually(titles, ['Gas smell', 'Loose handle']);
+});
+
+test('a cleaner reports an issue with photos from a run item while offline', async (t) => {
+  const team = await createTeam(world.server);
+  const turnover = await scheduleTurnover(team, await createChecklist(team.owner, { photoFor }));
+  const { page, context } = await phoneOf(t, world, team.cleaner);
+  await card(page, 'Ready offline').click();
+  await page.getByRole('button', { name: /^Report issue/ }).waitFor();
+  await context.setOffline(true);
+  await page.getByRole('button', { name: /^Report issue/ }).click();
+  assert.equal(await field(page, 'Title').inputValue(), 'Towels folded');
+
+  for (const number of [1, 2]) {
+    await button(page, 'Camera').click();
+    await page.getByRole('button', { name: /^Take photo/ }).click();
+    await button(page, `Remove: Photo ${number}`).waitFor();
+  }
+  await dropdown(page, 'Priority').selectOption('High');
+  await field(page, 'Note').fill('x'.repeat(2001));
+  await button(page, 'Save').click();
+  await page.getByRole('alert').getByText('2000').waitFor();
+  assert.equal((await field(page, 'Note').inputValue()).length, 2001);
+  await field(page, 'Note').fill('One towel is torn.');
+  await checkScreen(page, 'issue-new');
+  await button(page, 'Save').click();
+  await page.getByRole('button', { name: /2 photos/ }).waitFor();
+  assert.deepEqual((await team.owner.sync()).issues, []);
+
+  await context.setOffline(false);
+  const reported = ({ issues, photos }) =>
+    issues.map(({ note, priority, turnoverItemId, photoIds }) => ({
+      note,
+      priority,
+      turnoverItemId,
+      uploaded: photos.filter(({ id, uploadedAt }) => uploadedAt && photoIds.includes(id)).length,
+    }));
+  await onServer(team.owner, reported, [
+    {
+      note: 'One towel is torn.',
+      priority: 'high',
+      turnoverItemId: turnover.items[0].id,
+      uploaded: 2,
+    },
+  ]);
+});
+
+test('an edit sends only what changed, so it merges with a co-host’s', async (t) => {
+  const { owner, cohost } = await createTeam(world.server, { roles: ['cohost'] });
+  const id = await raise(owner, await createChecklist(owner, { references: false }), 'Stain');
+  const removed = await attachPhoto(owner, id, 0);
+  const { page, context } = await phoneOf(t, world, owner);
+  await tab(page, 'Issues').click();
+  await card(page, 'Stain').click();
+  await button(page, 'Remove: Photo 1').waitFor();
+  await context.setOffline(true);
+
+  await cohost.perform('issue.save', { id, note: 'Red wine', priority: 'high' });
+  const kept = await attachPhoto(cohost, id, 1);
+  await field(page, 'Title').fill('Stain on the sofa');
+  await dropdown(page, 'Assignee').selectOption(cohost.memberId);
+  await button(page, 'Remove: Photo 1').click();
+  await pickFromGallery(page, await roomPhoto(2));
+  await button(page, 'Remove: Photo 1').waitFor();
+  await button(page, 'Save').click();
+  await card(page, 'Stain on the sofa').waitFor();
+  await context.setOffline(false);
+
+  await onServer(
+    owner,
+    ({ issues: [issue] }) => [issue.title, issue.note, issue.priority, issue.assigneeId],
+    ['Stain on the sofa', 'Red wine', 'high', cohost.memberId],
+  );
+  const [{ photoIds }] = (await owner.sync()).issues;
+  assert.deepEqual([photoIds.length, photoIds[0], photoIds.includes(removed)], [2, kept, false]);
+});
+
+test('a new issue needs a property and a title, and takes five photos', async (t) => {
+  const { owner } = await createTeam(world.server, { roles: [] });
+  await createChecklist(owner, { references: false });
+  const loft = await createChecklist(owner, { name: 'Harbour Loft', references: false });
+  const { page } = await phoneOf(t, world, owner, { viewport: { width: 320, height: 640 } });
+  await tab(page, 'Issues').click();
+  await button(page, 'Report issue').click();
+  for (const number of [1, 2, 3, 4, 5]) {
+    await pickFromGallery(page, await roomPhoto(number));
+    await button(page, `Remove: Photo ${number}`).waitFor();
+  }
+  assert.equal(await button(page, 'Gallery').count(), 0);
+  await button(page, 'Save').click();
+  await eventually(() => page.getByRole('alert').count(), 2);
+  await checkScreen(page, 'issue-errors-320');
+
+  await dropdown(page, 'Property').selectOption('Harbour Loft');
+  await field(page, 'Title').fill('Scratched floor');
+  await button(page, 'Save').click();
+  await onServer(
+    owner,
+    ({ issues }) => issues.map(({ propertyId, photoIds }) => [propertyId, photoIds.length]),
+    [[loft.propertyId, 5]],
+  );
+});
+
+test('a flag’s issue shows its item and photo, and the cleaner can only read it', async (t) => {
+  const team = await createTeam(world.server);
+  const checklist = await createChecklist(team.owner, { photoFor });
+  const turnover = await submittedTurnover(team, checklist, { photoFor });
+  const [{ id }] = turnover.items;
+  await team.owner.perform('turnoverItem.review', {
+    id,
+    verdict: 'flagged',
+    note: 'Stain on towel',
+  });
+
+  const { page } = await phoneOf(t, world, team.cleaner);
+  await tab(page, 'Issues').click();
+  await card(page, 'Towels folded').click();
+  await text(page, 'Stain on towel').waitFor();
+  assert.equal(await button(page, 'Save').count(), 0);
+  await showsPicture(page.getByRole('button', { name: 'Towels folded' }));
+  await checkScreen(page, 'issue-read-only');
+
+  const host = (await phoneOf(t, world, team.owner)).page;
+  await host.goto(`/edit-issue?issueId=${flagIssueIdFor(id)}`);
+  await text(host, 'Bathroom · Towels folded').waitFor();
+  await showsPicture(host.getByRole('button', { name: 'Towels folded' }));
+  await checkScreen(host, 'issue-edit');
+  await button(host, 'Open turnover').click();
+  await host.waitForURL(new RegExp(`/review/${turnover.id}`));
+});
