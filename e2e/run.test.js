@@ -127,6 +127,8 @@ test('the camera walks through the rooms, with retake, skip and N/A in reach', a
   await button(page, 'Cancel').click();
   await button(itemCard(page, 'Soap refilled'), 'Mark done').click();
   await tab(page, 'Bathroom, 3 of 3 done').waitFor();
+  await button(itemCard(page, 'Towels folded'), 'Retake').click();
+  await shoot(page, 'Towels folded');
   await finish(page);
 
   await onServer(owner, stateOf, 'submitted');
@@ -145,6 +147,7 @@ test('the camera walks through the rooms, with retake, skip and N/A in reach', a
   assert.deepEqual(
     takes.map(({ id, width, height }) => [id === towels.photoId, width, height]),
     [
+      [false, 1600, 1200],
       [false, 1600, 1200],
       [true, 1600, 1200],
     ],

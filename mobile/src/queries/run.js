@@ -5,6 +5,8 @@ export const runItemsQuery = async (db, { turnoverId, workspaceId }) => {
   const turnover = await db.get('turnovers', turnoverId);
   if (!turnover || turnover.workspaceId !== workspaceId) return null;
   const items = await db.find('turnoverItems', { where: { turnoverId } });
+  // A pull may bring the turnover a page ahead of its items.
+  if (items.length === 0) return null;
   return { turnover, items: items.sort(bySortOrder) };
 };
 

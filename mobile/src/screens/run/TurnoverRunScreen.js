@@ -23,7 +23,7 @@ const ROOM_FOR_HEADER = 500;
 
 const firstOpenRoomId = (items) =>
   (itemsBlockingFinish(items)[0] ?? items.find((item) => item.status === 'pending') ?? items[0])
-    ?.roomIdSnapshot;
+    .roomIdSnapshot;
 
 const RunView = ({ run, member, chosenRoomId, navigation }) => {
   const { t } = useTranslation();
@@ -52,7 +52,7 @@ const RunView = ({ run, member, chosenRoomId, navigation }) => {
   );
 
   const mainAction = () => {
-    if (editable) return <FinishBar {...{ turnover, items }} roomId={room?.id} onShoot={shoot} />;
+    if (editable) return <FinishBar {...{ turnover, items }} roomId={room.id} onShoot={shoot} />;
     if (start.offered) {
       const label = start.lowStorage ? t('run.lowStorage.startAnyway') : t('run.start');
       return <ActionButton title={label} onPress={start.start} />;
@@ -67,7 +67,7 @@ const RunView = ({ run, member, chosenRoomId, navigation }) => {
 
   const progress = (
     <RunHeader {...{ turnover, items, working }}>
-      {!redo && room && <RoomTabs rooms={rooms} roomId={room.id} onChoose={chooseRoom} />}
+      {!redo && <RoomTabs rooms={rooms} roomId={room.id} onChoose={chooseRoom} />}
     </RunHeader>
   );
   return (
@@ -75,9 +75,9 @@ const RunView = ({ run, member, chosenRoomId, navigation }) => {
       {!cramped && progress}
       <RunItemList
         // A new room or a new notice starts at the top.
-        key={`${redo || room?.id} ${editable}`}
+        key={`${redo || room.id} ${editable}`}
         {...{ run, member, editable, redo }}
-        items={redo ? toRedo : (room?.items ?? [])}
+        items={redo ? toRedo : room.items}
         onShoot={shoot}
         header={
           <View style={layout.stack}>
