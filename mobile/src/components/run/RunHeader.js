@@ -3,17 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReadyOffline } from '../../store/hooks';
 import { colors, layout, space } from '../../theme';
+import { useLingering } from '../../utils/useLingering';
 import AppText from '../common/AppText';
 import Pill from '../common/Pill';
 import ProgressBar from './ProgressBar';
 
+// The answer is "not ready" until the database has been read.
+const LOOKUP_MS = 1000;
+
 const OfflinePill = ({ turnoverId }) => {
   const { t } = useTranslation();
-  return useReadyOffline(turnoverId) ? (
-    <Pill tone="green" label={t('run.readyOffline')} />
-  ) : (
-    <Pill label={t('run.notReadyOffline')} />
-  );
+  const ready = useReadyOffline(turnoverId);
+  const notYet = useLingering(!ready, LOOKUP_MS);
+  if (ready) return <Pill tone="green" label={t('run.readyOffline')} />;
+  return notYet && <Pill label={t('run.notReadyOffline')} />;
 };
 
 /** Stays above the list. Children are the room tabs. */
