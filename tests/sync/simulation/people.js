@@ -1,0 +1,151 @@
+import { canReview, canRun, isHost, isOpenWork, itemsBlockingFinish } from '#core';
+
+// Each act looks at what the phone shows, as its user would, and goes through the app's actions.
+
+const choose = (options, pick) => options[pick % options.length];
+const timeOn = (phone) => new Date(phone.now()).toISOString();
+const openTurnovers = async (phone) => (await phone.find('turnovers')).filter(isOpenWork);
+
+const shoot = async ({ stage, phone }, item, round) => {
+  const bytes = stage.newJpeg();
+  stage.saved.set(await phone.shoot(item.id, bytes, round), { phone, bytes });
+};
+
+const withPhoto = async ({ stage, phone }, target, { before, link }) => {
+  const [id, bytes] = [stage.newId(), stage.newJpeg()];
+  const photo = { id, prepared: phone.compress(bytes), capturedAt: timeOn(phone), target };
+  await phone.actions.performWithPhotos({ before, photos: [photo], after: [link(id)] });
+  stage.saved.set(id, { phone, bytes });
+};
+
+const clean = async (actor, { id, state, round }) => {
+  const { stage, phone } = actor;
+  const { perform } = phone.actions;
+  if (state !== 'in_progress') await perform('turnover.open', { id, round });
+  const current = state === 'needs_fixes' ? round + 1 : round;
+  const items = await phone.find('turnoverItems', { turnoverId: id });
+  for (const item of itemsBlockingFinish(items)) {
+    if (stage.random.oneIn(6)) return;
+    await shoot(actor, item, current);
+    if (stage.random.oneIn(6)) await shoot(actor, item, current);
+    if (stage.random.oneIn(6)) {
+      await perform('turnoverItem.skip', { id: item.id, naReason: 'Locked', round: current });
+    }
+  }
+  await perform('turnover.submit', { id, round: current });
+};
+
+const review = async ({ phone, pick }, { id, round }) => {
+  const { perform } = phone.actions;
+  const item = choose(await phone.find('turnoverItems', { turnoverId: id }), pick);
+  const verdict = pick % 5 < 2 ? 'flagged' : 'ok';
+  if (item) await perform('turnoverItem.review', { id: item.id, verdict, note: 'Stain', round });
+  if (pick % 7 === 0) return;
+  await perform(verdict === 'ok' ? 'turnover.approve' : 'turnover.requestFixes', { id, round });
+};
+
+const cleanerFor = async ({ phone, pick }) => {
+  const role = pick % 5 === 0 ? ['owner', 'cohost'] : 'cleaner';
+  return choose(await phone.find('members', { role, state: 'active' }), pick >> 3);
+};
+
+const schedule = async (actor) => {
+  const { stage, phone, pick } = actor;
+  const cleaner = await cleanerFor(actor);
+  const [inspector] = await phone.find('members', { role: 'inspector', state: 'active' });
+  if (!cleaner) return;
+  await phone.actions.perform('turnover.create', {
+    id: stage.newId(),
+    propertyId: stage.propertyId,
+    cleanerId: cleaner.id,
+    inspectorId: (pick % 3 > 0 && inspector?.id) || null,
+    dueAt: timeOn(phone),
+  });
+};
+
+export const ANYONE = {
+  async work(actor) {
+    const { phone, member, pick } = actor;
+    const due = (await openTurnovers(phone)).filter((turnover) =>
+      (turnover.state === 'submitted' ? canReview : canRun)(member, turnover),
+    );
+    const turnover = choose(due, pick >> 2);
+    if (turnover) await (turnover.state === 'submitted' ? review : clean)(actor, turnover);
+    else if (isHost(member) && pick % 3 === 0) await schedule(actor);
+  },
+
+  async raiseIssue(actor) {
+    const { stage, phone, member, pick } = actor;
+    const turnover = choose(await phone.find('turnovers'), pick);
+    const existing = pick % 2 === 0 && choose(await phone.find('issues'), pick >> 1);
+    if (!turnover && !existing) return;
+    const id = existing?.id ?? stage.newId();
+    const assigneeId = isHost(member) ? (await cleanerFor(actor))?.id : undefined;
+    const place = !existing && { propertyId: stage.propertyId, turnoverId: turnover.id };
+    await withPhoto(
+      actor,
+      { issueId: id },
+      {
+        before: [['issue.save', { id, ...place, title: `Leak ${pick}`, assigneeId }]],
+        link: (photoId) => ['issue.save', { id, photoIds: [photoId] }],
+      },
+    );
+  },
+
+  async tendOutbox({ stage, phone, pick }) {
+    const entry = choose((await phone.outbox()).notSent, pick);
+    const unread = choose(await phone.find('notifications', { readAt: null }), pick);
+    if (unread) await phone.actions.perform('notification.read', { id: unread.id });
+    if (!entry) return;
+    if (pick % 4 > 0) return phone.actions.retryEntry(entry.id);
+    stage.saved.delete(entry.id);
+    await phone.actions.discardEntry(entry.id);
+  },
+};
+
+export const HOSTS = {
+  schedule,
+
+  async editChecklist(actor) {
+    const { stage, phone, pick } = actor;
+    const existing = pick % 4 > 0 && choose(await phone.find('items'), pick >> 2);
+    const id = existing?.id ?? stage.newId();
+    await withPhoto(
+      actor,
+      { itemId: id },
+      {
+        before: [['item.save', { id, roomId: stage.roomId, title: `Item ${pick}` }]],
+        link: (referencePhotoId) => ['item.save', { id, referencePhotoId }],
+      },
+    );
+  },
+
+  editProperty: ({ stage, phone, pick }) =>
+    phone.actions.perform('property.save', {
+      id: stage.propertyId,
+      [choose(['name', 'addressNote'], pick)]: `Casa ${pick}`,
+    }),
+
+  async reassign(actor) {
+    const turnover = choose(await openTurnovers(actor.phone), actor.pick);
+    const cleaner = await cleanerFor(actor);
+    if (!turnover || !cleaner) return;
+    await actor.phone.actions.perform('turnover.reassign', {
+      id: turnover.id,
+      cleanerId: cleaner.id,
+    });
+  },
+
+  async cancel({ phone, pick }) {
+    const turnover = choose(await openTurnovers(phone), pick);
+    if (turnover) await phone.actions.perform('turnover.cancel', { id: turnover.id });
+  },
+
+  changeTeam({ stage, phone, pick }) {
+    const id = choose(stage.people.slice(1), pick).memberId;
+    const role = choose([null, null, 'cohost', 'cleaner', 'inspector'], pick >> 2);
+    return role
+      ? phone.actions.perform('member.setRole', { id, role })
+      : phone.actions.perform('member.remove', { id });
+  },
+};
