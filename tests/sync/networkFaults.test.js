@@ -4,16 +4,11 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '#core';
 import { readMeta } from '../../mobile/src/sync/database/meta.js';
 import { listFiles } from '../../server/test/support/index.js';
 import { htmlPage } from './support/network.js';
-import { goOffline, goOnline, onPath, startWorld } from './support/world.js';
+import { cleanerAtWork, goOffline, goOnline, onPath } from './support/world.js';
 
 const refusal = (status, code) => ({ status, headers: {}, data: { error: { code, message: '' } } });
 const sentTo = (phone, path) => phone.transport.sent.filter(({ url }) => url === path);
 const states = (entries) => [...new Set(entries.map(({ state }) => state))];
-
-const cleanerAtWork = async (t) => {
-  const world = await startWorld(t);
-  return { world, phone: await world.phoneOf(world.team.cleaner), cleaner: world.team.cleaner };
-};
 
 test('a turnover run offline arrives whole on reconnect, and the host hears once', async (t) => {
   const { world, phone, cleaner } = await cleanerAtWork(t);

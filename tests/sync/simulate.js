@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { Command, InvalidArgumentError } from 'commander';
-import { addCounts, replaySeed, runSeeds } from './simulation/run.js';
+import { addCounts, replaySeed, runSeeds, seedRange } from './simulation/run.js';
 
 const wholeNumber = (text) => {
   if (!/^[1-9]\d*$/.test(text)) throw new InvalidArgumentError('Give a whole number from 1.');
@@ -26,7 +26,7 @@ const simulate = async ({ seeds: count, from, workers, replay, shrink }) => {
     return console.log(`Seed ${replay} keeps every promise.`);
   }
   const started = performance.now();
-  const seeds = Array.from({ length: count }, (_, index) => from + index);
+  const seeds = seedRange(from, count);
   const outcomes = await Promise.all(
     Array.from({ length: workers }, (_, worker) =>
       runInWorker(seeds.filter((seed) => seed % workers === worker)),

@@ -89,6 +89,8 @@ const runScenario = async (shared, scenario, tamper) => {
 
 const settingsFor = (seed) => ({ seed, numRuns: 1, unbiased: true });
 
+export const seedRange = (from, count) => Array.from({ length: count }, (_, index) => from + index);
+
 export const addCounts = (totals, counts) => {
   for (const [name, count] of Object.entries(counts)) totals[name] = (totals[name] ?? 0) + count;
 };

@@ -124,3 +124,10 @@ export const startWorld = async (t, { roles, ...serverOptions } = {}) => {
   };
   return world;
 };
+
+/** A world in which the cleaner has a phone. */
+export const cleanerAtWork = async (t, options) => {
+  const world = await startWorld(t, options);
+  const { cleaner } = world.team;
+  return { world, cleaner, phone: await world.phoneOf(cleaner) };
+};

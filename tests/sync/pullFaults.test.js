@@ -1,0 +1,165 @@
+import assert from 'node:assert/strict';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { sql } from 'kysely';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '#core';
+import { watchQuery } from '../../mobile/src/sync/database/liveQuery.js';
+import { markRestored } from '../../server/db/restoreMark.js';
+import { addMember, scheduleTurnover, serverFor } from '../../server/test/support/index.js';
+import { cleanerAtWork, goOffline, goOnline, onPath, startWorld } from './support/world.js';
+
+const SMALL_PAGES = { pageSizes: { first: 3, later: 3 } };
+
+test('writers commit while a device pages through a pull', async (t) => {
+  const world = await startWorld(t, SMALL_PAGES);
+  const { owner } = world.team;
+  let writes = 0;
+  world.network.afterServe = async () => {
+    if ((writes += 1) > 6) return;
+    await scheduleTurnover(world.team, world.checklist);
+    await owner.perform('property.save', { id: world.checklist.propertyId, name: `${writes}` });
+  };
+  const phone = await world.phoneOf(owner);
+  await world.assertInSync(phone, owner);
+  assert.equal((await phone.find('turnovers')).length, 7);
+});
+
+test('a synced cleaner is assigned at an old property, then reassigned', async (t) => {
+  const world = await startWorld(t);
+  const { owner, cleaner } = world.team;
+  const newcomer = await addMember(owner, 'cleaner');
+  const phone = await world.phoneOf(newcomer);
+  const assignTo = async ({ memberId: cleanerId }) => {
+    await owner.perform('turnover.reassign', { id: world.turnover.id, cleanerId });
+    await world.assertInSync(phone, newcomer);
+    return [(await phone.find('properties')).length, phone.folder().list().length];
+  };
+  assert.deepEqual(await assignTo(newcomer), [1, 2]);
+  assert.deepEqual(await assignTo(cleaner), [0, 0]);
+});
+
+test('losing access keeps refused photos, and Retry sends them once it is back', async (t) => {
+  const { world, phone, cleaner } = await cleanerAtWork(t);
+  const { owner } = world.team;
+  const { id } = world.turnover;
+  goOffline(phone);
+  const photos = await world.photograph(phone);
+  await owner.perform('turnover.reassign', { id, cleanerId: owner.memberId });
+  goOnline(phone);
+  await world.pass(MINUTE_MS);
+  assert.deepEqual(await phone.find('turnovers'), []);
+  assert.deepEqual(
+    (await phone.outbox()).notSent.map((entry) => [entry.id, entry.lastError]),
+    photos.map((photo) => [photo.id, 'not_assigned']),
+  );
+
+  await owner.perform('turnover.reassign', { id, cleanerId: cleaner.memberId });
+  await world.pass(SECOND_MS);
+  await phone.actions.perform('turnover.open', { id, round: 1 });
+  for (const photo of photos) await phone.actions.retryEntry(photo.id);
+  await world.assertInSync(phone, cleaner);
+  await world.assertArrived(photos);
+});
+
+test('a pull brings a child before its parent, an unknown field and an unknown table', async (t) => {
+  const { world, phone } = await cleanerAtWork(t);
+  const child = { ...(await phone.find('turnoverItems'))[0], id: 'x', turnoverId: 'y', aroma: 1 };
+  const alterReply = (page) => ({
+    ...page,
+    records: { ...page.records, turnoverItems: [child], linens: [{ id: 'z' }] },
+  });
+  phone.transport.fault = onPath('/sync/pull', { alterReply }, 1);
+  assert.equal(await world.finish(phone.actions.syncNow()), true);
+  assert.deepEqual(await phone.get('turnoverItems', 'x'), child);
+});
+
+test('the server is restored from an older backup: devices send what they hold', async (t) => {
+  const { world, phone, cleaner } = await cleanerAtWork(t);
+  const { owner } = world.team;
+  const host = await world.phoneOf(owner);
+  const dataDir = await mkdtemp(join(tmpdir(), 'restored-'));
+  await cp(world.server.dataDir, dataDir, { recursive: true });
+  await sql`vacuum into ${join(dataDir, 'database.sqlite')}`.execute(world.server.app.db);
+
+  const id = host.actions.newId();
+  const { propertyId } = world.checklist;
+  const plan = { id, propertyId, cleanerId: cleaner.memberId, dueAt: owner.time() };
+  await host.actions.perform('turnover.create', plan);
+  await world.pass(SECOND_MS);
+  const items = await phone.find('turnoverItems', { turnoverId: id });
+  const photos = await world.runTurnover(phone, { id, items });
+  await world.assertInSync(phone, cleaner);
+
+  const restored = await serverFor(t, { dataDir, now: world.clock.now });
+  t.after(() => rm(dataDir, { recursive: true, force: true }));
+  await markRestored(restored.app.db);
+  // The cleaner resends first, while the turnover itself is still only on the host's phone.
+  goOffline(host);
+  world.network.attach(restored.app);
+  await world.pass(MINUTE_MS);
+  assert.equal((await phone.outbox()).notSent[0].lastError, 'not_found');
+  goOnline(host);
+  await world.pass(MINUTE_MS);
+
+  assert.deepEqual(await phone.outbox(), { waiting: [], notSent: [] });
+  await world.assertArrived(photos);
+  assert.equal((await world.serverRow('photos', photos[0].id)).resentAfterRestore, true);
+  assert.equal((await host.get('turnovers', id)).state, 'submitted');
+});
+
+for (const clockErrorMs of [DAY_MS, -DAY_MS]) {
+  test(`a phone's clock is a day ${clockErrorMs > 0 ? 'ahead' : 'behind'}`, async (t) => {
+    const world = await startWorld(t);
+    const { owner, cleaner } = world.team;
+    const id = world.checklist.propertyId;
+    const host = await world.phoneOf(owner, { clockErrorMs });
+    goOffline(host);
+    await host.actions.perform('property.save', { id, name: 'Earlier' });
+    await world.pass(MINUTE_MS);
+    await owner.perform('property.save', { id, name: 'Later', addressNote: 'Earlier' });
+    await world.pass(MINUTE_MS);
+    await host.actions.perform('property.save', { id, addressNote: 'Later' });
+    goOnline(host);
+    await world.assertInSync(host, owner);
+    const { name, addressNote } = await host.get('properties', id);
+    assert.deepEqual([name, addressNote], ['Later', 'Later']);
+
+    const phone = await world.phoneOf(cleaner, { clockErrorMs });
+    const shotAt = new Date(phone.now()).toISOString();
+    const [shot] = await world.runTurnover(phone);
+    await world.pass(SECOND_MS);
+    const photo = await world.serverRow('photos', shot.id);
+    assert.equal(photo.capturedAt, shotAt);
+    assert.ok(Math.abs(photo.clockErrorAtCaptureMs - clockErrorMs) < SECOND_MS);
+  });
+}
+
+test('many edits overlap a pull: each shows at once, and never flickers away', async (t) => {
+  const world = await startWorld(t, SMALL_PAGES);
+  const { owner } = world.team;
+  const { propertyId } = world.checklist;
+  const phone = await world.phoneOf(owner);
+  const counts = [];
+  const { db } = phone.engine.session().account;
+  const query = (reader) => reader.count('rooms', { propertyId });
+  watchQuery(db, query, ({ data }) => counts.push(data));
+
+  for (let index = 0; index < 20; index += 1) {
+    const room = () => ({ id: phone.actions.newId(), propertyId, name: `Room ${index}` });
+    await phone.actions.perform('room.save', room());
+    const halfValid = [
+      ['room.save', room()],
+      ['room.delete', { id: propertyId }],
+    ];
+    await assert.rejects(phone.actions.performAll(halfValid), { code: 'not_found' });
+    await owner.perform('property.save', { id: propertyId, name: `Casa ${index}` });
+    await world.pass(15);
+  }
+  await world.assertInSync(phone, owner);
+  assert.deepEqual(
+    counts,
+    Array.from({ length: 21 }, (_, index) => 2 + index),
+  );
+});
