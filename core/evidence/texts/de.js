@@ -7,13 +7,11 @@ export default {
   captured: 'Aufgenommen',
   uploaded: 'Hochgeladen',
   takenBy: 'Foto von',
-  fingerprint: 'Fingerabdruck (SHA-256)',
   round: 'Runde {{round}}',
   replaced: 'Ersetzt',
   neverArrived: 'Nie angekommen',
   waiting: 'Wartet auf Upload',
   noPhoto: 'Kein Foto',
-  noReference: 'Kein Referenzfoto',
   naReason: 'Nicht zutreffend: {{reason}}',
   reviewNote: 'Notiz der Prüfung: {{note}}',
   offlineMeaning:
@@ -25,7 +23,7 @@ export default {
   anIssue: 'ein Problem',
   kind: {
     item: 'Foto der Reinigung',
-    reference: 'Referenz',
+    reference: 'Vorlage',
     issue: 'Foto zu einem Problem',
   },
   status: {

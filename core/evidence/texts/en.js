@@ -7,13 +7,11 @@ export default {
   captured: 'Captured',
   uploaded: 'Uploaded',
   takenBy: 'Taken by',
-  fingerprint: 'Fingerprint (SHA-256)',
   round: 'Round {{round}}',
   replaced: 'Replaced',
   neverArrived: 'Never arrived',
   waiting: 'Waiting to upload',
   noPhoto: 'No photo',
-  noReference: 'No reference photo',
   naReason: 'Not applicable: {{reason}}',
   reviewNote: 'Reviewer’s note: {{note}}',
   offlineMeaning:

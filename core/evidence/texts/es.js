@@ -7,13 +7,11 @@ export default {
   captured: 'Tomada',
   uploaded: 'Subida',
   takenBy: 'Tomada por',
-  fingerprint: 'Huella (SHA-256)',
   round: 'Ronda {{round}}',
   replaced: 'Sustituida',
   neverArrived: 'Nunca llegó',
   waiting: 'Pendiente de subir',
   noPhoto: 'Sin foto',
-  noReference: 'Sin foto de referencia',
   naReason: 'No aplica: {{reason}}',
   reviewNote: 'Nota de la revisión: {{note}}',
   offlineMeaning:
@@ -31,7 +29,7 @@ export default {
   status: {
     pending: 'Sin hacer',
     done: 'Hecho',
-    na: 'N/A',
+    na: 'No aplica',
     ok: 'Correcto',
     flagged: 'Señalado',
   },

@@ -7,13 +7,11 @@ export default {
   captured: 'Prise',
   uploaded: 'Envoyée',
   takenBy: 'Prise par',
-  fingerprint: 'Empreinte (SHA-256)',
   round: 'Passage {{round}}',
   replaced: 'Remplacée',
   neverArrived: 'Jamais reçue',
   waiting: 'En attente d’envoi',
   noPhoto: 'Pas de photo',
-  noReference: 'Pas de photo de référence',
   naReason: 'Sans objet : {{reason}}',
   reviewNote: 'Note du contrôle : {{note}}',
   offlineMeaning:
@@ -31,7 +29,7 @@ export default {
   status: {
     pending: 'Non fait',
     done: 'Fait',
-    na: 'S. O.',
+    na: 'Sans objet',
     ok: 'OK',
     flagged: 'Signalé',
   },

@@ -7,13 +7,11 @@ export default {
   captured: 'Scattata',
   uploaded: 'Caricata',
   takenBy: 'Scattata da',
-  fingerprint: 'Impronta (SHA-256)',
   round: 'Giro {{round}}',
   replaced: 'Sostituita',
   neverArrived: 'Mai arrivata',
   waiting: 'In attesa di caricamento',
   noPhoto: 'Nessuna foto',
-  noReference: 'Nessuna foto di riferimento',
   naReason: 'Non applicabile: {{reason}}',
   reviewNote: 'Nota del controllo: {{note}}',
   offlineMeaning:
@@ -31,7 +29,7 @@ export default {
   status: {
     pending: 'Non fatto',
     done: 'Fatto',
-    na: 'N/A',
+    na: 'Non applicabile',
     ok: 'OK',
     flagged: 'Segnalato',
   },

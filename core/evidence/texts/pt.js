@@ -7,13 +7,11 @@ export default {
   captured: 'Tirada',
   uploaded: 'Enviada',
   takenBy: 'Tirada por',
-  fingerprint: 'Impressão digital (SHA-256)',
   round: 'Rodada {{round}}',
   replaced: 'Substituída',
   neverArrived: 'Nunca chegou',
   waiting: 'Aguardando envio',
   noPhoto: 'Sem foto',
-  noReference: 'Sem foto de referência',
   naReason: 'Não se aplica: {{reason}}',
   reviewNote: 'Nota da revisão: {{note}}',
   offlineMeaning:
@@ -31,7 +29,7 @@ export default {
   status: {
     pending: 'Não feito',
     done: 'Feito',
-    na: 'N/A',
+    na: 'Não se aplica',
     ok: 'OK',
     flagged: 'Sinalizado',
   },

@@ -17,6 +17,7 @@ import { BODY, COLORS, muted, TEXT, tinted, TONES } from './style.js';
 const GAP = 10;
 const MIN_PHOTO_HEIGHT = 105;
 const MIN_FACTS_WIDTH = 165;
+const MIN_HEIGHT_FOR_FACTS_BELOW = 190;
 const LABEL_HEIGHT = 11;
 const MARGIN_BELOW = 7;
 
@@ -51,20 +52,26 @@ const label = (photo, width, context) => {
   return text(photoLabel(photo, context), tinted(TEXT.label, color), width);
 };
 
-const framed = (photo, width, height, context) =>
-  layered(
-    label(photo, width, context),
-    moved(picture(photo, width, height - LABEL_HEIGHT, context), 0, LABEL_HEIGHT),
-  );
+const framed = (photo, width, height, context) => {
+  const title = stack([label(photo, width, context), space(1.4)]);
+  return stack([title, picture(photo, width, height - title.height, context)]);
+};
 
-/** For upright photos, or one alone: the facts take the width that the photos leave. */
-const factsBeside = (photos, width, height, context) => {
-  const left = photos.length * (width + GAP);
-  const factsWidth = BODY.width - left;
+/** The result gets the width that its height allows, the reference what the facts can spare. */
+const factsBeside = (photos, shape, height, context) => {
+  const spare = BODY.width - MIN_FACTS_WIDTH - photos.length * GAP;
+  const result = Math.min((height - LABEL_HEIGHT) * shape, spare / (photos.length > 1 ? 1.5 : 1));
+  let left = 0;
+  const frames = photos.map((photo) => {
+    const width = photo.kind === 'reference' ? Math.min(result, spare - result) : result;
+    const frame = moved(framed(photo, width, height, context), left);
+    left += width + GAP;
+    return frame;
+  });
+  const width = BODY.width - left;
   const about = (photo) =>
-    stack([label(photo, factsWidth, context), photoFacts(photo, factsWidth, context)], 1.5);
-  const frames = photos.map((photo) => framed(photo, width, height, context));
-  return layered(columns(frames, width + GAP), moved(stack(photos.map(about), 8), left));
+    stack([label(photo, width, context), photoFacts(photo, width, context)], 1.5);
+  return layered(...frames, moved(stack(photos.map(about), 8), left));
 };
 
 const factsBelow = (photos, height, context) => {
@@ -82,10 +89,8 @@ const comparison = (photos, available, context) => {
   const height = Math.max(MIN_PHOTO_HEIGHT, available);
   const { width: pixelsWide, height: pixelsHigh } = photos.at(-1);
   const shape = Math.min(Math.max(pixelsWide / pixelsHigh, 3 / 4), 16 / 9);
-  const widest = (BODY.width - MIN_FACTS_WIDTH) / photos.length - GAP;
-  if (photos.length > 1 && shape >= 1) return factsBelow(photos, height, context);
-  const width = Math.min(widest, (height - LABEL_HEIGHT) * shape);
-  return factsBeside(photos, width, height, context);
+  const roomy = photos.length > 1 && shape >= 1 && height >= MIN_HEIGHT_FOR_FACTS_BELOW;
+  return roomy ? factsBelow(photos, height, context) : factsBeside(photos, shape, height, context);
 };
 
 // The gap is made plain, so that nobody takes the reference for the result.

@@ -40,9 +40,10 @@ export const photoFacts = (photo, width, { t, time, nameOf }) => {
     [t('trail.takenBy'), nameOf(photo.takenBy)],
   ];
   const hash = width < HASH_LINE_WIDTH ? photo.sha256.replace(/.{32}/, '$& ') : photo.sha256;
+  const style = width < NARROW ? TEXT.tiny : TEXT.small;
   return stack([
-    facts(times, width < NARROW ? TEXT.tiny : TEXT.small, width),
-    notes && text(notes, tinted(TEXT.label, TONES.warning.ink), width),
+    facts(times, style, width),
+    notes && text(notes, tinted(style, TONES.warning.ink), width),
     text(hash, TEXT.hash, width),
   ]);
 };

@@ -45,7 +45,7 @@ export default {
   check: {
     title: 'So lesen und prüfen Sie diesen Bericht',
     pairs:
-      'Dieser Bericht betrifft die Reinigung zwischen zwei Aufenthalten. Die Referenz zeigt jeweils den Sollzustand, das Foto der Reinigung das Ergebnis.',
+      'Dieser Bericht betrifft die Reinigung zwischen zwei Aufenthalten. Die Vorlage zeigt jeweils den Sollzustand, das Foto der Reinigung das Ergebnis.',
     times: 'Die Aufnahmezeit stammt vom aufnehmenden Gerät, die Upload-Zeit vom Server.',
     originals:
       'Die Fotos hier sind verkleinerte Kopien. Der Code bei jedem ist der SHA-256-Fingerabdruck des Originals. Bitten Sie den Absender um das Nachweis-ZIP: Es enthält die Originale und erklärt die Prüfung mit gängigen Programmen.',
