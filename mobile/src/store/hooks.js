@@ -3,13 +3,11 @@ import { useSelector } from 'react-redux';
 import crashReportService from '../services/crashReportService';
 import { watchQuery } from '../sync/database/liveQuery';
 import { ENTRY_TABLES, readEntries } from '../sync/outbox/entries';
-import { readPendingCaptures } from '../sync/photos/capture';
 import { isReadyOffline, REFERENCE_TABLES } from '../sync/photos/references';
 import { selectAccount, selectSyncStatus } from '../sync/state';
 import { engine } from './index';
 
 const NO_ENTRIES = { waiting: [], notSent: [] };
-const NO_CAPTURES = [];
 const LOADING = { source: null, status: 'loading' };
 const UNAVAILABLE = { source: null, status: 'unavailable' };
 
@@ -48,9 +46,6 @@ export const useLocalQuery = (query, params) => {
 
 const outboxQuery = (db) => db.direct(ENTRY_TABLES, readEntries);
 export const useOutbox = () => useLocalQuery(outboxQuery).data ?? NO_ENTRIES;
-
-const capturesQuery = (db) => db.direct(['outbox'], readPendingCaptures);
-export const usePendingCaptures = () => useLocalQuery(capturesQuery).data ?? NO_CAPTURES;
 
 const readyQuery = (db, id) => db.direct(REFERENCE_TABLES, (sql) => isReadyOffline(sql, id));
 export const useReadyOffline = (turnoverId) => useLocalQuery(readyQuery, turnoverId).data ?? false;

@@ -34,12 +34,15 @@ export const createSessions = ({ platform, store, alerts, runSaga }) => {
     await platform.tokens.clear();
   };
 
-  const begin = async ({ serverUrl, user, token, workspaceId = null }) => {
+  const switchTo = async (serverUrl, user) => {
     stop();
-    if (account?.name !== storageNameOf(serverUrl, user)) {
-      await closeAccount();
-      account = await openAccount(platform, { serverUrl, user, onNotification: alerts.onPulled });
-    }
+    if (account?.name === storageNameOf(serverUrl, user)) return;
+    await closeAccount();
+    account = await openAccount(platform, { serverUrl, user, onNotification: alerts.onPulled });
+  };
+
+  const begin = async ({ serverUrl, user, token, workspaceId = null }) => {
+    await switchTo(serverUrl, user);
     const onExpired = () => inTurn(end, begun).catch(platform.crashReports.reportError);
     const begun = createSession({ account, serverUrl, token, store, alerts, onExpired });
     session = begun;
@@ -81,6 +84,8 @@ export const createSessions = ({ platform, store, alerts, runSaga }) => {
 
     signIn: ({ serverUrl, user, token }) =>
       inTurn(async () => {
+        // First, so that an account whose storage cannot be opened is not remembered.
+        await switchTo(serverUrl, user);
         await platform.tokens.save({ account: storageNameOf(serverUrl, user), token });
         await platform.settings.save({ serverUrl, user });
         const { workspaceId } = await platform.settings.load();

@@ -7,6 +7,9 @@ const WRITTEN_TABLE = /^\s*(?:INSERT(?: OR \w+)? INTO|UPDATE|DELETE FROM) (\w+)/
 /** Matches the members of one JSON array parameter, however many there are. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
+/** With a bare parameter as its LIMIT, SQLite compiles a statement again each time it runs. */
+export const LIMIT = 'LIMIT CAST(? AS INTEGER)';
+
 /**
  * All access to one expo-sqlite database. It goes through one queue, because overlapping
  * transactions on a connection are not atomic, and a read must not see half of one.

@@ -1,5 +1,5 @@
 import { TABLES } from '@rental-checklist/core';
-import { IN_LIST } from './connection.js';
+import { IN_LIST, LIMIT } from './connection.js';
 
 // Names go into SQL as text, so each is checked against the catalogue of tables.
 const tableName = (table) => {
@@ -45,7 +45,7 @@ const ordering = (table, orderBy) =>
 export const findTexts = (sql, table, { where, orderBy, limit = -1, select = 'data' } = {}) => {
   const { text, params } = source(table, where);
   const order = orderBy ? `ORDER BY ${ordering(table, orderBy)}` : '';
-  return sql.column(`SELECT ${select} ${text} ${order} LIMIT ?`, ...params, limit);
+  return sql.column(`SELECT ${select} ${text} ${order} ${LIMIT}`, ...params, limit);
 };
 
 export const findRows = async (sql, table, where) =>

@@ -1,5 +1,5 @@
 import { LIMITS } from '@rental-checklist/core';
-import { IN_LIST } from '../database/connection.js';
+import { IN_LIST, LIMIT } from '../database/connection.js';
 import { readMeta } from '../database/meta.js';
 import { COUNT_ATTEMPT } from '../retry.js';
 import { QUIET_OPS, selectOps, toWire, UNSENT } from './table.js';
@@ -15,7 +15,7 @@ export const readBatch = ({ db }, failures) =>
     if (!(await sql.first(`SELECT 1 FROM outbox WHERE state = 'waiting' LIMIT 1`))) return null;
     const ops = [];
     let length = 0;
-    for (const op of await selectOps(sql, `${UNSENT} ORDER BY seq LIMIT ?`, limit)) {
+    for (const op of await selectOps(sql, `${UNSENT} ORDER BY seq ${LIMIT}`, limit)) {
       length += JSON.stringify(toWire(op)).length;
       if (op.state === 'held' || length > MAX_BATCH_LENGTH) break;
       ops.push(op);

@@ -150,14 +150,6 @@ export const compressNextShot = (account) =>
     return true;
   });
 
-export const readPendingCaptures = async (sql) =>
-  (await selectOps(sql, `state = 'held' ORDER BY seq`)).map(({ photoId, payload, lastError }) => ({
-    photoId,
-    target: { turnoverItemId: payload.turnoverItemId, round: payload.round },
-    capturedAt: payload.capturedAt,
-    error: lastError,
-  }));
-
 /** Takes up the shots that a kill left without a row, and clears away other stray files. */
 export const recoverFiles = async (account) => {
   const { db, files } = account;

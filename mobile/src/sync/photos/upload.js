@@ -1,4 +1,4 @@
-import { IN_LIST } from '../database/connection.js';
+import { IN_LIST, LIMIT } from '../database/connection.js';
 import { readMeta } from '../database/meta.js';
 import { getRow } from '../database/rows.js';
 import { codeOf } from '../errors.js';
@@ -16,7 +16,7 @@ export const readUploads = ({ db }, busyIds, limit) =>
          payload->>'sha256' AS sha256
        FROM uploads CROSS JOIN outbox ON outbox.photoId = uploads.photoId AND op = 'photo.add'
        WHERE uploads.state = 'waiting' AND uploads.photoId NOT ${IN_LIST}
-       ORDER BY uploads.rowid LIMIT ?`,
+       ORDER BY uploads.rowid ${LIMIT}`,
       busyIds,
       limit,
     );
