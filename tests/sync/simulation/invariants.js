@@ -24,7 +24,8 @@ const eventsOf = (all, turnoverId) =>
 const sentOps = ({ network }) => network.log.flatMap(({ request }) => request.data?.ops ?? []);
 
 /** What must be so on the server for each reason that a photo may be refused for. */
-const isTrueReason = (stage, all, { memberId }, { lastError, payload, turnoverId }) => {
+const isTrueReason = (stage, all, { memberId }, { lastError, payload }) => {
+  const { turnoverId } = all.turnoverItems.find(({ id }) => id === payload.turnoverItemId) ?? {};
   const turnover = all.turnovers.find(({ id }) => id === turnoverId);
   const happened = (name, id) =>
     sentOps(stage).some((op) => op.op === name && op.payload.id === id);
@@ -53,7 +54,7 @@ const noPhotoIsLost = async (stage, all) => {
     assert.ok(entry, `photo ${id} is neither on the server nor in "Not sent"`);
     assert.ok(
       !photo && isTrueReason(stage, all, phone.person, entry),
-      `photo ${id} is in "Not sent" for an untrue reason: ${entry.lastError}`,
+      `photo ${id} is in "Not sent" for an untrue reason: ${entry.lastError}\n${JSON.stringify(entry)}`,
     );
     assert.deepEqual(
       await phone.actions.readPhotoBytes(id),

@@ -29,6 +29,15 @@ function* fetchPage({ account, api }, cursor, wait) {
   return { page, clockErrorMs, tookMs: answeredAt - askedAt };
 }
 
+// The flag drops first, since a file may join the cache during the sweep.
+const sweepCache = (session) => {
+  session.mayHaveLostAccess = false;
+  return evictInvisible(session.account).catch((error) => {
+    session.mayHaveLostAccess = true;
+    throw error;
+  });
+};
+
 function* storePages(session, first, ackedIds) {
   const { account, api } = session;
   const { clockErrorMs } = first;
@@ -44,8 +53,8 @@ function* storePages(session, first, ackedIds) {
     page = yield next;
   }
   // A settled op's rows leave with it if the user can no longer see them.
-  if (session.mayHaveLostAccess || ackedIds.length > 0) yield call(evictInvisible, account);
-  session.mayHaveLostAccess = false;
+  session.mayHaveLostAccess ||= ackedIds.length > 0;
+  if (session.mayHaveLostAccess) yield call(sweepCache, session);
 }
 
 /** Pulls until caught up. Resolves to false if a nudge ended the wait first. */

@@ -41,6 +41,12 @@ export function* sessionSaga(session) {
     tidied = true;
   };
 
+  const tendCache = () => {
+    // A download or an upload may have finished after access to its photo ended.
+    session.mayHaveLostAccess = true;
+    return trimCache(account);
+  };
+
   function* prefetch() {
     if (yield select((state) => state.sync.online)) yield call(library.prefetchReferences);
   }
@@ -53,7 +59,7 @@ export function* sessionSaga(session) {
     call(uploadSaga, session),
     call(keepDraining, account.platform, [commitTo(['outbox'])], () => compressNextShot(account)),
     after([commitTo(['meta'])], prefetch),
-    after([commitTo(['cache'])], () => trimCache(account)),
+    after([commitTo(['cache'])], tendCache),
     after([], tidyOnce),
     call(reviveSaga, session),
   ]);
