@@ -14,8 +14,7 @@ const isThisFolder = (path) => existsSync(path) && realpathSync(path) === realpa
  * bundleDependencies makes npm finish this package before it unpacks the others into the folder.
  */
 const unlinkTemporaryClone = () => {
-  const modules = process.platform === 'win32' ? 'node_modules' : 'lib/node_modules';
-  const target = join(npm_config_global_prefix, modules, npm_package_name);
+  const target = join(npm_config_global_prefix, 'lib/node_modules', npm_package_name);
   if (!isThisFolder(target)) return;
   unlinkSync(target);
   mkdirSync(target);

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
 import { cpSync, existsSync, readdirSync, writeFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import { test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
@@ -79,7 +79,8 @@ const assertWholeJob = async (t, prefix, program) => {
 
 test('installed from npm pack into a folder', async (t) => {
   const [packed, prefix] = [makeFolder(), makeFolder()];
-  const name = basename((await exec(ROOT, 'npm', 'pack', '--pack-destination', packed)).trim());
+  await exec(ROOT, 'npm', 'pack', '--pack-destination', packed);
+  const [name] = readdirSync(packed);
   await exec(prefix, 'npm', 'install', '--prefix', prefix, join(packed, name));
   await assertWholeJob(t, prefix, join(prefix, 'node_modules/.bin/rental-checklist'));
 });
