@@ -190,3 +190,16 @@ test('a proxy that takes only small requests gets smaller batches', async (t) =>
   phone.transport.fault = ({ data }) => data?.ops?.length > 4 && { answer: htmlPage(413) };
   await world.assertInSync(phone, cleaner, 10 * MINUTE_MS);
 });
+
+test('a flapping network does not use up the retries', async (t) => {
+  const { world, phone, cleaner } = await cleanerAtWork(t);
+  phone.transport.fault = onPath('/sync/push', { reset: true });
+  await world.runTurnover(phone);
+  for (let flap = 0; flap < 8; flap += 1) {
+    await world.pass(SECOND_MS / 2);
+    phone.setInFront(true);
+  }
+  await world.pass(SECOND_MS / 2);
+  phone.transport.fault = null;
+  await world.assertInSync(phone, cleaner);
+});

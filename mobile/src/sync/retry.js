@@ -10,9 +10,11 @@ export const backoffMs = (failures, capMs = 5 * MINUTE_MS) =>
 export const COUNT_ATTEMPT = `attempts = attempts + 1, lastError = ?,
   state = iif(attempts + 1 >= ${MAX_ATTEMPTS}, 'failed', state)`;
 
+/** The count restarts with the backoff, or a flapping network would use it up in seconds. */
 export const reviveFailed = ({ db }) =>
   db.write(async (sql) => {
     for (const table of ['outbox', 'uploads']) {
-      await sql.run(`UPDATE ${table} SET state = 'waiting', attempts = 0 WHERE state = 'failed'`);
+      await sql.run(`UPDATE ${table} SET state = 'waiting', attempts = 0
+        WHERE state IN ('waiting', 'failed') AND attempts > 0`);
     }
   });

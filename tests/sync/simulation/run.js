@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { inspect } from 'node:util';
 import fc from 'fast-check';
 import { isHost, MINUTE_MS, SECOND_MS } from '#core';
 import { isExpected } from '../../../mobile/src/sync/errors.js';
@@ -53,7 +54,10 @@ const heal = async (stage) => {
     const exchanges = stage.network.log.length;
     await clock.advance(10 * SECOND_MS);
     const busy = phones.find((phone) => !isAtRest(phone));
-    assert.ok(clock.now() < deadline, `the ${busy?.person.role}'s phone never came to rest`);
+    if (clock.now() >= deadline) {
+      const state = busy && { ...busy.status(), status: statusOf(busy), crashes: busy.crashes };
+      assert.fail(`the ${busy?.person.role}'s phone never came to rest\n${inspect(state)}`);
+    }
     if (busy || stage.network.log.length > exchanges) restedMs = -10 * SECOND_MS;
   }
   for (const phone of phones) phone.beforeStep = null;

@@ -4,6 +4,7 @@ import { TABLE_NAMES } from '#core';
 import { storageNameOf } from '../../../mobile/src/sync/account.js';
 import { findRows } from '../../../mobile/src/sync/database/rows.js';
 import { createEngine } from '../../../mobile/src/sync/engine.js';
+import { SyncError } from '../../../mobile/src/sync/errors.js';
 import { readEntries } from '../../../mobile/src/sync/outbox/entries.js';
 import { selectAccount } from '../../../mobile/src/sync/state.js';
 import { byId } from '../../../server/test/support/replica.js';
@@ -96,7 +97,11 @@ export const createDevice = (options) => {
     account: () => selectAccount(device.engine.store.getState()),
     status: () => device.engine.store.getState().sync,
     isDrained: () => device.status().pendingOps + device.status().pendingPhotos === 0,
-    read: (work) => device.engine.session().account.db.read(work),
+    async read(work) {
+      const session = device.engine.session();
+      if (!session) throw new SyncError('unauthorized');
+      return session.account.db.read(work);
+    },
     find: (table, where) => device.read(async (sql) => byId(await findRows(sql, table, where))),
     get: async (table, id) => (await device.find(table, { id }))[0],
     outbox: () => device.read(readEntries),
