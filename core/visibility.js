@@ -1,15 +1,16 @@
 import { canSeeIssue, isActive, isAssigned, isHost } from './roles.js';
 import { TABLE_NAMES } from './tables.js';
 
-const withoutClocks = ({ fieldClocks, ...shown }) => shown;
+/** The tables whose rows show some fields to some viewers only. */
+export const PER_VIEWER_TABLES = ['workspaces', 'members'];
 
 /** A row as `viewer`, a member of its workspace, receives it. */
 export const presentRow = (table, row, viewer) => {
-  const shown = row.fieldClocks ? withoutClocks(row) : row;
-  if (table === 'workspaces' && !isActive(viewer)) {
-    return { ...shown, ownerId: null, createdAt: null };
+  const { fieldClocks, ...shown } = row;
+  if (!PER_VIEWER_TABLES.includes(table)) return shown;
+  if (table === 'workspaces') {
+    return isActive(viewer) ? shown : { ...shown, ownerId: null, createdAt: null };
   }
-  if (table !== 'members') return shown;
   const own = row.id === viewer.id;
   return {
     ...shown,

@@ -28,6 +28,20 @@ export const selectGiven = (db, table, columns, rows) => {
   return sql`select ${sql.raw(picks.join())} from jsonb_each(${JSON.stringify(tuples)})`;
 };
 
+/** JSON text of `columns`, of which `flags` hold 0 or 1 and `documents` hold JSON text. */
+export const jsonObject = (db, columns, { flags, documents }) => {
+  const postgres = isPostgres(db);
+  const valueOf = (column) => {
+    const name = quoteName(column);
+    if (documents.includes(column)) return postgres ? `${name}::json` : `json(${name})`;
+    if (!flags.includes(column)) return name;
+    return postgres ? `${name} = 1` : `json(iif(${name}, 'true', 'false'))`;
+  };
+  if (!postgres) return sql.raw(`json_object(${columns.map((key) => `'${key}',${valueOf(key)}`)})`);
+  const picks = columns.map((key) => `${valueOf(key)} as ${quoteName(key)}`);
+  return sql.raw(`(select row_to_json(shown)::text from (select ${picks}) as shown)`);
+};
+
 /**
  * Holds `keys` until the transaction ends, across processes. SQLite has one writer at a time, so
  * there any write, even of nothing, takes the only lock.

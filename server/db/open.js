@@ -1,7 +1,7 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
-import { Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
+import { CompiledQuery, Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
 import pg from 'pg';
 import * as tables from './migrations/001-tables.js';
 import * as immutability from './migrations/002-immutability.js';
@@ -9,6 +9,8 @@ import * as immutability from './migrations/002-immutability.js';
 const MIGRATIONS = { '001-tables': tables, '002-immutability': immutability };
 
 const CACHED_STATEMENTS = 500;
+// Also the longest wait for a free connection under load.
+const CONNECT_TIMEOUT_MS = 20_000;
 
 // Kysely prepares every query anew, which costs more than running most of ours.
 const cacheStatements = (database) => {
@@ -52,11 +54,18 @@ const sqliteDialect = (file) => {
 const postgresDialect = (connectionString) => {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types, options: '-c jit=off' });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  });
   // A lost connection fails the query that needs it, and the pool opens another.
   const ignore = () => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return new PostgresDialect({ pool });
+  // Compiling a pull's query would take far longer than running it.
+  const onCreateConnection = (connection) =>
+    connection.executeQuery(CompiledQuery.raw('set jit = off'));
+  return new PostgresDialect({ pool, onCreateConnection });
 };
 
 const migrate = async (db) => {

@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 
 const WRITE_BYTES = 512 * 1024;
 
-const syncFolder = async (folder) => {
+export const syncFolder = async (folder) => {
   const handle = await open(folder, 'r');
   try {
     await handle.sync();

@@ -1,8 +1,19 @@
 import { sql } from 'kysely';
-import { presentRow, TABLE_NAMES } from '#core';
-import { decodeRows, rowColumns } from '../db/rows.js';
+import { PER_VIEWER_TABLES, presentRow, TABLE_NAMES } from '#core';
+import { rowAsJson } from '../db/rows.js';
 
 const byTable = (make) => Object.fromEntries(TABLE_NAMES.map((table) => [table, make(table)]));
+
+const present = (table, json, member) =>
+  PER_VIEWER_TABLES.includes(table)
+    ? JSON.stringify(presentRow(table, JSON.parse(json), member))
+    : json;
+
+/** A pull's reply as text. Its `records` are already JSON, row by row. */
+export const serializePage = ({ records, ...rest }) => {
+  const lists = Object.entries(records).map(([table, rows]) => `"${table}":[${rows.join()}]`);
+  return `${JSON.stringify(rest).slice(0, -1)},"records":{${lists.join()}}}`;
+};
 
 /** One pull's reply, filled step by step until it holds `size` rows. */
 export const createPage = (db, size) => {
@@ -17,22 +28,16 @@ export const createPage = (db, size) => {
     async add({ table, removes, above = 0, condition }, after, member) {
       const where = condition();
       if (!where) return null;
-      const columns = removes ? sql`"id"` : rowColumns(table, { withClocks: false });
-      const { rows } = await sql`select ${columns}, "seq" from ${sql.table(table)} as r
+      const json = removes ? sql`null` : rowAsJson(db, table);
+      const { rows } = await sql`select "id", "seq", ${json} as "json" from ${sql.table(table)} as r
         where ${where} and r."seq" > ${Math.max(above, after)}
         order by r."seq" limit ${page.room}`.execute(db);
       page.room -= rows.length;
-      const resumeAfter = page.room === 0 ? rows.at(-1).seq : null;
-      if (removes) {
-        for (const { id } of rows) removed[table].add(id);
-      } else {
-        for (const row of decodeRows(table, rows)) {
-          // Unlike `delete`, this keeps the row fast to serialise.
-          row.seq = undefined;
-          records[table].set(row.id, presentRow(table, row, member));
-        }
+      for (const row of rows) {
+        if (removes) removed[table].add(row.id);
+        else records[table].set(row.id, present(table, row.json, member));
       }
-      return resumeAfter;
+      return page.room === 0 ? rows.at(-1).seq : null;
     },
 
     reset: (workspaceId) => resetWorkspaces.push(workspaceId),

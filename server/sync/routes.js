@@ -1,5 +1,6 @@
 import compress from '@fastify/compress';
 import { replies, requests } from '#core';
+import { serializePage } from './page.js';
 import { answerPush } from './push.js';
 import { answerPull } from './waitingPull.js';
 
@@ -36,7 +37,10 @@ const syncRoutes = async (app) => {
         response: { 200: replies.pull },
       },
     },
-    async (request, reply) => stamped(await answerPull(app, request, reply.raw)),
+    async (request, reply) => {
+      const page = stamped(await answerPull(app, request, reply.raw));
+      return reply.type('application/json').send(serializePage(page));
+    },
   );
 };
 

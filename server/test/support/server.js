@@ -36,3 +36,10 @@ export const createClock = (start = Date.now()) => {
   let offset = start - Date.now();
   return { now: () => Date.now() + offset, advance: (ms) => void (offset += ms) };
 };
+
+/** A server that lives as long as the test `t`. */
+export const serverFor = async (t, options) => {
+  const server = await startTestServer(options);
+  t.after(server.close);
+  return server;
+};
