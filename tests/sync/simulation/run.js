@@ -61,6 +61,8 @@ const heal = async (stage) => {
     if (busy || stage.network.log.length > exchanges) restedMs = -10 * SECOND_MS;
   }
   for (const phone of phones) phone.beforeStep = null;
+  // A slow step still in progress would hold its database, and time stands still from here on.
+  await clock.advance(SECOND_MS);
 };
 
 /** Plays one scenario, and throws if it breaks a promise. `tamper(stage)` may sabotage it first. */
