@@ -1,3 +1,4 @@
+import { can } from '@rental-checklist/core';
 import PasswordResetScreen from '../screens/auth/PasswordResetScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
 import SignUpScreen from '../screens/auth/SignUpScreen';
@@ -82,3 +83,6 @@ export const ACCOUNT_ROUTES = [
   { name: 'PasswordChange', component: PasswordChangeScreen, path: 'password' },
   { name: 'AccountDelete', component: AccountDeleteScreen, path: 'delete-account' },
 ];
+
+export const routesFor = (member, routes) =>
+  routes.filter(({ right }) => !right || can(member, right));

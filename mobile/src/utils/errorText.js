@@ -1,4 +1,4 @@
-import { FIELD_PROBLEMS, LIMITS } from '@rental-checklist/core';
+import { LIMITS } from '@rental-checklist/core';
 import i18next, { t } from 'i18next';
 import Toast from 'react-native-toast-message';
 import crashReportService from '../services/crashReportService';
@@ -11,7 +11,7 @@ export const describeErrorCode = (code) => t(`errors.${isKnown(code) ? code : 'u
 export const describeFieldError = ({ type, message }) =>
   type === 'refusal'
     ? describeErrorCode(message)
-    : t(`errors.field.${message in FIELD_PROBLEMS ? message : 'required'}`, LIMITS);
+    : t([`errors.field.${message}`, 'errors.field.required'], LIMITS);
 
 /** The code to show for a thrown error. One that we have no words for is a bug, and is reported. */
 export const codeToShow = (error) => {

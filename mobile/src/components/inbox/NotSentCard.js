@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { outboxSubject } from '../../queries/inbox';
+import shareService from '../../services/shareService';
+import textShareService from '../../services/textShareService';
+import { discardEntry, retryEntry } from '../../store/actions';
+import { useLocalQuery } from '../../store/hooks';
+import { layout } from '../../theme';
+import { formatDateTime } from '../../utils/dates';
+import { describeErrorCode } from '../../utils/errorText';
+import ActionButton from '../common/ActionButton';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import { confirm } from '../common/confirm';
+import Photo from '../common/Photo';
+
+const TYPED_FIELDS = ['name', 'title', 'email', 'addressNote', 'instruction', 'naReason', 'note'];
+
+const typedTextOf = (payload) =>
+  TYPED_FIELDS.map((field) => payload?.[field])
+    .filter(Boolean)
+    .join('\n');
+
+/** One piece of work that the server does not have: what it is, why, and what can be done. */
+const NotSentCard = ({ entry }) => {
+  const { t } = useTranslation();
+  const { id, op, payload, photoId, turnoverId, at, state, lastError } = entry;
+  const isPhoto = entry.kind === 'photo' || op === 'photo.add';
+  const hasFile = isPhoto && state !== 'file_gone';
+  const typed = typedTextOf(payload);
+  const { data: subject } = useLocalQuery(outboxSubject, {
+    turnoverId,
+    turnoverItemId: payload?.turnoverItemId ?? payload?.id,
+  });
+  const what = isPhoto
+    ? t('outbox.what.photo')
+    : t([`outbox.step.${op.replace('.', '_')}`, `outbox.what.${op.split('.')[0]}`]);
+
+  const share = () =>
+    hasFile
+      ? shareService.sharePhoto(photoId, `${at.replace(/\D/g, '')}.jpg`)
+      : textShareService.share([subject, typed].filter(Boolean).join('\n'));
+  const discard = async () => {
+    const agreed = await confirm({
+      title: t('outbox.discardQuestion'),
+      message: t('outbox.discardDetail'),
+      confirmLabel: t('common.discard'),
+      danger: true,
+    });
+    if (agreed) await discardEntry(id);
+  };
+
+  return (
+    <Card>
+      <View style={layout.row}>
+        {hasFile && <Photo photoId={photoId} label={what} style={styles.photo} />}
+        <View style={layout.fill}>
+          <AppText variant="cardTitle">{what}</AppText>
+          {Boolean(subject) && <AppText>{subject}</AppText>}
+          <AppText variant="meta">{formatDateTime(at)}</AppText>
+        </View>
+      </View>
+      {Boolean(typed) && <AppText selectable>{typed}</AppText>}
+      <AppText variant="error">
+        {describeErrorCode(state === 'file_gone' ? state : lastError)}
+      </AppText>
+      <AppText variant="meta">{t(`outbox.advice.${state}`)}</AppText>
+      <View style={layout.wrap}>
+        <ActionButton
+          small
+          variant="outline"
+          title={t('common.retry')}
+          onPress={() => retryEntry(id)}
+        />
+        {(hasFile || Boolean(typed)) && (
+          <ActionButton small variant="outline" title={t('common.share')} onPress={share} />
+        )}
+        <ActionButton small variant="dangerText" title={t('common.discard')} onPress={discard} />
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({ photo: { width: 96 } });
+
+export default NotSentCard;

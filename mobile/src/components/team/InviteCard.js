@@ -1,0 +1,47 @@
+import { fields } from '@rental-checklist/core';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { acceptInvite } from '../../store/actions';
+import { useCheckedForm } from '../../utils/forms';
+import { forgetInviteLink } from '../../utils/inviteLink';
+import { CodeField } from '../auth/credentialFields';
+import ActionButton from '../common/ActionButton';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import FormProblem from '../common/FormProblem';
+
+const schema = z.object({ code: fields.code });
+
+/** An invite to this user. `linkCode` fills in the code when they came by the link. */
+const InviteCard = ({ invite: { member, workspace }, linkCode }) => {
+  const { t } = useTranslation();
+  const form = useCheckedForm({
+    schema,
+    defaultValues: { code: linkCode ?? '' },
+    async onSubmit({ code }) {
+      await acceptInvite({ member, code });
+      forgetInviteLink();
+    },
+    fieldOfRefusal: {
+      invite_code_wrong: 'code',
+      invite_expired: 'code',
+      too_many_attempts: 'code',
+    },
+  });
+  return (
+    <Card highlighted>
+      <AppText variant="cardTitle">{t('team.invitedTo', { workspace: workspace.name })}</AppText>
+      <AppText>{t('team.roleIs', { role: t(`common.role.${member.role}`) })}</AppText>
+      <CodeField
+        control={form.control}
+        label={t('team.code')}
+        hint={linkCode ? undefined : t('team.codeHint')}
+        onSubmitEditing={form.submit}
+      />
+      <FormProblem form={form} />
+      <ActionButton title={t('team.accept')} onPress={form.submit} />
+    </Card>
+  );
+};
+
+export default InviteCard;

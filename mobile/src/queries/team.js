@@ -1,0 +1,16 @@
+import { ROLES } from '@rental-checklist/core';
+
+const STATES = ['active', 'invited', 'removed'];
+
+export const listTeam = async (db, { workspaceId }) =>
+  [...(await db.find('members', { where: { workspaceId } }))].sort(
+    (a, b) =>
+      STATES.indexOf(a.state) - STATES.indexOf(b.state) ||
+      ROLES.indexOf(a.role) - ROLES.indexOf(b.role) ||
+      a.displayName.localeCompare(b.displayName),
+  );
+
+export const findTeamMember = async (db, { memberId, workspaceId }) => {
+  const member = await db.get('members', memberId);
+  return member?.workspaceId === workspaceId && member.state !== 'removed' ? member : null;
+};

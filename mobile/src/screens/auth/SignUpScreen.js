@@ -1,0 +1,55 @@
+import { requests } from '@rental-checklist/core';
+import { useTranslation } from 'react-i18next';
+import { EmailField, PasswordField } from '../../components/auth/credentialFields';
+import ServerChoice from '../../components/auth/ServerChoice';
+import ActionButton from '../../components/common/ActionButton';
+import Banner from '../../components/common/Banner';
+import FormProblem from '../../components/common/FormProblem';
+import Page from '../../components/common/Page';
+import TextField from '../../components/common/TextField';
+import { signUp } from '../../store/actions';
+import { useCheckedForm } from '../../utils/forms';
+import { useInviteLink } from '../../utils/inviteLink';
+
+const SignUpScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const invite = useInviteLink();
+  const form = useCheckedForm({
+    schema: requests.signUp,
+    defaultValues: { displayName: '', email: invite?.email ?? '', password: '' },
+    onSubmit: signUp,
+    fieldOfRefusal: { email_taken: 'email' },
+  });
+  const { control, submit } = form;
+  return (
+    <Page showSync={false}>
+      {invite && (
+        <Banner
+          icon="mail-open"
+          title={t('account.invited')}
+          message={t('account.invitedDetail')}
+        />
+      )}
+      <TextField
+        control={control}
+        name="displayName"
+        label={t('account.name')}
+        hint={t('account.nameHint')}
+        icon="person-outline"
+        autoComplete="name"
+      />
+      <EmailField control={control} />
+      <PasswordField isNew control={control} onSubmitEditing={submit} />
+      <FormProblem form={form} />
+      <ActionButton title={t('account.signUp')} onPress={submit} />
+      <ActionButton
+        variant="text"
+        title={t('account.haveAccount')}
+        onPress={() => navigation.popTo('SignIn')}
+      />
+      <ServerChoice />
+    </Page>
+  );
+};
+
+export default SignUpScreen;

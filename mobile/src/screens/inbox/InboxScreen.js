@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import ActionButton from '../../components/common/ActionButton';
+import AppText from '../../components/common/AppText';
+import EmptyState from '../../components/common/EmptyState';
+import LinkCard from '../../components/common/LinkCard';
+import Page from '../../components/common/Page';
+import Pill from '../../components/common/Pill';
+import QueryView from '../../components/common/QueryView';
+import { useOpenNotification } from '../../components/inbox/openNotification';
+import { listNotifications } from '../../queries/inbox';
+import { performAll } from '../../store/actions';
+import { useAccount, useLocalQuery } from '../../store/hooks';
+import { layout } from '../../theme';
+import { formatDateTime } from '../../utils/dates';
+import { describeNotification } from '../../utils/notificationText';
+
+const PAGE_SIZE = 40;
+
+const ICONS = {
+  turnover_submitted: 'images-outline',
+  fixes_requested: 'refresh-outline',
+  issue_assigned: 'alert-circle-outline',
+  turnover_assigned: 'calendar-outline',
+};
+
+const NotificationRow = ({ notification }) => {
+  const { t } = useTranslation();
+  const open = useOpenNotification();
+  const { title, body } = describeNotification(notification);
+  return (
+    <LinkCard
+      icon={ICONS[notification.type]}
+      title={title}
+      highlighted={!notification.readAt}
+      onPress={() => open(notification)}
+    >
+      <AppText>{body}</AppText>
+      <AppText variant="meta">{formatDateTime(notification.createdAt)}</AppText>
+      {!notification.readAt && <Pill tone="blue" label={t('inbox.unread')} />}
+    </LinkCard>
+  );
+};
+
+const readAll = (unread) => performAll(unread.map(({ id }) => ['notification.read', { id }]));
+
+const InboxScreen = () => {
+  const { t } = useTranslation();
+  const { member } = useAccount();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const query = useLocalQuery(listNotifications, { memberId: member?.id, limit });
+  const unread = query.data?.unread ?? [];
+  const footer = unread.length > 0 && (
+    <ActionButton variant="outline" title={t('inbox.readAll')} onPress={() => readAll(unread)} />
+  );
+  return (
+    <Page scroll={false} footer={footer}>
+      <QueryView query={query}>
+        {({ latest }) => (
+          <FlatList
+            data={latest}
+            contentContainerStyle={layout.column}
+            renderItem={({ item }) => <NotificationRow notification={item} />}
+            onEndReached={() => setLimit(latest.length + PAGE_SIZE)}
+            ListEmptyComponent={
+              <EmptyState
+                icon="notifications-outline"
+                title={t('inbox.empty')}
+                message={t('inbox.emptyDetail')}
+              />
+            }
+          />
+        )}
+      </QueryView>
+    </Page>
+  );
+};
+
+export default InboxScreen;

@@ -1,0 +1,68 @@
+import { can, LIMITS, OPS } from '@rental-checklist/core';
+import { useTranslation } from 'react-i18next';
+import ActionButton from '../../components/common/ActionButton';
+import AppText from '../../components/common/AppText';
+import Card from '../../components/common/Card';
+import FormProblem from '../../components/common/FormProblem';
+import Page from '../../components/common/Page';
+import TextField from '../../components/common/TextField';
+import DeletedWorkspaceBanner from '../../components/team/DeletedWorkspaceBanner';
+import { perform } from '../../store/actions';
+import { useAccount } from '../../store/hooks';
+import { showSuccess } from '../../utils/errorText';
+import { useCheckedForm } from '../../utils/forms';
+
+/** Both of this screen's ops take just a name. */
+const NameForm = ({ op, label, initialName = '', button, onDone }) => {
+  const form = useCheckedForm({
+    schema: OPS[op].payload,
+    defaultValues: { name: initialName },
+    async onSubmit(payload) {
+      await perform(op, payload);
+      onDone?.();
+    },
+    fieldOfRefusal: { name_mismatch: 'name' },
+  });
+  return (
+    <>
+      <TextField control={form.control} name="name" label={label} />
+      <FormProblem form={form} />
+      <ActionButton {...button} onPress={form.submit} />
+    </>
+  );
+};
+
+const WorkspaceEditScreen = () => {
+  const { t } = useTranslation();
+  const { member, workspace } = useAccount();
+  const live = workspace && !workspace.deletedAt;
+  return (
+    <Page>
+      <DeletedWorkspaceBanner />
+      {live && (
+        <Card>
+          <NameForm
+            op="workspace.save"
+            label={t('team.workspaceName')}
+            initialName={workspace.name}
+            button={{ title: t('common.save') }}
+            onDone={() => showSuccess(t('settings.saved'))}
+          />
+        </Card>
+      )}
+      {live && can(member, 'own') && (
+        <Card>
+          <AppText variant="section">{t('settings.deleteWorkspace')}</AppText>
+          <AppText>{t('settings.deleteWorkspaceDetail', LIMITS)}</AppText>
+          <NameForm
+            op="workspace.delete"
+            label={t('settings.typeName', { name: workspace.name })}
+            button={{ title: t('settings.deleteWorkspace'), variant: 'danger' }}
+          />
+        </Card>
+      )}
+    </Page>
+  );
+};
+
+export default WorkspaceEditScreen;

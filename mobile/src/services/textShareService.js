@@ -1,0 +1,7 @@
+import { Share } from 'react-native';
+
+const textShareService = {
+  share: (message) => Share.share({ message }),
+};
+
+export default textShareService;
