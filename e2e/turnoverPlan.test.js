@@ -125,6 +125,8 @@ test('the history is newest first, and filters by state', async (t) => {
   await text(page, 'No turnovers in this state').waitFor();
 
   await tab(page, 'Issues').click();
+  await page.waitForURL(/\/issues/);
+  await page.reload();
   await page.getByText('Anything reported').waitFor();
   await page.getByRole('heading', { name: 'Casa Azul' }).waitFor();
   await checkScreen(page, 'property-issues');

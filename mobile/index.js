@@ -1,4 +1,3 @@
-import 'intl-pluralrules';
 import { registerRootComponent } from 'expo';
 import App from './App';
 

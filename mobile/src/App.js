@@ -7,7 +7,6 @@ import CrashBoundary from './components/app/CrashBoundary';
 import StartupGate from './components/app/StartupGate';
 import ToastHost from './components/app/ToastHost';
 import { ConfirmHost } from './components/common/confirm';
-import './locales';
 import RootNavigator from './navigation/RootNavigator';
 import crashReportService from './services/crashReportService';
 import webAppService from './services/webAppService';

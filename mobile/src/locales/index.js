@@ -1,6 +1,8 @@
 import { EVIDENCE_TEXTS, LANGUAGES } from '@rental-checklist/core';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
 import { initReactI18next } from 'react-i18next';
 import account from './account.json';
 import checklist from './checklist.json';
@@ -37,7 +39,7 @@ export const AREAS = {
 const textsIn = (language) =>
   Object.fromEntries(Object.entries(AREAS).map(([area, texts]) => [area, texts[language]]));
 
-export const deviceLanguage = () =>
+const deviceLanguage = () =>
   getLocales()
     .map(({ languageCode }) => languageCode)
     .find((code) => LANGUAGES.includes(code)) ?? 'en';
@@ -49,5 +51,12 @@ i18next.use(initReactI18next).init({
   // React shows text as text.
   interpolation: { escapeValue: false },
 });
+
+/** `chosen` is the language from Settings, or null for the device's. */
+export const applyLanguage = (chosen) => {
+  const language = chosen ?? deviceLanguage();
+  if (language !== i18next.language) i18next.changeLanguage(language);
+  globalThis.document?.documentElement.setAttribute('lang', language);
+};
 
 export default i18next;

@@ -1,4 +1,4 @@
-import { createNavigationContainerRef } from '@react-navigation/native';
+import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import Toast from 'react-native-toast-message';
@@ -39,7 +39,8 @@ const Arrival = ({ notification, member, onDone }) => {
     onDone(null);
     if (!readAt) perform('notification.read', { id }).catch(showError);
     if (type === 'issue_assigned') {
-      navigationRef.navigate('IssueEdit', { issueId: targetId });
+      // Pushed, so that a form that is open keeps what was typed in it.
+      navigationRef.dispatch(StackActions.push('IssueEdit', { issueId: targetId }));
     } else if (data.turnover) {
       navigationRef.navigate(turnoverRoute(member, data.turnover), { turnoverId: targetId });
     } else {

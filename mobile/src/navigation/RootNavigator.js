@@ -36,7 +36,11 @@ const RootNavigator = () => {
     <NavigationContainer ref={navigationRef} theme={theme} linking={deepLinks}>
       <NotificationOpener>
         <Stack.Navigator
-          screenOptions={{ headerTitleAlign: 'center', headerBackButtonDisplayMode: 'minimal' }}
+          screenOptions={{
+            headerTitleAlign: 'center',
+            headerBackButtonDisplayMode: 'minimal',
+            headerTitleStyle: { fontSize: 17 },
+          }}
         >
           {/* Another workspace starts from its own first screen. */}
           <Stack.Group navigationKey={account.member?.id ?? account.status}>

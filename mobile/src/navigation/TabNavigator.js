@@ -1,18 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import Icon from '../components/common/Icon';
 import { countUnread } from '../queries/inbox';
 import { useAccount, useLocalQuery } from '../store/hooks';
 import { colors } from '../theme';
 import { routesFor, TAB_ROUTES } from './routes';
+import { tabLook } from './tabLook';
 
 const Tab = createBottomTabNavigator();
-
-const tabIcon =
-  (icon) =>
-  ({ focused, color }) => (
-    <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
-  );
 
 const TabNavigator = () => {
   const { t } = useTranslation();
@@ -23,7 +17,6 @@ const TabNavigator = () => {
     <Tab.Navigator
       screenOptions={{
         headerTitleAlign: 'center',
-        tabBarInactiveTintColor: colors.muted,
         tabBarBadgeStyle: { backgroundColor: colors.danger },
       }}
     >
@@ -34,7 +27,7 @@ const TabNavigator = () => {
           component={component}
           options={{
             title: t(`common.screen.${name}`),
-            tabBarIcon: tabIcon(icon),
+            ...tabLook(icon),
             tabBarBadge: badges[name],
           }}
         />

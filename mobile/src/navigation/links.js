@@ -1,7 +1,10 @@
 import { ACCOUNT_ROUTES, SIGNED_OUT_ROUTES, TAB_ROUTES, WORKSPACE_ROUTES } from './routes';
 import { APP_SCHEME } from '../utils/inviteLink';
 
-const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+const pathsOf = (routes) =>
+  Object.fromEntries(
+    routes.map(({ name, path, screens }) => [name, screens ? { path, screens } : path]),
+  );
 
 export const deepLinks = {
   prefixes: [APP_SCHEME],

@@ -44,7 +44,16 @@ export const TAB_ROUTES = [
 ];
 
 export const WORKSPACE_ROUTES = [
-  { name: 'Property', component: PropertyScreen, path: 'property/:propertyId' },
+  {
+    name: 'Property',
+    component: PropertyScreen,
+    path: 'property/:propertyId',
+    screens: {
+      PropertyChecklist: 'checklist',
+      PropertyTurnovers: 'turnovers',
+      PropertyIssues: 'issues',
+    },
+  },
   { name: 'PropertyEdit', component: PropertyEditScreen, path: 'edit-property', right: 'manage' },
   {
     name: 'DeletedProperties',

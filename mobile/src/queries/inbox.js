@@ -1,5 +1,5 @@
 export const listNotifications = async (db, { memberId, limit }) => ({
-  latest: await db.find('notifications', { where: { memberId }, orderBy: 'createdAt desc', limit }),
+  rows: await db.find('notifications', { where: { memberId }, orderBy: 'createdAt desc', limit }),
   unread: await db.find('notifications', { where: { memberId, readAt: null } }),
 });
 

@@ -1,3 +1,4 @@
+import { applyLanguage } from '../locales';
 import apiService from '../services/apiService';
 import backgroundSyncService from '../services/backgroundSyncService';
 import crashReportService from '../services/crashReportService';
@@ -32,6 +33,14 @@ export const engine = createEngine({
 });
 
 export const { store } = engine;
+
+// Not in a screen, because a background sync words its notifications too.
+let appliedPreferences;
+store.subscribe(() => {
+  const { preferences } = store.getState();
+  if (preferences !== appliedPreferences) applyLanguage(preferences.language);
+  appliedPreferences = preferences;
+});
 
 // At load, because the system may start the task with no screen.
 backgroundSyncService.define(engine.syncInBackground);

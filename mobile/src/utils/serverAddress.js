@@ -1,11 +1,13 @@
 import * as z from 'zod';
+import { normaliseServerUrl } from '../sync/accountActions';
 
-/** A server's origin, from what people type: no scheme, capitals, a trailing slash or a path. */
-export const serverAddress = z
-  .string()
-  .trim()
-  .overwrite((typed) => (typed.includes('://') ? typed : `https://${typed}`))
-  .pipe(z.url({ protocol: /^https?$/, error: 'server_address' }))
-  .transform((address) => new URL(address).origin);
+export const serverAddress = z.string().transform((typed, context) => {
+  try {
+    return normaliseServerUrl(typed);
+  } catch {
+    context.addIssue('server_address');
+    return z.NEVER;
+  }
+});
 
 export const hostOf = (serverUrl) => new URL(serverUrl).host;

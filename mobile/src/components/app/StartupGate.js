@@ -1,8 +1,7 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deviceLanguage } from '../../locales';
+import { startEngine } from '../../store';
 import { signOut, syncNow } from '../../store/actions';
-import { useAccount, usePreferences } from '../../store/hooks';
+import { useAccount } from '../../store/hooks';
 import { useLingering } from '../../utils/useLingering';
 import ActionButton from '../common/ActionButton';
 import Spinner from '../common/Spinner';
@@ -10,22 +9,12 @@ import FullPageNotice from './FullPageNotice';
 
 const SLOW_FIRST_SYNC_MS = 8000;
 
-const useChosenLanguage = () => {
-  const { i18n } = useTranslation();
-  const language = usePreferences().language ?? deviceLanguage();
-  useEffect(() => {
-    if (i18n.language !== language) i18n.changeLanguage(language);
-    globalThis.document?.documentElement.setAttribute('lang', language);
-  }, [i18n, language]);
-};
-
 /** Holds the screens back until the account is known, so that a deep link finds its route. */
 const StartupGate = ({ obstacle, children }) => {
   const { t } = useTranslation();
   const { status, loaded } = useAccount();
   const awaitingFirstSync = status === 'signedIn' && !loaded;
   const slow = useLingering(awaitingFirstSync, SLOW_FIRST_SYNC_MS);
-  useChosenLanguage();
 
   const problem = obstacle ?? (status === 'failed' && 'storage');
   if (problem) {
@@ -34,7 +23,9 @@ const StartupGate = ({ obstacle, children }) => {
         icon="alert-circle-outline"
         title={t(`account.obstacle.${problem}`)}
         message={t(`account.remedy.${problem}`)}
-      />
+      >
+        {!obstacle && <ActionButton title={t('common.retry')} onPress={startEngine} />}
+      </FullPageNotice>
     );
   }
   if (slow) {

@@ -15,7 +15,7 @@ import FormProblem from '../common/FormProblem';
 import Page from '../common/Page';
 import TextField from '../common/TextField';
 import ToggleRow from '../common/ToggleRow';
-import Fact from '../properties/Fact';
+import Fact from '../common/Fact';
 import PhotoSourceButtons from '../run/PhotoSourceButtons';
 import DraftPhoto from './DraftPhoto';
 

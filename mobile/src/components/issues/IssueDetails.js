@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { memberName } from '../../utils/memberName';
 import AppText from '../common/AppText';
 import Page from '../common/Page';
-import Fact from '../properties/Fact';
+import Fact from '../common/Fact';
 import IssueOrigin from './IssueOrigin';
 import IssuePhotos from './IssuePhotos';
 import IssuePills from './IssuePills';

@@ -11,7 +11,7 @@ import ChipRow from '../common/ChipRow';
 import Dropdown from '../common/Dropdown';
 import EmptyState from '../common/EmptyState';
 import Page from '../common/Page';
-import PagedList from '../properties/PagedList';
+import PagedList from '../common/PagedList';
 import { priorityOptions, propertyOptions, statusOptions } from './choices';
 import FieldPair from './FieldPair';
 import IssueRow from './IssueRow';

@@ -9,7 +9,7 @@ import { memberName } from '../../utils/memberName';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import Fact from '../properties/Fact';
+import Fact from '../common/Fact';
 import ZoomablePhoto from '../review/ZoomablePhoto';
 
 /** Where an issue comes from: its property, its turnover and item, and who reported it. */

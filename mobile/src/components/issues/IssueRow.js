@@ -7,7 +7,7 @@ import { memberName } from '../../utils/memberName';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Photo from '../common/Photo';
-import Fact from '../properties/Fact';
+import Fact from '../common/Fact';
 import IssuePills from './IssuePills';
 
 const IssueRow = ({ issue, showProperty }) => {

@@ -8,7 +8,7 @@ import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Photo from '../common/Photo';
 import StatePill from '../common/StatePill';
-import Fact from './Fact';
+import Fact from '../common/Fact';
 
 const PropertyTile = ({ property: { id, name, coverId, lastTurnover, openIssues } }) => {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ import Card from '../common/Card';
 import IconButton from '../common/IconButton';
 import StatePill from '../common/StatePill';
 import Tappable from '../common/Tappable';
-import Fact from './Fact';
+import Fact from '../common/Fact';
 
 const TurnoverRow = ({ turnover }) => {
   const { t } = useTranslation();

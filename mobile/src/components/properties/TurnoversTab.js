@@ -12,8 +12,8 @@ import Dropdown from '../common/Dropdown';
 import EmptyState from '../common/EmptyState';
 import Page from '../common/Page';
 import { describeDeletion, restoreProperty } from './deletion';
-import Fact from './Fact';
-import PagedList from './PagedList';
+import Fact from '../common/Fact';
+import PagedList from '../common/PagedList';
 import StartTurnoverButton from './StartTurnoverButton';
 import TurnoverRow from './TurnoverRow';
 

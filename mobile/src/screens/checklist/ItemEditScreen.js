@@ -1,5 +1,5 @@
 import ItemForm from '../../components/checklist/ItemForm';
-import QueryPage from '../../components/properties/QueryPage';
+import QueryPage from '../../components/common/QueryPage';
 import { itemQuery } from '../../queries/checklist';
 import { useAccount, useLocalQuery } from '../../store/hooks';
 

@@ -1,18 +1,16 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import ActionButton from '../../components/common/ActionButton';
 import AppText from '../../components/common/AppText';
 import EmptyState from '../../components/common/EmptyState';
 import LinkCard from '../../components/common/LinkCard';
 import Page from '../../components/common/Page';
+import PagedList from '../../components/common/PagedList';
 import Pill from '../../components/common/Pill';
-import QueryView from '../../components/common/QueryView';
 import { useOpenNotification } from '../../components/inbox/openNotification';
 import { listNotifications } from '../../queries/inbox';
+import { usePagedQuery } from '../../queries/usePagedQuery';
 import { performAll } from '../../store/actions';
-import { useAccount, useLocalQuery } from '../../store/hooks';
-import { layout } from '../../theme';
+import { useAccount } from '../../store/hooks';
 import { formatDateTime } from '../../utils/dates';
 import { describeNotification } from '../../utils/notificationText';
 
@@ -48,31 +46,24 @@ const readAll = (unread) => performAll(unread.map(({ id }) => ['notification.rea
 const InboxScreen = () => {
   const { t } = useTranslation();
   const { member } = useAccount();
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const query = useLocalQuery(listNotifications, { memberId: member?.id, limit });
+  const query = usePagedQuery(listNotifications, { memberId: member?.id }, PAGE_SIZE);
   const unread = query.data?.unread ?? [];
   const footer = unread.length > 0 && (
     <ActionButton variant="outline" title={t('inbox.readAll')} onPress={() => readAll(unread)} />
   );
   return (
     <Page scroll={false} footer={footer}>
-      <QueryView query={query}>
-        {({ latest }) => (
-          <FlatList
-            data={latest}
-            contentContainerStyle={layout.column}
-            renderItem={({ item }) => <NotificationRow notification={item} />}
-            onEndReached={() => setLimit(latest.length + PAGE_SIZE)}
-            ListEmptyComponent={
-              <EmptyState
-                icon="notifications-outline"
-                title={t('inbox.empty')}
-                message={t('inbox.emptyDetail')}
-              />
-            }
+      <PagedList
+        query={query}
+        renderItem={({ item }) => <NotificationRow notification={item} />}
+        empty={
+          <EmptyState
+            icon="notifications-outline"
+            title={t('inbox.empty')}
+            message={t('inbox.emptyDetail')}
           />
-        )}
-      </QueryView>
+        }
+      />
     </Page>
   );
 };

@@ -35,23 +35,26 @@ const WaitingSummary = ({ waiting }) => {
 const OutboxScreen = () => {
   const { t } = useTranslation();
   const { waiting, notSent } = useOutbox();
-  const canResend = waiting.length > 0 || notSent.some(({ state }) => state === 'failed');
+  const stuck = [...notSent, ...waiting.filter(({ state }) => state === 'failed')];
   return (
     <Page
       scroll={false}
       showSync={false}
       footer={
-        canResend && <ActionButton icon="sync" title={t('outbox.sendNow')} onPress={syncNow} />
+        waiting.length > 0 && (
+          <ActionButton icon="sync" title={t('outbox.sendNow')} onPress={syncNow} />
+        )
       }
     >
       <FlatList
-        data={notSent}
+        tabIndex={0}
+        data={stuck}
         contentContainerStyle={layout.column}
         renderItem={({ item }) => <NotSentCard entry={item} />}
         ListHeaderComponent={
           <View style={layout.stack}>
             {waiting.length > 0 && <WaitingSummary waiting={waiting} />}
-            {notSent.length > 0 && <AppText variant="section">{t('outbox.needsYou')}</AppText>}
+            {stuck.length > 0 && <AppText variant="section">{t('outbox.needsYou')}</AppText>}
           </View>
         }
         ListEmptyComponent={

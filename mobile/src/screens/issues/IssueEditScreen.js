@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import IssueDetails from '../../components/issues/IssueDetails';
 import IssueForm from '../../components/issues/IssueForm';
-import QueryPage from '../../components/properties/QueryPage';
-import { useHeaderTitle } from '../../components/properties/useHeaderTitle';
+import QueryPage from '../../components/common/QueryPage';
+import { useHeaderTitle } from '../../components/common/useHeaderTitle';
 import { issueQuery } from '../../queries/issues';
 import { useAccount, useLocalQuery } from '../../store/hooks';
 

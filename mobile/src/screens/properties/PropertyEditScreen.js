@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import QueryPage from '../../components/properties/QueryPage';
+import QueryPage from '../../components/common/QueryPage';
 import PropertyForm from '../../components/properties/PropertyForm';
-import { useHeaderTitle } from '../../components/properties/useHeaderTitle';
+import { useHeaderTitle } from '../../components/common/useHeaderTitle';
 import { propertyQuery } from '../../queries/properties';
 import { useAccount, useLocalQuery } from '../../store/hooks';
 

@@ -2,25 +2,21 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { isHost } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
 import ChecklistTab from '../../components/checklist/ChecklistTab';
-import Icon from '../../components/common/Icon';
 import IssueList from '../../components/issues/IssueList';
-import QueryPage from '../../components/properties/QueryPage';
+import QueryPage from '../../components/common/QueryPage';
 import TurnoversTab from '../../components/properties/TurnoversTab';
-import { useHeaderButton } from '../../components/properties/useHeaderButton';
-import { useHeaderTitle } from '../../components/properties/useHeaderTitle';
+import { useHeaderButton } from '../../components/common/useHeaderButton';
+import { useHeaderTitle } from '../../components/common/useHeaderTitle';
+import { tabLook } from '../../navigation/tabLook';
 import { propertyQuery } from '../../queries/properties';
 import { useAccount, useLocalQuery } from '../../store/hooks';
-import { colors } from '../../theme';
 
 const Tabs = createBottomTabNavigator();
 
 const tabOptions = (tabBarLabel, icon) => ({
   headerShown: false,
   tabBarLabel,
-  tabBarInactiveTintColor: colors.muted,
-  tabBarIcon: ({ focused, ...props }) => (
-    <Icon name={focused ? icon : `${icon}-outline`} {...props} />
-  ),
+  ...tabLook(icon),
 });
 
 const PropertyScreen = ({ route }) => {

@@ -3,8 +3,8 @@ import ActionButton from '../../components/common/ActionButton';
 import EmptyState from '../../components/common/EmptyState';
 import Page from '../../components/common/Page';
 import PlanForm from '../../components/properties/PlanForm';
-import QueryPage from '../../components/properties/QueryPage';
-import { useHeaderTitle } from '../../components/properties/useHeaderTitle';
+import QueryPage from '../../components/common/QueryPage';
+import { useHeaderTitle } from '../../components/common/useHeaderTitle';
 import { planQuery } from '../../queries/turnovers';
 import { useAccount, useLocalQuery } from '../../store/hooks';
 

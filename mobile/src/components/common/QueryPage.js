@@ -1,5 +1,5 @@
-import Page from '../common/Page';
-import QueryView from '../common/QueryView';
+import Page from './Page';
+import QueryView from './QueryView';
 
 /** `QueryView` for children that draw their own `Page`. Once there is data, they stay mounted. */
 const QueryPage = ({ query, children }) =>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
-import IconButton from '../common/IconButton';
+import IconButton from './IconButton';
 
 /** Puts a button that opens `route` at the end of the header, while `shown`. */
 export const useHeaderButton = ({ icon, label, route, propertyId, shown = true }) => {

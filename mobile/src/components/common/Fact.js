@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../theme';
-import AppText from '../common/AppText';
-import Icon from '../common/Icon';
+import AppText from './AppText';
+import Icon from './Icon';
 
 /** One line of small print on a card, after its icon. */
 const Fact = ({ icon, color, children }) => (

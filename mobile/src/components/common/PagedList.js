@@ -1,6 +1,6 @@
 import { FlatList, useWindowDimensions } from 'react-native';
 import { layout } from '../../theme';
-import QueryView from '../common/QueryView';
+import QueryView from './QueryView';
 
 /** A page that is the list of a `usePagedQuery`. `header` stays while it loads or fails. */
 const PagedList = ({ query, header, empty, ...props }) => {

@@ -1,0 +1,10 @@
+import Icon from '../components/common/Icon';
+import { colors } from '../theme';
+
+/** A tab's options: its icon is filled while the tab is focused. */
+export const tabLook = (icon) => ({
+  tabBarInactiveTintColor: colors.muted,
+  tabBarIcon: ({ focused, ...props }) => (
+    <Icon name={focused ? icon : `${icon}-outline`} {...props} />
+  ),
+});
