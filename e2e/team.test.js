@@ -1,0 +1,140 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, before, test } from 'node:test';
+import {
+  createChecklist,
+  createTeam,
+  invite,
+  PASSWORD,
+  scheduleTurnover,
+} from '../server/test/support/index.js';
+import {
+  button,
+  card,
+  dropdown,
+  field,
+  goBack,
+  onServer,
+  phoneOf,
+  tab,
+  text,
+} from './hostSteps.js';
+import { checkScreen, startWorld } from './support/index.js';
+
+let world;
+before(async () => (world = await startWorld()));
+after(() => world.close());
+
+const agree = (page, name) => button(page.getByRole('dialog'), name).click();
+const roleOf = (id) => (rows) => rows.members.find((member) => member.id === id).role;
+
+const inviteOnScreen = async (page, email) => {
+  await button(page, 'Invite someone').click();
+  await field(page, 'E-mail').fill(email);
+  await button(page, 'Create invite').click();
+};
+
+test('acceptance check 3: an invited cleaner signs up by the link and accepts in one tap', async (t) => {
+  const { owner } = await createTeam(world.server, { roles: [] });
+  const { page: host } = await phoneOf(t, world, owner);
+  const email = `łucja+${randomUUID().slice(0, 8)}@example.com`;
+  await tab(host, 'Team').click();
+  await inviteOnScreen(host, ` ${email.toUpperCase()} `);
+  const link = await host.getByText(/\/invite\?/).textContent();
+  await checkScreen(host, 'member-invited');
+
+  const { page, context } = await world.newPhone();
+  t.after(() => context.close());
+  await page.goto(link);
+  await field(page, 'Your name').fill('Łucja');
+  assert.equal(await field(page, 'E-mail').inputValue(), email);
+  await field(page, 'Password').fill(PASSWORD);
+  await checkScreen(page, 'sign-up');
+  await button(page, 'Create account').click();
+  await text(page, 'You are invited to Seaside Stays').waitFor();
+  await checkScreen(page, 'workspaces-invited');
+  await button(page, 'Accept invite').click();
+  await tab(page, 'Properties').waitFor();
+
+  await goBack(host);
+  await card(host, 'Łucja').getByText('Active').waitFor();
+  await checkScreen(host, 'team');
+  await inviteOnScreen(host, email);
+  await text(host, 'Already a member').waitFor();
+  await checkScreen(host, 'invite');
+});
+
+test('acceptance check 9: a cleaner has no Team, Checklist Builder or unassigned turnover', async (t) => {
+  const team = await createTeam(world.server);
+  const checklist = await createChecklist(team.owner, { references: false });
+  const elsewhere = await createChecklist(team.owner, { name: 'Loft', references: false });
+  await scheduleTurnover(team, checklist);
+  const other = await scheduleTurnover(team, elsewhere, { cleanerId: team.owner.memberId });
+  const { page } = await phoneOf(t, world, team.cleaner);
+
+  for (const path of ['/', '/team', `/checklist/${checklist.propertyId}`]) {
+    await page.goto(path);
+    await card(page, 'Casa Azul').first().waitFor();
+    assert.equal(await tab(page, 'Team').count(), 0);
+    assert.equal(await page.getByText(/Checklist Builder|Invite someone|Loft/).count(), 0);
+  }
+  await page.goto(`/run/${other.id}`);
+  await text(page, 'Not available').waitFor();
+  assert.equal(await page.getByText('Towels folded').count(), 0);
+});
+
+test('a host changes a role, revokes an invite, removes a member and hands over', async (t) => {
+  const { owner, cleaner, cohost } = await createTeam(world.server, {
+    roles: ['cleaner', 'cohost'],
+  });
+  await invite(owner, 'late@example.com', 'inspector');
+  const { page: leaver } = await phoneOf(t, world, cleaner);
+  const { page } = await phoneOf(t, world, owner);
+  await tab(page, 'Team').click();
+
+  await card(page, 'late@example.com').click();
+  await button(page, 'Revoke invite').click();
+  await agree(page, 'Revoke invite');
+
+  await card(page, 'Carla').click();
+  await dropdown(page, 'Role').selectOption('inspector');
+  await onServer(owner, roleOf(cleaner.memberId), 'inspector');
+  await checkScreen(page, 'member');
+  await button(page, 'Remove from team').click();
+  await agree(page, 'Remove from team');
+  await text(page, 'Former member').first().waitFor();
+  await button(leaver, 'Create workspace').waitFor();
+
+  await card(page, 'Hugo').click();
+  await button(page, 'Make owner').click();
+  await agree(page, 'Make owner');
+  await onServer(owner, roleOf(cohost.memberId), 'owner');
+  await onServer(owner, roleOf(owner.memberId), 'cohost');
+});
+
+test('a cleaner types a second host’s code, and a notification leads back to the first', async (t) => {
+  const team = await createTeam(world.server);
+  const checklist = await createChecklist(team.owner, { references: false });
+  const second = await createTeam(world.server, { name: 'City Lofts', roles: [] });
+  const { code } = await invite(second.owner, team.cleaner.email, 'cleaner');
+  const { page } = await phoneOf(t, world, team.cleaner);
+
+  await button(page, 'See workspaces').click();
+  await field(page, 'Invite code').fill('WRONG');
+  await button(page, 'Accept invite').click();
+  await text(page, 'The invite code is wrong.').waitFor();
+  await field(page, 'Invite code').fill(` ${code.toLowerCase()} `);
+  await button(page, 'Accept invite').click();
+  await tab(page, 'Settings').click();
+  await card(page, 'City Lofts').waitFor();
+
+  await scheduleTurnover(team, checklist);
+  await card(page.getByRole('alert'), 'Turnover assigned to you').click();
+  await text(page, 'Towels folded').waitFor();
+  await goBack(page);
+  await tab(page, 'Settings').click();
+  await card(page, 'Seaside Stays').click();
+  await card(page, 'City Lofts').click();
+  await tab(page, 'Settings').click();
+  await card(page, 'City Lofts').waitFor();
+});
