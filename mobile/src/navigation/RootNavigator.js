@@ -40,6 +40,8 @@ const RootNavigator = () => {
             headerTitleAlign: 'center',
             headerBackButtonDisplayMode: 'minimal',
             headerTitleStyle: { fontSize: 17 },
+            // In a browser, a long title would run into the back arrow.
+            headerTitleContainerStyle: { maxWidth: '72%' },
           }}
         >
           {/* Another workspace starts from its own first screen. */}

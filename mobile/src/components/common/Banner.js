@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.photo,
   },
-  text: { gap: 2 },
+  text: { justifyContent: 'center', gap: 2 },
   title: { fontSize: 15, fontWeight: '800' },
   message: { fontSize: 14 },
   action: { alignSelf: 'flex-start', justifyContent: 'center', marginBottom: -space.gap },

@@ -11,16 +11,29 @@ const TextField = ({ control, name, label, hint, icon, secret, multiline, ...pro
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const [revealed, setRevealed] = useState(false);
+  const [focused, setFocused] = useState(false);
+  const blur = () => {
+    setFocused(false);
+    field.onBlur();
+  };
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error}>
-      <View style={[layout.field, styles.box, fieldState.error && styles.invalid]}>
+      <View
+        style={[
+          layout.field,
+          styles.box,
+          focused && styles.focused,
+          fieldState.error && styles.invalid,
+        ]}
+      >
         {icon && <Icon name={icon} style={styles.icon} />}
         <TextInput
           ref={field.ref}
           aria-label={label}
           value={field.value ?? ''}
           onChangeText={field.onChange}
-          onBlur={field.onBlur}
+          onFocus={() => setFocused(true)}
+          onBlur={blur}
           multiline={multiline}
           placeholderTextColor={colors.muted}
           style={[styles.input, multiline && styles.multiline]}
@@ -47,6 +60,7 @@ const TextField = ({ control, name, label, hint, icon, secret, multiline, ...pro
 
 const styles = StyleSheet.create({
   box: { flexDirection: 'row', alignItems: 'center' },
+  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   invalid: { borderColor: colors.danger },
   icon: { marginLeft: space.md },
   input: {
@@ -57,6 +71,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     fontSize: 16,
     color: colors.ink,
+    // The box shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
 });
