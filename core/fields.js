@@ -22,7 +22,12 @@ export const FIELD_PROBLEMS = {
 
 // PostgreSQL refuses NUL and UTF-8 cannot hold half a surrogate pair; neither is ever meant.
 const UNSTORABLE = /(?![\n\t])[\p{Cc}\p{Cs}]/gu;
-const tidyText = (value) => value.replace(UNSTORABLE, '').normalize('NFC').trim();
+// Zero-width and direction marks come along when text is pasted.
+const INVISIBLE = /\p{Cf}/gu;
+const tidyText = (value) => {
+  const text = value.replace(UNSTORABLE, '').normalize('NFC').trim();
+  return text.replace(INVISIBLE, '').trim() ? text : '';
+};
 const tidyLine = (value) => tidyText(value).replace(/\s+/g, ' ');
 
 const sized = (tidy, min, max, problem) =>
@@ -52,6 +57,8 @@ const zoneSpelling = (zone) => {
 };
 
 const emailAddress = z.email({ pattern: z.regexes.unicodeEmail });
+// Zod's pattern takes any domain, and no mail is sent that would expose a stray comma or dot.
+const EMAIL_DOMAIN = /@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]+$/u;
 
 export const fields = {
   id: z.guid('required').toLowerCase(),
@@ -62,12 +69,12 @@ export const fields = {
   naReason: sized(tidyText, LIMITS.naReasonMin, LIMITS.naReasonMax, 'reason_length'),
   email: z
     .string('email_format')
-    .overwrite((value) => tidyLine(value).toLowerCase())
+    .overwrite((value) => tidyLine(value.replace(INVISIBLE, '')).toLowerCase())
     .refine(
       (value) =>
         value.length <= LIMITS.emailMax &&
         emailAddress.safeParse(value).success &&
-        /@.+\..+$/.test(value),
+        EMAIL_DOMAIN.test(value),
       'email_format',
     ),
   newPassword: sized(

@@ -21,11 +21,15 @@ export const readChecklist = async (scope, propertyId) =>
     await scope.where('items', 'propertyId', propertyId),
   );
 
+const ensureSpaceFor = async (scope, itemId, propertyId) => {
+  const items = (await readChecklist(scope, propertyId)).flatMap((room) => room.items);
+  ensure(items.filter(({ id }) => id !== itemId).length < LIMITS.checklistItems, 'checklist_full');
+};
+
 const addItem = async (scope, id, changes) => {
   requireFields(changes, ['roomId', 'title']);
   const { propertyId } = await scope.need('rooms', changes.roomId);
-  const checklist = await readChecklist(scope, propertyId);
-  ensure(checklist.flatMap((room) => room.items).length < LIMITS.checklistItems, 'checklist_full');
+  await ensureSpaceFor(scope, id, propertyId);
   return scope.insert('items', { id, propertyId });
 };
 
@@ -77,6 +81,9 @@ export const checklistOps = {
       if (changes.roomId) {
         const room = await scope.need('rooms', changes.roomId);
         ensure(room.propertyId === item.propertyId, 'not_found');
+        // The item may come from a deleted room, where it did not count.
+        if (item.roomId && item.roomId !== room.id)
+          await ensureSpaceFor(scope, id, room.propertyId);
       }
       if (changes.referencePhotoId) {
         const photo = await scope.find('photos', changes.referencePhotoId);
