@@ -165,22 +165,24 @@ test('a new issue needs a property and a title, and takes five photos', async (t
   const { page } = await phoneOf(t, world, owner, { viewport: { width: 320, height: 640 } });
   await tab(page, 'Issues').click();
   await button(page, 'Report issue').click();
-  for (const number of [1, 2, 3, 4, 5]) {
-    await pickFromGallery(page, await roomPhoto(number));
-    await button(page, `Remove: Photo ${number}`).waitFor();
-  }
-  assert.equal(await button(page, 'Gallery').count(), 0);
+  await page.getByText('Choose the property first.').waitFor();
   await button(page, 'Save').click();
   await eventually(() => page.getByRole('alert').count(), 2);
   await checkScreen(page, 'issue-errors-320');
 
   await dropdown(page, 'Property').selectOption('Harbour Loft');
+  for (const number of [1, 2, 3, 4, 5]) {
+    await pickFromGallery(page, await roomPhoto(number));
+    await button(page, `Remove: Photo ${number}`).waitFor();
+  }
+  assert.equal(await button(page, 'Gallery').count(), 0);
   await field(page, 'Title').fill('Scratched floor');
   await button(page, 'Save').click();
   await onServer(
     owner,
-    ({ issues }) => issues.map(({ propertyId, photoIds }) => [propertyId, photoIds.length]),
-    [[loft.propertyId, 5]],
+    ({ issues }) =>
+      issues.map(({ propertyId, title, photoIds }) => [propertyId, title, photoIds.length]),
+    [[loft.propertyId, 'Scratched floor', 5]],
   );
 });
 
@@ -210,4 +212,19 @@ test('a flag’s issue shows its item and photo, and the cleaner can only read i
   await checkScreen(host, 'issue-edit');
   await button(host, 'Open turnover').click();
   await host.waitForURL(new RegExp(`/review/${turnover.id}`));
+});
+
+test('an issue’s photo survives the app being killed before Save', async (t) => {
+  const { owner } = await createTeam(world.server, { roles: [] });
+  await createChecklist(owner, { references: false });
+  const { page } = await phoneOf(t, world, owner);
+  await tab(page, 'Issues').click();
+  await button(page, 'Report issue').click();
+  await pickFromGallery(page, await roomPhoto(0));
+  await button(page, 'Remove: Photo 1').waitFor();
+  await page.reload();
+
+  const arrived = ({ issues, photos }) =>
+    photos.filter(({ id, uploadedAt }) => uploadedAt && issues[0].photoIds.includes(id)).length;
+  await onServer(owner, arrived, 1);
 });

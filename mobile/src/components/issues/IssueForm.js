@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { can, fields, isActive, LIMITS } from '@rental-checklist/core';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { newId } from '../../store/actions';
@@ -39,6 +39,14 @@ const blankIssue = ({ property, item, propertyChoices }) => ({
   assigneeId: null,
 });
 
+// What has been typed so far, as far as it is valid. Nobody is assigned before Save.
+const provisionalIssue = (typed, fallbackTitle) => ({
+  ...typed,
+  title: fields.name.safeParse(typed.title).data ?? fallbackTitle,
+  note: fields.note.safeParse(typed.note).data ?? '',
+  assigneeId: null,
+});
+
 const IssueForm = (found) => {
   const { issue, property, turnover, item, members, propertyChoices } = found;
   const { t } = useTranslation();
@@ -46,15 +54,22 @@ const IssueForm = (found) => {
   const { member } = useAccount();
   // Changes are measured from what the form first showed, so that others' later edits survive.
   const [original] = useState(() => (issue ? schema.parse(issue) : blankIssue(found)));
+  const [id] = useState(() => issue?.id ?? newId());
+  const lastSaved = useRef(issue ? original : null);
   const [added, setAdded] = useState([]);
   const [preparing, setPreparing] = useState(false);
   const [removedIds, setRemovedIds] = useState([]);
 
+  const store = async (values, newPhotos = []) => {
+    const isNew = !lastSaved.current;
+    const changes = isNew
+      ? { ...values, turnoverId: turnover?.id, turnoverItemId: item?.id }
+      : changedValues(values, lastSaved.current);
+    await saveIssue({ id, isNew, changes, added: newPhotos, removedIds });
+    lastSaved.current = values;
+  };
   const save = async (values) => {
-    const changes = issue
-      ? changedValues(values, original)
-      : { ...values, turnoverId: turnover?.id, turnoverItemId: item?.id };
-    await saveIssue({ id: issue?.id ?? newId(), isNew: !issue, changes, added, removedIds });
+    await store(values);
     if (!issue) showSuccess(t('issues.reported'));
     allowLeaving();
     navigation.goBack();
@@ -66,17 +81,20 @@ const IssueForm = (found) => {
     fieldOfRefusal: { invalid_assignee: 'assigneeId' },
   });
   const { control, formState } = form;
-  const photosChanged = preparing || added.length + removedIds.length > 0;
-  const allowLeaving = useDiscardGuard(formState.isDirty || photosChanged);
+  const allowLeaving = useDiscardGuard(formState.isDirty || preparing || removedIds.length > 0);
+  const propertyId = form.watch('propertyId');
 
-  const hiddenIds = [...removedIds, ...added.map(({ id }) => id)];
-  const stored = (issue?.photoIds ?? []).filter((id) => !hiddenIds.includes(id));
-  const photos = [...stored.map((id) => ({ id })), ...added];
-  const addPhoto = (taken) => setAdded((earlier) => [...earlier, { ...taken, id: newId() }]);
-  const removePhoto = (photo) =>
-    photo.prepared
-      ? setAdded(added.filter((one) => one !== photo))
-      : setRemovedIds([...removedIds, photo.id]);
+  const stored = (issue?.photoIds ?? []).filter((one) => !added.some((photo) => photo.id === one));
+  const photos = [...stored.map((one) => ({ id: one })), ...added].filter(
+    (photo) => !removedIds.includes(photo.id),
+  );
+  // A photo cannot be taken again, so it does not wait for Save. A new issue is made to hold it.
+  const addPhoto = async (taken) => {
+    const photo = { ...taken, id: newId() };
+    await store(lastSaved.current ?? provisionalIssue(form.getValues(), t('issues.new')), [photo]);
+    setAdded((earlier) => [...earlier, photo]);
+  };
+  const removePhoto = (photo) => setRemovedIds([...removedIds, photo.id]);
 
   const assignable = (other) => (can(member, 'review') ? isActive(other) : other.id === member.id);
   const footer = (
@@ -97,7 +115,9 @@ const IssueForm = (found) => {
           options={[
             { value: null, label: t('properties.choose') },
             ...propertyOptions(propertyChoices),
-          ]}
+          ]
+            // A saved issue stays with its property.
+            .filter(({ value }) => added.length === 0 || value === propertyId)}
         />
       )}
       <TextField control={control} name="title" label={t('issues.title')} />
@@ -116,9 +136,12 @@ const IssueForm = (found) => {
           options={statusOptions()}
         />
       </FieldPair>
-      <FieldFrame label={t('issues.photos', { ...LIMITS, taken: photos.length })}>
+      <FieldFrame
+        label={t('issues.photos', { ...LIMITS, taken: photos.length })}
+        hint={t(propertyId ? 'issues.photoSaves' : 'issues.propertyFirst')}
+      >
         <IssuePhotos photos={photos} onRemove={removePhoto} />
-        {photos.length < LIMITS.issuePhotos && (
+        {propertyId && photos.length < LIMITS.issuePhotos && (
           // Photos of a turnover's issue become its evidence, which only the camera may supply.
           <PhotoSourceButtons
             gallery={!issue?.turnoverId && !turnover}
