@@ -5,12 +5,12 @@ import { CompiledQuery, Kysely, Migrator, PostgresDialect, SqliteDialect } from 
 import pg from 'pg';
 import * as tables from './migrations/001-tables.js';
 import * as immutability from './migrations/002-immutability.js';
+import { PostgresClient } from './postgresClient.js';
 
 const MIGRATIONS = { '001-tables': tables, '002-immutability': immutability };
 
 const CACHED_STATEMENTS = 500;
-// Also the longest wait for a free connection under load.
-const CONNECT_TIMEOUT_MS = 20_000;
+const FREE_CONNECTION_WAIT_MS = 20_000;
 
 // Kysely prepares every query anew, which costs more than running most of ours.
 const cacheStatements = (database) => {
@@ -57,7 +57,8 @@ const postgresDialect = (connectionString) => {
   const pool = new pg.Pool({
     connectionString,
     types,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    Client: PostgresClient,
+    connectionTimeoutMillis: FREE_CONNECTION_WAIT_MS,
   });
   // A lost connection fails the query that needs it, and the pool opens another.
   const ignore = () => {};

@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
-import pg from 'pg';
 import { SECOND_MS } from '#core';
 import { listTable } from '../db/dialect.js';
+import { PostgresClient } from '../db/postgresClient.js';
 
 const CHANNEL = 'rental_checklist';
 
@@ -14,7 +14,7 @@ const listenToPostgres = async (connectionString, { onTopic, onGap, log }) => {
   let client;
 
   const connect = async () => {
-    client = new pg.Client({ connectionString, keepAlive: true });
+    client = new PostgresClient({ connectionString, keepAlive: true });
     client.on('error', (err) => log.warn({ err }, 'lost the connection for wake-ups'));
     client.on('notification', ({ payload }) => onTopic(payload));
     const ended = new Promise((resolve) => client.once('end', resolve));

@@ -64,6 +64,13 @@ test('an unreachable database gets one line, without its password', async () => 
   assert.doesNotMatch(result.stderr, /hunter2/);
 });
 
+test('a database that never answers gets one line', async (t) => {
+  const { server, port } = await listenOnAnyPort();
+  t.after(() => server.close());
+  const result = await run(['serve'], { DATABASE_URL: `postgres://a:b@127.0.0.1:${port}/c` });
+  assertOneLine(result, /DATABASE_URL: timeout expired/);
+});
+
 test("data goes to the user's own folder, closed to others", async (t) => {
   const HOME = makeFolder();
   await serve(t, { HOME });
