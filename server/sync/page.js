@@ -29,9 +29,10 @@ export const createPage = (db, size) => {
       const where = condition();
       if (!where) return null;
       const json = removes ? sql`null` : rowAsJson(db, table);
+      // Without the cast, SQLite compiles the query again each time the limit is bound.
       const { rows } = await sql`select "id", "seq", ${json} as "json" from ${sql.table(table)} as r
         where ${where} and r."seq" > ${Math.max(above, after)}
-        order by r."seq" limit ${page.room}`.execute(db);
+        order by r."seq" limit cast(${page.room} as integer)`.execute(db);
       page.room -= rows.length;
       for (const row of rows) {
         if (removes) removed[table].add(row.id);
