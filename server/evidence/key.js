@@ -1,7 +1,8 @@
 import { createPrivateKey, createPublicKey, generateKeyPairSync, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { link, mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { syncFolder } from '../photos/photoStore.js';
 import { keyFingerprint } from './format.js';
 
 export const KEY_FILE = 'evidence-key.pem';
@@ -20,8 +21,7 @@ const createKey = async (file) => {
   } finally {
     await rm(draft, { force: true });
   }
-  const handle = await open(folder);
-  await handle.sync().finally(() => handle.close());
+  await syncFolder(folder);
 };
 
 const parseKey = (pem, file) => {
