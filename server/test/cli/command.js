@@ -30,7 +30,7 @@ export const commandLine = (program = MAIN) => {
     /** Resolves to `{code, stdout, stderr}`. */
     run: (args, settings) => start(args, settings).ended,
 
-    /** Resolves to `{url, stop(signal)}` once it listens. The test's end stops it too. */
+    /** Resolves to `{url, pid, stop(signal)}` once it listens. The test's end stops it too. */
     async serve(t, settings, args = ['serve']) {
       const { child, output, ended } = start(args, settings);
       const stop = (signal = 'SIGTERM') => {
@@ -45,7 +45,7 @@ export const commandLine = (program = MAIN) => {
         });
         ended.then(({ stderr }) => reject(new Error(`It did not start: ${stderr}`)));
       });
-      return { url, stop };
+      return { url, pid: child.pid, stop };
     },
   };
 };
