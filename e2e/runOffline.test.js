@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { isShotName } from '../mobile/src/sync/photos/fileNames.js';
 import { sha256Of } from '../server/test/support/index.js';
 import { stampOf } from '../tests/photos/cases.js';
 import { button, eventually, phoneOf, showsPicture, text } from './hostSteps.js';
@@ -14,31 +15,31 @@ before(async () => {
 });
 after(() => world.close());
 
-/** The SHA-256 of every file in the page's IndexedDB, read without the app's help. */
-const hashesOnDevice = (page) =>
-  page
-    .evaluate(async () => {
-      const result = (request) =>
-        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-      const hashes = [];
-      for (const { name } of await indexedDB.databases()) {
-        const database = await result(indexedDB.open(name));
-        for (const store of database.objectStoreNames) {
-          for (const file of await result(
-            database.transaction(store).objectStore(store).getAll(),
-          )) {
-            const digest = await crypto.subtle.digest(
-              'SHA-256',
-              await new Blob([file]).arrayBuffer(),
-            );
-            hashes.push([...new Uint8Array(digest)]);
-          }
+/** The name and SHA-256 of every file in the page's IndexedDB, read without the app's help. */
+const filesOnDevice = (page) =>
+  page.evaluate(async () => {
+    const result = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const files = [];
+    for (const { name } of await indexedDB.databases()) {
+      const database = await result(indexedDB.open(name));
+      for (const storeName of database.objectStoreNames) {
+        const store = database.transaction(storeName).objectStore(storeName);
+        const [names, contents] = await Promise.all(
+          [store.getAllKeys(), store.getAll()].map(result),
+        );
+        for (const [index, content] of contents.entries()) {
+          const digest = await crypto.subtle.digest(
+            'SHA-256',
+            await new Blob([content]).arrayBuffer(),
+          );
+          files.push({ name: String(names[index]), digest: [...new Uint8Array(digest)] });
         }
-        database.close();
       }
-      return hashes;
-    })
-    .then((digests) => digests.map((digest) => Buffer.from(digest).toString('hex')));
+      database.close();
+    }
+    return files;
+  });
 
 test(`${ITEMS} photos taken offline survive reloads, arrive whole and reach the host`, async (t) => {
   const { owner, cleaner, turnover } = await planTurnover(world.server, { rooms: roomsOf(ITEMS) });
@@ -64,7 +65,14 @@ test(`${ITEMS} photos taken offline survive reloads, arrive whole and reach the 
   await page.getByText(`${ITEMS} photos left to upload`).waitFor();
   await page.getByRole('button', { name: new RegExp(`Offline.*${ITEMS} photos`) }).waitFor();
   await checkScreen(page, 'run-waiting');
-  const taken = await hashesOnDevice(page);
+  // On a busy machine the last shots are still raw, and have no final bytes yet.
+  await eventually(
+    async () => (await filesOnDevice(page)).some(({ name }) => isShotName(name)),
+    false,
+  );
+  const taken = (await filesOnDevice(page)).map(({ digest }) =>
+    Buffer.from(digest).toString('hex'),
+  );
   const offlineUntil = new Date().toISOString();
   assert.deepEqual((await owner.sync()).notifications, []);
 
