@@ -2,12 +2,13 @@ import assert from 'node:assert/strict';
 import { setTimeout as pause } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { roomPhoto as photoOfItem } from './reviewSupport.js';
-import { signIn } from './support/index.js';
+import { button, phoneOf } from './support/index.js';
+
+export { button, phoneOf };
 
 const PATIENCE_MS = 30_000;
 
 // Screens further down the stack stay in the page, hidden.
-export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 export const card = (scope, text) => scope.getByRole('button').filter({ hasText: text });
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 export const dropdown = (page, name) => page.getByRole('combobox', { name, exact: true });
@@ -15,14 +16,6 @@ export const text = (page, words) =>
   page.getByText(words, { exact: true }).filter({ visible: true });
 export const tab = (page, name) => page.getByRole('tab', { name });
 export const goBack = (page) => page.getByRole('link', { name: /back/i }).click();
-
-/** A new phone, signed in as `client`, that closes with the test. */
-export const phoneOf = async (t, world, client, options) => {
-  const phone = await world.newPhone(options);
-  t.after(() => phone.context.close());
-  await signIn(phone.page, client);
-  return phone;
-};
 
 /** Waits until `read` gives `expected`. */
 export const eventually = async (read, expected) => {

@@ -5,7 +5,9 @@ import sharp from 'sharp';
 import { drawRoom } from '../scripts/demo/drawRoom.js';
 import { ROOMS } from '../scripts/demo/roomScenes.js';
 import { createChecklist, createTeam } from '../server/test/support/index.js';
-import { signIn } from './support/index.js';
+import { button, phoneOf } from './support/index.js';
+
+export { button };
 
 let takes = 0;
 
@@ -33,15 +35,11 @@ export const setUpProperty = async (world, options) => {
 
 /** A phone on which `account` is signed in, at `path`. It is closed when the test `t` ends. */
 export const openAs = async (t, world, account, path, options) => {
-  const phone = await world.newPhone(options);
-  t.after(() => phone.context.close());
-  await signIn(phone.page, account);
+  const phone = await phoneOf(t, world, account, options);
   await phone.page.getByRole('tab', { name: /Properties/ }).waitFor();
   if (path) await phone.page.goto(path);
   return phone;
 };
-
-export const button = (within, name) => within.getByRole('button', { name, exact: true });
 
 export const card = (within, name) => within.getByRole('group', { name, exact: true });
 

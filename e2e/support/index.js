@@ -1,2 +1,2 @@
-export { checkScreen, signIn } from './steps.js';
+export { button, checkScreen, phoneOf, signIn } from './steps.js';
 export { startWorld } from './world.js';

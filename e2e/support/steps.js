@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+
 /** Opens the app unless it is open, signs in, and waits until the form has gone. */
 export const signIn = async (page, { email, password }) => {
   if (page.url() === 'about:blank') await page.goto('/');
@@ -10,6 +12,14 @@ export const signIn = async (page, { email, password }) => {
   await passwordField.fill(password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
   await passwordField.waitFor({ state: 'detached' });
+};
+
+/** A new phone, signed in as `client`, that closes with the test. */
+export const phoneOf = async (t, world, client, options) => {
+  const phone = await world.newPhone(options);
+  t.after(() => phone.context.close());
+  await signIn(phone.page, client);
+  return phone;
 };
 
 // What sticks out of the window, other than inside something that scrolls sideways on purpose.
