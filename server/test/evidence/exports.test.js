@@ -119,7 +119,7 @@ test('40 items of real photos fit a card dispute', { skip: !PHOTO_SAMPLES }, asy
 });
 
 test('the longest and least drawable text stays on the page', async () => {
-  const titles = ['W'.repeat(80), '浴室のタオル 🧺 ✅', 'غرفة 12 (النوم) and חדר', '\u200b\u202e'];
+  const titles = ['W'.repeat(80), '浴室のタオル 🧺 ✅', 'غرفة 12 (النوم) and חדר', '\u200b\u202e.'];
   const checklist = await createChecklist(team.owner, {
     name: '‱'.repeat(80),
     rooms: { ['Ж'.repeat(80)]: titles },
