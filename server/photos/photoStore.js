@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { link, mkdir, open, readdir, readFile, rename, rm, stat, unlink } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, unlink } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 const WRITE_BYTES = 512 * 1024;
@@ -44,30 +44,16 @@ export const storagePathFor = ({ workspaceId, id }) => `${workspaceId}/${id}.jpg
 /** Photos on disk. A file appears whole or not at all, and its bytes are never changed. */
 export const openPhotoStore = async (dataDir) => {
   const root = join(dataDir, 'photos');
-  // Inside the photo folder, because a link cannot cross file systems.
+  // Inside the photo folder, because a rename cannot cross file systems.
   const incoming = join(root, '.incoming');
   await mkdir(incoming, { recursive: true, mode: 0o700 });
   await syncFolder(dataDir);
   const pathOf = (storagePath) => join(root, storagePath);
 
-  const linkInto = (file, path) =>
-    link(file.path, path).catch(async (error) => {
-      if (error.code !== 'ENOENT') throw error;
-      await mkdir(dirname(path), { recursive: true });
-      await syncFolder(root);
-      await link(file.path, path);
-    });
-
-  // The caller has checked the upload against the recorded hash, so any other bytes are damage.
-  const mendIfDamaged = async (file, path) => {
-    const stored = createHash('sha256').update(await readFile(path));
-    if (stored.digest('hex') !== file.sha256) await rename(file.path, path);
-  };
-
   const store = {
     pathOf,
 
-    /** Streams an upload to a temporary file: `{path, size, sha256}`. `discard` it afterwards. */
+    /** Streams an upload to a temporary file: `{path, size, sha256}`. `keep` or `discard` it. */
     async receive(stream) {
       const path = join(incoming, randomUUID());
       try {
@@ -78,14 +64,21 @@ export const openPhotoStore = async (dataDir) => {
       }
     },
 
+    /**
+     * Moves a file that has the photo's recorded hash into place, where it can only replace the
+     * same bytes or damaged ones. It outlasts a power cut once its folder is flushed.
+     */
     async keep(file, storagePath) {
       const path = pathOf(storagePath);
-      await linkInto(file, path).catch((error) => {
-        if (error.code !== 'EEXIST') throw error;
-        return mendIfDamaged(file, path);
+      await rename(file.path, path).catch(async (error) => {
+        if (error.code !== 'ENOENT') throw error;
+        await mkdir(dirname(path), { recursive: true });
+        await syncFolder(root);
+        await rename(file.path, path);
       });
-      await syncFolder(dirname(path));
     },
+
+    flush: (workspaceId) => syncFolder(pathOf(workspaceId)),
 
     discard: ({ path }) => unlink(path).catch(() => {}),
 

@@ -1,18 +1,6 @@
 import { sql } from 'kysely';
 import sharp from 'sharp';
-import {
-  createWorkingSet,
-  ensure,
-  invalidField,
-  LIMITS,
-  parseInput,
-  recordPhotoArrival,
-  Refusal,
-  requests,
-} from '#core';
-import { readRows } from '../db/rows.js';
-import { storeChanges } from '../sync/storeChanges.js';
-import { transact } from '../sync/transact.js';
+import { ensure, invalidField, LIMITS, parseInput, Refusal, requests } from '#core';
 import { canSeePhoto } from './access.js';
 import { storagePathFor } from './photoStore.js';
 
@@ -70,36 +58,30 @@ const ensureJpeg = async (path) => {
   ensure(Math.max(width, height) <= LIMITS.photoPixels, 'photo_too_many_pixels');
 };
 
-const recordArrival = (app, { id, workspaceId }, arrival) =>
-  transact(app, [workspaceId], async (trx, wake) => {
-    const rows = createWorkingSet((...query) => readRows(trx, ...query));
-    const now = new Date(app.now()).toISOString();
-    const photo = await recordPhotoArrival(rows, id, { ...arrival, now });
-    await storeChanges(trx, rows.changes(), wake);
-    return photo;
-  });
-
-/** The bytes are on disk before the database says so, and both before the reply. */
-export const answerUpload = async (app, request) => {
+const receivePhoto = async ({ db, photoStore }, request) => {
   const form = { fields: {}, file: null };
   try {
-    await readForm(app.photoStore, request, form);
+    await readForm(photoStore, request, form);
     const { id, capturedAt, resent } = parseInput(requests.upload, form.fields);
-    const photo = await needOwnPhoto(app.db, request.user, id);
+    const photo = await needOwnPhoto(db, request.user, id);
     ensure(photo.sha256 === form.file.sha256 && photo.capturedAt === capturedAt, 'photo_mismatch');
     await ensureJpeg(form.file.path);
-
     const storagePath = storagePathFor(photo);
-    await app.photoStore.keep(form.file, storagePath);
-    const { uploadedAt } = await recordArrival(app, photo, { storagePath, resent }).catch(
-      async (error) => {
-        // A purge took the photo's record while its bytes were on their way.
-        if (error.code === 'photo_unknown') await app.photoStore.erase(storagePath);
-        throw error;
-      },
-    );
-    return { storagePath, uploadedAt };
-  } finally {
-    if (form.file) await app.photoStore.discard(form.file);
+    await photoStore.keep(form.file, storagePath);
+    return { id, workspaceId: photo.workspaceId, storagePath, resent };
+  } catch (error) {
+    if (form.file) await photoStore.discard(form.file);
+    throw error;
   }
+};
+
+/** The bytes are on disk before the database says so, and both before the reply. */
+export const answerUpload = async (app, recordArrival, request) => {
+  const arrival = await receivePhoto(app, request);
+  const { storagePath } = arrival;
+  const photo = await recordArrival(arrival);
+  // A purge took the photo's record while its bytes were on their way.
+  if (!photo) await app.photoStore.erase(storagePath);
+  ensure(photo, 'photo_unknown');
+  return { storagePath, uploadedAt: photo.uploadedAt };
 };
