@@ -16,22 +16,15 @@ const SHAPES = Object.fromEntries(TABLE_NAMES.map((table) => [table, shapeOf(tab
 
 const nameList = (columns) => sql.raw(columns.map(quoteName).join());
 
-/** A column that holds core's row, less its clocks, as JSON: three times faster than via objects. */
-export const rowAsJson = (db, table) => {
+// A row that leaves the database as JSON text comes three times faster than as an object.
+const asJson = (db, table, leftOut) => {
   const { columns, flags, documents } = SHAPES[table];
-  const shown = columns.filter((column) => column !== 'fieldClocks');
+  const shown = columns.filter((column) => column !== leftOut);
   return jsonObject(db, shown, { flags, documents });
 };
 
-/** Turns stored rows into core's, in place. */
-const decodeRows = (table, rows) => {
-  const { flags, documents } = SHAPES[table];
-  for (const row of rows) {
-    for (const column of flags) row[column] = row[column] === 1;
-    for (const column of documents) if (row[column]) row[column] = JSON.parse(row[column]);
-  }
-  return rows;
-};
+/** A column that holds core's row, less its clocks, as JSON. */
+export const rowAsJson = (db, table) => asJson(db, table, 'fieldClocks');
 
 const encodeRow = (table, row) => {
   const { flags, documents } = SHAPES[table];
@@ -42,8 +35,8 @@ const encodeRow = (table, row) => {
 };
 
 export const selectRows = async (db, table, condition) => {
-  const query = sql`select ${nameList(SHAPES[table].columns)} from ${sql.table(table)} where ${condition}`;
-  return decodeRows(table, (await query.execute(db)).rows);
+  const query = sql`select ${asJson(db, table)} as "json" from ${sql.table(table)} where ${condition}`;
+  return (await query.execute(db)).rows.map(({ json }) => JSON.parse(json));
 };
 
 export const readRows = (db, table, field, values) =>
