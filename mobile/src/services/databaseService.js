@@ -1,10 +1,10 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { PHONE_PRAGMAS } from '../sync/database/pragmas';
 
 const databaseService = {
   async open(name) {
     const database = await openDatabaseAsync(`${name}.db`);
-    await database.execAsync(`PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
-      PRAGMA temp_store = MEMORY; PRAGMA cache_size = -16000;`);
+    await database.execAsync(PHONE_PRAGMAS);
     return database;
   },
 

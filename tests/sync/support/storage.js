@@ -2,6 +2,7 @@ import { mkdirSync } from 'node:fs';
 import { readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
+import { PHONE_PRAGMAS } from '../../../mobile/src/sync/database/pragmas.js';
 
 /** A phone's storage: `database(name)` and `folder(name)` outlive the app's launches. */
 const createStorage = (openDatabase, openFolder) => {
@@ -34,8 +35,7 @@ export const diskStorage = (root) =>
     (name) => {
       mkdirSync(root, { recursive: true });
       const database = new Database(join(root, `${name}.db`));
-      database.exec(`PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
-        PRAGMA temp_store = MEMORY; PRAGMA cache_size = -16000`);
+      database.exec(PHONE_PRAGMAS);
       return database;
     },
     (folderName) => {
