@@ -7,6 +7,7 @@ import { findRows } from './database/rows.js';
 import { createEmitter } from './emitter.js';
 import { createOverlay } from './outbox/overlay.js';
 import { trackFolder } from './photos/folder.js';
+import { createUncheckedTurnovers } from './photos/references.js';
 
 /** Names the database and the photo folder of one user on one server. */
 export const storageNameOf = (serverUrl, user) => deriveId(serverUrl, user.id);
@@ -43,6 +44,7 @@ export const openAccount = async (platform, { serverUrl, user, onNotification })
     files: trackFolder(platform.photoFiles.openFolder(name)),
     /** Emits the ids of photos whose file or row has changed. */
     photoChanges: createEmitter(),
+    uncheckedTurnovers: createUncheckedTurnovers(),
     /** Keeps the user's actions in order, though some of them write a file first. */
     inUserOrder,
     oneDecodeAtATime: pLimit(1),

@@ -73,6 +73,7 @@ export const storePage = async (account, page, { ackedIds, clockErrorMs }) => {
     } else {
       await storeRows(sql, page);
     }
+    account.uncheckedTurnovers.addPulled(page.records);
     await writeMeta(sql, nextMeta(meta, page, clockErrorMs));
     const notifications = await firstArrivals(sql, page.records.notifications);
     return meta.historyLoaded ? notifications : [];

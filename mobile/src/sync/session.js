@@ -43,6 +43,7 @@ export const createSession = ({ account, serverUrl, token, store, alerts, onExpi
     api,
     library: createLibrary(account, api),
     ended: false,
+    isUploading: false,
     // An earlier launch may have been killed before it evicted what the user lost.
     mayHaveLostAccess: true,
 

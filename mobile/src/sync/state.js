@@ -9,6 +9,8 @@ export const pullWanted = createAction('sync/pullWanted');
 export const pullStarted = createAction('sync/pullStarted');
 /** Its payload says whether the pull caught up. */
 export const pullEnded = createAction('sync/pullEnded');
+/** No photo is on its way any more. */
+export const uploadsEnded = createAction('sync/uploadsEnded');
 /** Its payload names the tables that changed. */
 export const committed = createAction('sync/committed');
 

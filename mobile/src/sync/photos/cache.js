@@ -2,7 +2,9 @@ import { IN_LIST } from '../database/connection.js';
 import { isDeviceFull } from '../errors.js';
 import { readAssignedReferences } from './references.js';
 
-export const CACHE_BYTES = 300 * 1024 * 1024;
+const CACHE_BYTES = 300 * 1024 * 1024;
+// Trimming well below the limit spares a full cache a trim after every new photo.
+const SHARE_KEPT = 0.9;
 
 const evict = async (account, entries) => {
   if (entries.length === 0) return;
@@ -10,6 +12,8 @@ const evict = async (account, entries) => {
   await account.db.write(async (sql) => {
     const listed = entries.map((entry) => entry.fileName);
     const names = await sql.column(`SELECT fileName FROM cache WHERE fileName ${IN_LIST}`, listed);
+    // A turnover that needs one of them may have come since they were chosen.
+    account.uncheckedTurnovers.addAll();
     // The files go first, since a full disk has no room for the journal.
     await account.files.remove(names);
     await sql.run(`DELETE FROM cache WHERE fileName ${IN_LIST}`, names);
@@ -27,13 +31,13 @@ const readExcess = async (sql, userId, maxBytes) => {
     needed,
   );
   return candidates.filter(({ bytes }) => {
-    const over = total > maxBytes;
+    const over = total > maxBytes * SHARE_KEPT;
     total -= bytes;
     return over;
   });
 };
 
-/** Evicts the oldest files down to `maxBytes`, except the references of open work. */
+/** Past `maxBytes`, evicts the oldest files, except the references of open work. */
 export const trimCache = async (account, maxBytes = CACHE_BYTES) =>
   evict(account, await account.db.read((sql) => readExcess(sql, account.user.id, maxBytes)));
 

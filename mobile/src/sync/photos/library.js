@@ -58,6 +58,17 @@ export const createLibrary = (account, api) => {
     return downloads.get(key);
   };
 
+  const downloadReferences = async (turnoverIds) => {
+    const references = await db.read((sql) =>
+      readAssignedReferences(sql, account.user.id, turnoverIds),
+    );
+    const missing = references.filter(({ held, uploaded }) => uploaded && !held);
+    const outcomes = await Promise.allSettled(missing.map(({ id }) => download(id, 'full')));
+    account.photoChanges.emit(missing.map(({ id }) => id));
+    const failed = outcomes.find(({ status }) => status === 'rejected');
+    if (failed) throw failed.reason;
+  };
+
   return {
     async uriOf(photoId, size) {
       const { full, thumb } = await locate(photoId);
@@ -92,12 +103,12 @@ export const createLibrary = (account, api) => {
 
     /** Downloads the reference photos of assigned turnovers, so that they can be run offline. */
     async prefetchReferences() {
-      const references = await db.read((sql) => readAssignedReferences(sql, account.user.id));
-      const missing = references.filter(({ held, uploaded }) => uploaded && !held);
-      const outcomes = await Promise.allSettled(missing.map(({ id }) => download(id, 'full')));
-      account.photoChanges.emit(missing.map(({ id }) => id));
-      const failed = outcomes.find(({ status }) => status === 'rejected');
-      if (failed) throw failed.reason;
+      const turnoverIds = account.uncheckedTurnovers.take();
+      if (turnoverIds?.length === 0) return;
+      await downloadReferences(turnoverIds).catch((error) => {
+        account.uncheckedTurnovers.addAll();
+        throw error;
+      });
     },
   };
 };

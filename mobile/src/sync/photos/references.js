@@ -21,18 +21,44 @@ const readReferences = (sql, turnoverIds) =>
     turnoverIds,
   );
 
-/** The reference photos of the open turnovers that this user cleans or inspects. */
-export const readAssignedReferences = async (sql, userId) => {
+/** The reference photos of the open turnovers that this user cleans or inspects, or some of them. */
+export const readAssignedReferences = async (sql, userId, amongIds) => {
+  const [among, ...params] = amongIds
+    ? [`turnovers.id ${IN_LIST}`, amongIds]
+    : [`turnovers.data->>'workspaceId' = members.data->>'workspaceId'`];
   const turnoverIds = await sql.column(
     `SELECT turnovers.id FROM members CROSS JOIN turnovers
-     WHERE members.data->>'userId' = ?
-       AND turnovers.data->>'workspaceId' = members.data->>'workspaceId'
+     WHERE ${among} AND members.data->>'userId' = ?
        AND turnovers.data->>'state' ${IN_LIST} AND turnovers.data->>'cancelledAt' IS NULL
        AND members.id IN (turnovers.data->>'cleanerId', turnovers.data->>'inspectorId')`,
+    ...params,
     userId,
     OPEN_STATES,
   );
   return turnoverIds.length > 0 ? readReferences(sql, turnoverIds) : [];
+};
+
+/** The turnovers that may lack a reference photo, so that a sync need look at no others. */
+export const createUncheckedTurnovers = () => {
+  // Null stands for all of them, as at launch.
+  let ids = null;
+  return {
+    addAll() {
+      ids = null;
+    },
+
+    addPulled({ turnovers = [], turnoverItems = [], photos = [] }) {
+      if (photos.some((photo) => photo.itemId)) ids = null;
+      for (const { id } of turnovers) ids?.add(id);
+      for (const { turnoverId } of turnoverItems) ids?.add(turnoverId);
+    },
+
+    take() {
+      const taken = ids && [...ids];
+      ids = new Set();
+      return taken;
+    },
+  };
 };
 
 export const isReadyOffline = async (sql, turnoverId) =>

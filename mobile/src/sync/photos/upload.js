@@ -38,11 +38,20 @@ const setState = (sql, { photoId }, state, lastError = null) =>
     photoId,
   );
 
-export const markUploaded = (account, upload) =>
-  conclude(account, upload, async (sql) => {
-    if (!(await setState(sql, upload, 'uploaded'))) return;
-    const { fileName, photoId, bytes } = upload;
-    await sql.run('INSERT OR REPLACE INTO cache VALUES (?, ?, ?)', fileName, photoId, bytes);
+/** Moves photos that the server now holds into the cache. */
+export const markUploaded = ({ db }, uploads) =>
+  db.write(async (sql) => {
+    const { restores } = await readMeta(sql);
+    const ids = uploads.filter((upload) => upload.restores === restores).map((up) => up.photoId);
+    const delivered = `state = 'waiting' AND photoId ${IN_LIST}`;
+    await sql.run(
+      `INSERT OR REPLACE INTO cache SELECT fileName, photoId, bytes FROM uploads WHERE ${delivered}`,
+      ids,
+    );
+    await sql.run(
+      `UPDATE uploads SET state = 'uploaded', lastError = NULL WHERE ${delivered}`,
+      ids,
+    );
   });
 
 export const reportLost = (account, sql, { photoId, workspaceId, turnoverId }) => {

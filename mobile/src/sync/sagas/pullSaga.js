@@ -10,6 +10,7 @@ import {
   pullWanted,
   syncChanged,
   syncRequested,
+  uploadsEnded,
 } from '../state.js';
 import { pause, reportUnexpected, signal } from './effects.js';
 
@@ -43,9 +44,10 @@ function* storePages(session, first, ackedIds) {
   const { clockErrorMs } = first;
   let { page } = first;
   while (true) {
-    // The next page travels while this one is stored.
+    // The next page travels while this one is stored, so its request gets time to leave.
     const next = page.more ? api.pull(page.cursor) : null;
     next?.catch(() => {});
+    if (next) yield pause(account.platform, 0);
     session.mayHaveLostAccess ||=
       page.restored || page.resetWorkspaces.length > 0 || page.removed.photos?.length > 0;
     yield call(storePage, account, page, { ackedIds, clockErrorMs });
@@ -74,8 +76,10 @@ function* pullOnce(session, nudges, mayWait) {
 
   // A server that is shutting down answers a waiting pull at once.
   const spinning = wait && !hasChanges(first.page) && first.page.cursor === cursor;
-  if (!spinning || first.tookMs >= SECOND_MS) return true;
-  const [nudged] = yield race([take(nudges), pause(account.platform, SECOND_MS)]);
+  // Each of this device's own uploads would answer the next one, too.
+  if (!session.isUploading && !(spinning && first.tookMs < SECOND_MS)) return true;
+  const rest = pause(account.platform, SECOND_MS);
+  const [nudged] = yield race([take(nudges), take(uploadsEnded.type), rest]);
   return !nudged;
 }
 

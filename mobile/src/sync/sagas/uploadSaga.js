@@ -1,4 +1,4 @@
-import { call, put, race, select, take, takeEvery } from 'redux-saga/effects';
+import { all, call, put, race, select, take, takeEvery } from 'redux-saga/effects';
 import { createAction } from '@reduxjs/toolkit';
 import {
   isOnServer,
@@ -8,12 +8,15 @@ import {
   readUploads,
 } from '../photos/upload.js';
 import { backoffMs } from '../retry.js';
-import { connectionChanged, queuesUrged, syncChanged } from '../state.js';
+import { connectionChanged, queuesUrged, syncChanged, uploadsEnded } from '../state.js';
 import { commitTo, keepDraining, pause, reportUnexpected } from './effects.js';
 
 const UPLOADS_AT_ONCE = 4;
+// Receipts share a transaction. One that a kill loses only has its photo sent again.
+const GATHER_RECEIPTS_MS = 250;
 
 const started = createAction('sync/uploadStarted');
+const delivered = createAction('sync/uploadDelivered');
 const slotFreed = createAction('sync/uploadSlotFreed');
 const cameOnline = (action) => syncChanged.match(action) && action.payload.online;
 
@@ -22,7 +25,7 @@ function* tryUpload({ account, api, announceRefusals }, upload) {
   const { photoId: id, capturedAt, resent, fileName } = upload;
   const file = yield call(account.files.formPart, fileName);
   if ((resent || !file) && (yield call(isOnServer, account, upload))) {
-    yield call(markUploaded, account, upload);
+    yield put(delivered(upload));
     return false;
   }
   if (!file) {
@@ -35,7 +38,7 @@ function* tryUpload({ account, api, announceRefusals }, upload) {
       call(api.upload, { id, capturedAt, resent, file }),
       take(connectionChanged.type),
     ]);
-    if (receipt) yield call(markUploaded, account, upload);
+    if (receipt) yield put(delivered(upload));
     return false;
   } catch (error) {
     if (['offline', 'unauthorized', 'device_full'].includes(error.code)) return true;
@@ -54,6 +57,7 @@ export function* uploadSaga(session) {
   const { platform } = session.account;
   const sending = new Set();
   const resting = new Set();
+  const receipts = new Map();
   const failures = new Map();
 
   function* work(upload) {
@@ -81,15 +85,39 @@ export function* uploadSaga(session) {
 
   function* fillSlots() {
     const free = UPLOADS_AT_ONCE - sending.size;
-    if (free === 0 || !(yield select((state) => state.sync.online))) return false;
-    for (const upload of yield call(readUploads, session.account, [...sending, ...resting], free)) {
-      sending.add(upload.photoId);
-      yield put(started(upload));
+    if (free > 0 && (yield select((state) => state.sync.online))) {
+      const busyIds = [...sending, ...resting, ...receipts.keys()];
+      for (const upload of yield call(readUploads, session.account, busyIds, free)) {
+        sending.add(upload.photoId);
+        session.isUploading = true;
+        yield put(started(upload));
+      }
+    }
+    if (session.isUploading && sending.size === 0) {
+      session.isUploading = false;
+      yield put(uploadsEnded());
     }
     return false;
   }
 
+  function* storeReceipts() {
+    if (receipts.size === 0) return false;
+    if (session.isUploading) {
+      yield race([take(uploadsEnded.type), pause(platform, GATHER_RECEIPTS_MS)]);
+    }
+    const uploads = [...receipts.values()];
+    yield call(markUploaded, session.account, uploads);
+    for (const { photoId } of uploads) receipts.delete(photoId);
+    // After a restore they were not believed, and go again.
+    yield put(slotFreed());
+    return true;
+  }
+
   yield takeEvery(started.type, ({ payload }) => work(payload));
+  yield takeEvery(delivered.type, ({ payload }) => receipts.set(payload.photoId, payload));
   const wakeOn = [commitTo(['uploads', 'meta']), slotFreed.type, cameOnline];
-  yield call(keepDraining, platform, wakeOn, fillSlots);
+  yield all([
+    call(keepDraining, platform, wakeOn, fillSlots),
+    call(keepDraining, platform, [delivered.type], storeReceipts),
+  ]);
 }
