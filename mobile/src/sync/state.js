@@ -62,10 +62,23 @@ const preferences = createSlice({
 });
 export const { preferencesChanged } = preferences.actions;
 
+/** The ids of the unsaved photos that a form is showing. */
+const openDrafts = createSlice({
+  name: 'openDrafts',
+  initialState: [],
+  reducers: {
+    draftOpened: (ids, { payload }) => [...ids, payload],
+    draftClosed: (ids, { payload }) => ids.filter((id) => id !== payload),
+  },
+  extraReducers: (builder) => builder.addCase(signedOut, () => []),
+});
+export const { draftOpened, draftClosed } = openDrafts.actions;
+
 export const reducer = {
   account: account.reducer,
   sync: sync.reducer,
   preferences: preferences.reducer,
+  openDrafts: openDrafts.reducer,
 };
 
 export const selectAccount = createSelector(

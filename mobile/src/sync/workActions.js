@@ -5,9 +5,10 @@ import { draftsIn, enqueue } from './outbox/enqueue.js';
 import { pushRequest } from './outbox/push.js';
 import { discardEntry, retryEntry } from './outbox/remedies.js';
 import { insertOps } from './outbox/table.js';
-import { capturePhoto, performWithPhotos } from './photos/capture.js';
+import { capturePhoto } from './photos/capture.js';
+import { discardDraft, isUnsaved, keepDraft, saveDraft } from './photos/drafts.js';
 import { requestSync } from './sagas/sessionSaga.js';
-import { accountChanged, selectAccount, syncRequested } from './state.js';
+import { accountChanged, draftClosed, draftOpened, selectAccount, syncRequested } from './state.js';
 
 export const createWorkActions = ({ platform, store, sessions, runSaga }) => {
   const { needAccount, needSession } = sessions;
@@ -29,6 +30,8 @@ export const createWorkActions = ({ platform, store, sessions, runSaga }) => {
     store.dispatch(accountChanged({ workspaceId }));
     await platform.settings.save({ workspaceId });
   };
+
+  const closeDraft = (photoId) => void store.dispatch(draftClosed(photoId));
 
   const syncNow = async () => Boolean(sessions.current()) && runSaga(requestSync).toPromise();
 
@@ -56,10 +59,33 @@ export const createWorkActions = ({ platform, store, sessions, runSaga }) => {
     newId: platform.newId,
     perform: async (op, payload) => performIn(lastWorkspaceId, [[op, payload]]),
     performAll: async (pairs) => performIn(lastWorkspaceId, pairs),
-    performWithPhotos: async (work) => performWithPhotos(needAccount(), lastWorkspaceId, work),
     capturePhoto: async (shot) => capturePhoto(needAccount(), lastWorkspaceId, shot),
     chooseWorkspace,
     syncNow,
+
+    /** Stores a form's photo, and resolves to its id. It stays out of "Not sent" until closed. */
+    async keepDraft(shot) {
+      const photoId = platform.newId();
+      store.dispatch(draftOpened(photoId));
+      try {
+        await keepDraft(needAccount(), { ...shot, photoId, workspaceId: lastWorkspaceId });
+      } catch (error) {
+        closeDraft(photoId);
+        throw error;
+      }
+      return photoId;
+    },
+
+    /** Takes a draft out of "Not sent" for a form. Resolves to false if it is a draft no more. */
+    async reopenDraft(photoId) {
+      const unsaved = await isUnsaved(needAccount(), photoId);
+      if (unsaved) store.dispatch(draftOpened(photoId));
+      return unsaved;
+    },
+
+    saveDraft: async (photoId, work) => saveDraft(needAccount(), photoId, work),
+    discardDraft: async (photoId) => discardDraft(needAccount(), photoId),
+    closeDraft,
 
     async createWorkspace(name) {
       const session = needSession();

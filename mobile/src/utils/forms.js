@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { confirm } from '../components/common/confirm';
-import { codeToShow } from './errorText';
+import { codeToShow, showError } from './errorText';
 
 /**
  * A form checked by a zod schema made of core's `fields`. `submit` passes the clean values to
@@ -33,15 +33,24 @@ export const useCheckedForm = ({ schema, defaultValues, onSubmit, fieldOfRefusal
 export const changedValues = (values, original) =>
   Object.fromEntries(Object.entries(values).filter(([name, value]) => value !== original[name]));
 
-export const confirmDiscard = () =>
-  confirm({ title: t('common.discardTitle'), confirmLabel: t('common.discard'), danger: true });
+export const confirmDiscard = (message) =>
+  confirm({
+    title: t('common.discardTitle'),
+    message,
+    confirmLabel: t('common.discard'),
+    danger: true,
+  });
 
 /** Asks before the screen is left with unsaved input. Call the result once the input is saved. */
-export const useDiscardGuard = (unsaved) => {
+export const useDiscardGuard = (unsaved, { message, onDiscard } = {}) => {
   const navigation = useNavigation();
   const saved = useRef(false);
   usePreventRemove(unsaved, async ({ data }) => {
-    if (saved.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!saved.current) {
+      if (!(await confirmDiscard(message))) return;
+      await onDiscard?.().catch(showError);
+    }
+    navigation.dispatch(data.action);
   });
   return () => {
     saved.current = true;

@@ -43,7 +43,7 @@ const isTrueReason = (stage, all, { memberId }, { lastError, payload }) => {
 };
 
 const noPhotoIsLost = async (stage, all) => {
-  for (const [id, { phone, bytes }] of stage.saved) {
+  for (const [id, { phone, bytes, unsavedForm }] of stage.saved) {
     const photo = all.photos.find((row) => row.id === id);
     if (photo?.uploadedAt) {
       const stored = await readFile(stage.app.photoStore.pathOf(photo.storagePath));
@@ -52,8 +52,10 @@ const noPhotoIsLost = async (stage, all) => {
     }
     const entry = (await phone.outbox()).notSent.find((each) => each.id === id);
     assert.ok(entry, `photo ${id} is neither on the server nor in "Not sent"`);
+    const explained =
+      entry.state === 'unsaved' ? unsavedForm : isTrueReason(stage, all, phone.person, entry);
     assert.ok(
-      !photo && isTrueReason(stage, all, phone.person, entry),
+      !photo && explained,
       `photo ${id} is in "Not sent" for an untrue reason: ${entry.lastError}\n${JSON.stringify(entry)}`,
     );
     assert.deepEqual(

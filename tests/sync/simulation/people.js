@@ -1,4 +1,5 @@
 import { canReview, canRun, isHost, isOpenWork, itemsBlockingFinish } from '#core';
+import { shootInForm } from '../formShot.js';
 
 // Each act looks at what the phone shows, as its user would, and goes through the app's actions.
 
@@ -11,11 +12,26 @@ const shoot = async ({ stage, phone }, item, round) => {
   stage.saved.set(await phone.shoot(item.id, bytes, round), { phone, bytes });
 };
 
-const withPhoto = async ({ stage, phone }, target, { before, link }) => {
-  const [id, bytes] = [stage.newId(), stage.newJpeg()];
-  const photo = { id, prepared: phone.compress(bytes), capturedAt: timeOn(phone), target };
-  await phone.actions.performWithPhotos({ before, photos: [photo], after: [link(id)] });
-  stage.saved.set(id, { phone, bytes });
+// `form` is `{place, target, before, link}`. Whatever happens, it closes in the end.
+const saveForm = async ({ stage, phone }, id, { target, before, link }) => {
+  const { saveDraft, closeDraft } = phone.actions;
+  await saveDraft(id, { before, target, after: [link(id)] }).finally(() => closeDraft(id));
+  const noted = stage.saved.get(id);
+  if (noted) noted.unsavedForm = null;
+};
+
+const withPhoto = async (actor, form) => {
+  const { stage, phone } = actor;
+  const bytes = stage.newJpeg();
+  const id = await shootInForm(phone, form.place, bytes);
+  stage.saved.set(id, { phone, bytes, unsavedForm: form });
+  if (stage.random.oneIn(6)) phone.actions.closeDraft(id);
+  else await saveForm(actor, id, form);
+};
+
+const continueForm = async (actor, id) => {
+  const form = actor.stage.saved.get(id)?.unsavedForm;
+  if (form && (await actor.phone.actions.reopenDraft(id))) await saveForm(actor, id, form);
 };
 
 const clean = async (actor, { id, state, round }) => {
@@ -82,24 +98,27 @@ export const ANYONE = {
     const id = existing?.id ?? stage.newId();
     const assigneeId = isHost(member) ? (await cleanerFor(actor))?.id : undefined;
     const place = !existing && { propertyId: stage.propertyId, turnoverId: turnover.id };
-    await withPhoto(
-      actor,
-      { issueId: id },
-      {
-        before: [['issue.save', { id, ...place, title: `Leak ${pick}`, assigneeId }]],
-        link: (photoId) => ['issue.save', { id, photoIds: [photoId] }],
-      },
-    );
+    await withPhoto(actor, {
+      place: existing ? { issueId: id } : { turnoverId: turnover.id },
+      target: { issueId: id },
+      before: [['issue.save', { id, ...place, title: `Leak ${pick}`, assigneeId }]],
+      link: (photoId) => ['issue.save', { id, photoIds: [photoId] }],
+    });
   },
 
-  async tendOutbox({ stage, phone, pick }) {
+  async tendOutbox(actor) {
+    const { stage, phone, pick } = actor;
     const entry = choose((await phone.outbox()).notSent, pick);
     const unread = choose(await phone.find('notifications', { readAt: null }), pick);
     if (unread) await phone.actions.perform('notification.read', { id: unread.id });
     if (!entry) return;
-    if (pick % 4 > 0) return phone.actions.retryEntry(entry.id);
-    stage.saved.delete(entry.id);
-    await phone.actions.discardEntry(entry.id);
+    if (pick % 4 === 0) {
+      stage.saved.delete(entry.id);
+      return phone.actions.discardEntry(entry.id);
+    }
+    await (entry.state === 'unsaved'
+      ? continueForm(actor, entry.id)
+      : phone.actions.retryEntry(entry.id));
   },
 };
 
@@ -110,14 +129,12 @@ export const HOSTS = {
     const { stage, phone, pick } = actor;
     const existing = pick % 4 > 0 && choose(await phone.find('items'), pick >> 2);
     const id = existing?.id ?? stage.newId();
-    await withPhoto(
-      actor,
-      { itemId: id },
-      {
-        before: [['item.save', { id, roomId: stage.roomId, title: `Item ${pick}` }]],
-        link: (referencePhotoId) => ['item.save', { id, referencePhotoId }],
-      },
-    );
+    await withPhoto(actor, {
+      place: { roomId: stage.roomId },
+      target: { itemId: id },
+      before: [['item.save', { id, roomId: stage.roomId, title: `Item ${pick}` }]],
+      link: (referencePhotoId) => ['item.save', { id, referencePhotoId }],
+    });
   },
 
   editProperty: ({ stage, phone, pick }) =>

@@ -5,8 +5,8 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import * as z from 'zod';
-import { newId, performWithPhotos } from '../../store/actions';
-import { showSuccess } from '../../utils/errorText';
+import { newId, performAll, saveDraft } from '../../store/actions';
+import { showError, showSuccess } from '../../utils/errorText';
 import { changedValues, useCheckedForm, useDiscardGuard } from '../../utils/forms';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
@@ -17,7 +17,8 @@ import TextField from '../common/TextField';
 import ToggleRow from '../common/ToggleRow';
 import Fact from '../common/Fact';
 import PhotoSourceButtons from '../run/PhotoSourceButtons';
-import DraftPhoto from './DraftPhoto';
+import FormPhoto from './FormPhoto';
+import { useReferencePhoto } from './useReferencePhoto';
 
 const schema = z.object({
   title: fields.name,
@@ -27,14 +28,14 @@ const schema = z.object({
 
 const BLANK = { title: '', instruction: null, photoRequired: true };
 
-// The item has to exist before its photo, and the photo before the link to it.
-const saveItem = (id, changes, photo, linkedPhotoId) => {
-  const referencePhotoId = photo?.id ?? null;
-  return performWithPhotos({
-    before: [['item.save', { id, ...changes }]],
-    photos: photo?.prepared ? [{ ...photo, target: { itemId: id } }] : [],
-    after: referencePhotoId === linkedPhotoId ? [] : [['item.save', { id, referencePhotoId }]],
-  });
+const saveItem = (id, changes, { photoId, draftId, linkedPhotoId }) => {
+  const fieldsOp = ['item.save', { id, ...changes }];
+  const linkOps =
+    photoId === linkedPhotoId ? [] : [['item.save', { id, referencePhotoId: photoId }]];
+  // The item has to exist before its photo, and the photo before the link to it.
+  return draftId
+    ? saveDraft(draftId, { before: [fieldsOp], target: { itemId: id }, after: linkOps })
+    : performAll([fieldsOp, ...linkOps]);
 };
 
 /** Edits `item`, or adds items to the end of `room`, which is at `sortOrder`. */
@@ -42,9 +43,8 @@ const ItemForm = ({ room, item, sortOrder }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [original] = useState(() => (item ? schema.parse(item) : BLANK));
-  const [linkedPhotoId] = useState(item?.referencePhotoId ?? null);
-  const [photo, setPhoto] = useState(linkedPhotoId && { id: linkedPhotoId });
-  const [preparing, setPreparing] = useState(false);
+  const photo = useReferencePhoto(item);
+  const [storing, setStoring] = useState(false);
   const addingAnother = useRef(false);
   // A quick typist adds the next item before the room has been read again.
   const lastPlace = useRef(-1);
@@ -54,10 +54,10 @@ const ItemForm = ({ room, item, sortOrder }) => {
     const changes = item
       ? changedValues(values, original)
       : { ...values, roomId: room.id, sortOrder: lastPlace.current };
-    await saveItem(item?.id ?? newId(), changes, photo, linkedPhotoId);
+    await saveItem(item?.id ?? newId(), changes, photo);
     if (addingAnother.current) {
       showSuccess(t('checklist.added', { name: values.title }));
-      setPhoto(null);
+      photo.reset();
       form.reset(BLANK, { keepFieldsRef: true });
       form.setFocus('title');
     } else {
@@ -66,8 +66,11 @@ const ItemForm = ({ room, item, sortOrder }) => {
     }
   };
   const form = useCheckedForm({ schema, defaultValues: original, onSubmit: save });
-  const photoChanged = (photo?.id ?? null) !== linkedPhotoId;
-  const allowLeaving = useDiscardGuard(form.formState.isDirty || photoChanged || preparing);
+  const photoChanged = photo.photoId !== photo.linkedPhotoId;
+  const allowLeaving = useDiscardGuard(form.formState.isDirty || photoChanged || storing, {
+    message: photo.draftId ? t('checklist.photoGoesToo') : undefined,
+    onDiscard: photo.remove,
+  });
   const submit = (another) => () => {
     addingAnother.current = another;
     return form.submit();
@@ -81,11 +84,11 @@ const ItemForm = ({ room, item, sortOrder }) => {
           small
           variant="outline"
           title={t('checklist.saveAndAdd')}
-          disabled={preparing}
+          disabled={storing}
           onPress={submit(true)}
         />
       )}
-      <ActionButton title={t('common.save')} disabled={preparing} onPress={submit(false)} />
+      <ActionButton title={t('common.save')} disabled={storing} onPress={submit(false)} />
     </>
   );
   return (
@@ -97,7 +100,7 @@ const ItemForm = ({ room, item, sortOrder }) => {
         label={t('checklist.title')}
         autoFocus={!item}
         blurOnSubmit={false}
-        onSubmitEditing={preparing ? undefined : submit(!item)}
+        onSubmitEditing={storing ? undefined : submit(!item)}
       />
       <TextField
         control={form.control}
@@ -118,18 +121,22 @@ const ItemForm = ({ room, item, sortOrder }) => {
           />
         )}
       />
-      <FieldFrame label={t('checklist.reference')} hint={!photo && t('checklist.referenceHint')}>
-        {photo && (
-          <DraftPhoto
-            photo={photo}
+      <FieldFrame
+        label={t('checklist.reference')}
+        hint={!photo.photoId && t('checklist.referenceHint')}
+      >
+        {photo.photoId && (
+          <FormPhoto
+            photoId={photo.photoId}
             label={t('checklist.reference')}
-            onRemove={() => setPhoto(null)}
+            onRemove={() => photo.remove().catch(showError)}
             style={styles.photo}
           />
         )}
         <PhotoSourceButtons
-          onPreparing={setPreparing}
-          onPhoto={(taken) => setPhoto({ ...taken, id: newId() })}
+          place={{ roomId: room.id, ...(item && { itemId: item.id }) }}
+          onBusy={setStoring}
+          onDraft={photo.replace}
         />
       </FieldFrame>
       {item && <Fact icon="information-circle-outline">{t('checklist.futureOnly')}</Fact>}

@@ -1,10 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+import { can } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { outboxSubject } from '../../queries/inbox';
 import shareService from '../../services/shareService';
 import textShareService from '../../services/textShareService';
 import { discardEntry, retryEntry } from '../../store/actions';
-import { useLocalQuery } from '../../store/hooks';
+import { useAccount, useLocalQuery } from '../../store/hooks';
 import { layout } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import { describeErrorCode } from '../../utils/errorText';
@@ -21,6 +23,30 @@ const typedTextOf = (payload) =>
     .filter(Boolean)
     .join('\n');
 
+/** Opens the form that an unsaved photo was taken in, if the member can do that from here. */
+const ContinueButton = ({ entry: { workspaceId, photoId, payload } }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { member } = useAccount();
+  const { place } = payload;
+  const forItem = Boolean(place.roomId);
+  if (member?.workspaceId !== workspaceId || (forItem && !can(member, 'manage'))) return null;
+  return (
+    <ActionButton
+      small
+      title={t('outbox.continue')}
+      onPress={() =>
+        navigation.replace(forItem ? 'ItemEdit' : 'IssueEdit', { ...place, draftId: photoId })
+      }
+    />
+  );
+};
+
+const describePhoto = ({ place }, t) => {
+  if (!place) return t('outbox.what.photo');
+  return place.roomId ? t('checklist.reference') : t('outbox.what.issuePhoto');
+};
+
 /** One piece of work that the server does not have: what it is, why, and what can be done. */
 const NotSentCard = ({ entry }) => {
   const { t } = useTranslation();
@@ -30,10 +56,10 @@ const NotSentCard = ({ entry }) => {
   const typed = typedTextOf(payload);
   const { data: subject } = useLocalQuery(outboxSubject, {
     turnoverId,
-    turnoverItemId: payload?.turnoverItemId ?? payload?.id,
+    turnoverItemId: (payload?.place ?? payload)?.turnoverItemId ?? payload?.id,
   });
   const what = isPhoto
-    ? t('outbox.what.photo')
+    ? describePhoto(payload, t)
     : t([`outbox.step.${op.replace('.', '_')}`, `outbox.what.${op.split('.')[0]}`]);
 
   const share = () =>
@@ -62,16 +88,20 @@ const NotSentCard = ({ entry }) => {
       </View>
       {Boolean(typed) && <AppText selectable>{typed}</AppText>}
       <AppText variant="error">
-        {describeErrorCode(state === 'file_gone' ? state : lastError)}
+        {describeErrorCode(['file_gone', 'unsaved'].includes(state) ? state : lastError)}
       </AppText>
       <AppText variant="meta">{t(`outbox.advice.${state}`)}</AppText>
       <View style={layout.wrap}>
-        <ActionButton
-          small
-          variant="outline"
-          title={t('common.retry')}
-          onPress={() => retryEntry(id)}
-        />
+        {state === 'unsaved' ? (
+          <ContinueButton entry={entry} />
+        ) : (
+          <ActionButton
+            small
+            variant="outline"
+            title={t('common.retry')}
+            onPress={() => retryEntry(id)}
+          />
+        )}
         {(hasFile || Boolean(typed)) && (
           <ActionButton small variant="outline" title={t('common.share')} onPress={share} />
         )}

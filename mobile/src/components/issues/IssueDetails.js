@@ -17,7 +17,7 @@ const IssueDetails = (found) => {
       <AppText variant="title">{issue.title}</AppText>
       <IssuePills issue={issue} />
       {Boolean(issue.note) && <AppText>{issue.note}</AppText>}
-      <IssuePhotos photos={issue.photoIds.map((id) => ({ id }))} />
+      <IssuePhotos photoIds={issue.photoIds} />
       {issue.assigneeId && (
         <Fact icon="person-outline">{t('issues.assignedTo', { name: memberName(assignee) })}</Fact>
       )}

@@ -3,7 +3,7 @@ import { can, fields, isActive, LIMITS } from '@rental-checklist/core';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { newId } from '../../store/actions';
+import { closeDraft, newId } from '../../store/actions';
 import { useAccount } from '../../store/hooks';
 import { showSuccess } from '../../utils/errorText';
 import { changedValues, useCheckedForm, useDiscardGuard } from '../../utils/forms';
@@ -15,6 +15,7 @@ import Page from '../common/Page';
 import TextField from '../common/TextField';
 import { memberOptions } from '../properties/memberOptions';
 import PhotoSourceButtons from '../run/PhotoSourceButtons';
+import { useReopenedDraft } from '../run/useReopenedDraft';
 import { priorityOptions, propertyOptions, statusOptions } from './choices';
 import FieldPair from './FieldPair';
 import IssueOrigin from './IssueOrigin';
@@ -47,6 +48,12 @@ const provisionalIssue = (typed, fallbackTitle) => ({
   assigneeId: null,
 });
 
+// The narrowest of its ids is enough to open the same form again.
+const placeOfNewIssue = ({ item, turnover }, propertyId) => {
+  if (item) return { turnoverItemId: item.id };
+  return turnover ? { turnoverId: turnover.id } : { propertyId };
+};
+
 const IssueForm = (found) => {
   const { issue, property, turnover, item, members, propertyChoices } = found;
   const { t } = useTranslation();
@@ -56,16 +63,16 @@ const IssueForm = (found) => {
   const [original] = useState(() => (issue ? schema.parse(issue) : blankIssue(found)));
   const [id] = useState(() => issue?.id ?? newId());
   const lastSaved = useRef(issue ? original : null);
-  const [added, setAdded] = useState([]);
-  const [preparing, setPreparing] = useState(false);
+  const [addedIds, setAddedIds] = useState([]);
+  const [storing, setStoring] = useState(false);
   const [removedIds, setRemovedIds] = useState([]);
 
-  const store = async (values, newPhotos = []) => {
+  const store = async (values, draftId) => {
     const isNew = !lastSaved.current;
     const changes = isNew
       ? { ...values, turnoverId: turnover?.id, turnoverItemId: item?.id }
       : changedValues(values, lastSaved.current);
-    await saveIssue({ id, isNew, changes, added: newPhotos, removedIds });
+    await saveIssue({ id, isNew, changes, draftId, removedIds });
     lastSaved.current = values;
   };
   const save = async (values) => {
@@ -81,26 +88,27 @@ const IssueForm = (found) => {
     fieldOfRefusal: { invalid_assignee: 'assigneeId' },
   });
   const { control, formState } = form;
-  const allowLeaving = useDiscardGuard(formState.isDirty || preparing || removedIds.length > 0);
+  const allowLeaving = useDiscardGuard(formState.isDirty || storing || removedIds.length > 0);
   const propertyId = form.watch('propertyId');
 
-  const stored = (issue?.photoIds ?? []).filter((one) => !added.some((photo) => photo.id === one));
-  const photos = [...stored.map((one) => ({ id: one })), ...added].filter(
-    (photo) => !removedIds.includes(photo.id),
+  const photoIds = [...new Set([...(issue?.photoIds ?? []), ...addedIds])].filter(
+    (photoId) => !removedIds.includes(photoId),
   );
   // A photo cannot be taken again, so it does not wait for Save. A new issue is made to hold it.
-  const addPhoto = async (taken) => {
-    const photo = { ...taken, id: newId() };
-    await store(lastSaved.current ?? provisionalIssue(form.getValues(), t('issues.new')), [photo]);
-    setAdded((earlier) => [...earlier, photo]);
+  const addPhoto = async (draftId) => {
+    const values = lastSaved.current ?? provisionalIssue(form.getValues(), t('issues.new'));
+    // If this fails, the photo waits in "Not sent".
+    await store(values, draftId).finally(() => closeDraft(draftId));
+    setAddedIds((earlier) => [...earlier, draftId]);
   };
-  const removePhoto = (photo) => setRemovedIds([...removedIds, photo.id]);
+  const removePhoto = (photoId) => setRemovedIds([...removedIds, photoId]);
+  useReopenedDraft(addPhoto);
 
   const assignable = (other) => (can(member, 'review') ? isActive(other) : other.id === member.id);
   const footer = (
     <>
       <FormProblem form={form} />
-      <ActionButton title={t('common.save')} disabled={preparing} onPress={form.submit} />
+      <ActionButton title={t('common.save')} disabled={storing} onPress={form.submit} />
     </>
   );
   return (
@@ -117,7 +125,7 @@ const IssueForm = (found) => {
             ...propertyOptions(propertyChoices),
           ]
             // A saved issue stays with its property.
-            .filter(({ value }) => added.length === 0 || value === propertyId)}
+            .filter(({ value }) => addedIds.length === 0 || value === propertyId)}
         />
       )}
       <TextField control={control} name="title" label={t('issues.title')} />
@@ -137,16 +145,17 @@ const IssueForm = (found) => {
         />
       </FieldPair>
       <FieldFrame
-        label={t('issues.photos', { ...LIMITS, taken: photos.length })}
+        label={t('issues.photos', { ...LIMITS, taken: photoIds.length })}
         hint={t(propertyId ? 'issues.photoSaves' : 'issues.propertyFirst')}
       >
-        <IssuePhotos photos={photos} onRemove={removePhoto} />
-        {propertyId && photos.length < LIMITS.issuePhotos && (
+        <IssuePhotos photoIds={photoIds} onRemove={removePhoto} />
+        {propertyId && photoIds.length < LIMITS.issuePhotos && (
           // Photos of a turnover's issue become its evidence, which only the camera may supply.
           <PhotoSourceButtons
             gallery={!issue?.turnoverId && !turnover}
-            onPreparing={setPreparing}
-            onPhoto={addPhoto}
+            place={lastSaved.current ? { issueId: id } : placeOfNewIssue(found, propertyId)}
+            onBusy={setStoring}
+            onDraft={addPhoto}
           />
         )}
       </FieldFrame>

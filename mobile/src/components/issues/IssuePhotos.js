@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../theme';
-import DraftPhoto from '../checklist/DraftPhoto';
+import FormPhoto from '../checklist/FormPhoto';
 
 /** Without `onRemove` the photos can only be looked at. */
-const IssuePhotos = ({ photos, onRemove }) => {
+const IssuePhotos = ({ photoIds, onRemove }) => {
   const { t } = useTranslation();
-  if (photos.length === 0) return null;
+  if (photoIds.length === 0) return null;
   return (
     <View style={layout.wrap}>
-      {photos.map((photo, index) => (
-        <DraftPhoto
-          key={photo.id}
-          photo={photo}
+      {photoIds.map((photoId, index) => (
+        <FormPhoto
+          key={photoId}
+          photoId={photoId}
           label={t('issues.photoNumber', { number: index + 1 })}
-          onRemove={onRemove && (() => onRemove(photo))}
+          onRemove={onRemove && (() => onRemove(photoId))}
           style={styles.photo}
         />
       ))}

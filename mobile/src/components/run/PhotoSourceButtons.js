@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import imageService from '../../services/imageService';
+import shutterService from '../../services/shutterService';
+import { keepDraft } from '../../store/actions';
 import { layout } from '../../theme';
 import { codeToShow, describeErrorCode } from '../../utils/errorText';
 import ActionButton from '../common/ActionButton';
@@ -33,36 +35,43 @@ const pickFromGallery = async () => {
   const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] }).catch((cause) => {
     throw Object.assign(new Error('The picker failed.', { cause }), { code: 'photo_unreadable' });
   });
-  return assets && { uri: assets[0].uri, capturedAt: new Date().toISOString() };
+  if (!assets) return null;
+  const capturedAt = new Date().toISOString();
+  const [{ uri }] = assets;
+  // A trial run, so that a file in the wrong format is refused now and not after Save.
+  return { capturedAt, uri: imageService.prepare(uri, capturedAt).then(() => uri) };
 };
 
 /**
- * Gets one reference or issue photo, and calls `onPhoto({prepared, capturedAt, previewUri})`.
- * `onPreparing(busy)` lets the form hold Save while the photo is being compressed.
+ * Gets one reference or issue photo, stores it as a draft of the form at `place`, and calls
+ * `onDraft(photoId)`. `onBusy(busy)` lets the form hold Save for that moment.
  */
-const PhotoSourceButtons = ({ onPhoto, onPreparing, gallery = true }) => {
+const PhotoSourceButtons = ({ place, onDraft, onBusy, gallery = true }) => {
   const { t } = useTranslation();
   const [problem, setProblem] = useState(null);
-  const [answerCamera, setAnswerCamera] = useState(null);
+  const [cameraOpen, setCameraOpen] = useState(false);
 
-  const openCamera = () =>
-    new Promise((resolve) => setAnswerCamera(() => resolve)).finally(() => setAnswerCamera(null));
-
-  const takeFrom = (source) => async () => {
+  const takeFrom = async (source) => {
     setProblem(null);
     try {
       const picture = await source();
       if (!picture) return;
-      onPreparing(true);
-      const { capturedAt } = picture;
-      const previewUri = await picture.uri;
-      const prepared = await imageService.prepare(previewUri, capturedAt);
-      await onPhoto({ prepared, capturedAt, previewUri });
+      onBusy(true);
+      const uri = await picture.uri;
+      const photoId = await keepDraft({ uri, capturedAt: picture.capturedAt, place });
+      shutterService.release(uri);
+      await onDraft(photoId);
     } catch (error) {
       setProblem(codeToShow(error));
     } finally {
-      onPreparing(false);
+      onBusy(false);
     }
+  };
+
+  // A slow camera may answer after it was closed. That shot counts too.
+  const onShot = (shot) => {
+    setCameraOpen(false);
+    takeFrom(() => shot);
   };
 
   return (
@@ -73,7 +82,7 @@ const PhotoSourceButtons = ({ onPhoto, onPreparing, gallery = true }) => {
           variant="outline"
           icon="camera-outline"
           title={t('run.source.camera')}
-          onPress={takeFrom(openCamera)}
+          onPress={() => setCameraOpen(true)}
           style={styles.button}
         />
         {gallery && (
@@ -82,15 +91,13 @@ const PhotoSourceButtons = ({ onPhoto, onPreparing, gallery = true }) => {
             variant="outline"
             icon="images-outline"
             title={t('run.source.gallery')}
-            onPress={takeFrom(pickFromGallery)}
+            onPress={() => takeFrom(pickFromGallery)}
             style={styles.button}
           />
         )}
       </View>
       {problem && <Banner tone="error" title={describeErrorCode(problem)} />}
-      {answerCamera && (
-        <SingleShotCamera onShot={answerCamera} onClose={() => answerCamera(null)} />
-      )}
+      {cameraOpen && <SingleShotCamera onShot={onShot} onClose={() => setCameraOpen(false)} />}
     </View>
   );
 };

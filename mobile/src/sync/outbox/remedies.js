@@ -1,5 +1,5 @@
 import { IN_LIST } from '../database/connection.js';
-import { isShotName } from '../photos/fileNames.js';
+import { isRawName } from '../photos/fileNames.js';
 import { reportLost } from '../photos/upload.js';
 import { enqueue } from './enqueue.js';
 import { selectOps, selectPhotoOp } from './table.js';
@@ -27,7 +27,7 @@ const requeue = async (account, sql, ops) => {
   for (const { op, payload, workspaceId, at, turnoverId, photoId, resent } of ops) {
     const upload = op === 'photo.add' && (await uploadOf(sql, photoId));
     if (upload) await sql.run(`UPDATE uploads SET state = 'local' WHERE photoId = ?`, photoId);
-    const state = upload && isShotName(upload.fileName) ? 'held' : 'waiting';
+    const state = upload && isRawName(upload.fileName) ? 'held' : 'waiting';
     drafts.push({ op, payload, workspaceId, at, turnoverId, resent, state });
   }
   await enqueue(account, sql, drafts, { regardless: true });
@@ -48,7 +48,7 @@ export const retryEntry = (account, id) =>
 
 const discardPhoto = async (account, { photoId, fileName }) => {
   // A shot that outlived its row would be taken up again at the next launch.
-  if (isShotName(fileName)) await account.files.remove([fileName]);
+  if (isRawName(fileName)) await account.files.remove([fileName]);
   const discarded = await account.rewrite(async (sql) => {
     const { state } = (await uploadOf(sql, photoId)) ?? {};
     if (!state || state === 'uploaded') return false;
@@ -59,7 +59,8 @@ const discardPhoto = async (account, { photoId, fileName }) => {
       photoId,
     );
     // The server may hold its record, and must not wait for its bytes.
-    if (op.state !== 'refused' && state !== 'file_gone') await reportLost(account, sql, op);
+    const mayBeRecorded = !['refused', 'unsaved'].includes(op.state);
+    if (mayBeRecorded && state !== 'file_gone') await reportLost(account, sql, op);
     await account.overlay.rebase(sql);
     return true;
   });

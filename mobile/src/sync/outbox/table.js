@@ -1,5 +1,6 @@
 /**
  * An op's `state` in the Outbox:
+ * - `unsaved`: a photo.add whose form has not been saved; it has no place in the order yet
  * - `held`: a photo.add whose shot is not compressed yet; ops behind it keep their place
  * - `waiting`, or `failed` once its retries are used up
  * - `acked`: applied by the server, but no pull has brought its effect yet

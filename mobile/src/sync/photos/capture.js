@@ -2,30 +2,28 @@ import { fields, parseInput } from '@rental-checklist/core';
 import { readMeta } from '../database/meta.js';
 import { getRow } from '../database/rows.js';
 import { isDeviceFull } from '../errors.js';
-import { draftsIn, enqueue } from '../outbox/enqueue.js';
+import { enqueue } from '../outbox/enqueue.js';
 import { selectOps } from '../outbox/table.js';
 import { withRoom } from './cache.js';
-import { isShotName, parseShotName, photoFileName, shotFileName } from './fileNames.js';
+import { recordDraft } from './drafts.js';
+import {
+  isDraftName,
+  isRawName,
+  parseShotName,
+  photoFileName,
+  photoIdOfRaw,
+  shotFileName,
+} from './fileNames.js';
+import { addUpload, heldPhotoOp } from './rawShot.js';
 
-// Stands in for what compression will tell. A `held` op is never sent.
-const NOT_YET_MEASURED = { sha256: '0'.repeat(64), width: 1, height: 1 };
 const DECODE_ATTEMPTS = 3;
-
-const addUpload = (sql, photoId, fileName, bytes = null) =>
-  sql.run(
-    `INSERT INTO uploads (photoId, fileName, bytes, state) VALUES (?, ?, ?, 'local')`,
-    photoId,
-    fileName,
-    bytes,
-  );
 
 // The ops take their place in the Outbox at once, so that what the user does next comes after them.
 const recordShot = (account, fileName, { recovered = false } = {}) =>
   account.db.write(async (sql) => {
     const { photoId, workspaceId, turnoverItemId, round, capturedAt } = parseShotName(fileName);
     const { clockErrorMs } = await readMeta(sql);
-    const photo = { id: photoId, capturedAt, turnoverItemId, round, clockErrorMs };
-    const drafts = [{ op: 'photo.add', payload: { ...photo, ...NOT_YET_MEASURED }, state: 'held' }];
+    const drafts = [heldPhotoOp({ id: photoId, capturedAt, turnoverItemId, round, clockErrorMs })];
     // A recovered shot must not undo what the cleaner has done since.
     if (!recovered || (await getRow(sql, 'turnoverItems', turnoverItemId))?.status === 'pending') {
       drafts.push({ op: 'turnoverItem.complete', payload: { id: turnoverItemId, photoId, round } });
@@ -51,27 +49,6 @@ export const capturePhoto = (account, chosenWorkspaceId, { uri, capturedAt, targ
     await withRoom(account, () => account.files.adopt(fileName, uri));
     await withRoom(account, () => recordShot(account, fileName));
     return photoId;
-  });
-
-/** Reference and issue photos, already compressed: the files first, then one transaction. */
-export const performWithPhotos = (account, workspaceId, { before = [], photos = [], after = [] }) =>
-  account.inUserOrder(async () => {
-    const records = [];
-    for (const { id, prepared, capturedAt, target } of photos) {
-      const { bytes, width, height } = prepared;
-      const fileName = photoFileName(parseInput(fields.id, id));
-      await withRoom(account, () => account.files.write(fileName, bytes));
-      const sha256 = await account.platform.sha256(bytes);
-      records.push({ id, capturedAt, sha256, width, height, ...target });
-    }
-    await account.db.write(async (sql) => {
-      const { clockErrorMs } = await readMeta(sql);
-      const adds = records.map((record) => ['photo.add', { ...record, clockErrorMs }]);
-      await enqueue(account, sql, draftsIn(workspaceId, [...before, ...adds, ...after]));
-      for (const { id, prepared } of photos) {
-        await addUpload(sql, id, photoFileName(id), prepared.bytes.length);
-      }
-    });
   });
 
 const giveUpOnShot = (account, { id, photoId }, code) =>
@@ -162,9 +139,10 @@ export const recoverFiles = async (account) => {
     recorded: new Set(await sql.column('SELECT photoId FROM uploads')),
   }));
   const strays = names.filter((name) => !kept.has(name));
-  const isUnrecordedShot = (name) => isShotName(name) && !recorded.has(parseShotName(name).photoId);
+  const isUnrecordedShot = (name) => isRawName(name) && !recorded.has(photoIdOfRaw(name));
   for (const name of strays.filter(isUnrecordedShot)) {
-    await account.inUserOrder(() => recordShot(account, name, { recovered: true }));
+    const record = isDraftName(name) ? recordDraft : recordShot;
+    await account.inUserOrder(() => record(account, name, { recovered: true }));
   }
   await files.removeEarlier(strays.filter((name) => !isUnrecordedShot(name)));
 };

@@ -1,5 +1,3 @@
-import { Image } from 'expo-image';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius } from '../../theme';
@@ -7,17 +5,12 @@ import Icon from '../common/Icon';
 import Tappable from '../common/Tappable';
 import ZoomablePhoto from '../review/ZoomablePhoto';
 
-/** A photo in a form: `{id}` if it is stored, with `previewUri` if it was only just taken. */
-const DraftPhoto = ({ photo: { id, previewUri }, label, onRemove, style }) => {
+/** A photo in a form. With `onRemove` it has a button for that in its corner. */
+const FormPhoto = ({ photoId, label, onRemove, style }) => {
   const { t } = useTranslation();
-  const source = useMemo(() => ({ uri: previewUri }), [previewUri]);
   return (
     <View style={style}>
-      {previewUri ? (
-        <Image source={source} accessibilityLabel={label} style={styles.preview} />
-      ) : (
-        <ZoomablePhoto photoId={id} label={label} />
-      )}
+      <ZoomablePhoto photoId={photoId} label={label} />
       {onRemove && (
         <Tappable
           aria-label={t('checklist.removePhoto', { name: label })}
@@ -34,9 +27,8 @@ const DraftPhoto = ({ photo: { id, previewUri }, label, onRemove, style }) => {
 };
 
 const styles = StyleSheet.create({
-  preview: { aspectRatio: 4 / 3, borderRadius: radius.control, backgroundColor: colors.well },
   remove: { position: 'absolute', right: 0, alignItems: 'center', justifyContent: 'center' },
   badge: { padding: 4, borderRadius: radius.round, backgroundColor: colors.scrim },
 });
 
-export default DraftPhoto;
+export default FormPhoto;
