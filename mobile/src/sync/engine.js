@@ -8,7 +8,7 @@ import { accountChanged, connectionChanged, reducer, syncChanged, syncRequested 
 import { createWorkActions } from './workActions.js';
 
 // iOS gives a background task about half a minute.
-const BACKGROUND_SECONDS = 25;
+const BACKGROUND_MS = 25 * SECOND_MS;
 
 /**
  * The app's data layer. It touches the device only through `platform` (see store/index.js), so the
@@ -60,13 +60,25 @@ export const createEngine = (platform) => {
 
   /** The system's background task: hears what is new, and sends what it can in the time. */
   const syncInBackground = async () => {
-    await start();
-    if (!(await actions.syncNow())) return;
-    for (let second = 0; second < BACKGROUND_SECONDS; second += 1) {
-      const { pendingOps, pendingPhotos } = store.getState().sync;
-      if (pendingOps + pendingPhotos === 0) return;
-      await new Promise((resolve) => platform.clock.setTimeout(resolve, SECOND_MS));
-    }
+    const { clock } = platform;
+    let timer, unsubscribe;
+    const timeUp = new Promise((resolve) => {
+      timer = clock.setTimeout(resolve, BACKGROUND_MS);
+    });
+    const allSent = () =>
+      new Promise((resolve) => {
+        const check = () => {
+          const { pendingOps, pendingPhotos } = store.getState().sync;
+          if (pendingOps + pendingPhotos === 0) resolve();
+        };
+        unsubscribe = store.subscribe(check);
+        check();
+      });
+
+    const caughtUp = await Promise.race([start().then(actions.syncNow), timeUp]);
+    if (caughtUp) await Promise.race([allSent(), timeUp]);
+    unsubscribe?.();
+    clock.clearTimeout(timer);
   };
 
   return {
