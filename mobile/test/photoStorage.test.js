@@ -5,23 +5,12 @@ import { join } from 'node:path';
 import { waitFor } from '@testing-library/react-native';
 import sharp from 'sharp';
 import { engine, store } from '../src/store';
-import { capturePhoto, perform, setServerUrl, signIn, syncNow } from '../src/store/actions';
+import { capturePhoto, perform, syncNow } from '../src/store/actions';
+import { signInCleaner } from './cleaner';
 import { disk, nativeFileSystem } from './device/disk';
 import { setOnline } from './device/http';
-import { startHost } from './host';
 
-let host;
-beforeAll(async () => {
-  host = await startHost();
-  const { url, email, password } = await host.ask('signInDetails');
-  await engine.start();
-  await setServerUrl(url);
-  await signIn({ email, password });
-});
-afterAll(async () => {
-  await engine.stop();
-  await host.stop();
-});
+const host = signInCleaner();
 
 const shownUri = (photoId) => engine.session().library.uriOf(photoId, 'full');
 const hashOf = (uri) =>

@@ -9,25 +9,15 @@ import { stampOf } from '../../tests/photos/cases';
 import App from '../App';
 import imageService from '../src/services/imageService';
 import { engine } from '../src/store';
-import { setServerUrl, signIn } from '../src/store/actions';
+import { discardEntry } from '../src/store/actions';
+import { readEntries } from '../src/sync/outbox/entries';
+import { signInCleaner } from './cleaner';
 import { lens } from './device/camera';
 import { disk } from './device/disk';
 import { radio, setOnline } from './device/http';
-import { startHost } from './host';
 import { button, press } from './steps';
 
-let host;
-beforeAll(async () => {
-  host = await startHost();
-  const { url, email, password } = await host.ask('signInDetails');
-  await engine.start();
-  await setServerUrl(url);
-  await signIn({ email, password });
-});
-afterAll(async () => {
-  await engine.stop();
-  await host.stop();
-});
+const host = signInCleaner();
 afterEach(async () => {
   jest.restoreAllMocks();
   Object.assign(lens, { allowed: true, hold: null });
@@ -35,6 +25,8 @@ afterEach(async () => {
   await host.ask('heal');
   await host.ask('cancelTurnovers');
   await act(async () => setOnline(true));
+  const { notSent } = await engine.session().account.db.read(readEntries);
+  for (const { id } of notSent) await discardEntry(id);
 });
 
 let taps = 0;
@@ -69,6 +61,9 @@ const arrivedPhotos = async (turnover, count) => {
   });
   return arrived;
 };
+
+const photoFolder = () =>
+  join(disk.documents, 'photos', readdirSync(join(disk.documents, 'photos'))[0]);
 
 const gate = () => {
   let open;
@@ -150,7 +145,7 @@ test('closing the camera loses neither a shot on its way nor one being compresse
 test('a photo whose file is gone reopens its item for a retake', async () => {
   const turnover = await openTurnover('Casa Branca', ['Towels folded']);
   await screen.findByText('Ready offline');
-  const folder = join(disk.documents, 'photos', readdirSync(join(disk.documents, 'photos'))[0]);
+  const folder = photoFolder();
   const earlier = readdirSync(folder);
   const added = () => readdirSync(folder).filter((name) => !earlier.includes(name));
   await act(async () => setOnline(false));
@@ -193,4 +188,46 @@ test('low storage holds the start, and a denied camera leads to the settings', a
   await press('Open settings');
   expect(openSettings).toHaveBeenCalledTimes(1);
   expect(await button('Take photo')).toBeDisabled();
+});
+
+test('Discard on a failed photo asks, deletes its file, and ends the host’s wait', async () => {
+  const turnover = await openTurnover('Casa Cinza', ['Towels folded']);
+  await screen.findByText('Ready offline');
+  await host.ask('refuseUploads', 'forbidden');
+  await press('Take photos');
+  await shoot('Towels folded');
+  await press(/1 not sent/);
+  const onServer = async () =>
+    (await host.ask('rows')).photos.find((photo) => photo.turnoverId === turnover.id);
+  const fileName = `${(await onServer()).id}.jpg`;
+
+  const alert = jest.spyOn(Alert, 'alert').mockImplementation(() => {});
+  const discardAndAnswer = async (answer) => {
+    await press('Discard');
+    const [question, , answers] = alert.mock.lastCall;
+    expect(question).toBe('Discard this for good?');
+    await act(async () => answers.find(({ text }) => text === answer).onPress());
+  };
+  await discardAndAnswer('Cancel');
+  expect(readdirSync(photoFolder())).toContain(fileName);
+  expect(await onServer()).toMatchObject({ lostAt: null });
+
+  await discardAndAnswer('Discard');
+  await screen.findByText('Everything is sent');
+  expect(readdirSync(photoFolder())).not.toContain(fileName);
+  expect(await onServer()).toMatchObject({ uploadedAt: null, lostAt: expect.any(String) });
+});
+
+test('an issue’s photo is kept though the camera was closed before it answered', async () => {
+  const turnover = await openTurnover('Casa Roxa', ['Towels folded']);
+  await press('Report issue');
+  await press('Camera');
+  const camera = gate();
+  lens.hold = camera.passed;
+  await press('Take photo', { timeStamp: 1000 });
+  await press('Close camera');
+  camera.open();
+  await button('Remove: Photo 1');
+  const [photo] = await arrivedPhotos(turnover, 1);
+  expect((await host.ask('rows')).issues).toMatchObject([{ photoIds: [photo.id] }]);
 });
