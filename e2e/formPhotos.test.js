@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { createChecklist, createTeam } from '../server/test/support/index.js';
 import { button, card, field, onServer, phoneOf, showsPicture, text } from './hostSteps.js';
-import { itemCard, openRun, planTurnover, shutter } from './runSteps.js';
+import { itemCard, shutter, startRun } from './runSteps.js';
 import { checkScreen, startWorld } from './support/index.js';
 
 let world;
@@ -100,12 +100,7 @@ test('a photo whose room is deleted under the form waits in "Not sent"', async (
 });
 
 test('an issue’s photo that was killed before it had a row is reported after all', async (t) => {
-  const { owner, cleaner, turnover } = await planTurnover(world.server, {
-    rooms: { Bathroom: ['Mirror clean'] },
-  });
-  const { page, context } = await world.newPhone();
-  t.after(() => context.close());
-  await openRun(page, cleaner);
+  const { owner, page, turnover } = await startRun(t, world, { rooms: { Hall: ['Mirror clean'] } });
   await button(itemCard(page, 'Mirror clean'), 'Report issue').click();
   // The file reaches the disk, and the app never hears of it.
   await page.evaluate(() => {

@@ -1,12 +1,7 @@
-import assert from 'node:assert/strict';
-import { setTimeout as pause } from 'node:timers/promises';
-import { isDeepStrictEqual } from 'node:util';
 import { roomPhoto as photoOfItem } from './reviewSupport.js';
-import { button, phoneOf } from './support/index.js';
+import { button, eventually, phoneOf } from './support/index.js';
 
-export { button, phoneOf };
-
-const PATIENCE_MS = 30_000;
+export { button, eventually, phoneOf };
 
 // Screens further down the stack stay in the page, hidden.
 export const card = (scope, text) => scope.getByRole('button').filter({ hasText: text });
@@ -16,16 +11,6 @@ export const text = (page, words) =>
   page.getByText(words, { exact: true }).filter({ visible: true });
 export const tab = (page, name) => page.getByRole('tab', { name });
 export const goBack = (page) => page.getByRole('link', { name: /back/i }).click();
-
-/** Waits until `read` gives `expected`. */
-export const eventually = async (read, expected) => {
-  const deadline = Date.now() + PATIENCE_MS;
-  while (Date.now() < deadline) {
-    if (isDeepStrictEqual(await read(), expected)) return;
-    await pause(100);
-  }
-  assert.deepEqual(await read(), expected);
-};
 
 /** Waits until `pick`, given the rows that the server holds for `client`, gives `expected`. */
 export const onServer = (client, pick, expected) =>

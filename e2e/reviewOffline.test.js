@@ -5,7 +5,6 @@ import {
   approve,
   button,
   card,
-  eventually,
   flag,
   openAs,
   requestFixes,
@@ -16,7 +15,7 @@ import {
   setUpProperty,
   showsImages,
 } from './reviewSupport.js';
-import { checkScreen, signIn, startWorld } from './support/index.js';
+import { checkScreen, eventually, signIn, startWorld } from './support/index.js';
 
 let world;
 before(async () => (world = await startWorld()));
@@ -40,7 +39,8 @@ test('a long turnover is reviewed offline on the previews fetched when it opened
   await signIn(page, team.owner);
   await page.evaluate(() => navigator.serviceWorker.ready);
   await page.goto(`/review/${id}`);
-  for (const count of [20, 40, 60, 80]) await eventually(() => new Set(fetched).size >= count);
+  for (const count of [20, 40, 60, 80])
+    await eventually(() => new Set(fetched).size >= count, true);
   assert.deepEqual(
     fetched.filter((url) => !url.endsWith('size=thumb')),
     [],

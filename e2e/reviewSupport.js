@@ -1,11 +1,10 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { drawRoom } from '../scripts/demo/drawRoom.js';
 import { ROOMS } from '../scripts/demo/roomScenes.js';
 import { createChecklist, createTeam } from '../server/test/support/index.js';
-import { button, phoneOf } from './support/index.js';
+import { button, eventually, phoneOf } from './support/index.js';
 
 export { button };
 
@@ -58,26 +57,19 @@ export const showsImages = (locator, count) =>
       .locator('img')
       .evaluateAll((all) => all.map((i) => i.naturalWidth));
     return widths.filter(Boolean).length >= count;
-  });
-
-/** Resolves to the first truthy answer of `ask`. */
-export const eventually = async (ask) => {
-  for (let tries = 0; tries < 450; tries += 1) {
-    const answer = await ask();
-    if (answer) return answer;
-    await sleep(100);
-  }
-  throw new Error(`Never came true: ${ask}`);
-};
+  }, true);
 
 /** The first row of `table` on the server that passes `test`, once there is one. */
-export const serverRow = (client, table, test) =>
-  eventually(async () => (await client.sync())[table].find(test));
+export const serverRow = async (client, table, test) => {
+  const find = async () => (await client.sync())[table].find(test);
+  await eventually(async () => Boolean(await find()), true);
+  return find();
+};
 
 /** Scrolls the list until it has drawn `locator`. */
 export const scrollTo = async (page, locator) => {
   await page.mouse.move(160, 300);
-  await eventually(async () => (await locator.count()) || page.mouse.wheel(0, 700));
+  await eventually(async () => (await locator.count()) > 0 || page.mouse.wheel(0, 700), true);
   await locator.scrollIntoViewIfNeeded();
 };
 

@@ -4,14 +4,13 @@ import { submittedTurnover } from '../server/test/support/index.js';
 import {
   button,
   card,
-  eventually,
   openAs,
   roomPhoto,
   sees,
   setUpProperty,
   showsImages,
 } from './reviewSupport.js';
-import { checkScreen, startWorld } from './support/index.js';
+import { checkScreen, eventually, startWorld } from './support/index.js';
 
 let world;
 before(async () => (world = await startWorld()));
@@ -32,14 +31,15 @@ const openViewer = async (t, options) => {
   // Where the picture is, once it has stopped moving.
   const settled = async () => {
     let last;
-    return eventually(async () => {
-      const [earlier, box] = [last, await picture.boundingBox()];
-      last = box;
-      return JSON.stringify(earlier) === JSON.stringify(box) && box;
-    });
+    await eventually(async () => {
+      const earlier = last;
+      last = await picture.boundingBox();
+      return Boolean(last) && JSON.stringify(earlier) === JSON.stringify(last);
+    }, true);
+    return last;
   };
   const becomes = async (test) => {
-    await eventually(async () => test(await picture.boundingBox()));
+    await eventually(async () => test(await picture.boundingBox()), true);
     return settled();
   };
   return { page, context, becomes, fitted: await settled() };
@@ -112,7 +112,7 @@ test('review and evidence fit a small phone in German', async (t) => {
 
   await button(page, 'Große Fotos').click();
   const result = button(page, `Vergrößern: Ergebnis: ${title}`);
-  await eventually(async () => (await result.boundingBox())?.width > 250);
+  await eventually(async () => (await result.boundingBox())?.width > 250, true);
   await showsImages(card(page, title), 2);
   await button(page, `OK: ${title}`).scrollIntoViewIfNeeded();
   await checkScreen(page, 'review-german-large');

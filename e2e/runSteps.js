@@ -7,6 +7,15 @@ const AIMING_MS = 450;
 
 export const ADDRESS_NOTE = 'Rua do Sol 12, second floor. Key box code 4821.';
 
+export const FLAT = {
+  Bathroom: [
+    { title: 'Towels folded', instruction: 'Two large and two small, folded in thirds.' },
+    'Mirror clean',
+    { title: 'Soap refilled', photoRequired: false },
+  ],
+  Kitchen: ['Sink clean', 'Oven empty'],
+};
+
 export const itemCard = (page, title) => page.getByRole('group', { name: title, exact: true });
 export const shutter = (page) => button(page, 'Take photo');
 export const aimingAt = (page, title) => page.getByRole('heading', { name: title, exact: true });
@@ -44,6 +53,22 @@ export const openRun = async (page, cleaner) => {
     .click();
   await page.getByRole('progressbar', { name: /\d+ of \d+ done/ }).waitFor();
 };
+
+export const phoneFor = async (t, world, options) => {
+  const phone = await world.newPhone(options);
+  t.after(() => phone.context.close());
+  return phone;
+};
+
+/** Plans a turnover and opens it on the cleaner's phone, which closes with the test. */
+export const startRun = async (t, world, { rooms = FLAT, photoFor, ...phoneOptions } = {}) => {
+  const story = await planTurnover(world.server, { rooms, photoFor });
+  const phone = await phoneFor(t, world, phoneOptions);
+  await openRun(phone.page, story.cleaner);
+  return { ...story, ...phone };
+};
+
+export const stateOf = ({ turnovers }) => turnovers[0].state;
 
 export const shoot = async (page, title) => {
   await aimingAt(page, title).waitFor();

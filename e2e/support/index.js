@@ -1,2 +1,2 @@
-export { button, checkScreen, phoneOf, signIn } from './steps.js';
+export { button, checkScreen, eventually, phoneOf, signIn } from './steps.js';
 export { startWorld } from './world.js';

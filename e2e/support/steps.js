@@ -1,6 +1,20 @@
 import assert from 'node:assert/strict';
 import { join } from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
 import { AxeBuilder } from '@axe-core/playwright';
+
+export const PATIENCE_MS = 45_000;
+
+/** Waits until `read` gives `expected`. */
+export const eventually = async (read, expected) => {
+  const deadline = Date.now() + PATIENCE_MS;
+  while (Date.now() < deadline) {
+    if (isDeepStrictEqual(await read(), expected)) return;
+    await pause(100);
+  }
+  assert.deepEqual(await read(), expected);
+};
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 

@@ -6,8 +6,7 @@ import { startTestServer } from '../../server/test/support/index.js';
 import { WEB_ROOT } from '../../server/web/paths.js';
 import { launchBrowser } from './browser.js';
 import { writeCameraFeed } from './fakeCamera.js';
-
-const PATIENCE_MS = 45_000;
+import { PATIENCE_MS } from './steps.js';
 
 /**
  * A real server on a private copy of the web build, and a browser whose camera sees rooms.
