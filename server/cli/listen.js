@@ -6,6 +6,8 @@ import { ensureWritableFolder } from '../backup/dataFolder.js';
 import { WEB_ROOT } from '../web/paths.js';
 
 const PATIENCE_MS = 25 * SECOND_MS;
+// Past this many connections not yet accepted, the system drops new ones. Node's default is 511.
+const WAITING_CONNECTIONS = 4096;
 
 /** Closing lets open requests finish, but waits for no browser's spare connection. */
 const closeOnSignal = (app) => {
@@ -36,7 +38,7 @@ export const listen = async (settings) => {
   const isBuilt = existsSync(WEB_ROOT);
   const app = await buildServer({ ...settings, webRoot: isBuilt ? WEB_ROOT : undefined });
   try {
-    await app.listen({ host, port });
+    await app.listen({ host, port, backlog: WAITING_CONNECTIONS });
   } catch (error) {
     await app.close();
     throw error;

@@ -1,11 +1,13 @@
+import pLimit from 'p-limit';
 import { createWorkingSet, recordPhotoArrival } from '#core';
 import { readRows } from '../db/rows.js';
 import { storeChanges } from '../sync/storeChanges.js';
 import { transact } from '../sync/transact.js';
 
-const recordTogether = async (app, workspaceId, arrivals) => {
-  await app.photoStore.flush(workspaceId);
-  return transact(app, [workspaceId], async (trx, wake) => {
+const recordTogether = async (app, arrivals) => {
+  const workspaceIds = [...new Set(arrivals.map(({ workspaceId }) => workspaceId))];
+  await Promise.all(workspaceIds.map(app.photoStore.flush));
+  return transact(app, workspaceIds, async (trx, wake) => {
     const rows = createWorkingSet((...query) => readRows(trx, ...query));
     const now = new Date(app.now()).toISOString();
     const ids = arrivals.map(({ id }) => id);
@@ -22,29 +24,15 @@ const recordTogether = async (app, workspaceId, arrivals) => {
 
 /**
  * Gives the function that records a kept file's arrival. It resolves to the photo's row, or to null
- * if there is none. Those that come while their workspace is being written to share the next flush
- * and the next transaction.
+ * if there is none. Those that come during one flush and transaction share the next.
  */
 export const createArrivalRecorder = (app) => {
-  const queues = new Map();
-
-  const drain = async (workspaceId, queue) => {
-    while (queue.length > 0) {
-      const batch = queue.splice(0);
-      await recordTogether(app, workspaceId, batch).then(
-        (photos) => batch.forEach(({ resolve }, index) => resolve(photos[index])),
-        (error) => batch.forEach(({ reject }) => reject(error)),
-      );
-    }
-    queues.delete(workspaceId);
+  const inTurn = pLimit(1);
+  const gathered = [];
+  let recorded;
+  return async (arrival) => {
+    const index = gathered.push(arrival) - 1;
+    if (index === 0) recorded = inTurn(() => recordTogether(app, gathered.splice(0)));
+    return (await recorded)[index];
   };
-
-  return (arrival) =>
-    new Promise((resolve, reject) => {
-      const { workspaceId } = arrival;
-      const waiter = { ...arrival, resolve, reject };
-      if (queues.has(workspaceId)) return void queues.get(workspaceId).push(waiter);
-      queues.set(workspaceId, [waiter]);
-      drain(workspaceId, queues.get(workspaceId));
-    });
 };

@@ -1,6 +1,8 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, stat, unlink } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 
 const WRITE_BYTES = 512 * 1024;
 
@@ -15,28 +17,17 @@ export const syncFolder = async (folder) => {
 
 const writeDurably = async (path, stream) => {
   const hash = createHash('sha256');
-  const handle = await open(path, 'wx', 0o400);
-  let size = 0;
-  let written = 0;
-  let chunks = [];
-  // `writeFile` appends here, and unlike `write` it fails if only a part fits on the disk.
-  const flush = async () => {
-    await handle.writeFile(Buffer.concat(chunks));
-    [chunks, written] = [[], size];
-  };
-  try {
-    for await (const chunk of stream) {
-      hash.update(chunk);
-      chunks.push(chunk);
-      size += chunk.length;
-      if (size - written >= WRITE_BYTES) await flush();
-    }
-    await flush();
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
-  return { size, sha256: hash.digest('hex') };
+  const file = createWriteStream(path, {
+    flags: 'wx',
+    mode: 0o400,
+    flush: true,
+    highWaterMark: WRITE_BYTES,
+  });
+  await pipeline(
+    stream.on('data', (chunk) => hash.update(chunk)),
+    file,
+  );
+  return { size: file.bytesWritten, sha256: hash.digest('hex') };
 };
 
 export const storagePathFor = ({ workspaceId, id }) => `${workspaceId}/${id}.jpg`;

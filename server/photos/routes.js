@@ -4,8 +4,7 @@ import * as z from 'zod';
 import { ensure, fields, Refusal, replies, requests } from '#core';
 import { readRows } from '../db/rows.js';
 import { canSeePhoto } from './access.js';
-import { createArrivalRecorder } from './arrivals.js';
-import { answerUpload, FORM_LIMITS } from './upload.js';
+import { createUploadHandler, FORM_LIMITS } from './upload.js';
 
 const FOR_A_YEAR = 'private, max-age=31536000, immutable';
 
@@ -39,7 +38,6 @@ const sendPhoto = async (app, { user, params, query: { size }, headers }, reply)
 
 const photoRoutes = async (app) => {
   await app.register(multipart, { limits: FORM_LIMITS });
-  const recordArrival = createArrivalRecorder(app);
 
   app.post(
     '/photos',
@@ -52,7 +50,7 @@ const photoRoutes = async (app) => {
         response: { 200: replies.upload },
       },
     },
-    (request) => answerUpload(app, recordArrival, request),
+    createUploadHandler(app),
   );
 
   app.get(

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import sharp from 'sharp';
 import { ensure, invalidField, LIMITS, parseInput, Refusal, requests } from '#core';
 import { canSeePhoto } from './access.js';
+import { createArrivalRecorder } from './arrivals.js';
 import { storagePathFor } from './photoStore.js';
 
 export const FORM_LIMITS = { fileSize: LIMITS.photoBytes, files: 1, fields: 10, fieldSize: 1024 };
@@ -75,13 +76,16 @@ const receivePhoto = async ({ db, photoStore }, request) => {
   }
 };
 
-/** The bytes are on disk before the database says so, and both before the reply. */
-export const answerUpload = async (app, recordArrival, request) => {
-  const arrival = await receivePhoto(app, request);
-  const { storagePath } = arrival;
-  const photo = await recordArrival(arrival);
-  // A purge took the photo's record while its bytes were on their way.
-  if (!photo) await app.photoStore.erase(storagePath);
-  ensure(photo, 'photo_unknown');
-  return { storagePath, uploadedAt: photo.uploadedAt };
+/** The upload route's handler. The bytes are on disk before the database says so, then it replies. */
+export const createUploadHandler = (app) => {
+  const recordArrival = createArrivalRecorder(app);
+  return async (request) => {
+    const arrival = await receivePhoto(app, request);
+    const { storagePath } = arrival;
+    const photo = await recordArrival(arrival);
+    // A purge took the photo's record while its bytes were on their way.
+    if (!photo) await app.photoStore.erase(storagePath);
+    ensure(photo, 'photo_unknown');
+    return { storagePath, uploadedAt: photo.uploadedAt };
+  };
 };

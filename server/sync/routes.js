@@ -10,6 +10,8 @@ const syncRoutes = async (app) => {
     encodings: ['gzip'],
     zlibOptions: { level: 1, chunkSize: 256 * 1024 },
     threshold: 16 * 1024,
+    // A stream holds half a megabyte until it ends, too much for each of a crowd's small replies.
+    syncThreshold: 256 * 1024,
     globalDecompression: false,
   });
   const stamped = (reply) => ({ serverTime: new Date(app.now()).toISOString(), ...reply });
