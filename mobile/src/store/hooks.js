@@ -1,10 +1,12 @@
-import { useCallback, useEffect, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import crashReportService from '../services/crashReportService';
 import { watchQuery } from '../sync/database/liveQuery';
 import { ENTRY_TABLES, readEntries } from '../sync/outbox/entries';
 import { isReadyOffline, REFERENCE_TABLES } from '../sync/photos/references';
 import { selectAccount, selectSyncStatus } from '../sync/state';
+import { paceByFocus } from '../queries/paceByFocus';
 import { engine } from './index';
 
 const NO_ENTRIES = { waiting: [], notSent: [] };
@@ -21,6 +23,7 @@ const useSession = () =>
 /** `query` is a module-level `async (db, params)`; `params` are compared by value. */
 export const useLocalQuery = (query, params) => {
   const session = useSession();
+  const navigation = useContext(NavigationContext);
   const [result, setResult] = useState({});
   const [reloads, setReloads] = useState(0);
   const key = JSON.stringify({ params });
@@ -28,15 +31,21 @@ export const useLocalQuery = (query, params) => {
   useEffect(() => {
     if (!session) return undefined;
     const run = (db) => query(db, JSON.parse(key).params);
-    return watchQuery(session.account.db, run, (answer) => {
+    const show = (answer) => {
       if (answer.error) crashReportService.reportError(answer.error);
       setResult((last) => ({
         data: last.session === session ? last.data : undefined,
         ...answer,
         session,
       }));
-    });
-  }, [session, query, key, reloads]);
+    };
+    const pace = paceByFocus(navigation);
+    const unwatch = watchQuery(session.account.db, run, show, pace.schedule);
+    return () => {
+      pace.stop();
+      unwatch();
+    };
+  }, [session, navigation, query, key, reloads]);
 
   const reload = useCallback(() => setReloads((count) => count + 1), []);
   const loading = !session || result.session !== session;

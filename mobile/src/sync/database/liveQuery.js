@@ -77,8 +77,9 @@ const sameAnswers = (a, b) => a?.length === b.length && a.every((text, index) =>
 /**
  * Runs `query(reader)` now and after each commit to a table that it read, and calls the listener
  * with `{data}` or `{error}` when the answer differs. Unchanged parts keep their identity.
+ * `schedule(refresh)` may put off the run that a commit calls for.
  */
-export const watchQuery = (db, query, listener) => {
+export const watchQuery = (db, query, listener, schedule = (refresh) => refresh()) => {
   let last = { tables: new Set(), rows: new Map(), answers: null };
   let shown;
   let queued = false;
@@ -106,7 +107,7 @@ export const watchQuery = (db, query, listener) => {
   };
 
   const unsubscribe = db.onCommit((tables) => {
-    if (tables.some((table) => last.tables.has(table))) refresh();
+    if (tables.some((table) => last.tables.has(table))) schedule(refresh);
   });
   refresh();
   return () => {
