@@ -2,13 +2,30 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import Database from 'better-sqlite3';
 import { DAY_MS, newRow, PRIORITIES } from '#core';
-import { issueListQuery } from '../../mobile/src/queries/issues.js';
-import { homeQuery } from '../../mobile/src/queries/properties.js';
-import { historyQuery } from '../../mobile/src/queries/turnovers.js';
+import * as checklist from '../../mobile/src/queries/checklist.js';
+import * as inbox from '../../mobile/src/queries/inbox.js';
+import * as issues from '../../mobile/src/queries/issues.js';
+import * as properties from '../../mobile/src/queries/properties.js';
+import * as review from '../../mobile/src/queries/review.js';
+import * as run from '../../mobile/src/queries/run.js';
+import * as team from '../../mobile/src/queries/team.js';
+import * as turnovers from '../../mobile/src/queries/turnovers.js';
 import { createConnection } from '../../mobile/src/sync/database/connection.js';
 import { watchQuery } from '../../mobile/src/sync/database/liveQuery.js';
 import { migrate } from '../../mobile/src/sync/database/migrations.js';
 import { putRows } from '../../mobile/src/sync/database/rows.js';
+
+const QUERIES = {
+  ...checklist,
+  ...inbox,
+  ...issues,
+  ...properties,
+  ...review,
+  ...run,
+  ...team,
+  ...turnovers,
+};
+const { historyQuery, homeQuery, issueListQuery } = QUERIES;
 
 const workspaceId = 'workspace';
 const member = { id: 'owner', workspaceId, role: 'owner', state: 'active' };
@@ -29,6 +46,7 @@ const portfolio = (size) => {
     dueAt: day(index),
     state: index === 49 ? 'submitted' : 'approved',
   }));
+  const turnoverItems = ofEach(turnovers, 1, ({ id }) => ({ turnoverId: id }));
   const photos = ofEach(turnovers, 2, ({ id }) => ({ turnoverId: id, uploadedAt: day(0) }));
   const issues = ofEach(properties, 160, ({ id }, index) => ({
     propertyId: id,
@@ -36,16 +54,24 @@ const portfolio = (size) => {
     priority: PRIORITIES[index % PRIORITIES.length],
     status: index < 80 ? 'resolved' : 'open',
   }));
-  return { properties, rooms, items, turnovers, photos, issues };
+  return { properties, rooms, items, turnovers, turnoverItems, photos, issues };
 };
 
-/** Gives `(query, params) → {data, work}`. The work is how often SQLite looked inside a row. */
+/**
+ * Gives `(query, params) → {data, work, plan}`. The work is how often SQLite looked inside a row,
+ * and the plan holds the steps of all its statements.
+ */
 const deviceHolding = async (tables) => {
   const sqlite = new Database(':memory:');
+  let plan = [];
   const db = createConnection({
     execAsync: async (text) => sqlite.exec(text),
     runAsync: async (text, params) => sqlite.prepare(text).run(params),
-    getAllAsync: async (text, params) => sqlite.prepare(text).all(params),
+    getAllAsync: async (text, params) => {
+      const steps = sqlite.prepare(`EXPLAIN QUERY PLAN ${text}`).all(params);
+      plan.push(...steps.map(({ detail }) => detail));
+      return sqlite.prepare(text).all(params);
+    },
   });
   await migrate(db);
   for (const [table, rows] of Object.entries(tables)) {
@@ -61,9 +87,11 @@ const deviceHolding = async (tables) => {
   });
   return (query, params) =>
     new Promise((resolve, reject) => {
-      work = 0;
+      [work, plan] = [0, []];
       const read = (reader) => query(reader, params);
-      watchQuery(db, read, ({ data, error }) => (error ? reject(error) : resolve({ data, work })));
+      watchQuery(db, read, ({ data, error }) =>
+        error ? reject(error) : resolve({ data, work, plan }),
+      );
     });
 };
 
@@ -94,6 +122,45 @@ for (const [name, [query, params]] of Object.entries(FIRST_PAGES)) {
     assert.ok(after.work <= before.work * 1.5, `${before.work} looks became ${after.work}`);
   });
 }
+
+const ABOUT = {
+  workspaceId,
+  member,
+  memberId: member.id,
+  memberIds: [member.id],
+  propertyId: 'p1',
+  roomId: 'p1-0',
+  turnoverId: 'p1-49',
+  targetId: 'p1-49',
+  turnoverItemId: 'p1-49-0',
+  issueId: 'p1-0',
+  status: 'all',
+  agendaLimit: 4,
+  limit: 15,
+};
+const cleaner = { ...member, role: 'cleaner' };
+const SCREEN_QUERIES = [
+  ...`checklistQuery itemQuery listNotifications countUnread notificationTarget outboxSubject
+    issueListQuery propertyChoicesQuery issueQuery homeQuery propertyQuery deletedPropertiesQuery
+    turnoverInFull runQuery listTeam findTeamMember historyQuery planQuery`
+    .split(/\s+/)
+    .map((name) => [QUERIES[name], ABOUT]),
+  [homeQuery, { ...ABOUT, member: cleaner }],
+  [historyQuery, { ...ABOUT, state: 'cancelled' }],
+  ...Object.values(FIRST_PAGES),
+];
+
+const scansIn = ({ plan }) => plan.filter((step) => /^SCAN (?!json_each)/.test(step));
+
+test("no screen's query scans a table", async () => {
+  for (const [query, params] of SCREEN_QUERIES) {
+    const answer = await large(query, params);
+    assert.ok(answer.plan.length > 0, query.name);
+    assert.deepEqual(scansIn(answer), [], query.name);
+  }
+  const withoutIndex = (db) => db.find('photos', { where: { workspaceId } });
+  assert.deepEqual(scansIn(await large(withoutIndex)), ['SCAN photos']);
+});
 
 test('the measure notices a query that reads every issue', async () => {
   const byTitle = (db) =>
