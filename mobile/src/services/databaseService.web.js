@@ -1,4 +1,5 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { TUNING } from '../sync/database/pragmas';
 import { SyncError } from '../sync/errors';
 
 // In a browser expo-sqlite keeps each database in one file of a pool, and needs one more for the
@@ -34,7 +35,7 @@ const databaseService = {
     if (others.length >= capacity) throw new SyncError('reload_needed');
     localStorage.setItem(KEY, JSON.stringify([...others, name]));
     const database = await openDatabaseAsync(`${name}.db`);
-    await database.execAsync('PRAGMA temp_store = MEMORY; PRAGMA cache_size = -16000;');
+    await database.execAsync(TUNING);
     return database;
   },
 
