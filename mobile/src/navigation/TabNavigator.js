@@ -7,17 +7,20 @@ import { routesFor, TAB_ROUTES } from './routes';
 import { tabLook } from './tabLook';
 
 const Tab = createBottomTabNavigator();
+const BADGE_LIMIT = 99;
 
 const TabNavigator = () => {
   const { t } = useTranslation();
   const { member } = useAccount();
   const { data: unread } = useLocalQuery(countUnread, { memberIds: [member.id] });
-  const badges = { Inbox: unread?.[member.id] };
+  const count = unread?.[member.id];
+  const badges = { Inbox: count > BADGE_LIMIT ? `${BADGE_LIMIT}+` : count };
   return (
     <Tab.Navigator
       screenOptions={{
         headerTitleAlign: 'center',
-        tabBarBadgeStyle: { backgroundColor: colors.danger },
+        // In a browser, a badge would be cut to its icon's width.
+        tabBarBadgeStyle: { backgroundColor: colors.danger, maxWidth: 48 },
       }}
     >
       {routesFor(member, TAB_ROUTES).map(({ name, component, icon }) => (
