@@ -27,11 +27,13 @@ const hashSources = () =>
     )
     .digest('hex');
 
-const exportWeb = (folder) => {
+const exportWeb = async (folder) => {
+  const { writeIconFont } = await import('./lib/iconFont.js');
+  const ICON_FONT = await writeIconFont(filesUnder('mobile/src'));
   const expo = resolveInMobile('expo/bin/cli');
   return runNode([expo, 'export', '--platform', 'web', '--output-dir', folder], {
     cwd: inRoot('mobile'),
-    env: EXPO_ENV,
+    env: { ...EXPO_ENV, ICON_FONT },
   });
 };
 

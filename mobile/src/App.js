@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import CrashBoundary from './components/app/CrashBoundary';
+import { GestureRoot } from './components/app/gestures';
 import StartupGate from './components/app/StartupGate';
 import ToastHost from './components/app/ToastHost';
 import { ConfirmHost } from './components/common/confirm';
@@ -29,7 +29,7 @@ const App = () => {
   }, []);
 
   return (
-    <GestureHandlerRootView style={layout.fill}>
+    <GestureRoot style={layout.fill}>
       <SafeAreaProvider>
         <Provider store={store}>
           <StatusBar barStyle="dark-content" />
@@ -42,7 +42,7 @@ const App = () => {
           <ToastHost />
         </Provider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 };
 

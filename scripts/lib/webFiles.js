@@ -16,8 +16,9 @@ export const writeServiceWorker = async (folder) => {
   const { warnings } = await generateSW({
     globDirectory: folder,
     globPatterns: ['**/*'],
-    // The default would leave out fonts and SQLite, whose paths contain node_modules.
-    globIgnores: ['metadata.json'],
+    // The default would leave out SQLite, whose path contains node_modules. Sentry is of no use
+    // offline, and most servers never turn it on.
+    globIgnores: ['metadata.json', '**/sentry-*.js'],
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
     dontCacheBustURLsMatching: HASHED_FILE,
     manifestTransforms: [markPage],
@@ -35,7 +36,7 @@ export const writeServiceWorker = async (folder) => {
 const ENCODINGS = {
   gz: (bytes) => promisify(gzip)(bytes),
   br: (bytes) =>
-    promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }),
 };
 
 export const precompress = async (folder) => {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PhotoViewer } from '../app/gestures';
 import Photo from '../common/Photo';
 import Tappable from '../common/Tappable';
-import PhotoViewer from './PhotoViewer';
 
 /**
  * A `Photo` that a tap opens full screen. `set` lists the photos to flip between there, this one
