@@ -3,12 +3,15 @@ import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { Command, InvalidArgumentError } from 'commander';
+import pLimit from 'p-limit';
 import { addCounts, replaySeed, runSeeds, seedRange } from './simulation/run.js';
 
 const wholeNumber = (text) => {
   if (!/^[1-9]\d*$/.test(text)) throw new InvalidArgumentError('Give a whole number from 1.');
   return Number(text);
 };
+
+const SEEDS_PER_WORKER = 200;
 
 const runInWorker = async (seeds) => {
   const worker = fork(fileURLToPath(import.meta.url));
@@ -17,6 +20,8 @@ const runInWorker = async (seeds) => {
   const [outcome] = await Promise.race([once(worker, 'message'), ended]);
   ended.catch(() => {});
   worker.disconnect();
+  for (const { seed, message } of outcome.failures) console.log(`Seed ${seed}: ${message}`);
+  console.log(`Ran seeds ${seeds[0]} to ${seeds.at(-1)}.`);
   return outcome;
 };
 
@@ -27,15 +32,14 @@ const simulate = async ({ seeds: count, from, workers, replay, shrink }) => {
   }
   const started = performance.now();
   const seeds = seedRange(from, count);
-  const outcomes = await Promise.all(
-    Array.from({ length: workers }, (_, worker) =>
-      runInWorker(seeds.filter((seed) => seed % workers === worker)),
-    ),
-  );
+  const share = Math.min(SEEDS_PER_WORKER, Math.ceil(count / workers));
+  const inTurn = pLimit(workers);
+  const runs = [];
+  while (seeds.length > 0) runs.push(inTurn(runInWorker, seeds.splice(0, share)));
+  const outcomes = await Promise.all(runs);
   const totals = {};
   for (const outcome of outcomes) addCounts(totals, outcome.totals);
   const failures = outcomes.flatMap((outcome) => outcome.failures);
-  for (const { seed, message } of failures) console.log(`Seed ${seed}: ${message}`);
   const seconds = Math.round((performance.now() - started) / 1000);
   console.log(`${count} seeds in ${seconds} s, ${failures.length} failed.`, totals);
   if (failures.length === 0) return;

@@ -10,8 +10,6 @@ import { ANYONE, HOSTS } from './people.js';
 import { scenarios } from './scenario.js';
 import { setStage, startSharedServer } from './stage.js';
 
-const SEEDS_PER_SERVER = 200;
-
 const noteSurprise = (stage) => (error) => {
   if (!isExpected(error)) stage.surprises.push(error);
 };
@@ -104,20 +102,18 @@ export const addCounts = (totals, counts) => {
 /** Resolves to `{totals, failures: [{seed, message}]}`. */
 export const runSeeds = async (seeds, { tamper, stopAtFirst = false } = {}) => {
   const outcome = { totals: {}, failures: [] };
-  for (let start = 0; start < seeds.length; start += SEEDS_PER_SERVER) {
-    const shared = await startSharedServer();
-    try {
-      for (const seed of seeds.slice(start, start + SEEDS_PER_SERVER)) {
-        const [scenario] = fc.sample(scenarios, settingsFor(seed));
-        await runScenario(shared, scenario, tamper).then(
-          (counts) => addCounts(outcome.totals, counts),
-          ({ message }) => outcome.failures.push({ seed, message: message.split('\n')[0] }),
-        );
-        if (stopAtFirst && outcome.failures.length > 0) return outcome;
-      }
-    } finally {
-      await shared.close();
+  const shared = await startSharedServer();
+  try {
+    for (const seed of seeds) {
+      const [scenario] = fc.sample(scenarios, settingsFor(seed));
+      await runScenario(shared, scenario, tamper).then(
+        (counts) => addCounts(outcome.totals, counts),
+        ({ message }) => outcome.failures.push({ seed, message: message.split('\n')[0] }),
+      );
+      if (stopAtFirst && outcome.failures.length > 0) break;
     }
+  } finally {
+    await shared.close();
   }
   return outcome;
 };
