@@ -1,6 +1,5 @@
 import pLimit from 'p-limit';
 import { openAccount, storageNameOf } from './account.js';
-import { draftSaga } from './sagas/draftSaga.js';
 import { sessionSaga } from './sagas/sessionSaga.js';
 import { createSession } from './session.js';
 import { accountChanged, committed, preferencesChanged, pullEnded, signedOut } from './state.js';
@@ -52,10 +51,10 @@ export const createSessions = ({ platform, store, alerts, runSaga }) => {
     store.dispatch(accountChanged({ status: 'signedIn', user, workspaceId }));
 
     const unsubscribe = account.db.onCommit((tables) => store.dispatch(committed(tables)));
-    const tasks = [sessionSaga, draftSaga].map((saga) => runSaga(saga, begun));
+    const task = runSaga(sessionSaga, session);
     stopRunning = () => {
       unsubscribe();
-      for (const task of tasks) task.cancel();
+      task.cancel();
       store.dispatch(pullEnded(false));
     };
   };

@@ -4,8 +4,16 @@ import { ENTRY_TABLES } from '../outbox/entries.js';
 import { pruneHistory } from '../outbox/history.js';
 import { trimCache } from '../photos/cache.js';
 import { compressNextShot, recoverFiles } from '../photos/capture.js';
+import { listLeftDrafts } from '../photos/drafts.js';
 import { reviveFailed } from '../retry.js';
-import { pullEnded, pullStarted, queuesUrged, syncRequested } from '../state.js';
+import {
+  draftClosed,
+  draftOpened,
+  pullEnded,
+  pullStarted,
+  queuesUrged,
+  syncRequested,
+} from '../state.js';
 import { commitTo, keepDraining, reportUnexpected, signal } from './effects.js';
 import { pullSaga } from './pullSaga.js';
 import { pushSaga } from './pushSaga.js';
@@ -51,6 +59,11 @@ export function* sessionSaga(session) {
     if (yield select((state) => state.sync.online)) yield call(library.prefetchReferences);
   }
 
+  // Which drafts are on show is known only in memory, so that a kill leaves none of them hidden.
+  function* listDrafts() {
+    yield call(listLeftDrafts, account, yield select((state) => state.openDrafts));
+  }
+
   yield all([
     after([commitTo(ENTRY_TABLES)], session.publishCounts),
     after([commitTo(MEMBERSHIP_TABLES)], session.publishMemberships),
@@ -60,6 +73,7 @@ export function* sessionSaga(session) {
     call(keepDraining, account.platform, [commitTo(['outbox'])], () => compressNextShot(account)),
     after([commitTo(['meta'])], prefetch),
     after([commitTo(['cache'])], tendCache),
+    after([draftOpened.type, draftClosed.type], listDrafts),
     after([], tidyOnce),
     call(reviveSaga, session),
   ]);
