@@ -44,6 +44,28 @@ test('the app is killed at any step from shutter to acknowledgement', async (t) 
   await world.assertArrived(photos.map((photo, index) => ({ ...photo, bytes: taken[index] })));
 });
 
+test('clearing away what a kill left spares the photo that is compressed again', async (t) => {
+  const { world, phone, cleaner } = await cleanerAtWork(t);
+  const { id, items } = world.turnover;
+  await phone.actions.perform('turnover.open', { id, round: 1 });
+  await world.pass(SECOND_MS);
+  goOffline(phone);
+  const bytes = await drawPhoto('twice');
+  const photo = { id: await phone.shoot(items[0].id, bytes), bytes };
+  const folder = phone.folder();
+  phone.beforeStep = () => void (folder.read(`${photo.id}.jpg`) && phone.kill());
+  await world.pass(SECOND_MS);
+  assert.equal(phone.isRunning(), false);
+
+  const delays = { compress: 10, 'remove files': 20 };
+  phone.beforeStep = (step) => delays[step] && world.clock.sleep(delays[step]);
+  await phone.launch();
+  await world.pass(SECOND_MS);
+  goOnline(phone);
+  await world.assertInSync(phone, cleaner);
+  await world.assertArrived([photo]);
+});
+
 test('fifty shots in quick succession: one decode at a time, and a later N/A wins', async (t) => {
   const { world, phone, cleaner } = await cleanerAtWork(t);
   const [item] = world.turnover.items;
