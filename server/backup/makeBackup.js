@@ -1,7 +1,9 @@
 import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { readSnapshot } from '../db/dialect.js';
-import { openDatabase } from '../db/open.js';
+import { sql } from 'kysely';
+import { isPostgres, readSnapshot } from '../db/dialect.js';
+import { makeDatabaseFile, openDatabase } from '../db/open.js';
+import { markRestored } from '../db/restoreMark.js';
 import { readRows } from '../db/rows.js';
 import { KEY_FILE } from '../evidence/key.js';
 import { copyTables } from './copyTables.js';
@@ -15,11 +17,14 @@ import { copyFile, forEachFile, hashFile, SUMS_FILE, writeSums } from './files.j
 
 /** Writes one moment of the database as SQLite, and resolves to the photos stored by then. */
 const saveDatabase = async (db, folder) => {
+  if (!isPostgres(db)) await sql`vacuum into ${makeDatabaseFile(folder)}`.execute(db);
   const copy = await openDatabase({ dataDir: folder });
   try {
-    await copy
-      .transaction()
-      .execute((target) => readSnapshot(db, (source) => copyTables(source, target)));
+    await copy.transaction().execute(async (target) => {
+      if (isPostgres(db)) await readSnapshot(db, (source) => copyTables(source, target));
+      // Devices then notice a backup that is put in place by hand, too.
+      await markRestored(target);
+    });
     return await copy
       .selectFrom('photos')
       .select(['id', 'storagePath', 'sha256'])

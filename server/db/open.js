@@ -34,7 +34,8 @@ class AtomicSqliteDialect extends SqliteDialect {
   }
 }
 
-const privateFile = (dataDir) => {
+/** The path of SQLite's file in `dataDir`. If it is missing, an empty, private one is made. */
+export const makeDatabaseFile = (dataDir) => {
   const file = join(dataDir, 'database.sqlite');
   closeSync(openSync(file, 'a', 0o600));
   return file;
@@ -80,7 +81,7 @@ export const openDatabase = async ({ dataDir, databaseUrl, inMemory = false }) =
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const dialect = databaseUrl
     ? postgresDialect(databaseUrl)
-    : sqliteDialect(inMemory ? ':memory:' : privateFile(dataDir));
+    : sqliteDialect(inMemory ? ':memory:' : makeDatabaseFile(dataDir));
   const db = new Kysely({ dialect });
   try {
     await migrate(db);

@@ -149,6 +149,15 @@ test('a backup copies every table, and only its owner can read it', async () => 
   }
 });
 
+test('devices notice a backup that is copied into place by hand', async () => {
+  const { owner } = shared.team;
+  const { cursor } = await owner.pull();
+  const { dataDir } = await emptyStorage();
+  fs.cpSync(shared.folder, dataDir, { recursive: true });
+  const moved = story.createClient(await start({ dataDir }), { token: owner.token });
+  assert.equal((await moved.pull({ since: cursor })).restored, true);
+});
+
 test('backup takes neither a folder in use nor a DATA_DIR with nothing in it', async () => {
   const files = filesIn(shared.folder);
   await assert.rejects(makeBackup(shared.storage, shared.folder), /not empty/);
