@@ -1,20 +1,35 @@
-// The gesture and animation libraries are a quarter of the app's script, so a browser starts
+// The gesture and animation libraries are a third of the app's script, so a browser starts
 // without them. The service worker keeps them for offline use.
-import { lazy, Suspense } from 'react';
+import { useEffect, useState } from 'react';
+import { showError } from '../../utils/errorText';
 import Spinner from '../common/Spinner';
 
 // Gestures need no root in a browser.
 export { View as GestureRoot } from 'react-native';
 
-const whenNeeded = (name, fallback) => {
-  const Part = lazy(async () => ({ default: (await import('./gestureParts'))[name] }));
-  const Deferred = (props) => (
-    <Suspense fallback={fallback}>
-      <Part {...props} />
-    </Suspense>
-  );
-  return Deferred;
+let loaded = null;
+
+// Not `lazy`, because React holds a Suspense fallback for 300 ms.
+const useParts = (onFailure) => {
+  const [parts, setParts] = useState(loaded);
+  useEffect(() => {
+    import('./gestureParts').then(
+      (module) => setParts((loaded = module)),
+      () => {
+        showError({ code: 'offline' });
+        onFailure();
+      },
+    );
+  }, [onFailure]);
+  return parts;
 };
 
-export const ChecklistBuilderScreen = whenNeeded('ChecklistBuilderScreen', <Spinner />);
-export const PhotoViewer = whenNeeded('PhotoViewer', null);
+export const ChecklistBuilderScreen = (props) => {
+  const parts = useParts(props.navigation.goBack);
+  return parts ? <parts.ChecklistBuilderScreen {...props} /> : <Spinner />;
+};
+
+export const PhotoViewer = (props) => {
+  const parts = useParts(props.onClose);
+  return parts && <parts.PhotoViewer {...props} />;
+};
