@@ -20,8 +20,8 @@ const RoomList = ({ sections, header, footer, renderEntry }) => (
     renderSectionHeader={renderHeading}
     renderItem={({ item }) => <View style={styles.entry}>{renderEntry(item)}</View>}
     stickySectionHeadersEnabled
-    initialNumToRender={8}
-    maxToRenderPerBatch={4}
+    initialNumToRender={4}
+    maxToRenderPerBatch={2}
     windowSize={9}
     contentContainerStyle={[layout.column, styles.content]}
   />
