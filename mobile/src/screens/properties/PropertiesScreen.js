@@ -29,7 +29,10 @@ const PropertiesScreen = ({ navigation }) => {
   const host = isHost(member);
   const wide = useWindowDimensions().width >= PAGE_WIDTH;
   const [tasksShown, setTasksShown] = useState(FIRST_TASKS);
-  const query = usePagedQuery(homeQuery, { member, agendaLimit: tasksShown + 1 }, PAGE_SIZE);
+  // Not the whole row, or a new push token would send the list back to its first page.
+  const { id, workspaceId, role, state } = member;
+  const params = { member: { id, workspaceId, role, state }, agendaLimit: tasksShown + 1 };
+  const query = usePagedQuery(homeQuery, params, PAGE_SIZE);
   const { rows, agenda, deletedCount } = query.data ?? {};
   useHeaderButton({ icon: 'add', label: t('properties.add'), route: 'PropertyEdit', shown: host });
 
