@@ -31,7 +31,7 @@ const SAFE_FIELDS = [
 const SAFE_TAGS = ['op', 'code', 'attempts'];
 
 // A line of a message can parse as a frame, and so can the page's address with its invite code.
-const BUNDLE = /\/((?:index|main|worker)[\w.-]*\.(?:js|bundle|jsbundle))$/;
+const BUNDLE = /\/((?:index|main|worker|gestureParts)[\w.-]*\.(?:js|bundle|jsbundle))$/;
 
 const pick = (object, keys) => object && Object.fromEntries(keys.map((key) => [key, object[key]]));
 

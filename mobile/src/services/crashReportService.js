@@ -1,13 +1,13 @@
-import * as Sentry from '@sentry/react-native';
 import { FAILED_OP, filterReport } from './crashReportFilter';
 import webAppService from './webAppService';
+import { withSentry } from './withSentry';
 
 /** Reports go out in the background. Without a DSN, or when Sentry is unreachable, they are dropped. */
 const crashReportService = {
   start: () => {
     const dsn = webAppService.sentryDsn();
     if (!dsn) return;
-    Sentry.init({
+    const options = {
       dsn,
       beforeSend: filterReport,
       // Native crash reports bypass beforeSend, so nothing private may be collected at all.
@@ -18,20 +18,22 @@ const crashReportService = {
       enableAutoSessionTracking: false,
       enableAutoPerformanceTracing: false,
       sendClientReports: false,
-    });
+    };
+    withSentry((Sentry) => Sentry.init(options));
   },
 
   reportError: (error) => {
-    Sentry.captureException(error);
+    withSentry((Sentry) => Sentry.captureException(error));
   },
 
   reportFailedOp: ({ op, code, attempts }) => {
-    Sentry.captureMessage(FAILED_OP, {
+    const context = {
       level: 'warning',
       tags: { op, code, attempts },
       // Without it, the SDK would drop a different op's failure as a repeat.
       fingerprint: [op, code],
-    });
+    };
+    withSentry((Sentry) => Sentry.captureMessage(FAILED_OP, context));
   },
 };
 

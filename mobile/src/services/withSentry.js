@@ -1,0 +1,3 @@
+import * as Sentry from './sentry';
+
+export const withSentry = (work) => void work(Sentry);
