@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { IN_LIST } from '../database/connection.js';
 import { getRow } from '../database/rows.js';
 import { SyncError } from '../errors.js';
 import { photoFileName } from './fileNames.js';
@@ -92,7 +93,11 @@ export const createLibrary = (account, api) => {
     /** Caches previews one at a time, which leaves room for those on screen. Never rejects. */
     async prefetchPreviews(photoIds) {
       try {
-        for (const photoId of photoIds) {
+        const names = photoIds.flatMap((id) => [photoFileName(id), photoFileName(id, 'thumb')]);
+        const cached = await db.read((sql) =>
+          sql.column(`SELECT photoId FROM cache WHERE fileName ${IN_LIST}`, names),
+        );
+        for (const photoId of photoIds.filter((id) => !cached.includes(id))) {
           const { full, thumb } = await locate(photoId);
           if (!full && !thumb) await download(photoId, 'thumb').catch(unlessAboutThisPhoto);
         }
