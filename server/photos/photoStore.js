@@ -23,10 +23,10 @@ const writeDurably = async (path, stream) => {
     flush: true,
     highWaterMark: WRITE_BYTES,
   });
-  await pipeline(
-    stream.on('data', (chunk) => hash.update(chunk)),
-    file,
-  );
+  // A stream may fail while the file is still being made, too early to remove it.
+  const closed = new Promise((resolve) => file.once('close', resolve));
+  stream.on('data', (chunk) => hash.update(chunk));
+  await pipeline(stream, file).finally(() => closed);
   return { size: file.bytesWritten, sha256: hash.digest('hex') };
 };
 
@@ -69,7 +69,11 @@ export const openPhotoStore = async (dataDir) => {
       });
     },
 
-    flush: (workspaceId) => syncFolder(pathOf(workspaceId)),
+    flush: (workspaceId) =>
+      syncFolder(pathOf(workspaceId)).catch((error) => {
+        // The workspace has just been erased.
+        if (error.code !== 'ENOENT') throw error;
+      }),
 
     discard: ({ path }) => unlink(path).catch(() => {}),
 

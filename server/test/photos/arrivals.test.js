@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { PassThrough } from 'node:stream';
+import { test } from 'node:test';
+import { createArrivalRecorder } from '../../photos/arrivals.js';
+import {
+  bodyOf,
+  createChecklist,
+  createTeam,
+  listFiles,
+  serverFor,
+  submittedTurnover,
+} from '../support/index.js';
+
+const ROOMS = { Hall: Array.from({ length: 8 }, (_, index) => `Item ${index}`) };
+
+const awaitingPhotos = async (server) => {
+  const team = await createTeam(server);
+  const checklist = await createChecklist(team.owner, { rooms: ROOMS, references: false });
+  return { ...team, ...(await submittedTurnover(team, checklist, { upload: false })) };
+};
+
+test('uploads of several workspaces at once each get their own receipt', async (t) => {
+  const server = await serverFor(t);
+  const teams = [await awaitingPhotos(server), await awaitingPhotos(server)];
+  const send = async ({ cleaner, owner, photos }) => {
+    const receipts = await Promise.all(photos.map((photo) => cleaner.upload(photo).then(bodyOf)));
+    const rows = await owner.sync();
+    const stored = photos.map(({ id }) => rows.photos.find((row) => row.id === id));
+    assert.deepEqual(
+      receipts,
+      stored.map(({ storagePath, uploadedAt }) => ({ storagePath, uploadedAt })),
+    );
+    assert.deepEqual(
+      rows.notifications.map(({ type }) => type),
+      ['turnover_submitted'],
+    );
+  };
+  await Promise.all(teams.map(send));
+});
+
+test('an arrival in an erased workspace fails no other', async (t) => {
+  const server = await serverFor(t);
+  const { cleaner, workspaceId, photos } = await awaitingPhotos(server);
+  const { storagePath, uploadedAt } = bodyOf(await cleaner.upload(photos[0]));
+  const record = createArrivalRecorder(server.app);
+  const [erased, kept] = await Promise.all([
+    record({ id: randomUUID(), workspaceId: randomUUID() }),
+    record({ id: photos[0].id, workspaceId, storagePath }),
+  ]);
+  assert.deepEqual([erased, kept.uploadedAt], [null, uploadedAt]);
+});
+
+test('a stream that fails at once leaves no temporary file', async (t) => {
+  const server = await serverFor(t);
+  for (let attempt = 0; attempt < 300; attempt += 1) {
+    const broken = new PassThrough().destroy(new Error('cut off'));
+    await assert.rejects(server.app.photoStore.receive(broken), /cut off/);
+  }
+  assert.deepEqual(await listFiles(server, 'photos'), []);
+});
