@@ -133,3 +133,23 @@ test('a discarded draft is gone for good, but a saved one cannot be discarded', 
   const files = phone.folder().list();
   assert.ok(!files.some((name) => name.includes(discarded.id) || name.startsWith('draft_')));
 });
+
+test('a draft whose discard is killed at any step is whole or gone', async (t) => {
+  const { world, phone, shoot } = await hostInItemForm(t);
+  for (let killAt = 1, killed = true; killed; killAt += 1) {
+    const { id, bytes } = await shoot();
+    let steps = 0;
+    phone.beforeStep = () => void ((steps += 1) === killAt && phone.kill());
+    phone.actions.discardDraft(id);
+    await world.pass(SECOND_MS);
+    phone.beforeStep = null;
+    killed = !phone.isRunning();
+    if (killed) await phone.launch();
+    await world.pass(SECOND_MS);
+    if ((await notSentOn(phone)).length > 0) {
+      assert.deepEqual(await phone.actions.readPhotoBytes(id), bytes);
+      await phone.actions.discardEntry(id);
+    }
+    assert.deepEqual([await notSentOn(phone), phone.folder().list()], [[], []]);
+  }
+});

@@ -53,3 +53,15 @@ test('a host who takes over a turnover gets its references, though a download fa
   await world.pass(MINUTE_MS);
   assert.equal(await isReady(phone, turnover), true);
 });
+
+test('a cached reference whose file is gone downloads again at launch', async (t) => {
+  const { world, phone } = await cleanerAtWork(t);
+  const folder = phone.folder();
+  const names = folder.list().sort();
+  phone.kill();
+  folder.remove(names[0]);
+  await phone.launch();
+  await world.pass(SECOND_MS);
+  assert.equal(names.length, world.checklist.items.length);
+  assert.deepEqual(folder.list().sort(), names);
+});

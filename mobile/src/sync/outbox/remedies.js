@@ -1,5 +1,5 @@
 import { IN_LIST } from '../database/connection.js';
-import { isRawName } from '../photos/fileNames.js';
+import { isDraftName, isRawName } from '../photos/fileNames.js';
 import { reportLost } from '../photos/upload.js';
 import { enqueue } from './enqueue.js';
 import { selectOps, selectPhotoOp } from './table.js';
@@ -47,8 +47,8 @@ export const retryEntry = (account, id) =>
   });
 
 const discardPhoto = async (account, { photoId, fileName }) => {
-  // A shot that outlived its row would be taken up again at the next launch.
-  if (isRawName(fileName)) await account.files.remove([fileName]);
+  // A shot that outlived its row would be sent after the next launch; a draft only shows again.
+  if (isRawName(fileName) && !isDraftName(fileName)) await account.files.remove([fileName]);
   const discarded = await account.rewrite(async (sql) => {
     const { state } = (await uploadOf(sql, photoId)) ?? {};
     if (!state || state === 'uploaded') return false;

@@ -5,21 +5,13 @@ import { isDeviceFull } from '../errors.js';
 import { enqueue } from '../outbox/enqueue.js';
 import { selectOps } from '../outbox/table.js';
 import { withRoom } from './cache.js';
-import { recordDraft } from './drafts.js';
-import {
-  isDraftName,
-  isRawName,
-  parseShotName,
-  photoFileName,
-  photoIdOfRaw,
-  shotFileName,
-} from './fileNames.js';
+import { parseShotName, photoFileName, shotFileName } from './fileNames.js';
 import { addUpload, heldPhotoOp } from './rawShot.js';
 
 const DECODE_ATTEMPTS = 3;
 
 // The ops take their place in the Outbox at once, so that what the user does next comes after them.
-const recordShot = (account, fileName, { recovered = false } = {}) =>
+export const recordShot = (account, fileName, { recovered = false } = {}) =>
   account.db.write(async (sql) => {
     const { photoId, workspaceId, turnoverItemId, round, capturedAt } = parseShotName(fileName);
     const { clockErrorMs } = await readMeta(sql);
@@ -126,23 +118,3 @@ export const compressNextShot = (account) =>
     );
     return true;
   });
-
-/** Takes up the shots that a kill left without a row, and clears away other stray files. */
-export const recoverFiles = async (account) => {
-  const { db, files } = account;
-  const names = await files.listEarlier();
-  const { kept, recorded } = await db.read(async (sql) => ({
-    kept: new Set(
-      await sql.column(`SELECT fileName FROM cache
-        UNION ALL SELECT fileName FROM uploads WHERE state != 'uploaded'`),
-    ),
-    recorded: new Set(await sql.column('SELECT photoId FROM uploads')),
-  }));
-  const strays = names.filter((name) => !kept.has(name));
-  const isUnrecordedShot = (name) => isRawName(name) && !recorded.has(photoIdOfRaw(name));
-  for (const name of strays.filter(isUnrecordedShot)) {
-    const record = isDraftName(name) ? recordDraft : recordShot;
-    await account.inUserOrder(() => record(account, name, { recovered: true }));
-  }
-  await files.removeEarlier(strays.filter((name) => !isUnrecordedShot(name)));
-};

@@ -19,6 +19,7 @@ export const trackFolder = (folder) => {
     ...folder,
     adopt: writing('adopt'),
     write: writing('write'),
+    earlierOf,
     listEarlier: async () => earlierOf(await folder.list()),
 
     removeEarlier(names) {

@@ -44,8 +44,15 @@ export const createLibrary = (account, api) => {
     const fileName = photoFileName(photoId, size);
     const bytes = await fetchBytes(photoId, size);
     await files.write(fileName, bytes);
+    // A restore may meanwhile have claimed this file for upload, and then it must not be evicted.
     await db.write((sql) =>
-      sql.run('INSERT OR REPLACE INTO cache VALUES (?, ?, ?)', fileName, photoId, bytes.length),
+      sql.run(
+        `INSERT OR REPLACE INTO cache SELECT * FROM (SELECT ? AS name, ? AS id, ?) WHERE NOT EXISTS
+         (SELECT 1 FROM uploads WHERE photoId = id AND fileName = name AND state != 'uploaded')`,
+        fileName,
+        photoId,
+        bytes.length,
+      ),
     );
     return fileName;
   };

@@ -3,8 +3,9 @@ import { MEMBERSHIP_TABLES } from '../account.js';
 import { ENTRY_TABLES } from '../outbox/entries.js';
 import { pruneHistory } from '../outbox/history.js';
 import { trimCache } from '../photos/cache.js';
-import { compressNextShot, recoverFiles } from '../photos/capture.js';
+import { compressNextShot } from '../photos/capture.js';
 import { listLeftDrafts } from '../photos/drafts.js';
+import { recoverFiles } from '../photos/recovery.js';
 import { reviveFailed } from '../retry.js';
 import {
   draftClosed,
@@ -71,7 +72,7 @@ export function* sessionSaga(session) {
     call(pushSaga, session),
     call(uploadSaga, session),
     call(keepDraining, account.platform, [commitTo(['outbox'])], () => compressNextShot(account)),
-    after([commitTo(['meta'])], prefetch),
+    after([commitTo(['meta', 'cache'])], prefetch),
     after([commitTo(['cache'])], tendCache),
     after([draftOpened.type, draftClosed.type], listDrafts),
     after([], tidyOnce),
