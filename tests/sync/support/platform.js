@@ -28,6 +28,23 @@ const sqliteOn = (database, device, step) => {
   };
 };
 
+/** A phone's network layer sends a file as it is. Node's File would copy it twice in JavaScript. */
+class FilePart extends File {
+  #bytes;
+
+  constructor(bytes, name) {
+    super([], name, { type: 'image/jpeg' });
+    this.#bytes = bytes;
+  }
+
+  get size() {
+    return this.#bytes.length;
+  }
+
+  stream = () => [this.#bytes];
+  arrayBuffer = async () => this.#bytes;
+}
+
 const folderOn = (folder, folderName, device, step) => ({
   adopt: step('move file', async (name, uri) => {
     await folder.write(name, device.cameraRoll.get(uri));
@@ -41,7 +58,7 @@ const folderOn = (folder, folderName, device, step) => ({
   uriOf: step('find file', async (name) => (await folder.read(name)) && `${folderName}/${name}`),
   formPart: step('read file', async (name) => {
     const bytes = await folder.read(name);
-    return bytes && new File([bytes], name, { type: 'image/jpeg' });
+    return bytes && new FilePart(bytes, name);
   }),
   remove: step('remove files', (names) => Promise.all(names.map(folder.remove))),
   removeAll: async () => Promise.all((await folder.list()).map(folder.remove)),
