@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '#core';
 import { readMeta } from '../../mobile/src/sync/database/meta.js';
-import { listFiles } from '../../server/test/support/index.js';
+import { drawPhoto, listFiles } from '../../server/test/support/index.js';
 import { htmlPage } from './support/network.js';
 import { cleanerAtWork, goOffline, goOnline, onPath } from './support/world.js';
 
@@ -202,4 +202,23 @@ test('a flapping network does not use up the retries', async (t) => {
   await world.pass(SECOND_MS / 2);
   phone.transport.fault = null;
   await world.assertInSync(phone, cleaner);
+});
+
+test('uploads go four at once, and more only while the link is fast', async (t) => {
+  const mostAtOnce = async (latencyMs) => {
+    const { world, phone, cleaner } = await cleanerAtWork(t);
+    const { id, items } = world.turnover;
+    goOffline(phone);
+    await phone.actions.perform('turnover.open', { id, round: 1 });
+    const bytes = await drawPhoto('many', 16);
+    for (let shot = 0; shot < 30; shot += 1) await phone.shoot(items[0].id, bytes);
+    await world.pass(SECOND_MS);
+    world.network.latency = () => latencyMs;
+    goOnline(phone);
+    await world.assertInSync(phone, cleaner);
+    const starts = sentTo(phone, '/photos').map(({ at }) => at);
+    assert.equal(starts.length, 30);
+    return Math.max(...starts.map((start) => starts.filter((at) => at === start).length));
+  };
+  assert.deepEqual([await mostAtOnce(SECOND_MS), await mostAtOnce(20)], [4, 16]);
 });

@@ -11,7 +11,10 @@ import { backoffMs } from '../retry.js';
 import { connectionChanged, queuesUrged, syncChanged, uploadsEnded } from '../state.js';
 import { commitTo, keepDraining, pause, reportUnexpected } from './effects.js';
 
-const UPLOADS_AT_ONCE = 4;
+// On a fast link the round trips are what takes time. On a slow one, many uploads would hold up the
+// ops and time each other out.
+export const UPLOADS_AT_ONCE = { slow: 4, fast: 16 };
+const FAST_UPLOAD_MS = 250;
 // Receipts share a transaction. One that a kill loses only has its photo sent again.
 const GATHER_RECEIPTS_MS = 250;
 
@@ -52,16 +55,18 @@ function* tryUpload({ account, api, announceRefusals }, upload) {
   }
 }
 
-/** Sends a few photos at once. Each has its own backoff, so one that fails holds up no other. */
+/** Sends several photos at once. Each has its own backoff, so one that fails holds up no other. */
 export function* uploadSaga(session) {
   const { platform } = session.account;
   const sending = new Set();
   const resting = new Set();
   const receipts = new Map();
   const failures = new Map();
+  let link = 'slow';
 
   function* work(upload) {
     const { photoId } = upload;
+    const startedAt = platform.clock.now();
     let shouldRest = true;
     try {
       shouldRest = yield call(tryUpload, session, upload);
@@ -69,6 +74,8 @@ export function* uploadSaga(session) {
       reportUnexpected(platform, error);
     }
     sending.delete(photoId);
+    const wasFast = receipts.has(photoId) && platform.clock.now() - startedAt < FAST_UPLOAD_MS;
+    link = wasFast ? 'fast' : 'slow';
     if (shouldRest) {
       failures.set(photoId, (failures.get(photoId) ?? 0) + 1);
       resting.add(photoId);
@@ -84,7 +91,7 @@ export function* uploadSaga(session) {
   }
 
   function* fillSlots() {
-    const free = UPLOADS_AT_ONCE - sending.size;
+    const free = UPLOADS_AT_ONCE[link] - sending.size;
     if (free > 0 && (yield select((state) => state.sync.online))) {
       const busyIds = [...sending, ...resting, ...receipts.keys()];
       for (const upload of yield call(readUploads, session.account, busyIds, free)) {
@@ -95,6 +102,7 @@ export function* uploadSaga(session) {
     }
     if (session.isUploading && sending.size === 0) {
       session.isUploading = false;
+      link = 'slow';
       yield put(uploadsEnded());
     }
     return false;
