@@ -26,7 +26,7 @@ export const createPage = (db, size) => {
 
     /** Adds a step's rows beyond `after`. Resolves to where to resume, or null once it is done. */
     async add({ table, removes, above = 0, condition }, after, member) {
-      const where = condition();
+      const where = condition({ resuming: after > 0 });
       if (!where) return null;
       const json = removes ? sql`null` : rowAsJson(db, table);
       // Without the cast, SQLite compiles the query again each time the limit is bound.

@@ -69,12 +69,22 @@ const everythingSteps = (workspaceId, target) => {
   const own = inWorkspace(workspaceId);
   const first = (table, narrow = own) => sendStep(target, table, narrow);
   const later = (table, narrow) => sendStep(target, table, allOf(own, narrow), { history: true });
+  // Looked up by turnover, all of them are sorted for each page. Past one page, `own` is quicker.
+  const ofOpenWork = (table) => ({
+    table,
+    condition: ({ resuming }) =>
+      allOf(
+        resuming ? own : sql`true`,
+        sql`r."turnoverId" in ${open}`,
+        visibleSince(table, target),
+      ),
+  });
   const children = ['turnoverItems', 'photos', 'events'];
   return [
     ...['workspaces', 'members', 'properties'].map((table) => first(table)),
     first('turnovers', sql`r."id" in ${open}`),
     first('issues', sql`${own} and r."status" <> 'resolved'`),
-    ...children.map((table) => first(table, sql`r."turnoverId" in ${open}`)),
+    ...children.map(ofOpenWork),
     first('photos', sql`${own} and r."turnoverId" is null`),
     ...['rooms', 'items', 'notifications'].map((table) => first(table)),
     later('turnovers', sql`r."id" not in ${open}`),
