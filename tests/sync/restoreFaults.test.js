@@ -1,0 +1,75 @@
+import assert from 'node:assert/strict';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { sql } from 'kysely';
+import { MINUTE_MS, SECOND_MS } from '#core';
+import { trimCache } from '../../mobile/src/sync/photos/cache.js';
+import { markRestored } from '../../server/db/restoreMark.js';
+import { serverFor } from '../../server/test/support/index.js';
+import { cleanerAtWork, goOffline, goOnline, onPath } from './support/world.js';
+
+/** Resolves to a function that takes the world's server back to this moment. */
+const backUp = async (t, { server, clock, network }) => {
+  const dataDir = await mkdtemp(join(tmpdir(), 'restored-'));
+  await cp(server.dataDir, dataDir, { recursive: true });
+  await sql`vacuum into ${join(dataDir, 'database.sqlite')}`.execute(server.app.db);
+  return async () => {
+    const { app } = await serverFor(t, { dataDir, now: clock.now });
+    t.after(() => rm(dataDir, { recursive: true, force: true }));
+    await markRestored(app.db);
+    network.attach(app);
+  };
+};
+
+test('the server is restored from an older backup: devices send what they hold', async (t) => {
+  const { world, phone, cleaner } = await cleanerAtWork(t);
+  const { owner } = world.team;
+  const host = await world.phoneOf(owner);
+  const restore = await backUp(t, world);
+
+  const id = host.actions.newId();
+  const { propertyId } = world.checklist;
+  const plan = { id, propertyId, cleanerId: cleaner.memberId, dueAt: owner.time() };
+  await host.actions.perform('turnover.create', plan);
+  await world.pass(SECOND_MS);
+  const items = await phone.find('turnoverItems', { turnoverId: id });
+  const photos = await world.runTurnover(phone, { id, items });
+  await world.assertInSync(phone, cleaner);
+
+  // The cleaner resends first, while the turnover itself is still only on the host's phone.
+  goOffline(host);
+  await restore();
+  await world.pass(MINUTE_MS);
+  assert.equal((await phone.outbox()).notSent[0].lastError, 'not_found');
+  goOnline(host);
+  await world.pass(MINUTE_MS);
+
+  assert.deepEqual(await phone.outbox(), { waiting: [], notSent: [] });
+  await world.assertArrived(photos);
+  assert.equal((await world.serverRow('photos', photos[0].id)).resentAfterRestore, true);
+  assert.equal((await host.get('turnovers', id)).state, 'submitted');
+});
+
+test('a download that lands after a restore is the last copy, and is not evicted', async (t) => {
+  const { world, phone, cleaner } = await cleanerAtWork(t);
+  const { account, library } = phone.engine.session();
+  const restore = await backUp(t, world);
+  const [photo] = await world.runTurnover(phone);
+  await world.assertInSync(phone, cleaner);
+  await trimCache(account, 0);
+
+  const slowDownload = onPath('/photos/', { replyDelayMs: 10 * SECOND_MS });
+  const noPush = onPath('/sync/push', { reset: true });
+  phone.transport.fault = (request) => slowDownload(request) ?? noPush(request);
+  const shown = library.uriOf(photo.id, 'full');
+  await world.pass(SECOND_MS);
+  await restore();
+  await world.finish(shown);
+  await trimCache(account, 0);
+
+  goOnline(phone);
+  await world.pass(MINUTE_MS);
+  await world.assertArrived([photo]);
+});
