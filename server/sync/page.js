@@ -9,9 +9,12 @@ const present = (table, json, member) =>
     ? JSON.stringify(presentRow(table, JSON.parse(json), member))
     : json;
 
-/** A pull's reply as text. Its `records` are already JSON, row by row. */
+/**
+ * A pull's reply as text. Its `records` are already JSON, row by row. Each table's list has a line
+ * to itself, so that a device can store it without parsing it.
+ */
 export const serializePage = ({ records, ...rest }) => {
-  const lists = Object.entries(records).map(([table, rows]) => `"${table}":[${rows.join()}]`);
+  const lists = Object.entries(records).map(([table, rows]) => `\n"${table}":[${rows.join()}]\n`);
   return `${JSON.stringify(rest).slice(0, -1)},"records":{${lists.join()}}}`;
 };
 
@@ -25,8 +28,8 @@ export const createPage = (db, size) => {
     room: size,
 
     /** Adds a step's rows beyond `after`. Resolves to where to resume, or null once it is done. */
-    async add({ table, removes, above = 0, condition }, after, member) {
-      const where = condition({ resuming: after > 0 });
+    async add({ table, removes, above = 0, condition }, { after, member, resuming }) {
+      const where = condition({ resuming });
       if (!where) return null;
       const json = removes ? sql`null` : rowAsJson(db, table);
       // Without the cast, SQLite compiles the query again each time the limit is bound.

@@ -42,12 +42,13 @@ const changedGrantEdges = async (db, held, target) => {
 const advance = async (db, page, standing, { withHistory }) => {
   const { workspaceId, member, held, pass } = standing;
   const steps = stepsOf(workspaceId, held, pass);
+  const resuming = pass.step > 0 || pass.after > 0;
   const edges = steps.some((step) => step.edge) && (await changedGrantEdges(db, held, pass));
   for (; pass.step < steps.length; pass.step += 1) {
     const step = steps[pass.step];
     if (page.room === 0 || (step.history && !withHistory)) return;
     if (step.edge && !edges[step.edge]) continue;
-    pass.after = (await page.add(step, pass.after, member)) ?? 0;
+    pass.after = (await page.add(step, { after: pass.after, member, resuming })) ?? 0;
     if (pass.after) return;
   }
   const { memberId, view, seq } = pass;

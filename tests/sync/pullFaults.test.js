@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '#core';
 import { watchQuery } from '../../mobile/src/sync/database/liveQuery.js';
+import { readMeta } from '../../mobile/src/sync/database/meta.js';
 import { addMember, scheduleTurnover } from '../../server/test/support/index.js';
 import { cleanerAtWork, goOffline, goOnline, onPath, startWorld } from './support/world.js';
 
@@ -68,6 +69,50 @@ test('a pull brings a child before its parent, an unknown field and an unknown t
   phone.transport.fault = onPath('/sync/pull', { alterReply }, 1);
   assert.equal(await world.finish(phone.actions.syncNow()), true);
   assert.deepEqual(await phone.get('turnoverItems', 'x'), child);
+});
+
+for (const [fault, row] of [
+  ['has no id', '{"turnoverId":"y"}'],
+  ['is cut short', '{"id":"x'],
+]) {
+  test(`a row of a large pull ${fault}: nothing of its page is stored`, async (t) => {
+    const { world, phone, cleaner } = await cleanerAtWork(t);
+    const stored = async () => [await phone.rows(), await phone.read(readMeta)];
+    const before = await stored();
+    const records = { turnovers: [{ id: 'y' }], turnoverItems: [{ id: 'w' }, row] };
+    const alterReply = (page) => ({ ...page, more: true, cursor: 'further', records });
+    phone.transport.fault = onPath('/sync/pull', { alterReply }, 1);
+    assert.equal(await world.finish(phone.actions.syncNow()), false);
+    assert.deepEqual(await stored(), before);
+    assert.match(phone.crashes.pop().code, /^SQLITE_/);
+    await world.assertInSync(phone, cleaner);
+  });
+}
+
+test('text that looks like a line of a pull arrives as text', async (t) => {
+  const { world, phone, cleaner } = await cleanerAtWork(t, SMALL_PAGES);
+  const instruction = 'Wipe\n"photos":[{"id":"x"}]\n\u2028"events":[{"id":"y"}]';
+  await world.team.owner.perform('item.save', { id: world.checklist.items[0].id, instruction });
+  await scheduleTurnover(world.team, world.checklist);
+  await world.assertInSync(phone, cleaner);
+  assert.equal((await phone.find('turnoverItems', { instructionSnapshot: instruction })).length, 1);
+});
+
+test('an unsent N/A stays on top of a large pull that brings its item', async (t) => {
+  const { world, phone, cleaner } = await cleanerAtWork(t, SMALL_PAGES);
+  const [{ id }] = world.turnover.items;
+  await phone.actions.perform('turnover.open', { id: world.turnover.id, round: 1 });
+  await world.pass(SECOND_MS);
+  goOffline(phone);
+  await cleaner.perform('turnoverItem.skip', { id, naReason: 'Earlier' });
+  await scheduleTurnover(world.team, world.checklist);
+  await world.pass(SECOND_MS);
+  await phone.actions.perform('turnoverItem.skip', { id, naReason: 'Later' });
+  goOnline(phone);
+  phone.transport.fault = onPath('/sync/push', { reset: true });
+  await world.pass(SECOND_MS);
+  assert.equal((await phone.find('turnovers')).length, 2);
+  assert.equal((await phone.get('turnoverItems', id)).naReason, 'Later');
 });
 
 for (const clockErrorMs of [DAY_MS, -DAY_MS]) {

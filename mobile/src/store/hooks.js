@@ -79,7 +79,7 @@ export const usePhotoSource = (photoId, size = 'full') => {
       });
     };
     const unsubscribe = session.account.photoChanges.subscribe((ids) => {
-      if (ids.includes(photoId)) look();
+      if (!ids || ids.includes(photoId)) look();
     });
     look();
     return () => {

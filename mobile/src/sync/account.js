@@ -42,7 +42,7 @@ export const openAccount = async (platform, { serverUrl, user, onNotification })
     overlay,
     onNotification,
     files: trackFolder(platform.photoFiles.openFolder(name)),
-    /** Emits the ids of photos whose file or row has changed. */
+    /** Emits the ids of photos whose file or row has changed, or null if any may have. */
     photoChanges: createEmitter(),
     uncheckedTurnovers: createUncheckedTurnovers(),
     /** Keeps the user's actions in order, though some of them write a file first. */

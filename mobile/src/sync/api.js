@@ -1,6 +1,7 @@
 import { CANCEL } from 'redux-saga';
 import { MINUTE_MS, replies, SECOND_MS } from '@rental-checklist/core';
 import { SyncError } from './errors.js';
+import { parsePullReply } from './pullReply.js';
 
 const TIMEOUT_MS = 30 * SECOND_MS;
 // Android's timeout covers the whole call, and a photo may crawl over a weak signal.
@@ -8,16 +9,21 @@ const PHOTO_TIMEOUT_MS = 3 * MINUTE_MS;
 
 const isPassing = (status) => status === 408 || status === 429 || status >= 500;
 
-const refusalIn = ({ data }, responseType) => {
-  if (responseType !== 'arraybuffer') return replies.refusal.safeParse(data).data?.error;
+/** Undefined for a body that `read` cannot make sense of, such as a proxy's page. */
+const ifReadable = (read) => {
   try {
-    return replies.refusal.parse(JSON.parse(new TextDecoder().decode(data))).error;
+    return read();
   } catch {
     return undefined;
   }
 };
 
-const parsedBy = (schema) => (response) => schema.safeParse(response.data).data;
+const refusalIn = ({ data }, responseType) => {
+  const body = responseType === 'arraybuffer' ? new TextDecoder().decode(data) : data;
+  return replies.refusal.parse(responseType ? JSON.parse(body) : body).error;
+};
+
+const parsedBy = (schema) => (response) => schema.parse(response.data);
 // A Wi-Fi login page also answers 200.
 const noContent = ({ headers }) => !/html/.test(headers['content-type'] ?? '');
 const imageBytes = ({ headers, data }) =>
@@ -39,10 +45,10 @@ export const createApi = ({ transport, serverUrl, isConnected, readToken, onUnau
         throw new SyncError(isConnected() ? 'server_unreachable' : 'offline', { cause });
       });
     const succeeded = response.status >= 200 && response.status < 300;
-    const reply = succeeded && readReply(response);
+    const reply = succeeded && ifReadable(() => readReply(response));
     if (reply) return reply;
 
-    const refusal = !succeeded && refusalIn(response, request.responseType);
+    const refusal = !succeeded && ifReadable(() => refusalIn(response, request.responseType));
     if (!refusal) throw new SyncError('server_unreachable');
     const expired = response.status === 401 && refusal.code === 'unauthorized';
     if (expired) onUnauthorized?.();
@@ -73,9 +79,10 @@ export const createApi = ({ transport, serverUrl, isConnected, readToken, onUnau
           method: 'GET',
           url: '/sync/pull',
           params: { ...(since && { since }), ...(wait && { wait }) },
+          responseType: 'text',
           timeout: TIMEOUT_MS + wait * SECOND_MS,
         },
-        parsedBy(replies.pull),
+        (response) => parsePullReply(response.data),
       ),
 
     /** `file` is what the platform's FormData takes: a Blob, or `{uri, name, type}` on a phone. */

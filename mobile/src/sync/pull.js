@@ -23,14 +23,17 @@ export const measureClockError = (askedAt, answeredAt, serverTime) => {
 const anyIn = (lists) => TABLE_NAMES.some((table) => lists[table]?.length > 0);
 
 export const hasChanges = (page) =>
-  page.restored || page.resetWorkspaces.length > 0 || anyIn(page.records) || anyIn(page.removed);
+  page.restored ||
+  page.resetWorkspaces.length > 0 ||
+  [page.records, page.unread, page.removed].some(anyIn);
 
-const storeRows = async (sql, { restored, resetWorkspaces, removed, records }) => {
+const storeRows = async (sql, { restored, resetWorkspaces, removed, records, unread }) => {
   for (const table of TABLE_NAMES) {
     if (restored) await deleteRows(sql, table);
     if (resetWorkspaces.length > 0) await deleteRows(sql, table, { workspaceId: resetWorkspaces });
     if (removed[table]?.length > 0) await deleteRows(sql, table, { id: removed[table] });
-    if (records[table]?.length > 0) await putRows(sql, table, records[table]);
+    const rows = unread[table] ?? records[table];
+    if (rows?.length > 0) await putRows(sql, table, rows);
   }
 };
 
@@ -73,11 +76,12 @@ export const storePage = async (account, page, { ackedIds, clockErrorMs }) => {
     } else {
       await storeRows(sql, page);
     }
-    account.uncheckedTurnovers.addPulled(page.records);
+    account.uncheckedTurnovers.addPulled(page);
     await writeMeta(sql, nextMeta(meta, page, clockErrorMs));
     const notifications = await firstArrivals(sql, page.records.notifications);
     return meta.historyLoaded ? notifications : [];
   });
   arrivals.forEach(account.onNotification);
-  if (page.records.photos) account.photoChanges.emit(page.records.photos.map(({ id }) => id));
+  if (page.unread.photos) account.photoChanges.emit(null);
+  else if (page.records.photos) account.photoChanges.emit(page.records.photos.map(({ id }) => id));
 };

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '#core';
 import { hasChanges } from '../../../mobile/src/sync/pull.js';
+import { serializePage } from '../../../server/sync/page.js';
 
 const BOUNDARY = 'a-boundary-that-no-photo-holds';
 
@@ -35,6 +36,14 @@ export const inject = async (app, request, alterFile) => {
     headers: response.headers,
     data: responseType === 'arraybuffer' ? response.rawPayload : response.json(),
   };
+};
+
+// Tests read and alter a reply as data. A device that asks for text gets it as the server writes it.
+const asText = (data) => {
+  if (typeof data === 'string') return data;
+  if (!data.records) return JSON.stringify(data);
+  const lists = Object.entries(data.records).map(([table, rows]) => [table, rows.map(asText)]);
+  return serializePage({ ...data, records: Object.fromEntries(lists) });
 };
 
 export const htmlPage = (status) => ({
@@ -98,7 +107,8 @@ export const createNetwork = (clock) => {
     return response;
   };
 
-  const isEmptyPage = ({ status, data }) => status === 200 && !data.more && !hasChanges(data);
+  const isEmptyPage = ({ status, data }) =>
+    status === 200 && !data.more && !hasChanges({ ...data, unread: {} });
 
   const send = (link, request) =>
     new Promise((resolve, reject) => {
@@ -116,9 +126,8 @@ export const createNetwork = (clock) => {
           if (vanish) return;
           clock.clearTimeout(timeout);
           if (plan.loseReply || reset) return reject(new Error('Network Error'));
-          resolve(
-            plan.alterReply ? { ...response, data: plan.alterReply(response.data) } : response,
-          );
+          const data = plan.alterReply ? plan.alterReply(response.data) : response.data;
+          resolve({ ...response, data: request.responseType === 'text' ? asText(data) : data });
         }, plan.replyDelayMs);
       if (plan.answer) return void reply(plan.answer);
 

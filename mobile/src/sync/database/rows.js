@@ -61,9 +61,11 @@ export const countRows = async (sql, table, where, field) => {
   return rows.map((row) => [row.value, row.n]);
 };
 
+/** `rows` is a list or its JSON text. Without the OFFSET, SQLite would write each row out twice. */
 export const putRows = (sql, table, rows) =>
   sql.run(
-    `INSERT OR REPLACE INTO ${tableName(table)} SELECT value->>'id', value FROM json_each(?)`,
+    `INSERT OR REPLACE INTO ${tableName(table)}
+     SELECT value->>'id', value FROM (SELECT value FROM json_each(?) LIMIT -1 OFFSET 0)`,
     rows,
   );
 

@@ -93,10 +93,11 @@ export const createOverlay = ({ user, deviceId }) => {
     },
 
     /** Whether a pulled page could change what any of the ops does. */
-    isTouchedBy: ({ records, removed }) =>
+    isTouchedBy: ({ records, unread, removed }) =>
       !lookupsKnown ||
       [...lookups].some(
         ([table, fields]) =>
+          table in unread ||
           removed[table]?.some((id) => fields.get('id').has(id)) ||
           [...fields].some(([field, values]) =>
             records[table]?.some((row) => values.has(row[field])),

@@ -47,8 +47,8 @@ export const createUncheckedTurnovers = () => {
       ids = null;
     },
 
-    addPulled({ turnovers = [], turnoverItems = [], photos = [] }) {
-      if (photos.some((photo) => photo.itemId)) ids = null;
+    addPulled({ records: { turnovers = [], turnoverItems = [], photos = [] }, unread }) {
+      if (unread.turnoverItems || unread.photos || photos.some((photo) => photo.itemId)) ids = null;
       for (const { id } of turnovers) ids?.add(id);
       for (const { turnoverId } of turnoverItems) ids?.add(turnoverId);
     },
