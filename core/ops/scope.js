@@ -10,8 +10,6 @@ export const createScope = (rows, facts) => {
   const inWorkspace = (row) => row?.workspaceId === workspaceId;
 
   const scope = {
-    ...facts,
-
     preload: rows.load,
 
     async find(table, id) {
@@ -71,7 +69,8 @@ export const createScope = (rows, facts) => {
       await scope.insert('notifications', { id, memberId, type, targetId, subject, createdAt });
     },
   };
-  return scope;
+  // Spread into the literal, the facts would make it several times slower to build.
+  return Object.assign(scope, facts);
 };
 
 /** A `save` carries only changed fields, so a new row's required ones are checked here. */

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { newRow, TABLE_NAMES } from '#core';
+import { newRow, TABLE_NAMES, TABLES } from '#core';
 import { jsonObject, oneOf, quoteName, selectGiven } from './dialect.js';
 
 const shapeOf = (table) => {
@@ -58,14 +58,14 @@ export const insertRows = (db, table, rows) =>
     rows.map((row) => Object.assign(encodeRow(table, row), { firstSeq: row.seq })),
   );
 
-export const updateRows = async (db, table, rows) => {
-  if (rows.length === 0) return;
-  const columns = [...SHAPES[table].columns, 'seq'];
-  const stored = rows.map((row) => encodeRow(table, row));
-  const assignments = columns
-    .filter((column) => column !== 'id' && column !== 'workspaceId')
-    .map((column) => `${quoteName(column)} = given.${quoteName(column)}`);
+/** Takes `{before, after}` pairs. It sets only the columns that changed, to spare their indexes. */
+export const updateRows = async (db, table, changes) => {
+  if (changes.length === 0) return;
+  const differs = (column) => changes.some(({ before, after }) => before[column] !== after[column]);
+  const columns = [...Object.keys(TABLES[table]), 'fieldClocks', 'seq'].filter(differs);
+  const stored = changes.map(({ after }) => encodeRow(table, after));
+  const assignments = columns.map((column) => `${quoteName(column)} = given.${quoteName(column)}`);
   await sql`update ${sql.table(table)} as held set ${sql.raw(assignments.join())}
-    from (${selectGiven(db, table, columns, stored)}) as given
+    from (${selectGiven(db, table, ['id', ...columns], stored)}) as given
     where held."id" = given."id"`.execute(db);
 };

@@ -48,10 +48,10 @@ export const storeChanges = async (trx, changes, wake) => {
   const numbered = await numberChanges(trx, changes);
   for (const table of TABLE_NAMES) {
     const own = numbered.filter((change) => change.table === table);
-    const rowsWhere = (stored) =>
-      own.filter(({ before }) => Boolean(before) === stored).map(({ after }) => after);
-    await insertRows(trx, table, rowsWhere(false));
-    await updateRows(trx, table, rowsWhere(true));
+    const newRows = own.filter(({ before }) => !before).map(({ after }) => after);
+    const updates = own.filter(({ before }) => before);
+    await insertRows(trx, table, newRows);
+    await updateRows(trx, table, updates);
   }
   wake(await updateGrants(trx, numbered));
   wake(await audienceOf(trx, numbered));
