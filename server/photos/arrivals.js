@@ -4,6 +4,9 @@ import { readRows } from '../db/rows.js';
 import { storeChanges } from '../sync/storeChanges.js';
 import { transact } from '../sync/transact.js';
 
+// The longest that an upload waits for others that are still under way.
+const GATHER_MS = 20;
+
 const recordTogether = async (app, arrivals) => {
   const workspaceIds = [...new Set(arrivals.map(({ workspaceId }) => workspaceId))];
   await Promise.all(workspaceIds.map(app.photoStore.flush));
@@ -23,16 +26,31 @@ const recordTogether = async (app, arrivals) => {
 };
 
 /**
- * Gives the function that records a kept file's arrival. It resolves to the photo's row, or to null
- * if there is none. Those that come during one flush and transaction share the next.
+ * Gives the function that records an upload, from the promise of its kept file's arrival. It
+ * resolves to the photo's row, or to null if there is none. Uploads that end close together share
+ * one flush and transaction.
  */
 export const createArrivalRecorder = (app) => {
   const inTurn = pLimit(1);
   const gathered = [];
-  let recorded;
-  return async (arrival) => {
-    const index = gathered.push(arrival) - 1;
-    if (index === 0) recorded = inTurn(() => recordTogether(app, gathered.splice(0)));
+  let underWay = 0;
+  let recorded, stopGathering;
+
+  const recordGathered = async () => {
+    if (underWay > 0) await new Promise((end) => setTimeout((stopGathering = end), GATHER_MS));
+    return recordTogether(app, gathered.splice(0));
+  };
+
+  return async (arriving) => {
+    let index;
+    underWay += 1;
+    try {
+      index = gathered.push(await arriving) - 1;
+    } finally {
+      underWay -= 1;
+      if (underWay === 0) stopGathering?.();
+    }
+    if (index === 0) recorded = inTurn(recordGathered);
     return (await recorded)[index];
   };
 };

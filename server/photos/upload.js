@@ -80,9 +80,9 @@ const receivePhoto = async ({ db, photoStore }, request) => {
 export const createUploadHandler = (app) => {
   const recordArrival = createArrivalRecorder(app);
   return async (request) => {
-    const arrival = await receivePhoto(app, request);
-    const { storagePath } = arrival;
-    const photo = await recordArrival(arrival);
+    const arriving = receivePhoto(app, request);
+    const photo = await recordArrival(arriving);
+    const { storagePath } = await arriving;
     // A purge took the photo's record while its bytes were on their way.
     if (!photo) await app.photoStore.erase(storagePath);
     ensure(photo, 'photo_unknown');

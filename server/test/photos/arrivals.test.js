@@ -51,6 +51,20 @@ test('an arrival in an erased workspace fails no other', async (t) => {
   assert.deepEqual([erased, kept.uploadedAt], [null, uploadedAt]);
 });
 
+test('an upload that stalls, and then fails, holds up no other', async (t) => {
+  const server = await serverFor(t);
+  const { cleaner, workspaceId, photos } = await awaitingPhotos(server);
+  const { storagePath, uploadedAt } = bodyOf(await cleaner.upload(photos[0]));
+  const record = createArrivalRecorder(server.app);
+  let cutOff;
+  const stalled = record(new Promise((_, reject) => (cutOff = reject)));
+  const arrival = { id: photos[0].id, workspaceId, storagePath };
+  assert.equal((await record(arrival)).uploadedAt, uploadedAt);
+  cutOff(new Error('cut off'));
+  await assert.rejects(stalled, /cut off/);
+  assert.equal((await record(arrival)).uploadedAt, uploadedAt);
+});
+
 test('a stream that fails at once leaves no temporary file', async (t) => {
   const server = await serverFor(t);
   for (let attempt = 0; attempt < 300; attempt += 1) {

@@ -1,5 +1,6 @@
 import { all, call, put, race, select, take, takeEvery } from 'redux-saga/effects';
 import { createAction } from '@reduxjs/toolkit';
+import { SECOND_MS } from '@rental-checklist/core';
 import {
   isOnServer,
   markFileGone,
@@ -13,10 +14,15 @@ import { commitTo, keepDraining, pause, reportUnexpected } from './effects.js';
 
 // On a fast link the round trips are what takes time. On a slow one, many uploads would hold up the
 // ops and time each other out.
-export const UPLOADS_AT_ONCE = { slow: 4, fast: 16 };
-const FAST_UPLOAD_MS = 250;
+export const UPLOADS_AT_ONCE = { slow: 4, fast: 48 };
 // Receipts share a transaction. One that a kill loses only has its photo sent again.
 const GATHER_RECEIPTS_MS = 250;
+
+/** As many as should end within a second, judging by how long the last one took. */
+const uploadsAtOnceAfter = (tookMs) => {
+  const { slow, fast } = UPLOADS_AT_ONCE;
+  return Math.min(Math.max(slow, Math.floor((slow * SECOND_MS) / tookMs)), fast);
+};
 
 const started = createAction('sync/uploadStarted');
 const delivered = createAction('sync/uploadDelivered');
@@ -62,7 +68,7 @@ export function* uploadSaga(session) {
   const resting = new Set();
   const receipts = new Map();
   const failures = new Map();
-  let link = 'slow';
+  let atOnce = UPLOADS_AT_ONCE.slow;
 
   function* work(upload) {
     const { photoId } = upload;
@@ -74,8 +80,8 @@ export function* uploadSaga(session) {
       reportUnexpected(platform, error);
     }
     sending.delete(photoId);
-    const wasFast = receipts.has(photoId) && platform.clock.now() - startedAt < FAST_UPLOAD_MS;
-    link = wasFast ? 'fast' : 'slow';
+    const tookMs = receipts.has(photoId) ? platform.clock.now() - startedAt : Infinity;
+    atOnce = uploadsAtOnceAfter(tookMs);
     if (shouldRest) {
       failures.set(photoId, (failures.get(photoId) ?? 0) + 1);
       resting.add(photoId);
@@ -91,7 +97,7 @@ export function* uploadSaga(session) {
   }
 
   function* fillSlots() {
-    const free = UPLOADS_AT_ONCE[link] - sending.size;
+    const free = atOnce - sending.size;
     if (free > 0 && (yield select((state) => state.sync.online))) {
       const busyIds = [...sending, ...resting, ...receipts.keys()];
       for (const upload of yield call(readUploads, session.account, busyIds, free)) {
@@ -102,7 +108,7 @@ export function* uploadSaga(session) {
     }
     if (session.isUploading && sending.size === 0) {
       session.isUploading = false;
-      link = 'slow';
+      atOnce = UPLOADS_AT_ONCE.slow;
       yield put(uploadsEnded());
     }
     return false;
