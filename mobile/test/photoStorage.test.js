@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { waitFor } from '@testing-library/react-native';
 import sharp from 'sharp';
 import { engine, store } from '../src/store';
-import { capturePhoto, perform, syncNow } from '../src/store/actions';
+import { capturePhoto, perform, signIn, syncNow } from '../src/store/actions';
 import { signInCleaner } from './cleaner';
 import { disk, nativeFileSystem } from './device/disk';
 import { setOnline } from './device/http';
@@ -44,6 +44,15 @@ const expectToArrive = async (photo) => {
 test('the system clears the cache folder while a photo waits', async () => {
   const photo = await shootOffline();
   for (const name of readdirSync(disk.cache)) rmSync(join(disk.cache, name), { recursive: true });
+  await expectToArrive(photo);
+});
+
+test('a power cut leaves the file of a waiting photo empty', async () => {
+  const photo = await shootOffline();
+  const path = disk.pathOf(await shownUri(photo.id));
+  await engine.stop();
+  writeFileSync(path, '');
+  await signIn(await host.ask('signInDetails').finally(() => setOnline(true)));
   await expectToArrive(photo);
 });
 

@@ -28,3 +28,10 @@ test('the simulation catches pulls that never take lost rows away', async () => 
   });
   assert.match(message, /that it may not see/);
 });
+
+test('the simulation catches phones that keep no safety copies', async () => {
+  const message = await firstFailureWith(({ phones }) => {
+    for (const phone of phones) phone.trustsItsFiles = true;
+  });
+  assert.match(message, /untrue reason: (file_gone|photo_unreadable)|lost its file/);
+});

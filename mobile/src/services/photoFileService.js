@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 const photoFileService = {
+  flushesWrites: false,
   freeBytes: async () => Paths.availableDiskSpace,
 
   /** One account's photos, in the documents folder: the system may empty the cache at any time. */

@@ -10,6 +10,8 @@ const openDurableStore = (name) => {
 };
 
 const photoFileService = {
+  flushesWrites: true,
+
   async freeBytes() {
     const { quota, usage } = await navigator.storage.estimate();
     return quota - usage;

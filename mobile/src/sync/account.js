@@ -8,6 +8,7 @@ import { createEmitter } from './emitter.js';
 import { createOverlay } from './outbox/overlay.js';
 import { trackFolder } from './photos/folder.js';
 import { createUncheckedTurnovers } from './photos/references.js';
+import { withSafetyCopies } from './photos/safetyCopies.js';
 
 /** Names the database and the photo folder of one user on one server. */
 export const storageNameOf = (serverUrl, user) => deriveId(serverUrl, user.id);
@@ -17,6 +18,11 @@ const readDeviceId = async (db, newId) => {
   const deviceId = stored ?? newId();
   if (!stored) await db.write((sql) => writeMeta(sql, { deviceId }));
   return deviceId;
+};
+
+const openFolder = (platform, name) => {
+  const folder = platform.photoFiles.openFolder(name);
+  return platform.photoFiles.flushesWrites ? folder : withSafetyCopies(folder, name, platform);
 };
 
 /** All that this device holds for one account. It needs no token and no network. */
@@ -32,6 +38,7 @@ export const openAccount = async (platform, { serverUrl, user, onNotification })
     throw error;
   }
   const overlay = createOverlay({ user, deviceId });
+  const files = trackFolder(openFolder(platform, name));
   const inUserOrder = pLimit(1);
 
   return {
@@ -41,7 +48,7 @@ export const openAccount = async (platform, { serverUrl, user, onNotification })
     db,
     overlay,
     onNotification,
-    files: trackFolder(platform.photoFiles.openFolder(name)),
+    files,
     /** Emits the ids of photos whose file or row has changed, or null if any may have. */
     photoChanges: createEmitter(),
     uncheckedTurnovers: createUncheckedTurnovers(),
@@ -57,7 +64,7 @@ export const openAccount = async (platform, { serverUrl, user, onNotification })
         throw error;
       }),
 
-    close: () => inUserOrder(db.close),
+    close: () => inUserOrder(() => db.close().finally(files.close)),
   };
 };
 

@@ -43,12 +43,18 @@ export const FAULTS = {
     phone.stepsUntilKill = 1 + (pick % 150);
   },
 
+  powerCut(actor) {
+    FAULTS.kill(actor);
+    actor.phone.batteryIsFailing = true;
+  },
+
   wrongClock({ phone, pick }) {
     phone.clockErrorMs = [DAY_MS, -DAY_MS, 7 * MINUTE_MS, -7 * MINUTE_MS, 0][pick % 5];
   },
 
   fullDisk({ stage, phone, pick }) {
     phone.diskFull = true;
+    phone.fullUntil = stage.clock.now() + LONGEST_FAULT_MS;
     forAWhile(stage, pick, () => void (phone.diskFull = false));
   },
 

@@ -84,6 +84,7 @@ const runScenario = async (shared, scenario, tamper) => {
       photosRefused: stage.saved.size - arrived,
       seals: stage.sealed.size,
       kills: stage.kills,
+      powerCuts: stage.powerCuts,
       requests: stage.network.log.length,
     };
   } finally {

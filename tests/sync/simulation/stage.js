@@ -2,7 +2,7 @@ import { hashSync } from '@node-rs/argon2';
 import { deriveId } from '#core';
 import { startSession } from '../../../server/auth/tokens.js';
 import { drawPhoto, PASSWORD, startTestServer } from '../../../server/test/support/index.js';
-import { createDevice } from '../support/device.js';
+import { createDevice, FLUSH_MS } from '../support/device.js';
 import { createNetwork, inject } from '../support/network.js';
 import { createVirtualClock } from '../support/virtualClock.js';
 import { SERVER_URL } from '../support/world.js';
@@ -122,12 +122,18 @@ export const setStage = async (shared, { entropy, pageSize }) => {
     /** Errors that no user action should meet. */
     surprises: [],
     kills: 0,
+    powerCuts: 0,
     // Bytes after the end of a JPEG make it another file.
     newJpeg: () => Buffer.concat([JPEG, Buffer.from(newId())]),
 
     killAndRelaunch(phone) {
-      stage.kills += 1;
-      phone.kill();
+      // A full disk has no room for safety copies, so there the promise covers only kills.
+      const hadRoom = !(phone.fullUntil > clock.now() - FLUSH_MS);
+      const losesPower = phone.batteryIsFailing && hadRoom;
+      phone.batteryIsFailing = false;
+      stage[losesPower ? 'powerCuts' : 'kills'] += 1;
+      if (losesPower) phone.cutPower();
+      else phone.kill();
       clock.setTimeout(() => void phone.launch(), 200 + random.below(3000));
     },
   };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import axios from 'axios';
-import { TABLE_NAMES } from '#core';
+import { MINUTE_MS, TABLE_NAMES } from '#core';
 import { storageNameOf } from '../../../mobile/src/sync/account.js';
 import { findRows } from '../../../mobile/src/sync/database/rows.js';
 import { createEngine } from '../../../mobile/src/sync/engine.js';
@@ -10,6 +10,9 @@ import { selectAccount } from '../../../mobile/src/sync/state.js';
 import { byId } from '../../../server/test/support/replica.js';
 import { createPlatform } from './platform.js';
 import { memoryStorage } from './storage.js';
+
+/** How long the system may hold a new file in memory only. */
+export const FLUSH_MS = MINUTE_MS;
 
 const REAL_CLOCK = { now: Date.now, setTimeout, clearTimeout };
 const http = axios.create({ validateStatus: null, proxy: false, maxRedirects: 0 });
@@ -28,10 +31,16 @@ export const createDevice = (options) => {
     transport: { send: (request) => http.request(request) },
     newId: randomUUID,
     // Decoding is the image service's business, so a shot here is a JPEG that needs no work.
-    compress: (bytes) => ({ bytes, width: 160, height: 120 }),
+    compress(bytes) {
+      if (bytes.length === 0) throw new SyncError('photo_unreadable');
+      return { bytes, width: 160, height: 120 };
+    },
     clockErrorMs: 0,
     connected: true,
     diskFull: false,
+    /** Tells the app that its files are flushed, which they are not. */
+    trustsItsFiles: false,
+    newFiles: [],
     keychain: null,
     keychainLocked: false,
     settings: {},
@@ -62,6 +71,16 @@ export const createDevice = (options) => {
       device.engine.stop();
       for (const database of device.storage.databases.values()) {
         if (database.inTransaction) database.exec('ROLLBACK');
+      }
+    },
+
+    /** A kill that also empties or loses each file which the system had yet to write out. */
+    cutPower() {
+      device.kill();
+      const unflushed = device.newFiles.filter(({ at }) => at > device.clock.now() - FLUSH_MS);
+      for (const [index, { folder, name }] of unflushed.entries()) {
+        if (index % 2 === 1) folder.remove(name);
+        else if (folder.read(name)) folder.write(name, Buffer.alloc(0));
       }
     },
 

@@ -15,6 +15,7 @@ const sqliteOn = (database, device, step) => {
   return {
     getAllAsync: step('read', (text, params) => prepare(text).all(bind(params))),
     runAsync: step('write', (text, params) => {
+      if (device.diskFull && !database.inTransaction) fullDisk('database or disk is full');
       const result = prepare(text).run(bind(params));
       changed ||= result.changes > 0;
       return result;
@@ -49,10 +50,13 @@ const folderOn = (folder, folderName, device, step) => ({
   adopt: step('move file', async (name, uri) => {
     await folder.write(name, device.cameraRoll.get(uri));
     device.cameraRoll.delete(uri);
+    device.newFiles.push({ folder, name, at: device.clock.now() });
   }),
-  write: step('write file', (name, bytes) =>
-    device.diskFull ? fullDisk('ENOSPC') : folder.write(name, bytes),
-  ),
+  write: step('write file', async (name, bytes) => {
+    if (device.diskFull) fullDisk('ENOSPC');
+    await folder.write(name, bytes);
+    device.newFiles.push({ folder, name, at: device.clock.now() });
+  }),
   read: step('read file', folder.read),
   list: step('list files', folder.list),
   uriOf: step('find file', async (name) => (await folder.read(name)) && `${folderName}/${name}`),
@@ -96,7 +100,11 @@ export const createPlatform = (device, launch) => {
       open: step('open', (name) => sqliteOn(storage.database(name), device, step)),
       remove: async (name) => storage.databases.delete(name),
     },
-    photoFiles: { openFolder: (name) => folderOn(storage.folder(name), name, device, step) },
+    photoFiles: {
+      flushesWrites: device.trustsItsFiles,
+      freeBytes: async () => (device.diskFull ? 0 : 2 ** 33),
+      openFolder: (name) => folderOn(storage.folder(name), name, device, step),
+    },
     tokens: {
       read: step('keychain', () => {
         if (device.keychainLocked) throw new Error('User interaction is not allowed.');

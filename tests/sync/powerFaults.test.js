@@ -1,0 +1,75 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { MINUTE_MS, SECOND_MS } from '#core';
+import { drawPhoto, PASSWORD, sha256Of } from '../../server/test/support/index.js';
+import { shootInForm } from './formShot.js';
+import { cleanerAtWork, goOffline, goOnline } from './support/world.js';
+
+const cutPowerAndLaunch = (phone) => {
+  phone.cutPower();
+  return phone.launch();
+};
+
+const copiesOn = (phone) => phone.storage.database(`${phone.engine.session().account.name}-copies`);
+
+test('the power fails at any step after the shutter: each photo shown as saved arrives', async (t) => {
+  const { world, phone } = await cleanerAtWork(t);
+  const { id, items } = world.turnover;
+  goOffline(phone);
+  await phone.actions.perform('turnover.open', { id, round: 1 });
+  await world.pass(SECOND_MS);
+  const saved = [];
+  for (let cutAt = 1, wasCut = true; wasCut; cutAt += 1) {
+    const bytes = await drawPhoto(cutAt, 16);
+    let steps = 0;
+    phone.beforeStep = () => void ((steps += 1) === cutAt && phone.cutPower());
+    phone.shoot(items[0].id, bytes).then((photoId) => saved.push({ id: photoId, bytes }));
+    await world.pass(SECOND_MS / 2);
+    phone.beforeStep = null;
+    wasCut = !phone.isRunning();
+    if (wasCut) await phone.launch();
+    await world.pass(10 * SECOND_MS);
+  }
+  goOnline(phone);
+  await world.pass(MINUTE_MS);
+  assert.ok(saved.length > 10);
+  await world.assertArrived(saved);
+  assert.deepEqual((await phone.outbox()).waiting, []);
+});
+
+test('reference photos that came just before a power cut still show offline', async (t) => {
+  const { world, phone } = await cleanerAtWork(t);
+  goOffline(phone);
+  await cutPowerAndLaunch(phone);
+  const references = await phone.find('photos');
+  assert.equal(references.length, 2);
+  for (const { id, sha256 } of references) {
+    assert.equal(sha256Of(await world.finish(phone.actions.readPhotoBytes(id))), sha256);
+  }
+});
+
+test('a discarded photo does not come back after a power cut', async (t) => {
+  const { world, phone, cleaner } = await cleanerAtWork(t);
+  const before = phone.folder().list().sort();
+  const place = { turnoverId: world.turnover.id };
+  await phone.actions.discardDraft(await shootInForm(phone, place, await drawPhoto('unwanted')));
+  await cutPowerAndLaunch(phone);
+  await world.assertInSync(phone, cleaner);
+  assert.deepEqual(phone.folder().list().sort(), before);
+});
+
+test('safety copies give their room back, also after a kill, and go with the account', async (t) => {
+  const { world, phone } = await cleanerAtWork(t);
+  const pages = () => copiesOn(phone).pragma('page_count', { simple: true });
+  await world.pass(3 * MINUTE_MS);
+  const whenEmpty = pages();
+  await world.photograph(phone);
+  assert.ok(pages() > whenEmpty);
+  phone.kill();
+  await phone.launch();
+  await world.pass(3 * MINUTE_MS);
+  assert.equal(pages(), whenEmpty);
+
+  await world.finish(phone.actions.deleteAccount({ password: PASSWORD }));
+  assert.equal(phone.storage.databases.size, 0);
+});
