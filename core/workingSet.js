@@ -80,6 +80,12 @@ export const createWorkingSet = (read) => {
       }
     },
 
+    size: () =>
+      [...tables.values()].reduce(
+        (sum, { stored, written }) => sum + stored.size + written.size,
+        0,
+      ),
+
     /** Every written row as `{table, before, after}`; `before` is null for a new row. */
     changes: () =>
       [...tables].flatMap(([table, { stored, written }]) =>

@@ -10,6 +10,9 @@ import { openCursor } from './cursor.js';
 import { storeChanges } from './storeChanges.js';
 import { transact } from './transact.js';
 
+// One op can copy a whole checklist, so a small push may touch a quarter of a million rows.
+const ROWS_IN_MEMORY = 5000;
+
 const newInviteCode = () => newCode(8);
 
 /** The error of each op that this user has sent before, by op id; null if it was applied. */
@@ -31,6 +34,13 @@ const readSameFiles = (trx, workspaceIds, hashes) => {
 };
 
 const workspaceIdsOf = (ops) => [...new Set(ops.map((op) => op.workspaceId))];
+
+const openRows = (trx, ops) =>
+  createWorkingSet((table, field, values) =>
+    field === 'sha256'
+      ? readSameFiles(trx, workspaceIdsOf(ops), values)
+      : readRows(trx, table, field, values),
+  );
 
 const isApproval = (op) => op.op === 'turnover.approve';
 
@@ -62,16 +72,16 @@ const applyNewOps = async (app, trx, wake, ops, context) => {
   const fresh = ops.filter(({ id }) => !outcomes.has(id) && outcomes.set(id, null));
 
   for (const batch of splitAfterApprovals(fresh)) {
-    const rows = createWorkingSet((table, field, values) =>
-      field === 'sha256'
-        ? readSameFiles(trx, workspaceIdsOf(batch), values)
-        : readRows(trx, table, field, values),
-    );
-    await preloadOps(rows, batch, context);
-    for (const op of batch) {
-      outcomes.set(op.id, (await applyWithinLimits(trx, rows, op, context)).error ?? null);
+    const left = [...batch];
+    while (left.length > 0) {
+      const rows = openRows(trx, batch);
+      await preloadOps(rows, left, context);
+      do {
+        const op = left.shift();
+        outcomes.set(op.id, (await applyWithinLimits(trx, rows, op, context)).error ?? null);
+      } while (left.length > 0 && rows.size() < ROWS_IN_MEMORY);
+      await storeChanges(trx, rows.changes(), wake);
     }
-    await storeChanges(trx, rows.changes(), wake);
     const last = batch.at(-1);
     if (isApproval(last) && !outcomes.get(last.id)) {
       await sealTurnover({ trx, signingKey: app.signingKey, turnoverId: last.payload.id });

@@ -1,4 +1,4 @@
-import { readdir } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { TABLE_NAMES, visibleRows } from '#core';
 import { readRows } from '../../db/rows.js';
@@ -40,6 +40,10 @@ export const listFiles = async ({ dataDir }, folder) => {
     .map((entry) => relative(root, join(entry.parentPath, entry.name)))
     .sort();
 };
+
+/** The most memory that a process has held so far. Linux only. */
+export const peakMegabytes = async (pid) =>
+  (/VmHWM:\s+(\d+)/.exec(await readFile(`/proc/${pid}/status`, 'utf8'))[1] * 1024) / 1e6;
 
 /** A reply's refusal as `[status, code]`. */
 export const refusalOf = ({ status, body }) => [status, body.error?.code];
