@@ -73,3 +73,53 @@ test('safety copies give their room back, also after a kill, and go with the acc
   await world.finish(phone.actions.deleteAccount({ password: PASSWORD }));
   assert.equal(phone.storage.databases.size, 0);
 });
+
+test('a power cut, then a full disk: whole files go on, and the rest once there is room', async (t) => {
+  const { world, phone, cleaner } = await cleanerAtWork(t);
+  await world.pass(3 * MINUTE_MS);
+  goOffline(phone);
+  const photos = await world.runTurnover(phone);
+  await world.pass(SECOND_MS);
+  phone.diskFull = true;
+  await cutPowerAndLaunch(phone);
+
+  const { id, bytes } = world.checklist.items[0].reference;
+  assert.equal(sha256Of(await world.finish(phone.actions.readPhotoBytes(id))), sha256Of(bytes));
+  goOnline(phone);
+  await world.pass(10 * MINUTE_MS);
+  phone.diskFull = false;
+  await world.assertInSync(phone, cleaner, 10 * MINUTE_MS);
+  await world.assertArrived(photos);
+});
+
+for (const [trouble, cause] of Object.entries({
+  'does not open': (phone) => {
+    const { database } = phone.storage;
+    phone.storage.database = (name) =>
+      name.endsWith('-copies') ? assert.fail('database disk image is malformed') : database(name);
+  },
+  'takes no writes': (phone) => copiesOn(phone).pragma('query_only = true'),
+})) {
+  test(`the safety copies' database ${trouble}: photos are saved and sent all the same`, async (t) => {
+    const { world, phone, cleaner } = await cleanerAtWork(t);
+    cause(phone);
+    phone.kill();
+    await phone.launch();
+    const photos = await world.runTurnover(phone);
+    await world.assertInSync(phone, cleaner);
+    await world.assertArrived(photos);
+
+    await world.finish(phone.actions.deleteAccount({ password: PASSWORD }));
+    assert.equal(phone.storage.databases.size, 0);
+    assert.match(phone.crashes.splice(0)[0].message, /malformed|readonly/);
+  });
+}
+
+test('a removed member keeps no bytes of the safety copies', async (t) => {
+  const { world, phone, cleaner } = await cleanerAtWork(t);
+  const piece = world.checklist.items[0].reference.bytes.subarray(-64);
+  assert.ok(copiesOn(phone).serialize().includes(piece));
+  await world.team.owner.perform('member.remove', { id: cleaner.memberId });
+  await world.pass(10 * SECOND_MS);
+  assert.ok(!copiesOn(phone).serialize().includes(piece));
+});

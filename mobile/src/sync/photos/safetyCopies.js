@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { MINUTE_MS } from '@rental-checklist/core';
 import { IN_LIST } from '../database/connection.js';
+import { isDeviceFull, nameFullDisk } from '../errors.js';
 
 // Phones write a new file out by themselves within a minute.
 const KEEP_MS = 2 * MINUTE_MS;
@@ -16,96 +17,124 @@ const SCHEMA = `CREATE TABLE IF NOT EXISTS copies
  * it differs. The copies have a database of their own, so that no screen waits behind them.
  */
 export const withSafetyCopies = (folder, folderName, platform) => {
-  const { clock, database, photoFiles, sha256 } = platform;
+  const { clock, crashReports, database, photoFiles, sha256 } = platform;
   const databaseName = `${folderName}-copies`;
   const inTurn = pLimit(1);
   const timers = new Map();
-  let sqlite, mended;
+  // These files may still differ from their copies, so they are not read and the copies stay.
+  const unmended = new Set();
+  let sqlite, opened;
+
+  // Trouble with the copies must never cost a photo, or hold up the other files.
+  const tryInTurn = (work, ...args) =>
+    inTurn(work, ...args).catch((error) => {
+      if (!isDeviceFull(error)) crashReports.reportError(error);
+    });
+
+  // This also wipes the bytes of deleted copies.
+  const shrinkIfEmpty = async () => {
+    if (timers.size + unmended.size > 0) return;
+    await sqlite.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
+  };
 
   const forget = async (names) => {
-    const held = names.filter((name) => timers.has(name));
+    const held = names.filter((name) => unmended.delete(name) || timers.has(name));
     if (held.length === 0) return;
     await sqlite.runAsync(`DELETE FROM copies WHERE name ${IN_LIST}`, [JSON.stringify(held)]);
-    for (const name of held) {
+    for (const name of held.filter((each) => timers.has(each))) {
       clock.clearTimeout(timers.get(name));
       timers.delete(name);
     }
+    await shrinkIfEmpty();
   };
 
+  // A copy that stays, as on a full disk, expires after the next launch.
   const expireLater = (name) => {
-    const expire = async () => {
-      if (timers.get(name) !== timer) return;
-      await forget([name]);
-      if (timers.size === 0) await sqlite.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
-    };
-    // A copy that stays, as on a full disk, expires after the next launch.
-    const timer = clock.setTimeout(() => void inTurn(expire).catch(() => {}), KEEP_MS);
-    if (timers.has(name)) clock.clearTimeout(timers.get(name));
+    const expire = () => timers.get(name) === timer && forget([name]);
+    const timer = clock.setTimeout(() => void tryInTurn(expire), KEEP_MS);
     timers.set(name, timer);
   };
 
   const keep = async (name, bytes) => {
-    if ((await photoFiles.freeBytes()) < MIN_FREE_BYTES) return forget([name]);
-    await sqlite.runAsync('INSERT OR REPLACE INTO copies VALUES (?, ?)', [name, bytes]);
+    if (!sqlite || (await photoFiles.freeBytes()) < MIN_FREE_BYTES) return;
+    const copy = [name, bytes ?? (await folder.read(name))];
+    await sqlite.runAsync('INSERT OR REPLACE INTO copies VALUES (?, ?)', copy);
     expireLater(name);
   };
 
-  const mend = async () => {
-    sqlite ??= await database.open(databaseName);
-    await sqlite.execAsync(SCHEMA);
-    for (const { name } of await sqlite.getAllAsync('SELECT name FROM copies', [])) {
-      const [copy] = await sqlite.getAllAsync('SELECT bytes FROM copies WHERE name = ?', [name]);
-      const found = await folder.read(name);
-      const isWhole = found && (await sha256(found)) === (await sha256(copy.bytes));
-      if (!isWhole) await folder.write(name, copy.bytes);
-      expireLater(name);
-    }
+  const mend = async (name) => {
+    if (!unmended.has(name)) return;
+    const [copy] = await sqlite.getAllAsync('SELECT bytes FROM copies WHERE name = ?', [name]);
+    const found = await folder.read(name);
+    const isWhole = found && (await sha256(found)) === (await sha256(copy.bytes));
+    if (!isWhole) await folder.write(name, copy.bytes);
+    unmended.delete(name);
+    expireLater(name);
   };
 
-  const onceMended =
-    (work) =>
-    async (...args) => {
-      await (mended ??= inTurn(mend).catch((error) => {
-        mended = null;
-        throw error;
-      }));
-      return work(...args);
-    };
+  const open = async () => {
+    sqlite = await database.open(databaseName);
+    await sqlite.execAsync(SCHEMA);
+    for (const { name } of await sqlite.getAllAsync('SELECT name FROM copies', [])) {
+      unmended.add(name);
+      tryInTurn(mend, name);
+    }
+    tryInTurn(shrinkIfEmpty);
+  };
 
-  const keepFile = onceMended(async (name) => inTurn(keep, name, await folder.read(name)));
+  const ready = () => (opened ??= tryInTurn(open));
+
+  const onceMended = (read) => async (name) => {
+    await ready();
+    if (unmended.has(name)) {
+      await inTurn(mend, name).catch((error) => Promise.reject(nameFullDisk(error)));
+    }
+    return read(name);
+  };
 
   return {
     read: onceMended(folder.read),
     uriOf: onceMended(folder.uriOf),
     formPart: onceMended(folder.formPart),
-    list: onceMended(folder.list),
+
+    async list() {
+      await ready();
+      return [...new Set([...unmended, ...(await folder.list())])];
+    },
 
     // The move comes first, because from then on a killed app cannot lose the shot.
     async adopt(name, uri) {
       await folder.adopt(name, uri);
-      await keepFile(name);
+      await ready();
+      await tryInTurn(keep, name);
     },
 
-    write: onceMended(async (name, bytes) => {
-      await inTurn(keep, name, bytes);
+    async write(name, bytes) {
+      await ready();
+      // An older copy that stayed would replace the new file at the next launch.
+      await inTurn(forget, [name]);
+      await tryInTurn(keep, name, bytes);
       await folder.write(name, bytes);
-    }),
+    },
 
-    remove: onceMended(async (names) => {
-      await folder.remove(names);
-      await inTurn(forget, names);
-    }),
+    async remove(names) {
+      await ready();
+      await inTurn(folder.remove, names);
+      await tryInTurn(forget, names);
+    },
 
-    close: () =>
-      inTurn(async () => {
+    async close() {
+      await opened;
+      await inTurn(async () => {
         timers.forEach((timer) => clock.clearTimeout(timer));
         await sqlite?.closeAsync();
-      }),
+      });
+    },
 
     /** Call it after `close`. */
     async removeAll() {
       await folder.removeAll();
-      if (sqlite) await database.remove(databaseName);
+      if (opened) await tryInTurn(database.remove, databaseName);
     },
   };
 };
