@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import { MINUTE_MS, SECOND_MS } from '#core';
 import { trimCache } from '../../mobile/src/sync/photos/cache.js';
 import { markRestored } from '../../server/db/restoreMark.js';
-import { serverFor } from '../../server/test/support/index.js';
+import { drawPhoto, serverFor } from '../../server/test/support/index.js';
 import { cleanerAtWork, goOffline, goOnline, onPath } from './support/world.js';
 
 /** Resolves to a function that takes the world's server back to this moment. */
@@ -72,4 +72,34 @@ test('a download that lands after a restore is the last copy, and is not evicted
   goOnline(phone);
   await world.pass(MINUTE_MS);
   await world.assertArrived([photo]);
+});
+
+test('work that was never sent outlasts a restore', async (t) => {
+  const { world, phone } = await cleanerAtWork(t);
+  const restore = await backUp(t, world);
+  goOffline(phone);
+  const photos = await world.runTurnover(phone);
+  await restore();
+  goOnline(phone);
+  await world.pass(MINUTE_MS);
+  assert.deepEqual(await phone.outbox(), { waiting: [], notSent: [] });
+  await world.assertArrived(photos);
+});
+
+test('photos that the backup holds do not make a slow link pass for a fast one', async (t) => {
+  const { world, phone, cleaner } = await cleanerAtWork(t);
+  await world.photograph(phone);
+  await world.assertInSync(phone, cleaner);
+  const restore = await backUp(t, world);
+  const bytes = await drawPhoto('many', 16);
+  for (let shot = 0; shot < 20; shot += 1) await phone.shoot(world.turnover.items[0].id, bytes);
+  await world.assertInSync(phone, cleaner);
+
+  world.network.latency = () => 3 * SECOND_MS;
+  phone.transport.sent.length = 0;
+  await restore();
+  await world.pass(5 * MINUTE_MS);
+  const starts = phone.transport.sent.filter(({ url }) => url === '/photos').map(({ at }) => at);
+  assert.equal(starts.length, 20);
+  for (const start of starts) assert.ok(starts.filter((at) => at === start).length <= 4);
 });

@@ -43,11 +43,13 @@ function* tryUpload({ account, api, announceRefusals }, upload) {
     return false;
   }
   try {
+    const { now } = account.platform.clock;
+    const startedAt = now();
     const [receipt] = yield race([
       call(api.upload, { id, capturedAt, resent, file }),
       take(connectionChanged.type),
     ]);
-    if (receipt) yield put(delivered(upload));
+    if (receipt) yield put(delivered({ ...upload, tookMs: now() - startedAt }));
     return false;
   } catch (error) {
     if (['offline', 'unauthorized', 'device_full'].includes(error.code)) return true;
@@ -72,7 +74,6 @@ export function* uploadSaga(session) {
 
   function* work(upload) {
     const { photoId } = upload;
-    const startedAt = platform.clock.now();
     let shouldRest = true;
     try {
       shouldRest = yield call(tryUpload, session, upload);
@@ -80,8 +81,7 @@ export function* uploadSaga(session) {
       reportUnexpected(platform, error);
     }
     sending.delete(photoId);
-    const tookMs = receipts.has(photoId) ? platform.clock.now() - startedAt : Infinity;
-    atOnce = uploadsAtOnceAfter(tookMs);
+    atOnce = uploadsAtOnceAfter(receipts.get(photoId)?.tookMs ?? Infinity);
     if (shouldRest) {
       failures.set(photoId, (failures.get(photoId) ?? 0) + 1);
       resting.add(photoId);
