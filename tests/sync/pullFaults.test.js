@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '#core';
+import { DAY_MS, LIMITS, MINUTE_MS, SECOND_MS } from '#core';
 import { watchQuery } from '../../mobile/src/sync/database/liveQuery.js';
 import { readMeta } from '../../mobile/src/sync/database/meta.js';
-import { addMember, scheduleTurnover } from '../../server/test/support/index.js';
+import { addMember, createChecklist, scheduleTurnover } from '../../server/test/support/index.js';
+import { purgeExpired } from '../../server/upkeep/purge.js';
 import { cleanerAtWork, goOffline, goOnline, onPath, startWorld } from './support/world.js';
 
 const SMALL_PAGES = { pageSizes: { first: 3, later: 3 } };
@@ -168,4 +169,25 @@ test('many edits overlap a pull: each shows at once, and never flickers away', a
     counts,
     Array.from({ length: 21 }, (_, index) => 2 + index),
   );
+});
+
+test('a purge makes a device start over: its unsent work stays', async (t) => {
+  const { world, phone, cleaner } = await cleanerAtWork(t, SMALL_PAGES);
+  const { owner } = world.team;
+  const { propertyId } = await createChecklist(owner, { name: 'Sold' });
+  await owner.perform('property.delete', { id: propertyId });
+  phone.transport.fault = onPath('/sync/push', { reset: true });
+  const photos = await world.runTurnover(phone);
+  await world.pass(SECOND_MS);
+  const { cursor } = await phone.engine.session().account.db.read(readMeta);
+
+  const now = () => world.clock.now() + (LIMITS.graceDays + 1) * DAY_MS;
+  await purgeExpired({ ...world.server.app, now });
+  assert.deepEqual((await cleaner.pull({ since: cursor })).resetWorkspaces, [owner.workspaceId]);
+  await world.pass(MINUTE_MS);
+  assert.equal((await phone.get('turnovers', world.turnover.id)).state, 'submitted');
+
+  phone.transport.fault = null;
+  await world.assertInSync(phone, cleaner, 5 * MINUTE_MS);
+  await world.assertArrived(photos);
 });

@@ -84,7 +84,7 @@ test('no mix of real ids and odd values fails a push', async (t) => {
   assert.equal((await owner.sync()).workspaces.length, 1);
 });
 
-test('logs hold no password, token, address or invite code', async (t) => {
+test('logs hold no password, token, address or code', async (t) => {
   let log = '';
   const server = await serverFor(t, { logger: { stream: { write: (line) => (log += line) } } });
   const { owner } = await createTeam(server, { roles: [] });
@@ -92,12 +92,21 @@ test('logs hold no password, token, address or invite code', async (t) => {
   await owner.request('GET', `/invite?code=${code}&email=guest@example.com`);
   await owner.request('GET', `/invite%?code=${code}`);
   await owner.request('POST', '/auth/signin', `{"password": ${PASSWORD}}`, JSON_TYPE);
+  const reset = { email: owner.email, code: 'RESETCODE234', newPassword: PASSWORD };
+  await owner.request('POST', '/auth/reset', reset);
   await server.app.db.schema.dropTable('tokens').execute();
   await assert.rejects(signIn(server, owner), { code: 'server_error' });
   await assert.rejects(signUp(server), { code: 'server_error' });
 
   assert.match(log, /"path":"\/invite".*request failed/s);
-  for (const secret of [code, owner.token, PASSWORD.slice(0, 7), '@example.com', '$argon2']) {
+  for (const secret of [
+    code,
+    reset.code,
+    owner.token,
+    PASSWORD.slice(0, 7),
+    '@example.com',
+    '$argon2',
+  ]) {
     assert.ok(!log.includes(secret), secret);
   }
 });

@@ -83,6 +83,9 @@ test('each bad upload is refused by name, and leaves no file', async (t) => {
   const { cleaner, target, record, files } = await setUp(t);
   const photo = await record();
   const padded = (size) => Buffer.concat([photo.bytes], size);
+  const huge = Buffer.from(photo.bytes);
+  // The frame header claims 60,000 by 60,000 pixels.
+  huge.write('ea60ea60', huge.indexOf('ffc0', 'hex') + 5, 'hex');
   const cases = [
     [await preparePhoto(cleaner, target), 404, 'photo_unknown'],
     [{ ...photo, id: '../../database.sqlite' }, 400, 'invalid_input'],
@@ -94,6 +97,7 @@ test('each bad upload is refused by name, and leaves no file', async (t) => {
     [await record(await sharp(photo.bytes).png().toBuffer()), 415, 'not_jpeg'],
     [await record(Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0, 0])), 415, 'not_jpeg'],
     [await record(await drawPhoto(1, { width: 4097, height: 8 })), 413, 'photo_too_many_pixels'],
+    [await record(huge), 413, 'photo_too_many_pixels'],
     [await record(padded(LIMITS.photoBytes + 1)), 413, 'photo_too_large'],
     [await record(padded(LIMITS.photoBytes * 2)), 413, 'photo_too_large'],
   ];

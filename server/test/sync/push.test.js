@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
-import { DAY_MS, MINUTE_MS, replies } from '#core';
+import { DAY_MS, LIMITS, MINUTE_MS, replies } from '#core';
 import {
   addPhoto,
   createChecklist,
@@ -84,6 +84,18 @@ test('a malformed op is rejected alone', async () => {
   ]);
   assert.equal(reply.results.at(-1).id, good.id);
   assert.equal((await stored()).workspaces[0].name, 'Renamed');
+});
+
+test('an op past a limit is refused by its name', async () => {
+  const { owner, checklist } = await setUp();
+  const newItem = () => ({ ...checklist.items[0], id: randomUUID() });
+  const room = LIMITS.checklistItems - checklist.items.length;
+  await owner.performAll(Array.from({ length: room }, () => ['item.save', newItem()]));
+  assert.equal(await owner.attempt('item.save', newItem()), 'checklist_full');
+
+  const { payload } = await preparePhoto(owner, { itemId: checklist.items[0].id });
+  const tooWide = { ...payload, width: LIMITS.photoPixels + 1 };
+  assert.equal(await owner.attempt('photo.add', tooWide), 'photo_too_many_pixels');
 });
 
 test('awkward text is stored as text', async () => {
