@@ -21,6 +21,7 @@ const addProperty = async (page, name) => {
 
 const signOut = async (page) => {
   await tab(page, 'Settings').click();
+  await text(page, 'Everything is sent').waitFor();
   await button(page, 'Sign out').click();
 };
 
