@@ -11,6 +11,7 @@ import {
   openRun,
   phoneFor,
   planTurnover,
+  reloadInGerman,
   shoot,
   shutter,
   startRun,
@@ -146,10 +147,7 @@ test('the run fits a small phone in German, a phone held sideways and a laptop',
         .toBuffer(),
   });
   await button(page, 'Take photos').waitFor();
-  await page.addInitScript(() => {
-    Object.defineProperties(navigator, { language: { value: 'de' }, languages: { value: ['de'] } });
-  });
-  await page.reload();
+  await reloadInGerman(page);
   const sizes = { small: [320, 568], sideways: [844, 390], laptop: [1280, 800] };
   for (const [name, [width, height]] of Object.entries(sizes)) {
     await page.setViewportSize({ width, height });

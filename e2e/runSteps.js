@@ -17,7 +17,7 @@ export const FLAT = {
 };
 
 export const itemCard = (page, title) => page.getByRole('group', { name: title, exact: true });
-export const shutter = (page) => button(page, 'Take photo');
+export const shutter = (page, label = 'Take photo') => button(page, label);
 export const aimingAt = (page, title) => page.getByRole('heading', { name: title, exact: true });
 
 /** Rooms of ten items each, titled "Item 1" and so on. */
@@ -70,13 +70,20 @@ export const startRun = async (t, world, { rooms = FLAT, photoFor, ...phoneOptio
 
 export const stateOf = ({ turnovers }) => turnovers[0].state;
 
-export const shoot = async (page, title) => {
+export const shoot = async (page, title, shutterLabel) => {
   await aimingAt(page, title).waitFor();
   await page.waitForTimeout(AIMING_MS);
-  await shutter(page).click();
+  await shutter(page, shutterLabel).click();
 };
 
 export const finish = async (page) => {
   await button(page, 'Finish').click();
   await button(page, 'Finish and send').click();
+};
+
+export const reloadInGerman = async (page) => {
+  await page.addInitScript(() => {
+    Object.defineProperties(navigator, { language: { value: 'de' }, languages: { value: ['de'] } });
+  });
+  await page.reload();
 };
