@@ -6,7 +6,7 @@ import { trimCache } from '../../mobile/src/sync/photos/cache.js';
 import { createLocalPushChannel } from '../../mobile/src/sync/pushChannel.js';
 import { drawPhoto, PASSWORD, scheduleTurnover } from '../../server/test/support/index.js';
 import { htmlPage } from './support/network.js';
-import { cleanerAtWork, goOffline, goOnline, startWorld } from './support/world.js';
+import { cleanerAtWork, goOffline, goOnline, startWorld, stopAtStep } from './support/world.js';
 
 const signInOn = (world, phone, { email }) =>
   world.finish(phone.actions.signIn({ email, password: PASSWORD }));
@@ -24,16 +24,13 @@ test('the app is killed at any step from shutter to acknowledgement', async (t) 
   const taken = [];
   for (let killAt = 1, killed = true; killed; killAt += 1) {
     const bytes = await drawPhoto(killAt, 16);
-    let steps = 0;
-    phone.beforeStep = () => void ((steps += 1) === killAt && phone.kill());
-    phone.cameraRoll.clear();
-    phone.shoot(items[0].id, bytes);
-    await world.pass(SECOND_MS / 2);
-    // Once the file has left the camera it must arrive, shown as saved or not.
-    if (phone.cameraRoll.size === 0) taken.push(bytes);
-    phone.beforeStep = null;
-    killed = !phone.isRunning();
-    if (killed) await phone.launch();
+    killed = await stopAtStep(phone, killAt, phone.kill, async () => {
+      phone.cameraRoll.clear();
+      phone.shoot(items[0].id, bytes);
+      await world.pass(SECOND_MS / 2);
+      // Once the file has left the camera it must arrive, shown as saved or not.
+      if (phone.cameraRoll.size === 0) taken.push(bytes);
+    });
     await world.pass(SECOND_MS / 2);
   }
   await world.assertInSync(phone, cleaner);

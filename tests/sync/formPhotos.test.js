@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '#core';
 import { drawPhoto, PASSWORD } from '../../server/test/support/index.js';
 import { shootInForm } from './formShot.js';
-import { startWorld } from './support/world.js';
+import { startWorld, stopAtStep } from './support/world.js';
 
 const hostInItemForm = async (t) => {
   const world = await startWorld(t);
@@ -34,15 +34,12 @@ test('the app is killed at any step from a form’s shutter to acknowledgement',
   for (let killAt = 1, killed = true; killed; killAt += 1) {
     const bytes = await drawPhoto(killAt, 16);
     const capturedAt = new Date(phone.now()).toISOString();
-    let steps = 0;
-    phone.beforeStep = () => void ((steps += 1) === killAt && phone.kill());
-    phone.cameraRoll.clear();
-    shootInForm(phone, place, bytes).then((id) => phone.isRunning() && save(id));
-    await world.pass(SECOND_MS / 2);
-    if (phone.cameraRoll.size === 0) taken.push({ bytes, capturedAt });
-    phone.beforeStep = null;
-    killed = !phone.isRunning();
-    if (killed) await phone.launch();
+    killed = await stopAtStep(phone, killAt, phone.kill, async () => {
+      phone.cameraRoll.clear();
+      shootInForm(phone, place, bytes).then((id) => phone.isRunning() && save(id));
+      await world.pass(SECOND_MS / 2);
+      if (phone.cameraRoll.size === 0) taken.push({ bytes, capturedAt });
+    });
     await world.pass(SECOND_MS / 2);
 
     for (const { id, state, payload } of (await phone.outbox()).notSent) {
@@ -138,13 +135,10 @@ test('a draft whose discard is killed at any step is whole or gone', async (t) =
   const { world, phone, shoot } = await hostInItemForm(t);
   for (let killAt = 1, killed = true; killed; killAt += 1) {
     const { id, bytes } = await shoot();
-    let steps = 0;
-    phone.beforeStep = () => void ((steps += 1) === killAt && phone.kill());
-    phone.actions.discardDraft(id);
-    await world.pass(SECOND_MS);
-    phone.beforeStep = null;
-    killed = !phone.isRunning();
-    if (killed) await phone.launch();
+    killed = await stopAtStep(phone, killAt, phone.kill, async () => {
+      phone.actions.discardDraft(id);
+      await world.pass(SECOND_MS);
+    });
     await world.pass(SECOND_MS);
     if ((await notSentOn(phone)).length > 0) {
       assert.deepEqual(await phone.actions.readPhotoBytes(id), bytes);

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { MINUTE_MS, SECOND_MS } from '#core';
 import { drawPhoto, PASSWORD, sha256Of } from '../../server/test/support/index.js';
 import { shootInForm } from './formShot.js';
-import { cleanerAtWork, goOffline, goOnline } from './support/world.js';
+import { cleanerAtWork, goOffline, goOnline, stopAtStep } from './support/world.js';
 
 const cutPowerAndLaunch = (phone) => {
   phone.cutPower();
@@ -21,13 +21,10 @@ test('the power fails at any step after the shutter: each photo shown as saved a
   const saved = [];
   for (let cutAt = 1, wasCut = true; wasCut; cutAt += 1) {
     const bytes = await drawPhoto(cutAt, 16);
-    let steps = 0;
-    phone.beforeStep = () => void ((steps += 1) === cutAt && phone.cutPower());
-    phone.shoot(items[0].id, bytes).then((photoId) => saved.push({ id: photoId, bytes }));
-    await world.pass(SECOND_MS / 2);
-    phone.beforeStep = null;
-    wasCut = !phone.isRunning();
-    if (wasCut) await phone.launch();
+    wasCut = await stopAtStep(phone, cutAt, phone.cutPower, async () => {
+      phone.shoot(items[0].id, bytes).then((photoId) => saved.push({ id: photoId, bytes }));
+      await world.pass(SECOND_MS / 2);
+    });
     await world.pass(10 * SECOND_MS);
   }
   goOnline(phone);

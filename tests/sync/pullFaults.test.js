@@ -179,7 +179,7 @@ test('a purge makes a device start over: its unsent work stays', async (t) => {
   phone.transport.fault = onPath('/sync/push', { reset: true });
   const photos = await world.runTurnover(phone);
   await world.pass(SECOND_MS);
-  const { cursor } = await phone.engine.session().account.db.read(readMeta);
+  const { cursor } = await phone.read(readMeta);
 
   const now = () => world.clock.now() + (LIMITS.graceDays + 1) * DAY_MS;
   await purgeExpired({ ...world.server.app, now });

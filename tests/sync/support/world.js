@@ -40,6 +40,20 @@ export const goOnline = (phone) => {
 };
 
 /**
+ * Calls `stop` at the phone's `stopAt`th step during `work`, and then launches the app again.
+ * Resolves to false if the work took fewer steps.
+ */
+export const stopAtStep = async (phone, stopAt, stop, work) => {
+  let steps = 0;
+  phone.beforeStep = () => void ((steps += 1) === stopAt && stop());
+  await work();
+  phone.beforeStep = null;
+  if (phone.isRunning()) return false;
+  await phone.launch();
+  return true;
+};
+
+/**
  * The real server and a team with a two-item turnover, on a virtual clock, for the test `t`.
  * The team's members are plain wire clients; `phoneOf` gives one of them a phone.
  */
