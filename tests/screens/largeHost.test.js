@@ -14,6 +14,7 @@ import { createConnection } from '../../mobile/src/sync/database/connection.js';
 import { watchQuery } from '../../mobile/src/sync/database/liveQuery.js';
 import { migrate } from '../../mobile/src/sync/database/migrations.js';
 import { putRows } from '../../mobile/src/sync/database/rows.js';
+import { times } from '../../server/test/support/times.js';
 
 const QUERIES = {
   ...checklist,
@@ -30,7 +31,6 @@ const { historyQuery, homeQuery, issueListQuery } = QUERIES;
 const workspaceId = 'workspace';
 const member = { id: 'owner', workspaceId, role: 'owner', state: 'active' };
 
-const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
 const day = (index) => new Date(Date.UTC(2030, 0, 1) + index * DAY_MS).toISOString();
 
 const portfolio = (size) => {

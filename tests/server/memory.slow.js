@@ -14,13 +14,12 @@ import {
   drawPhoto,
   peakMegabytes,
   refusalOf,
+  times,
 } from '../../server/test/support/index.js';
 import { assertApplied, prepareReport } from './support.js';
 
 // The two previews that are made at once take up to 130 MB each.
 const MOST_MEGABYTES = 600;
-
-const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
 
 /** Runs `work(team)` against a process of its own, which has to stay small meanwhile. */
 const testMemory = (what, work) =>

@@ -13,13 +13,13 @@ import {
   serverFor,
   signIn,
   signUp,
+  times,
 } from '../support/index.js';
 
 const { attemptsPerSecret, attemptsPerAddress } = LIMITS;
 const WINDOW_MS = LIMITS.attemptWindowMinutes * MINUTE_MS;
 const LIMITED = { code: 'too_many_attempts' };
 
-const times = (count, make) => Array.from({ length: count }, make);
 const countOf = (list, value) => list.filter((each) => each === value).length;
 
 test('guesses sent at once get ten verdicts, and the account rests for the window', async (t) => {

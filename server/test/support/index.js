@@ -5,3 +5,4 @@ export * from './postgres.js';
 export * from './replica.js';
 export * from './server.js';
 export * from './stories.js';
+export * from './times.js';
