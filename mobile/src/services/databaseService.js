@@ -1,5 +1,5 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import { PHONE_PRAGMAS } from '../sync/database/pragmas';
+import { PHONE_PRAGMAS } from './databasePragmas';
 
 const databaseService = {
   async open(name) {

@@ -1,6 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import { TUNING } from '../sync/database/pragmas';
-import { SyncError } from '../sync/errors';
+import { TUNING } from './databasePragmas';
+import { SyncError } from '../utils/syncError';
 
 // In a browser expo-sqlite keeps each database in one file of a pool, and needs one more for the
 // journal. It reads the pool's folder once per page load, and gives an empty one six files.

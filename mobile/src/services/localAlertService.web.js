@@ -1,4 +1,4 @@
-import { createEmitter } from '../sync/emitter';
+import { createEmitter } from '../utils/emitter';
 import { describeNotification } from '../utils/notificationText';
 
 const taps = createEmitter();

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { nameFullDisk } from '../sync/errors';
+import { nameFullDisk } from '../utils/syncError';
 import { shareFailure, SHARED_FORMATS } from './sharedFormats';
 
 // The receiving app may read a copy after the sheet has closed, so each stays until the next

@@ -1,4 +1,4 @@
-import { isDeviceFull, SyncError } from '../sync/errors';
+import { isDeviceFull, SyncError } from '../utils/syncError';
 
 /** `ending` is the marker within the last bytes of a complete file. */
 export const SHARED_FORMATS = {

@@ -4,7 +4,7 @@ import { createConnection } from './database/connection.js';
 import { readMeta, writeMeta } from './database/meta.js';
 import { migrate } from './database/migrations.js';
 import { findRows } from './database/rows.js';
-import { createEmitter } from './emitter.js';
+import { createEmitter } from '../utils/emitter.js';
 import { createOverlay } from './outbox/overlay.js';
 import { trackFolder } from './photos/folder.js';
 import { createUncheckedTurnovers } from './photos/references.js';

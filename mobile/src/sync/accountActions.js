@@ -1,16 +1,7 @@
-import { invalidField, parseInput, requests } from '@rental-checklist/core';
+import { parseInput, requests } from '@rental-checklist/core';
+import { normaliseServerUrl } from '../utils/serverAddress.js';
 import { createApi } from './api.js';
 import { accountChanged, preferencesChanged } from './state.js';
-
-const SERVER_URL = /^(https?:\/\/(?:[a-z0-9.-]+|\[[0-9a-f:]+\])(?::\d+)?)((?:\/[\w.~%-]+)*)\/*$/i;
-
-/** One spelling for each server, since its address names the account's database. */
-export const normaliseServerUrl = (url) => {
-  const text = String(url).trim();
-  const [, origin, path] = SERVER_URL.exec(text.includes('://') ? text : `https://${text}`) ?? [];
-  if (!origin) throw invalidField('serverUrl', 'Enter an address such as https://example.com.');
-  return origin.toLowerCase() + path;
-};
 
 export const createAccountActions = ({ platform, store, sessions }) => {
   const entering = (route, schema) => async (form) => {

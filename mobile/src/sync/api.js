@@ -1,6 +1,6 @@
 import { CANCEL } from 'redux-saga';
 import { MINUTE_MS, replies, SECOND_MS } from '@rental-checklist/core';
-import { SyncError } from './errors.js';
+import { SyncError } from '../utils/syncError.js';
 import { parsePullReply } from './pullReply.js';
 
 const TIMEOUT_MS = 30 * SECOND_MS;

@@ -1,6 +1,6 @@
 import { readMemberships } from './account.js';
 import { createApi } from './api.js';
-import { SyncError } from './errors.js';
+import { SyncError } from '../utils/syncError.js';
 import { draftsIn, enqueue } from './outbox/enqueue.js';
 import { countEntries, readEntries } from './outbox/entries.js';
 import { createLibrary } from './photos/library.js';

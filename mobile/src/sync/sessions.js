@@ -3,7 +3,7 @@ import { openAccount, storageNameOf } from './account.js';
 import { sessionSaga } from './sagas/sessionSaga.js';
 import { createSession } from './session.js';
 import { accountChanged, committed, preferencesChanged, pullEnded, signedOut } from './state.js';
-import { SyncError } from './errors.js';
+import { SyncError } from '../utils/syncError.js';
 
 /** Signs accounts in and out of the device, one change at a time. */
 export const createSessions = ({ platform, store, alerts, runSaga }) => {

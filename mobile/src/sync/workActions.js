@@ -1,6 +1,6 @@
 import { OPS, parseInput } from '@rental-checklist/core';
 import { readMeta } from './database/meta.js';
-import { SyncError } from './errors.js';
+import { SyncError } from '../utils/syncError.js';
 import { draftsIn, enqueue } from './outbox/enqueue.js';
 import { pushRequest } from './outbox/push.js';
 import { discardEntry, retryEntry } from './outbox/remedies.js';

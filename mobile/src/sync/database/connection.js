@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
-import { createEmitter } from '../emitter.js';
-import { nameFullDisk } from '../errors.js';
+import { createEmitter } from '../../utils/emitter.js';
+import { nameFullDisk } from '../../utils/syncError.js';
 
 const WRITTEN_TABLE = /^\s*(?:INSERT(?: OR \w+)? INTO|UPDATE|DELETE FROM) (\w+)/;
 

@@ -1,5 +1,5 @@
 import { IN_LIST } from '../database/connection.js';
-import { isDeviceFull } from '../errors.js';
+import { isDeviceFull } from '../../utils/syncError.js';
 import { readAssignedReferences } from './references.js';
 
 const CACHE_BYTES = 300 * 1024 * 1024;

@@ -1,7 +1,7 @@
 import { fields, parseInput } from '@rental-checklist/core';
 import { readMeta } from '../database/meta.js';
 import { getRow } from '../database/rows.js';
-import { isDeviceFull } from '../errors.js';
+import { isDeviceFull } from '../../utils/syncError.js';
 import { enqueue } from '../outbox/enqueue.js';
 import { selectOps } from '../outbox/table.js';
 import { withRoom } from './cache.js';

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { fields, parseInput } from '@rental-checklist/core';
 import { IN_LIST } from '../database/connection.js';
 import { readMeta } from '../database/meta.js';
-import { SyncError } from '../errors.js';
+import { SyncError } from '../../utils/syncError.js';
 import { draftsIn, enqueue } from '../outbox/enqueue.js';
 import { discardEntry } from '../outbox/remedies.js';
 import { insertOps, selectOps } from '../outbox/table.js';

@@ -1,4 +1,4 @@
-import { nameFullDisk } from '../errors.js';
+import { nameFullDisk } from '../../utils/syncError.js';
 
 /** One account's photo files. It knows which names this launch wrote, whose rows may yet follow. */
 export const trackFolder = (folder) => {

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { IN_LIST } from '../database/connection.js';
 import { getRow } from '../database/rows.js';
-import { SyncError } from '../errors.js';
+import { SyncError } from '../../utils/syncError.js';
 import { photoFileName } from './fileNames.js';
 import { readAssignedReferences } from './references.js';
 

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { MINUTE_MS } from '@rental-checklist/core';
 import { IN_LIST } from '../database/connection.js';
-import { isDeviceFull, nameFullDisk } from '../errors.js';
+import { isDeviceFull, nameFullDisk } from '../../utils/syncError.js';
 
 // Phones write a new file out by themselves within a minute.
 const KEEP_MS = 2 * MINUTE_MS;

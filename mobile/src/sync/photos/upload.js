@@ -1,7 +1,7 @@
 import { IN_LIST, LIMIT } from '../database/connection.js';
 import { readMeta } from '../database/meta.js';
 import { getRow } from '../database/rows.js';
-import { codeOf } from '../errors.js';
+import { codeOf } from '../../utils/syncError.js';
 import { enqueue } from '../outbox/enqueue.js';
 import { COUNT_ATTEMPT } from '../retry.js';
 

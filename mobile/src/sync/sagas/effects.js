@@ -1,6 +1,6 @@
 import { buffers, CANCEL } from 'redux-saga';
 import { actionChannel, call, flush, race, take } from 'redux-saga/effects';
-import { isExpected } from '../errors.js';
+import { isExpected } from '../../utils/syncError.js';
 import { backoffMs } from '../retry.js';
 import { committed, queuesUrged } from '../state.js';
 

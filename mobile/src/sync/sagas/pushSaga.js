@@ -1,5 +1,5 @@
 import { call, put, race, take } from 'redux-saga/effects';
-import { codeOf, SyncError } from '../errors.js';
+import { codeOf, SyncError } from '../../utils/syncError.js';
 import { countPushFailure, pushRequest, readBatch, storeResults } from '../outbox/push.js';
 import { connectionChanged, pullWanted } from '../state.js';
 import { commitTo, keepDraining } from './effects.js';
