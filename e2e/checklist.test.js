@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { arrangeChecklist } from '#core';
-import { createChecklist, createTeam } from '../server/test/support/index.js';
+import { createChecklist, createTeam } from '../tests/support/index.js';
 import {
   button,
   card,

@@ -9,7 +9,7 @@ import {
   createClock,
   submittedTurnover,
   uploadAll,
-} from '../server/test/support/index.js';
+} from '../tests/support/index.js';
 import {
   button,
   card,

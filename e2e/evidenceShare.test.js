@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { after, before, test } from 'node:test';
 import exifr from 'exifr';
 import { checkArchive } from '../server/evidence/checkArchive.js';
-import { scheduleTurnover, sha256Of, submittedTurnover } from '../server/test/support/index.js';
+import { scheduleTurnover, sha256Of, submittedTurnover } from '../tests/support/index.js';
 import {
   button,
   card,

@@ -1,7 +1,7 @@
 // A reference or issue photo is on the device from the shutter on, whatever happens to its form.
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { createChecklist, createTeam } from '../server/test/support/index.js';
+import { createChecklist, createTeam } from '../tests/support/index.js';
 import { button, card, field, onServer, phoneOf, showsPicture, text } from './hostSteps.js';
 import { itemCard, shutter, startRun } from './runSteps.js';
 import { checkScreen, startWorld } from './support/index.js';

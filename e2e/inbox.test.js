@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
-import { createChecklist, createTeam, scheduleTurnover } from '../server/test/support/index.js';
+import { createChecklist, createTeam, scheduleTurnover } from '../tests/support/index.js';
 import { button, card, field, goBack, onServer, phoneOf, tab, text } from './hostSteps.js';
 import { checkScreen, startWorld } from './support/index.js';
 

@@ -8,7 +8,7 @@ import {
   createTeam,
   scheduleTurnover,
   submittedTurnover,
-} from '../server/test/support/index.js';
+} from '../tests/support/index.js';
 import {
   button,
   card,

@@ -1,5 +1,5 @@
 import { after, before, test } from 'node:test';
-import { createTeam } from '../server/test/support/index.js';
+import { createTeam } from '../tests/support/index.js';
 import { button, card, field, onServer, tab, text } from './hostSteps.js';
 import { checkScreen, signIn, startWorld } from './support/index.js';
 

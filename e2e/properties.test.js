@@ -10,7 +10,7 @@ import {
   PASSWORD,
   scheduleTurnover,
   submittedTurnover,
-} from '../server/test/support/index.js';
+} from '../tests/support/index.js';
 import { purgeExpired } from '../server/upkeep/purge.js';
 import {
   button,

@@ -6,7 +6,7 @@ import {
   scheduleTurnover,
   submittedTurnover,
   uploadAll,
-} from '../server/test/support/index.js';
+} from '../tests/support/index.js';
 import {
   approve,
   button,

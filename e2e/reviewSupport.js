@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { drawRoom } from '../scripts/demo/drawRoom.js';
 import { ROOMS } from '../scripts/demo/roomScenes.js';
-import { createChecklist, createTeam } from '../server/test/support/index.js';
+import { createChecklist, createTeam } from '../tests/support/index.js';
 import { button, eventually, phoneOf } from './support/index.js';
 
 export { button };

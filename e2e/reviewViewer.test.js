@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { submittedTurnover } from '../server/test/support/index.js';
+import { submittedTurnover } from '../tests/support/index.js';
 import {
   button,
   card,

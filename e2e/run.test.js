@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import sharp from 'sharp';
-import { runTurnover } from '../server/test/support/index.js';
+import { runTurnover } from '../tests/support/index.js';
 import { button, eventually, field, onServer, roomPhoto, showsPicture, text } from './hostSteps.js';
 import {
   ADDRESS_NOTE,

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { after, before, test } from 'node:test';
 import sharp from 'sharp';
-import { createChecklist, createTeam } from '../server/test/support/index.js';
+import { createChecklist, createTeam } from '../tests/support/index.js';
 import { assertStored, readablePictures, stampOf, unreadableFiles } from '../tests/photos/cases.js';
 import { button, eventually, field, onServer, phoneOf, text } from './hostSteps.js';
 import { startWorld } from './support/index.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { isRawName } from '../mobile/src/sync/photos/fileNames.js';
-import { sha256Of } from '../server/test/support/index.js';
+import { sha256Of } from '../tests/support/index.js';
 import { stampOf } from '../tests/photos/cases.js';
 import { button, eventually, phoneOf, showsPicture, text } from './hostSteps.js';
 import { finish, itemCard, openRun, planTurnover, roomsOf, shoot } from './runSteps.js';

@@ -1,4 +1,4 @@
-import { createChecklist, createTeam, scheduleTurnover } from '../server/test/support/index.js';
+import { createChecklist, createTeam, scheduleTurnover } from '../tests/support/index.js';
 import { button, roomPhoto } from './hostSteps.js';
 import { signIn } from './support/index.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { issueResetCode } from '../server/auth/resetCodes.js';
-import { createTeam, signIn as signInByApi } from '../server/test/support/index.js';
+import { createTeam, signIn as signInByApi } from '../tests/support/index.js';
 import {
   button,
   card,

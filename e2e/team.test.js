@@ -7,7 +7,7 @@ import {
   invite,
   PASSWORD,
   scheduleTurnover,
-} from '../server/test/support/index.js';
+} from '../tests/support/index.js';
 import {
   button,
   card,

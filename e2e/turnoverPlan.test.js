@@ -6,7 +6,7 @@ import {
   createTeam,
   runTurnover,
   scheduleTurnover,
-} from '../server/test/support/index.js';
+} from '../tests/support/index.js';
 import { button, card, dropdown, eventually, onServer, phoneOf, tab, text } from './hostSteps.js';
 import { checkScreen, startWorld } from './support/index.js';
 

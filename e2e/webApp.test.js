@@ -5,7 +5,7 @@ import { createServer } from 'node:http';
 import { join } from 'node:path';
 import { text as readText } from 'node:stream/consumers';
 import { after, before, test } from 'node:test';
-import { createChecklist, createTeam } from '../server/test/support/index.js';
+import { createChecklist, createTeam } from '../tests/support/index.js';
 import { button, eventually, field, goBack, onServer, phoneOf, text } from './hostSteps.js';
 import { checkScreen, signIn, startWorld } from './support/index.js';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { startTestServer } from '../../server/test/support/index.js';
+import { startTestServer } from '../../tests/support/index.js';
 import { WEB_ROOT } from '../../server/web/paths.js';
 import { launchBrowser } from './browser.js';
 import { writeCameraFeed } from './fakeCamera.js';

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { describeFailure } from '../../server/cli/describeFailure.js';
 import { listen } from '../../server/cli/listen.js';
 import { readSettings } from '../../server/settings.js';
-import { createClock } from '../../server/test/support/index.js';
+import { createClock } from '../../tests/support/index.js';
 import { ACCOUNTS, HISTORY_MS, PASSWORD, seedDemo } from './seed.js';
 
 const dataDir = mkdtempSync(join(tmpdir(), 'rental-checklist-demo-'));

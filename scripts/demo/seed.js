@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '#core';
-import * as story from '../../server/test/support/index.js';
+import * as story from '../../tests/support/index.js';
 import { photoOf, planFor } from './checklists.js';
 
 export const HISTORY_MS = 10 * DAY_MS;

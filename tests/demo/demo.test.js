@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import { test } from 'node:test';
 import { inRoot } from '../../scripts/lib/paths.js';
 import { commandLine, makeFolder } from '../../server/test/cli/command.js';
-import { signIn } from '../../server/test/support/index.js';
+import { signIn } from '../support/index.js';
 
 test('the demo has a turnover in each state, sign-ins that work, and leaves nothing', async (t) => {
   const [TMPDIR, DATA_DIR] = [makeFolder(), makeFolder()];

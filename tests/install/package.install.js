@@ -10,7 +10,7 @@ import { launchBrowser } from '../../e2e/support/browser.js';
 import { signIn } from '../../e2e/support/steps.js';
 import { inRoot, ROOT } from '../../scripts/lib/paths.js';
 import { commandLine, makeFolder } from '../../server/test/cli/command.js';
-import * as story from '../../server/test/support/index.js';
+import * as story from '../support/index.js';
 
 const exec = async (cwd, program, ...args) =>
   (await promisify(execFile)(program, args, { cwd, maxBuffer: Infinity })).stdout;

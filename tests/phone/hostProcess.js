@@ -5,7 +5,7 @@ import {
   createTeam,
   scheduleTurnover,
   startTestServer,
-} from '../../server/test/support/index.js';
+} from '../support/index.js';
 
 const server = await startTestServer();
 const team = await createTeam(server);

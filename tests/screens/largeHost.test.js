@@ -14,7 +14,7 @@ import { createConnection } from '../../mobile/src/sync/database/connection.js';
 import { watchQuery } from '../../mobile/src/sync/database/liveQuery.js';
 import { migrate } from '../../mobile/src/sync/database/migrations.js';
 import { putRows } from '../../mobile/src/sync/database/rows.js';
-import { times } from '../../server/test/support/times.js';
+import { times } from '../support/times.js';
 
 const QUERIES = {
   ...checklist,

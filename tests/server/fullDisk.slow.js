@@ -12,7 +12,7 @@ import {
   listFiles,
   refusalOf,
   serverFor,
-} from '../../server/test/support/index.js';
+} from '../support/index.js';
 import { assertApplied, assertWholeFiles, prepareReport } from './support.js';
 
 const { serve } = commandLine();

@@ -11,7 +11,7 @@ import {
   createTeam,
   drawPhoto,
   listFiles,
-} from '../../server/test/support/index.js';
+} from '../support/index.js';
 import { assertApplied, assertWholeFiles, prepareReport } from './support.js';
 
 const KILLS = 100;

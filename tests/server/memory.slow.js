@@ -15,7 +15,7 @@ import {
   peakMegabytes,
   refusalOf,
   times,
-} from '../../server/test/support/index.js';
+} from '../support/index.js';
 import { assertApplied, prepareReport } from './support.js';
 
 // The two previews that are made at once take up to 130 MB each.

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { listFiles, preparePhoto, sha256Of } from '../../server/test/support/index.js';
+import { listFiles, preparePhoto, sha256Of } from '../support/index.js';
 
 /** An issue with a photo: the `ops` of one push, and the `photo` to upload after it. */
 export const prepareReport = async (client, propertyId, bytes) => {

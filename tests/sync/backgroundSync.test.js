@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { SECOND_MS } from '#core';
-import { scheduleTurnover } from '../../server/test/support/index.js';
+import { scheduleTurnover } from '../support/index.js';
 import { htmlPage } from './support/network.js';
 import { goOffline, goOnline, onPath, startWorld } from './support/world.js';
 

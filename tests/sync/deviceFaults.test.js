@@ -4,7 +4,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '#core';
 import { migrate, MIGRATIONS } from '../../mobile/src/sync/database/migrations.js';
 import { trimCache } from '../../mobile/src/sync/photos/cache.js';
 import { createLocalPushChannel } from '../../mobile/src/sync/pushChannel.js';
-import { drawPhoto, PASSWORD, scheduleTurnover } from '../../server/test/support/index.js';
+import { drawPhoto, PASSWORD, scheduleTurnover } from '../support/index.js';
 import { htmlPage } from './support/network.js';
 import { cleanerAtWork, goOffline, goOnline, startWorld, stopAtStep } from './support/world.js';
 

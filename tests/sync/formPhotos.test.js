@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '#core';
-import { drawPhoto, PASSWORD } from '../../server/test/support/index.js';
+import { drawPhoto, PASSWORD } from '../support/index.js';
 import { shootInForm } from './formShot.js';
 import { startWorld, stopAtStep } from './support/world.js';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '#core';
 import { readMeta } from '../../mobile/src/sync/database/meta.js';
-import { drawPhoto, listFiles } from '../../server/test/support/index.js';
+import { drawPhoto, listFiles } from '../support/index.js';
 import { htmlPage } from './support/network.js';
 import { cleanerAtWork, goOffline, goOnline, onPath } from './support/world.js';
 

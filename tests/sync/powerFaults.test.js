@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS, SECOND_MS } from '#core';
-import { drawPhoto, PASSWORD, sha256Of } from '../../server/test/support/index.js';
+import { drawPhoto, PASSWORD, sha256Of } from '../support/index.js';
 import { shootInForm } from './formShot.js';
 import { cleanerAtWork, goOffline, goOnline, stopAtStep } from './support/world.js';
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { DAY_MS, LIMITS, MINUTE_MS, SECOND_MS } from '#core';
 import { watchQuery } from '../../mobile/src/sync/database/liveQuery.js';
 import { readMeta } from '../../mobile/src/sync/database/meta.js';
-import { addMember, createChecklist, scheduleTurnover } from '../../server/test/support/index.js';
+import { addMember, createChecklist, scheduleTurnover } from '../support/index.js';
 import { purgeExpired } from '../../server/upkeep/purge.js';
 import { cleanerAtWork, goOffline, goOnline, onPath, startWorld } from './support/world.js';
 

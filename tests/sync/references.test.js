@@ -2,12 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS, SECOND_MS } from '#core';
 import { isReadyOffline } from '../../mobile/src/sync/photos/references.js';
-import {
-  addPhoto,
-  createChecklist,
-  scheduleTurnover,
-  uploadAll,
-} from '../../server/test/support/index.js';
+import { addPhoto, createChecklist, scheduleTurnover, uploadAll } from '../support/index.js';
 import { cleanerAtWork, onPath } from './support/world.js';
 
 const isReady = (phone, { id }) => phone.read((sql) => isReadyOffline(sql, id));

@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import { MINUTE_MS, SECOND_MS } from '#core';
 import { trimCache } from '../../mobile/src/sync/photos/cache.js';
 import { markRestored } from '../../server/db/restoreMark.js';
-import { drawPhoto, serverFor } from '../../server/test/support/index.js';
+import { drawPhoto, serverFor } from '../support/index.js';
 import { cleanerAtWork, goOffline, goOnline, onPath } from './support/world.js';
 
 /** Resolves to a function that takes the world's server back to this moment. */

@@ -18,7 +18,7 @@ import {
   serverFor,
   signIn,
   signUp,
-} from '../support/index.js';
+} from '../../../tests/support/index.js';
 
 const NEW_PASSWORD = 'a different long one';
 const isSignedIn = async (client) => (await client.request('GET', '/sync/pull')).status === 200;

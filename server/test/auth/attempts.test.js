@@ -14,7 +14,7 @@ import {
   signIn,
   signUp,
   times,
-} from '../support/index.js';
+} from '../../../tests/support/index.js';
 
 const { attemptsPerSecret, attemptsPerAddress } = LIMITS;
 const WINDOW_MS = LIMITS.attemptWindowMinutes * MINUTE_MS;

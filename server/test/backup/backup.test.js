@@ -8,7 +8,7 @@ import { restoreBackup } from '../../backup/restoreBackup.js';
 import { openDatabase } from '../../db/open.js';
 import { STORED_TABLES } from '../../db/schema.js';
 import { commandLine, makeFolder } from '../cli/command.js';
-import * as story from '../support/index.js';
+import * as story from '../../../tests/support/index.js';
 
 const KINDS = story.ON_POSTGRES ? ['SQLite', 'PostgreSQL'] : ['SQLite'];
 const closers = [];

@@ -5,7 +5,7 @@ import { request } from 'node:http';
 import { connect, createServer } from 'node:net';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { createClient, PASSWORD, signIn, signUp } from '../support/index.js';
+import { createClient, PASSWORD, signIn, signUp } from '../../../tests/support/index.js';
 import { commandLine, makeFolder } from './command.js';
 
 const { run, serve } = commandLine();

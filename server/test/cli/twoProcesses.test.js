@@ -17,7 +17,7 @@ import {
   serverFor,
   submittedTurnover,
   until,
-} from '../support/index.js';
+} from '../../../tests/support/index.js';
 import { commandLine, makeFolder } from './command.js';
 
 const { serve } = commandLine();

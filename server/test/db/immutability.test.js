@@ -12,7 +12,7 @@ import {
   ON_POSTGRES,
   startTestServer,
   submittedTurnover,
-} from '../support/index.js';
+} from '../../../tests/support/index.js';
 
 const REFUSED = /evidence is immutable/;
 const BOOKKEEPING = ['seq', 'firstSeq', 'fieldClocks', 'notifiedRound'];

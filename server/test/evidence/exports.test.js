@@ -26,7 +26,7 @@ import {
   scheduleTurnover,
   startTestServer,
   submittedTurnover,
-} from '../support/index.js';
+} from '../../../tests/support/index.js';
 import {
   damageStored,
   evidenceOf,

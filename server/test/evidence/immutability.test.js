@@ -19,7 +19,7 @@ import {
   startTestServer,
   submittedTurnover,
   uploadAll,
-} from '../support/index.js';
+} from '../../../tests/support/index.js';
 import {
   evidenceOf,
   filesOf,

@@ -15,7 +15,7 @@ import {
   startTestServer,
   submittedTurnover,
   uploadAll,
-} from '../support/index.js';
+} from '../../../tests/support/index.js';
 import {
   damageStored,
   evidenceOf,

@@ -9,7 +9,7 @@ import {
   createChecklist,
   createTeam,
   startTestServer,
-} from '../support/index.js';
+} from '../../../tests/support/index.js';
 import { evidenceOf, withFlippedBit } from './support.js';
 
 const TITLE = 'Duschkabinenglasabtrennung geprüft';

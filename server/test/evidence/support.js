@@ -10,7 +10,7 @@ import { readRows } from '../../db/rows.js';
 import { openDossier } from '../../evidence/dossier.js';
 import { layOutReport } from '../../evidence/report/layout.js';
 import { wordingFor } from '../../evidence/wording.js';
-import { addPhoto, bodyOf } from '../support/index.js';
+import { addPhoto, bodyOf } from '../../../tests/support/index.js';
 
 export const fetchEvidence = (client, turnover, what, headers) =>
   client.request('GET', `/turnovers/${turnover.id}/${what}`, undefined, headers);

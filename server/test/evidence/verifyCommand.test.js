@@ -13,7 +13,7 @@ import {
   createTeam,
   startTestServer,
   submittedTurnover,
-} from '../support/index.js';
+} from '../../../tests/support/index.js';
 import { filesOf, manifestIn, pack, raiseIssue, withFlippedBit } from './support.js';
 
 const COMMAND = fileURLToPath(new URL('../../cli/main.js', import.meta.url));

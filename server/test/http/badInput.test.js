@@ -13,7 +13,7 @@ import {
   signIn,
   signUp,
   submittedTurnover,
-} from '../support/index.js';
+} from '../../../tests/support/index.js';
 
 const JSON_TYPE = { 'content-type': 'application/json' };
 

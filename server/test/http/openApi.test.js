@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ERRORS, OPS } from '#core';
-import { createClient, serverFor } from '../support/index.js';
+import { createClient, serverFor } from '../../../tests/support/index.js';
 
 const describedBy = async (t) =>
   (await createClient(await serverFor(t)).request('GET', '/openapi.json')).body;

@@ -10,7 +10,7 @@ import {
   listFiles,
   serverFor,
   submittedTurnover,
-} from '../support/index.js';
+} from '../../../tests/support/index.js';
 
 const ROOMS = { Hall: Array.from({ length: 8 }, (_, index) => `Item ${index}`) };
 

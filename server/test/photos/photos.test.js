@@ -21,7 +21,7 @@ import {
   sha256Of,
   submittedTurnover,
   until,
-} from '../support/index.js';
+} from '../../../tests/support/index.js';
 
 const setUp = async (t, options) => {
   const server = await serverFor(t, options);

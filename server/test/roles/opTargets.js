@@ -6,7 +6,7 @@ import {
   runTurnover,
   scheduleTurnover,
   submittedTurnover,
-} from '../support/index.js';
+} from '../../../tests/support/index.js';
 
 // Fresh rows in the state that an op needs, so that only the sender decides its outcome.
 

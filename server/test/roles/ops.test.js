@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { fields, OPS } from '#core';
-import { readWorkspace, startTestServer } from '../support/index.js';
+import { readWorkspace, startTestServer } from '../../../tests/support/index.js';
 import { createTwoTeams, PEOPLE } from './people.js';
 import { TEAM_OPS } from './teamOps.js';
 import { WORK_OPS } from './workOps.js';

@@ -1,4 +1,10 @@
-import { addMember, createChecklist, createTeam, invite, signUp } from '../support/index.js';
+import {
+  addMember,
+  createChecklist,
+  createTeam,
+  invite,
+  signUp,
+} from '../../../tests/support/index.js';
 
 export const HOSTS = ['owner', 'cohost'];
 // `cleaner` and `inspector` are assigned to the turnovers under test; the other two are not.

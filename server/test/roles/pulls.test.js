@@ -8,7 +8,7 @@ import {
   scheduleTurnover,
   startTestServer,
   submittedTurnover,
-} from '../support/index.js';
+} from '../../../tests/support/index.js';
 import { raiseIssue } from './opTargets.js';
 import { createTwoTeams, HOSTS, MEMBERS, PEOPLE } from './people.js';
 

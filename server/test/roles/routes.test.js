@@ -10,7 +10,7 @@ import {
   scheduleTurnover,
   signIn,
   startTestServer,
-} from '../support/index.js';
+} from '../../../tests/support/index.js';
 import { newAddress, raiseIssue } from './opTargets.js';
 import { createTwoTeams, each, HOSTS, PEOPLE } from './people.js';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addPhoto, preparePhoto } from '../support/index.js';
+import { addPhoto, preparePhoto } from '../../../tests/support/index.js';
 import {
   awaitedPhoto,
   finished,

@@ -15,7 +15,7 @@ import {
   scheduleTurnover,
   serverFor,
   signUp,
-} from '../support/index.js';
+} from '../../../tests/support/index.js';
 
 const idsOf = (rows) => rows.map((row) => row.id).sort();
 const allOf = (byTable) => Object.values(byTable).flat();

@@ -12,7 +12,7 @@ import {
   readWorkspace,
   signUp,
   startTestServer,
-} from '../support/index.js';
+} from '../../../tests/support/index.js';
 import { MOVES } from './randomHistory.js';
 
 const RUNS = { seed: Number(process.env.SEED ?? 1), numRuns: Number(process.env.RUNS ?? 10) };

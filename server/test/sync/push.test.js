@@ -13,7 +13,7 @@ import {
   signIn,
   startTestServer,
   submittedTurnover,
-} from '../support/index.js';
+} from '../../../tests/support/index.js';
 
 let server;
 before(async () => (server = await startTestServer()));

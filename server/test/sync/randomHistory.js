@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, INVITABLE_ROLES, isActive, isHost, isOpenWork } from '#core';
 import { purgeExpired } from '../../upkeep/purge.js';
-import { sha256Of } from '../support/index.js';
+import { sha256Of } from '../../../tests/support/index.js';
 
 // A move takes the world, one workspace's rows and `pick(list)`, and does something plausible.
 // A move that the rules refuse is as good a test as one that they allow.

@@ -13,7 +13,7 @@ import {
   startWaiting,
   submittedTurnover,
   uploadAll,
-} from '../support/index.js';
+} from '../../../tests/support/index.js';
 
 // Shorter than the pulls' wait, so a pull that is never woken fails its test.
 const PROMPTLY = { timeout: 40_000 };

@@ -20,7 +20,7 @@ import {
   startTestServer,
   startWaiting,
   submittedTurnover,
-} from '../support/index.js';
+} from '../../../tests/support/index.js';
 
 const idsOf = (rows) => rows.map((row) => row.id).sort();
 

@@ -5,7 +5,7 @@ import { after, before, test } from 'node:test';
 import { brotliCompressSync } from 'node:zlib';
 import { API_PATH, SETTINGS_MARK } from '../../web/paths.js';
 import { makeFolder } from '../cli/command.js';
-import { startTestServer } from '../support/index.js';
+import { startTestServer } from '../../../tests/support/index.js';
 
 const BUNDLE = '_expo/static/js/web/index-abc.js';
 const webRoot = join(makeFolder(), 'web');

@@ -1,12 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { awaitedPhotos, deriveId, isHost, TRANSITIONS } from '#core';
-import {
-  allowedRows,
-  createReplica,
-  readWorkspace,
-  sha256Of,
-} from '../../../server/test/support/index.js';
+import { allowedRows, createReplica, readWorkspace, sha256Of } from '../../support/index.js';
 import { inject } from '../support/network.js';
 
 const STATE_AFTER = {

@@ -1,7 +1,7 @@
 import { hashSync } from '@node-rs/argon2';
 import { deriveId } from '#core';
 import { startSession } from '../../../server/auth/tokens.js';
-import { drawPhoto, PASSWORD, startTestServer } from '../../../server/test/support/index.js';
+import { drawPhoto, PASSWORD, startTestServer } from '../../support/index.js';
 import { createDevice, FLUSH_MS } from '../support/device.js';
 import { createNetwork, inject } from '../support/network.js';
 import { createVirtualClock } from '../support/virtualClock.js';

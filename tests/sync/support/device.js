@@ -4,10 +4,10 @@ import { MINUTE_MS, TABLE_NAMES } from '#core';
 import { storageNameOf } from '../../../mobile/src/sync/account.js';
 import { findRows } from '../../../mobile/src/sync/database/rows.js';
 import { createEngine } from '../../../mobile/src/sync/engine.js';
-import { SyncError } from '../../../mobile/src/sync/errors.js';
+import { SyncError } from '../../../mobile/src/utils/syncError.js';
 import { readEntries } from '../../../mobile/src/sync/outbox/entries.js';
 import { selectAccount } from '../../../mobile/src/sync/state.js';
-import { byId } from '../../../server/test/support/replica.js';
+import { byId } from '../../support/replica.js';
 import { createPlatform } from './platform.js';
 import { memoryStorage } from './storage.js';
 

@@ -2,7 +2,7 @@ import { mkdirSync } from 'node:fs';
 import { readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
-import { PHONE_PRAGMAS } from '../../../mobile/src/sync/database/pragmas.js';
+import { PHONE_PRAGMAS } from '../../../mobile/src/services/databasePragmas.js';
 
 /** A phone's storage: `database(name)` and `folder(name)` outlive the app's launches. */
 const createStorage = (openDatabase, openFolder) => {

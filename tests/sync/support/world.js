@@ -10,7 +10,7 @@ import {
   scheduleTurnover,
   signIn,
   startTestServer,
-} from '../../../server/test/support/index.js';
+} from '../../support/index.js';
 import { createDevice } from './device.js';
 import { createNetwork } from './network.js';
 import { createVirtualClock } from './virtualClock.js';

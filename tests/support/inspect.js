@@ -1,8 +1,8 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { TABLE_NAMES, visibleRows } from '#core';
-import { readRows } from '../../db/rows.js';
-import { STORED_TABLES } from '../../db/schema.js';
+import { readRows } from '../../server/db/rows.js';
+import { STORED_TABLES } from '../../server/db/schema.js';
 import { byId } from './replica.js';
 
 const byTable = async (tables, read) =>

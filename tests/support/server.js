@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { buildServer } from '../../app.js';
+import { buildServer } from '../../server/app.js';
 import { addFaults } from './faults.js';
 import { createTestDatabase, ON_POSTGRES } from './postgres.js';
 
