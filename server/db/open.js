@@ -3,11 +3,8 @@ import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { CompiledQuery, Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
 import pg from 'pg';
-import * as tables from './migrations/001-tables.js';
-import * as immutability from './migrations/002-immutability.js';
+import { MIGRATIONS } from './migrations/index.js';
 import { PostgresClient } from './postgresClient.js';
-
-const MIGRATIONS = { '001-tables': tables, '002-immutability': immutability };
 
 const CACHED_STATEMENTS = 500;
 const FREE_CONNECTION_WAIT_MS = 20_000;

@@ -1,0 +1,8 @@
+import * as tables from './001-tables.js';
+import * as immutability from './002-immutability.js';
+
+/** Run in the order of their names. A released one never changes: add another. */
+export const MIGRATIONS = {
+  '001-tables': tables,
+  '002-immutability': immutability,
+};
