@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../limits.js';
 import { isActive } from '../roles.js';
-import { notableClockError } from './notes.js';
+import { notableClockError } from './formats/format1.js';
 
 // `t` is i18next's, with EVIDENCE_TEXTS mounted under `trail`.
 

@@ -1,7 +1,6 @@
 export * from './describe.js';
 export * from './fileNames.js';
-export * from './formats.js';
-export * from './notes.js';
+export * from './formats/index.js';
 export * from './record.js';
 export * from './texts/index.js';
 export { formatEvidenceTime } from './time.js';

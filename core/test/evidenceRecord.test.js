@@ -1,7 +1,17 @@
 import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { buildEvidence, condenseTimeline, countEvidence, newRow, sealStateOf } from '../index.js';
+import { URL } from 'node:url';
+import {
+  buildEvidence,
+  condenseTimeline,
+  countEvidence,
+  formatOf,
+  newRow,
+  SEAL_FORMATS,
+  sealStateOf,
+} from '../index.js';
 
 const at = (hour) => `2027-01-06T${hour}:00:00.000Z`;
 const photo = (id, hour, fields) =>
@@ -117,7 +127,24 @@ test('the timeline folds routine steps, but never a note or a change of person',
   assert.equal(entries[0].last, steps[1]);
 });
 
-test('the record keeps its format, because stored seals are compared with it', () => {
+test('format 1 keeps its record, because stored seals are compared with it', () => {
   const text = JSON.stringify(buildEvidence(rowsOf(APPROVED)).record);
   assert.equal(createHash('sha256').update(text).digest('hex').slice(0, 16), '8ac4c56b4bf0e7bc');
+});
+
+test('a turnover is read in the format of its seal, and otherwise in the newest', () => {
+  const numberOf = (turnover) => Number(formatOf(turnover).NAME.split('/')[1]);
+  const sealedIn = (sealFormat) => numberOf({ ...APPROVED, sealFormat });
+  const newest = SEAL_FORMATS.length;
+  for (let number = 1; number <= newest; number += 1) assert.equal(sealedIn(number), number);
+  assert.deepEqual([undefined, null, newest + 1].map(sealedIn), [1, 1, newest]);
+  assert.equal(numberOf({ state: 'approved', sealedAt: null }), newest);
+});
+
+test('a format depends on nothing but other formats', () => {
+  const folder = new URL('../evidence/formats/', import.meta.url);
+  for (const name of readdirSync(folder)) {
+    const source = readFileSync(new URL(name, folder), 'utf8');
+    assert.doesNotMatch(source, /\bfrom '(?!\.\/format\d+\.js')/, name);
+  }
 });

@@ -3,13 +3,12 @@ import { Buffer } from 'node:buffer';
 import process from 'node:process';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
+import { isCapturedOffline, photoNotes } from '../evidence/formats/format1.js';
 import {
   DAY_MS,
   evidenceFileName,
   formatEvidenceTime,
-  isCapturedOffline,
   MINUTE_MS,
-  photoNotes,
   sharedPhotoFileName,
 } from '../index.js';
 

@@ -1,17 +1,13 @@
 import { createPublicKey, verify } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import yauzl from 'yauzl';
-import {
-  AFTER_SEAL_FOLDER,
-  FILES,
-  keyFingerprint,
-  MANIFEST_FORMAT,
-  readSums,
-  sha256OfStream,
-} from './format.js';
+import { SEAL_FORMATS } from '#core';
+import { AFTER_SEAL_FOLDER, FILES, keyFingerprint, readSums, sha256OfStream } from './format.js';
 
 // No true manifest comes near this; it bounds what a crafted ZIP can make us hold in memory.
 const MAX_HELD_BYTES = 64 * 1024 * 1024;
+
+const FORMAT_NAME = /^rental-checklist-evidence\/[1-9]\d*$/;
 
 const orNull = async (read) => {
   try {
@@ -69,11 +65,16 @@ const checkContents = async (zip, trustedKey) => {
 
   const manifestBytes = await read(FILES.manifest, buffer);
   const manifest = await orNull(() => JSON.parse(manifestBytes));
+  const format = typeof manifest?.format === 'string' ? manifest.format : '';
   const unsealed = manifest?.sealed === false;
   if (unsealed) fail(FILES.manifest, 'unsealed: the turnover had not been approved');
   else await checkSignature(FILES.manifest, manifestBytes, FILES.manifestSignature);
-  const understood = manifest?.format === MANIFEST_FORMAT && Array.isArray(manifest.photos);
-  if (!understood) fail(FILES.manifest, `not in the format ${MANIFEST_FORMAT}`);
+  const isKnown = SEAL_FORMATS.some(({ NAME }) => NAME === format);
+  if (!isKnown && FORMAT_NAME.test(format)) {
+    fail(FILES.manifest, `in the newer format ${format}: update rental-checklist to check it`);
+  }
+  const understood = isKnown && Array.isArray(manifest.photos);
+  if (!understood) fail(FILES.manifest, 'not an evidence manifest');
 
   // For a photo the seal has the last word, whatever SHA256SUMS says.
   const photos = new Map(

@@ -1,10 +1,9 @@
 import { verify } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import pLimit from 'p-limit';
-import { buildEvidence } from '#core';
+import { buildEvidence, formatOf } from '#core';
 import { readRows } from '../db/rows.js';
 import { AFTER_SEAL_FOLDER, sha256OfStream } from './format.js';
-import { withFiles, writeManifest } from './manifest.js';
 import { readEvidenceRows } from './rows.js';
 
 const FILES_AT_ONCE = 4;
@@ -55,6 +54,7 @@ export const openDossier = async ({ db, photoStore, signingKey, now }, requested
   const rows = await readEvidenceRows(db, turnover);
   const members = await readRows(db, 'members', 'workspaceId', [turnover.workspaceId]);
 
+  const { withFiles, writeManifest } = formatOf(turnover);
   const current = buildEvidence(rows);
   const currentManifest = writeManifest(current.record);
   const sealed = Boolean(seal) || current.record.sealed;

@@ -2,8 +2,6 @@ import { createHash } from 'node:crypto';
 
 // The evidence ZIP's format, shared by its writer and by the checker that needs no server.
 
-export const MANIFEST_FORMAT = 'rental-checklist-evidence/1';
-
 export const FILES = {
   manifest: 'manifest.json',
   manifestSignature: 'manifest.sig',

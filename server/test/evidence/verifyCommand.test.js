@@ -5,6 +5,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
+import { CURRENT_SEAL_FORMAT } from '#core';
 import { checkArchive } from '../../evidence/checkArchive.js';
 import { readSums, sha256, writeSums } from '../../evidence/format.js';
 import {
@@ -56,6 +57,10 @@ const backdate = (files) => {
   files.set('manifest.json', JSON.stringify(manifest));
 };
 
+const NEWER_FORMAT = `rental-checklist-evidence/${CURRENT_SEAL_FORMAT + 1}`;
+const relabel = (format) => (files) =>
+  files.set('manifest.json', JSON.stringify({ ...manifestIn(files), format }));
+
 const signAsForger = (files) => {
   const { publicKey, privateKey } = generateKeyPairSync('ed25519');
   const signatureOf = (name) => sign(null, Buffer.from(files.get(name)), privateKey);
@@ -97,6 +102,7 @@ describe('checking a ZIP', () => {
     ],
     'a changed photo from after the seal': [[(f) => flip(f, LATER)], [`${LATER}: changed`]],
     'an edited time': [[backdate], ['manifest.json: does']],
+    'an edit that poses as a newer format': [[relabel(NEWER_FORMAT)], ['manifest.json: does']],
     'a removed seal': [[(f) => f.delete('manifest.sig')], ['manifest.sig: missing']],
     'an edited report': [[(f) => flip(f, 'report.pdf')], ['report.pdf: changed']],
     'an edited report with new sums': [
@@ -165,6 +171,22 @@ describe('rental-checklist verify', () => {
     assert.equal(code, 1);
     assert.ok(output.includes(`${FIRST}: changed (photo ${manifestIn(files).photos[1].id})`));
     assert.match(output, /\?\[2J\.jpg: added.*\nNOT VERIFIED/);
+  });
+
+  test('tells a newer format from a file that is no manifest', async () => {
+    const outcomes = [NEWER_FORMAT, 'invoice/1', { toString: 1 }].map(async (format) => {
+      const files = edited((copy) => signAsForger(relabel(format)(copy)));
+      const { code, output } = await verify(await pack(server, files));
+      return [code, ...output.match(/(?<=^FAILED +)\S.*/gm)];
+    });
+    assert.deepEqual(await Promise.all(outcomes), [
+      [
+        1,
+        `manifest.json: in the newer format ${NEWER_FORMAT}: update rental-checklist to check it`,
+      ],
+      [1, 'manifest.json: not an evidence manifest'],
+      [1, 'manifest.json: not an evidence manifest'],
+    ]);
   });
 
   test('explains a cut-off ZIP and a wrong key file in a line', async () => {

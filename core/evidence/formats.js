@@ -1,2 +1,0 @@
-/** The manifest format that an approval is sealed in. */
-export const CURRENT_SEAL_FORMAT = 1;
