@@ -9,9 +9,9 @@ import { Alert } from 'react-native';
 import sharp from 'sharp';
 import App from '../App';
 import { navigationRef } from '../src/navigation/NotificationOpener';
-import shareService from '../src/services/shareService';
 import { engine, store } from '../src/store';
 import * as actions from '../src/store/actions';
+import { shareEvidence } from '../src/store/sharing';
 import { selectAccount } from '../src/sync/state';
 import { disk, nativeFileSystem } from './device/disk';
 import { setOnline } from './device/http';
@@ -69,7 +69,7 @@ const shareBy = async (name) => {
 };
 
 const shareZip = (fileName, id = turnoverId) =>
-  shareService.shareEvidence({ turnoverId: id, format: 'zip', language: 'en', fileName });
+  shareEvidence({ turnoverId: id, format: 'zip', language: 'en', fileName });
 const zipCopies = () => readdirSync(join(disk.cache, 'shared', 'zip'));
 
 test('a host zooms, flags, approves, verifies and shares', async () => {

@@ -1,17 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { paceByFocus } from '../../mobile/src/queries/paceByFocus.js';
+import { paceByFocus } from '../../mobile/src/store/paceByFocus.js';
 
-const screenFor = (t, focused) => {
+const screenFor = (t, focused, coveredDelayMs) => {
   t.mock.timers.enable({ apis: ['setTimeout'] });
   const screen = { refreshes: 0 };
-  const pace = paceByFocus({
+  const navigation = {
     isFocused: () => focused,
     addListener: (event, listener) => {
       screen[event] = listener;
       return () => delete screen[event];
     },
-  });
+  };
+  const pace = paceByFocus(navigation, coveredDelayMs);
   const commit = () => pace.schedule(() => (screen.refreshes += 1));
   return Object.assign(screen, { commit, stop: pace.stop });
 };
@@ -41,6 +42,16 @@ test('an uncovered screen catches up at once, if it missed something', (t) => {
   assert.equal(screen.refreshes, 1);
   screen.focus();
   t.mock.timers.tick(5000);
+  assert.equal(screen.refreshes, 1);
+});
+
+test('a screen that waits without end reads only when it is uncovered', (t) => {
+  const screen = screenFor(t, false, Infinity);
+  screen.commit();
+  screen.commit();
+  t.mock.timers.tick(60_000);
+  assert.equal(screen.refreshes, 0);
+  screen.focus();
   assert.equal(screen.refreshes, 1);
 });
 

@@ -2,13 +2,13 @@ import { createNavigationContainerRef, StackActions } from '@react-navigation/na
 import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import Toast from 'react-native-toast-message';
+import { describeErrorCode, showError } from '../components/common/errorText';
 import { OpenNotificationContext } from '../components/inbox/openNotification';
+import { turnoverRoute } from '../components/turnovers/turnoverRoute';
 import { notificationTarget } from '../queries/inbox';
 import { chooseWorkspace, perform, subscribeToAlerts } from '../store/actions';
 import { useAccount, useLocalQuery } from '../store/hooks';
-import { describeErrorCode, showError } from '../utils/errorText';
 import { describeNotification } from '../utils/notificationText';
-import { turnoverRoute } from './turnoverRoute';
 
 export const navigationRef = createNavigationContainerRef();
 

@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { tabLook } from '../components/common/tabLook';
 import { countUnread } from '../queries/inbox';
 import { useAccount, useLocalQuery } from '../store/hooks';
 import { colors } from '../theme';
 import { routesFor, TAB_ROUTES } from './routes';
-import { tabLook } from './tabLook';
 
 const Tab = createBottomTabNavigator();
 const BADGE_LIMIT = 99;

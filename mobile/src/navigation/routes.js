@@ -1,8 +1,8 @@
 import { can } from '@rental-checklist/core';
-import { ChecklistBuilderScreen } from '../components/app/gestures';
 import PasswordResetScreen from '../screens/auth/PasswordResetScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
 import SignUpScreen from '../screens/auth/SignUpScreen';
+import ChecklistBuilderScreen from '../screens/checklist/ChecklistBuilderScreen';
 import ItemEditScreen from '../screens/checklist/ItemEditScreen';
 import EvidenceScreen from '../screens/evidence/EvidenceScreen';
 import InboxScreen from '../screens/inbox/InboxScreen';

@@ -1,5 +1,3 @@
-import { Linking } from 'react-native';
-
 /** What differs between a phone's camera and a browser's. `frame` is the view around the camera. */
 const shutterService = {
   /** Resolves once a camera that reported itself ready can really shoot. */
@@ -13,8 +11,6 @@ const shutterService = {
 
   /** The caller has copied the shot. The system clears the camera's cache folder itself. */
   release: () => {},
-
-  openSettings: () => Linking.openSettings(),
 };
 
 export default shutterService;

@@ -1,5 +1,3 @@
-import { t } from 'i18next';
-import { confirm } from '../components/common/confirm';
 import { encodeJpeg, warmUpEncoder } from './jpegEncoder.web';
 
 // A browser gives 640×480 unless it is asked for more.
@@ -45,16 +43,6 @@ const shutterService = {
   },
 
   release: (uri) => URL.revokeObjectURL(uri),
-
-  // A page cannot open the browser's settings, so it says where they are.
-  async openSettings() {
-    const allowed = await confirm({
-      title: t('run.camera.browserTitle'),
-      message: t('run.camera.browserSteps'),
-      confirmLabel: t('run.camera.reload'),
-    });
-    if (allowed) window.location.reload();
-  },
 };
 
 export default shutterService;

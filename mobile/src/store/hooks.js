@@ -6,8 +6,8 @@ import { watchQuery } from '../sync/database/liveQuery';
 import { ENTRY_TABLES, readEntries } from '../sync/outbox/entries';
 import { isReadyOffline, REFERENCE_TABLES } from '../sync/photos/references';
 import { selectAccount, selectSyncStatus } from '../sync/state';
-import { paceByFocus } from '../queries/paceByFocus';
 import { engine } from './index';
+import { paceByFocus } from './paceByFocus';
 
 const NO_ENTRIES = { waiting: [], notSent: [] };
 const LOADING = { source: null, status: 'loading' };
@@ -17,11 +17,16 @@ export const useAccount = () => useSelector(selectAccount);
 export const useSyncStatus = () => useSelector(selectSyncStatus);
 export const usePreferences = () => useSelector((state) => state.preferences);
 
+export const useHasUnsentWork = () => {
+  const { pendingOps, pendingPhotos, notSentCount } = useSyncStatus();
+  return pendingOps + pendingPhotos + notSentCount > 0;
+};
+
 const useSession = () =>
   useSelector((state) => (state.account.status === 'signedIn' ? engine.session() : null));
 
 /** `query` is a module-level `async (db, params)`; `params` are compared by value. */
-export const useLocalQuery = (query, params) => {
+export const useLocalQuery = (query, params, coveredDelayMs) => {
   const session = useSession();
   const navigation = useContext(NavigationContext);
   const [result, setResult] = useState({});
@@ -39,13 +44,13 @@ export const useLocalQuery = (query, params) => {
         session,
       }));
     };
-    const pace = paceByFocus(navigation);
+    const pace = paceByFocus(navigation, coveredDelayMs);
     const unwatch = watchQuery(session.account.db, run, show, pace.schedule);
     return () => {
       pace.stop();
       unwatch();
     };
-  }, [session, navigation, query, key, reloads]);
+  }, [session, navigation, query, key, coveredDelayMs, reloads]);
 
   const reload = useCallback(() => setReloads((count) => count + 1), []);
   const loading = !session || result.session !== session;

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { setServerUrl } from '../../store/actions';
 import { useAccount } from '../../store/hooks';
-import { useCheckedForm } from '../../utils/forms';
 import { useInviteLink } from '../../utils/inviteLink';
 import { hostOf, serverAddress } from '../../utils/serverAddress';
 import ActionButton from '../common/ActionButton';
 import Banner from '../common/Banner';
 import FormProblem from '../common/FormProblem';
+import { useCheckedForm } from '../common/forms';
 import Sheet from '../common/Sheet';
 import TextField from '../common/TextField';
 

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
 import { layout, space } from '../../theme';
-import { showError } from '../../utils/errorText';
 import ActionButton from '../common/ActionButton';
+import { showError } from '../common/errorText';
 import BuilderRow from './BuilderRow';
 import { saveOrder } from './edits';
 
@@ -23,7 +22,7 @@ const linesOf = (rooms, openRoomId) =>
 const keyOf = ({ kind, row }) => `${kind} ${row.id}`;
 
 /** Every room, and the items of the open one, as one list in which either can be dragged. */
-const BuilderList = ({ rooms, openRoomId, onOpenRoom, onOptions, ...props }) => {
+const BuilderList = ({ gestures, rooms, openRoomId, onOpenRoom, onOptions, ...props }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const lines = useMemo(() => linesOf(rooms, openRoomId), [rooms, openRoomId]);
@@ -65,7 +64,7 @@ const BuilderList = ({ rooms, openRoomId, onOpenRoom, onOptions, ...props }) => 
   };
 
   return (
-    <DraggableFlatList
+    <gestures.DraggableFlatList
       data={dropped ?? lines}
       keyExtractor={keyOf}
       renderItem={renderLine}

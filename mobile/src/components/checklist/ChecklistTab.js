@@ -10,7 +10,7 @@ import Card from '../common/Card';
 import EmptyState from '../common/EmptyState';
 import Page from '../common/Page';
 import QueryView from '../common/QueryView';
-import StartTurnoverButton from '../properties/StartTurnoverButton';
+import StartTurnoverButton from '../turnovers/StartTurnoverButton';
 import ItemSummary from './ItemSummary';
 
 const renderItem = ({ item }) => (

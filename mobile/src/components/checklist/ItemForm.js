@@ -6,18 +6,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import * as z from 'zod';
 import { newId, performAll, saveDraft } from '../../store/actions';
-import { showError, showSuccess } from '../../utils/errorText';
-import { changedValues, useCheckedForm, useDiscardGuard } from '../../utils/forms';
+import PhotoSourceButtons from '../camera/PhotoSourceButtons';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
+import { showError, showSuccess } from '../common/errorText';
+import Fact from '../common/Fact';
 import FieldFrame from '../common/FieldFrame';
 import FormProblem from '../common/FormProblem';
+import { changedValues, useCheckedForm, useDiscardGuard } from '../common/forms';
 import Page from '../common/Page';
 import TextField from '../common/TextField';
 import ToggleRow from '../common/ToggleRow';
-import Fact from '../common/Fact';
-import PhotoSourceButtons from '../run/PhotoSourceButtons';
-import FormPhoto from './FormPhoto';
+import FormPhoto from '../photos/FormPhoto';
 import { useReferencePhoto } from './useReferencePhoto';
 
 const schema = z.object({

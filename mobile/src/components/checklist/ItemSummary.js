@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../../theme';
 import AppText from '../common/AppText';
-import Photo from '../common/Photo';
 import Tappable from '../common/Tappable';
+import Photo from '../photos/Photo';
 
 /** A checklist item with its thumbnail. It opens Item Edit. */
 const ItemSummary = ({ item: { id, roomId, title, referencePhotoId, photoRequired } }) => {

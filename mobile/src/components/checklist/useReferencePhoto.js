@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { closeDraft, discardDraft } from '../../store/actions';
-import { useReopenedDraft } from '../run/useReopenedDraft';
+import { useReopenedDraft } from '../camera/useReopenedDraft';
 
 /**
  * The photo in an item's form: `photoId` is the linked one, a draft (`draftId`) or null.

@@ -1,8 +1,8 @@
 import { ActivityIndicator, StyleSheet, Text } from 'react-native';
 import { colors, radius, space } from '../../theme';
-import { useBusyAction } from '../../utils/useBusyAction';
 import Icon from './Icon';
 import Tappable from './Tappable';
+import { useBusyAction } from './useBusyAction';
 
 const VARIANTS = {
   filled: { fill: colors.accentStrong, ink: colors.onDark },

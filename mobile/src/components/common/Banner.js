@@ -1,9 +1,9 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { bannerTones, layout, radius, space } from '../../theme';
-import { useBusyAction } from '../../utils/useBusyAction';
 import AppText from './AppText';
 import Icon from './Icon';
 import Tappable from './Tappable';
+import { useBusyAction } from './useBusyAction';
 
 const Banner = ({ tone = 'info', icon, title, message, actionLabel, onAction, style }) => {
   const { fill, border, text, icon: toneIcon } = bannerTones[tone];

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { describeFieldError } from '../../utils/errorText';
 import AppText from './AppText';
+import { describeFieldError } from './errorText';
 
 /** A label above a control, and its hint or react-hook-form error beneath. */
 const FieldFrame = ({ label, hint, error, children }) => (

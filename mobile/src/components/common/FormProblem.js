@@ -1,5 +1,5 @@
-import { describeFieldError } from '../../utils/errorText';
 import Banner from './Banner';
+import { describeFieldError } from './errorText';
 
 /** Why a form was refused, when no single field is to blame. */
 const FormProblem = ({ form }) => {

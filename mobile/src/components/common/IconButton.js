@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { colors } from '../../theme';
-import { useBusyAction } from '../../utils/useBusyAction';
 import Icon from './Icon';
 import Tappable from './Tappable';
+import { useBusyAction } from './useBusyAction';
 
 const IconButton = ({
   icon,

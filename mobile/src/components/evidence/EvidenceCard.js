@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
+import Remark from '../common/Remark';
+import ItemHeading from '../turnovers/ItemHeading';
 import EvidencePhoto from './EvidencePhoto';
-import ItemHeading from './ItemHeading';
-import Remark from './Remark';
 
 const ItemResult = ({ item }) => {
   const { t } = useTranslation();

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../../theme';
 import ChipRow from '../common/ChipRow';
+import RoomList from '../turnovers/RoomList';
 import EvidenceCard from './EvidenceCard';
 import EvidenceSummary from './EvidenceSummary';
-import RoomList from './RoomList';
 import TimelineEntry from './TimelineEntry';
 
 const timelineSection = ({ timeline }) => ({

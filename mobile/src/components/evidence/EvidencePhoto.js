@@ -1,15 +1,15 @@
 import { sharedPhotoFileName } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import shareService from '../../services/shareService';
+import { sharePhoto } from '../../store/sharing';
 import { colors, layout, space } from '../../theme';
 import IconButton from '../common/IconButton';
 import Pill from '../common/Pill';
-import RecordedPhoto, { useHasFile } from '../review/RecordedPhoto';
+import PhotoNotes from '../photos/PhotoNotes';
+import RecordedPhoto, { useHasFile } from '../photos/RecordedPhoto';
+import { useTrail } from '../turnovers/TrailContext';
 import CheckPill from './CheckPill';
-import Fact from './Fact';
-import PhotoNotes from './PhotoNotes';
-import { useTrail } from './TrailContext';
+import LabelledValue from './LabelledValue';
 
 const SHOWN_HASH_LENGTH = 16;
 
@@ -33,7 +33,7 @@ const EvidencePhoto = ({ photo, title, turnover, unsealed, check }) => {
   const share = () => {
     const { propertyName, timezone } = turnover;
     const fileName = sharedPhotoFileName({ propertyName, title, capturedAt, timezone });
-    return shareService.sharePhoto(id, fileName);
+    return sharePhoto(id, fileName);
   };
   const picture = (
     <RecordedPhoto {...{ photo, neverArrived, label }} set={[{ photoId: id, label, caption }]} />
@@ -55,11 +55,14 @@ const EvidencePhoto = ({ photo, title, turnover, unsealed, check }) => {
         )}
       </View>
       <PhotoNotes photo={photo} notes={photo.notes}>
-        <Fact label={t('trail.captured')} value={timeOf(capturedAt)} />
-        <Fact label={t('trail.uploaded')} value={uploadedAt ? timeOf(uploadedAt) : noUpload} />
-        <Fact label={t('trail.takenBy')} value={nameOf(photo.takenBy)} />
+        <LabelledValue label={t('trail.captured')} value={timeOf(capturedAt)} />
+        <LabelledValue
+          label={t('trail.uploaded')}
+          value={uploadedAt ? timeOf(uploadedAt) : noUpload}
+        />
+        <LabelledValue label={t('trail.takenBy')} value={nameOf(photo.takenBy)} />
         {fingerprinted && (
-          <Fact label="SHA-256" value={`${photo.sha256.slice(0, SHOWN_HASH_LENGTH)}…`} />
+          <LabelledValue label="SHA-256" value={`${photo.sha256.slice(0, SHOWN_HASH_LENGTH)}…`} />
         )}
       </PhotoNotes>
     </View>

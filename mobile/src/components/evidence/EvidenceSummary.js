@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { colors, layout, space } from '../../theme';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import Fact from './Fact';
-import SealBanner from './SealBanner';
-import { useTrail } from './TrailContext';
-import TurnoverHeading from './TurnoverHeading';
+import SealBanner from '../turnovers/SealBanner';
+import { useTrail } from '../turnovers/TrailContext';
+import TurnoverHeading from '../turnovers/TurnoverHeading';
+import LabelledValue from './LabelledValue';
 
 const ALWAYS_COUNTED = ['items', 'withPhoto', 'photos'];
 
@@ -27,14 +27,16 @@ const EvidenceSummary = ({ rows: { turnover, photos, complete }, record, broken 
       <SealBanner turnover={turnover} broken={broken} />
       <Card role="group" aria-label={t('evidence.summary')}>
         <View style={styles.facts}>
-          <Fact
+          <LabelledValue
             label={t(startedAt ? 'trail.cleaner' : 'evidence.assigned')}
             value={nameOf(cleanerId)}
           />
-          {reviewerId && <Fact label={t('trail.reviewer')} value={nameOf(reviewerId)} />}
+          {reviewerId && <LabelledValue label={t('trail.reviewer')} value={nameOf(reviewerId)} />}
           {Object.entries(times).map(
             ([name, iso]) =>
-              iso && <Fact key={name} label={t(`evidence.time.${name}`)} value={timeOf(iso)} />,
+              iso && (
+                <LabelledValue key={name} label={t(`evidence.time.${name}`)} value={timeOf(iso)} />
+              ),
           )}
         </View>
         {record.selfReviewed && <AppText variant="label">{t('trail.selfReviewed')}</AppText>}

@@ -1,12 +1,12 @@
 import { evidenceFileName } from '@rental-checklist/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import shareService from '../../services/shareService';
 import { useOutbox } from '../../store/hooks';
-import { codeToShow, describeErrorCode } from '../../utils/errorText';
+import { shareEvidence } from '../../store/sharing';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import Banner from '../common/Banner';
+import { codeToShow, describeErrorCode } from '../common/errorText';
 import Sheet from '../common/Sheet';
 
 const FORMATS = [
@@ -25,7 +25,7 @@ const ShareSheet = ({ record, onClose }) => {
     setProblem(null);
     const fileName = evidenceFileName(record, format);
     try {
-      await shareService.shareEvidence({ turnoverId, format, language: i18n.language, fileName });
+      await shareEvidence({ turnoverId, format, language: i18n.language, fileName });
     } catch (error) {
       setProblem(codeToShow(error));
     }

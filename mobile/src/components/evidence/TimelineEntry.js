@@ -5,8 +5,8 @@ import { layout, pillTones, radius, space } from '../../theme';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
-import Fact from './Fact';
-import { useTrail } from './TrailContext';
+import { useTrail } from '../turnovers/TrailContext';
+import LabelledValue from './LabelledValue';
 
 const MARKS = {
   created: ['calendar-outline', 'grey'],
@@ -47,7 +47,7 @@ const TimelineEntry = ({ event, items }) => {
       </View>
       {note && <AppText selectable>{t('trail.quoted', { text: note })}</AppText>}
       {times.filter(Boolean).map(([label, value]) => (
-        <Fact key={label} {...{ label, value }} labelWidth={116} />
+        <LabelledValue key={label} {...{ label, value }} labelWidth={116} />
       ))}
     </Card>
   );

@@ -4,10 +4,10 @@ import { colors, layout, space } from '../../theme';
 import AppText from '../common/AppText';
 import Banner from '../common/Banner';
 import Sheet from '../common/Sheet';
+import { useTrail } from '../turnovers/TrailContext';
 import CheckPill from './CheckPill';
 import { describeKind } from './EvidencePhoto';
-import Fact from './Fact';
-import { useTrail } from './TrailContext';
+import LabelledValue from './LabelledValue';
 
 const STATUSES = ['intact', 'changed', 'missing'];
 
@@ -55,13 +55,13 @@ const VerifySheet = ({ result, sections, onClose }) => {
       ))}
       <View style={styles.facts}>
         {STATUSES.map((status) => (
-          <Fact
+          <LabelledValue
             key={status}
             label={t(`trail.check.${status}`)}
             value={result.photos.filter((photo) => photo.status === status).length}
           />
         ))}
-        <Fact label={t('evidence.verify.checkedAt')} value={timeOf(result.checkedAt)} />
+        <LabelledValue label={t('evidence.verify.checkedAt')} value={timeOf(result.checkedAt)} />
       </View>
       <AppText variant="meta">{t('evidence.verify.method')}</AppText>
     </Sheet>

@@ -3,18 +3,18 @@ import { can } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { outboxSubject } from '../../queries/inbox';
-import shareService from '../../services/shareService';
-import textShareService from '../../services/textShareService';
 import { discardEntry, retryEntry } from '../../store/actions';
 import { useAccount, useLocalQuery } from '../../store/hooks';
+import { sharePhoto } from '../../store/sharing';
 import { layout } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
-import { describeErrorCode } from '../../utils/errorText';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import { confirm } from '../common/confirm';
-import Photo from '../common/Photo';
+import { describeErrorCode } from '../common/errorText';
+import { shareText } from '../common/shareText';
+import Photo from '../photos/Photo';
 
 const TYPED_FIELDS = ['name', 'title', 'email', 'addressNote', 'instruction', 'naReason', 'note'];
 
@@ -64,8 +64,8 @@ const NotSentCard = ({ entry }) => {
 
   const share = () =>
     hasFile
-      ? shareService.sharePhoto(photoId, `${at.replace(/\D/g, '')}.jpg`)
-      : textShareService.share([subject, typed].filter(Boolean).join('\n'));
+      ? sharePhoto(photoId, `${at.replace(/\D/g, '')}.jpg`)
+      : shareText([subject, typed].filter(Boolean).join('\n'));
   const discard = async () => {
     const agreed = await confirm({
       title: t('outbox.discardQuestion'),

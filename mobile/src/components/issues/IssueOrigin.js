@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { turnoverRoute } from '../../navigation/turnoverRoute';
 import { useAccount } from '../../store/hooks';
 import { layout, space } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
@@ -10,7 +9,8 @@ import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Fact from '../common/Fact';
-import ZoomablePhoto from '../review/ZoomablePhoto';
+import ZoomablePhoto from '../photos/ZoomablePhoto';
+import { turnoverRoute } from '../turnovers/turnoverRoute';
 
 /** Where an issue comes from: its property, its turnover and item, and who reported it. */
 const IssueOrigin = ({ issue, property, turnover, item, members }) => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../theme';
-import FormPhoto from '../checklist/FormPhoto';
+import FormPhoto from '../photos/FormPhoto';
 
 /** Without `onRemove` the photos can only be looked at. */
 const IssuePhotos = ({ photoIds, onRemove }) => {

@@ -6,8 +6,8 @@ import { formatDateTime } from '../../utils/dates';
 import { memberName } from '../../utils/memberName';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import Photo from '../common/Photo';
 import Fact from '../common/Fact';
+import Photo from '../photos/Photo';
 import IssuePills from './IssuePills';
 
 const IssueRow = ({ issue, showProperty }) => {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { turnoverRoute } from '../../navigation/turnoverRoute';
 import { useAccount, useReadyOffline } from '../../store/hooks';
 import { layout } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
@@ -9,7 +8,8 @@ import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import LinkCard from '../common/LinkCard';
 import Pill from '../common/Pill';
-import StatePill from '../common/StatePill';
+import StatePill from '../turnovers/StatePill';
+import { turnoverRoute } from '../turnovers/turnoverRoute';
 
 const ReadyOffline = ({ turnoverId }) => {
   const { t } = useTranslation();

@@ -4,16 +4,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { newId, perform } from '../../store/actions';
-import { changedValues, useCheckedForm } from '../../utils/forms';
+import { memberOptions } from '../../utils/memberName';
 import ActionButton from '../common/ActionButton';
 import Banner from '../common/Banner';
 import { confirm } from '../common/confirm';
 import DropdownField from '../common/DropdownField';
 import FormProblem from '../common/FormProblem';
+import { changedValues, useCheckedForm } from '../common/forms';
 import LinkCard from '../common/LinkCard';
 import Page from '../common/Page';
 import DueTimeField from './DueTimeField';
-import { memberOptions } from './memberOptions';
 
 const HOURS_TO_CLEAN = 4;
 

@@ -7,12 +7,12 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { newId, perform } from '../../store/actions';
 import { layout } from '../../theme';
-import { changedValues, useCheckedForm, useDiscardGuard } from '../../utils/forms';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import { confirm } from '../common/confirm';
 import DropdownField from '../common/DropdownField';
 import FormProblem from '../common/FormProblem';
+import { changedValues, useCheckedForm, useDiscardGuard } from '../common/forms';
 import Page from '../common/Page';
 import TextField from '../common/TextField';
 

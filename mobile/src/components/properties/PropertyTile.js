@@ -6,9 +6,9 @@ import { colors, layout, radius, space } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import Photo from '../common/Photo';
-import StatePill from '../common/StatePill';
 import Fact from '../common/Fact';
+import Photo from '../photos/Photo';
+import StatePill from '../turnovers/StatePill';
 
 const PropertyTile = ({ property: { id, name, coverId, lastTurnover, openIssues } }) => {
   const { t } = useTranslation();

@@ -3,17 +3,17 @@ import { isHost, isOpenWork } from '@rental-checklist/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { turnoverRoute } from '../../navigation/turnoverRoute';
 import { useAccount } from '../../store/hooks';
 import { layout, space } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import { memberName } from '../../utils/memberName';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import IconButton from '../common/IconButton';
-import StatePill from '../common/StatePill';
-import Tappable from '../common/Tappable';
 import Fact from '../common/Fact';
+import IconButton from '../common/IconButton';
+import Tappable from '../common/Tappable';
+import StatePill from '../turnovers/StatePill';
+import { turnoverRoute } from '../turnovers/turnoverRoute';
 
 const TurnoverRow = ({ turnover }) => {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { DAY_MS, LIMITS } from '@rental-checklist/core';
 import { t } from 'i18next';
 import { perform } from '../../store/actions';
 import { formatDateTime } from '../../utils/dates';
-import { showSuccess } from '../../utils/errorText';
+import { showSuccess } from '../common/errorText';
 
 export const describeDeletion = ({ deletedAt, purgedAt }) => {
   if (purgedAt) return t('properties.purged');

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { perform } from '../../store/actions';
 import { layout } from '../../theme';
 import AppText from '../common/AppText';
+import ButtonPair from '../common/ButtonPair';
 import { confirm } from '../common/confirm';
-import ButtonPair from '../evidence/ButtonPair';
-import { useTrail } from '../evidence/TrailContext';
+import { useTrail } from '../turnovers/TrailContext';
 
 const sentences = (parts) => parts.filter(Boolean).join('\n\n');
 

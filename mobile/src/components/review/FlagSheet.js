@@ -2,9 +2,9 @@ import { fields } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { perform } from '../../store/actions';
-import { confirmDiscard, useCheckedForm } from '../../utils/forms';
 import ActionButton from '../common/ActionButton';
 import FormProblem from '../common/FormProblem';
+import { confirmDiscard, useCheckedForm } from '../common/forms';
 import Sheet from '../common/Sheet';
 import TextField from '../common/TextField';
 

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { discardEntry } from '../../store/actions';
 import { useOutbox } from '../../store/hooks';
 import { layout } from '../../theme';
-import { describeErrorCode } from '../../utils/errorText';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import Banner from '../common/Banner';
 import Card from '../common/Card';
+import { describeErrorCode } from '../common/errorText';
 import Sheet from '../common/Sheet';
 
 const DECISIONS = {

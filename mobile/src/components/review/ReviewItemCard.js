@@ -9,10 +9,10 @@ import AppText from '../common/AppText';
 import Banner from '../common/Banner';
 import Card from '../common/Card';
 import Pill from '../common/Pill';
-import ItemHeading from '../evidence/ItemHeading';
-import PhotoNotes from '../evidence/PhotoNotes';
-import Remark from '../evidence/Remark';
-import { useTrail } from '../evidence/TrailContext';
+import Remark from '../common/Remark';
+import PhotoNotes from '../photos/PhotoNotes';
+import ItemHeading from '../turnovers/ItemHeading';
+import { useTrail } from '../turnovers/TrailContext';
 import ReviewPair from './ReviewPair';
 
 const VerdictButtons = ({ item, onAccept, onFlag }) => {

@@ -8,7 +8,7 @@ import { layout, space } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import ChipRow from '../common/ChipRow';
-import RoomList from '../evidence/RoomList';
+import RoomList from '../turnovers/RoomList';
 import FlagSheet from './FlagSheet';
 import PlanButton from './PlanButton';
 import { reviewSections, standsOut } from './reviewEntries';

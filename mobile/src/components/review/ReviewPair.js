@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../theme';
 import AppText from '../common/AppText';
-import Photo from '../common/Photo';
-import SideBySide from '../common/SideBySide';
-import { useTrail } from '../evidence/TrailContext';
-import RecordedPhoto, { frameOf } from './RecordedPhoto';
+import Photo from '../photos/Photo';
+import RecordedPhoto, { frameOf } from '../photos/RecordedPhoto';
+import SideBySide from '../photos/SideBySide';
+import { useTrail } from '../turnovers/TrailContext';
 
 /** The reference and the result: side by side, or with `large`, the result at the card's width. */
 const ReviewPair = ({ title, reference, earlier, photo, neverArrived, large, children }) => {

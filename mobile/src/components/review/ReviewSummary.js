@@ -13,9 +13,9 @@ import { formatDateTime } from '../../utils/dates';
 import AppText from '../common/AppText';
 import Banner from '../common/Banner';
 import LinkCard from '../common/LinkCard';
-import SealBanner from '../evidence/SealBanner';
-import { useTrail } from '../evidence/TrailContext';
-import TurnoverHeading from '../evidence/TurnoverHeading';
+import SealBanner from '../turnovers/SealBanner';
+import { useTrail } from '../turnovers/TrailContext';
+import TurnoverHeading from '../turnovers/TurnoverHeading';
 import PlanButton from './PlanButton';
 
 /** Where the work stands while it is in the cleaner's hands. */

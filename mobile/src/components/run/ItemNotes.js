@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { retryEntry } from '../../store/actions';
 import { bannerTones, layout, radius, space } from '../../theme';
-import { describeErrorCode } from '../../utils/errorText';
 import AppText from '../common/AppText';
 import Banner from '../common/Banner';
-import ZoomablePhoto from '../review/ZoomablePhoto';
+import { describeErrorCode } from '../common/errorText';
+import ZoomablePhoto from '../photos/ZoomablePhoto';
 
 /** Why the reviewer sent an item back, beside the photo that they judged. */
 export const RedoReason = ({ item, earlierPhoto }) => {

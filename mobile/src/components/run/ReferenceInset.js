@@ -5,8 +5,8 @@ import { portraitIdsQuery } from '../../queries/run';
 import { useLocalQuery } from '../../store/hooks';
 import { colors, layout, radius, space } from '../../theme';
 import Icon from '../common/Icon';
-import Photo from '../common/Photo';
 import Tappable from '../common/Tappable';
+import Photo from '../photos/Photo';
 
 /** The reference over a corner of the live picture. A tap enlarges it. */
 const ReferenceInset = ({ item, next }) => {

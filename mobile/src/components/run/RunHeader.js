@@ -6,7 +6,7 @@ import { colors, layout, space } from '../../theme';
 import { useLingering } from '../../utils/useLingering';
 import AppText from '../common/AppText';
 import Pill from '../common/Pill';
-import ProgressBar from './ProgressBar';
+import ProgressBar from '../common/ProgressBar';
 
 // The answer is "not ready" until the database has been read.
 const LOOKUP_MS = 1000;

@@ -6,11 +6,11 @@ import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
-import Photo from '../common/Photo';
 import Pill from '../common/Pill';
-import SideBySide from '../common/SideBySide';
 import Tappable from '../common/Tappable';
-import ZoomablePhoto from '../review/ZoomablePhoto';
+import Photo from '../photos/Photo';
+import SideBySide from '../photos/SideBySide';
+import ZoomablePhoto from '../photos/ZoomablePhoto';
 import { PhotoProblem, RedoReason } from './ItemNotes';
 
 const StatusPill = ({ item: { status, photoRequired } }) => {

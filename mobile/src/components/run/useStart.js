@@ -2,7 +2,7 @@ import { LIMITS } from '@rental-checklist/core';
 import { useEffect, useRef, useState } from 'react';
 import photoFileService from '../../services/photoFileService';
 import { perform } from '../../store/actions';
-import { showError } from '../../utils/errorText';
+import { showError } from '../common/errorText';
 import { canStart } from './runState';
 
 const open = ({ id, round }) => perform('turnover.open', { id, round });

@@ -2,13 +2,13 @@ import { fields } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { acceptInvite } from '../../store/actions';
-import { useCheckedForm } from '../../utils/forms';
 import { forgetInviteLink } from '../../utils/inviteLink';
-import { CodeField } from '../auth/credentialFields';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
+import { CodeField } from '../common/credentialFields';
 import FormProblem from '../common/FormProblem';
+import { useCheckedForm } from '../common/forms';
 
 const schema = z.object({ code: fields.code });
 

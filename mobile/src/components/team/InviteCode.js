@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import textShareService from '../../services/textShareService';
 import { perform } from '../../store/actions';
 import { useAccount } from '../../store/hooks';
 import { layout } from '../../theme';
@@ -10,6 +9,7 @@ import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import Banner from '../common/Banner';
 import Card from '../common/Card';
+import { shareText } from '../common/shareText';
 
 /** A pending invite's code and link, for the host to pass on. */
 const InviteCode = ({ invitee: { id, email, inviteCode: code, inviteExpiresAt } }) => {
@@ -19,8 +19,7 @@ const InviteCode = ({ invitee: { id, email, inviteCode: code, inviteExpiresAt } 
 
   const link = webInviteLink(serverUrl, { code, email });
   const expired = Date.parse(inviteExpiresAt) < Date.now();
-  const share = () =>
-    textShareService.share(`${t('team.invitedTo', { workspace: workspace.name })}\n${link}`);
+  const share = () => shareText(`${t('team.invitedTo', { workspace: workspace.name })}\n${link}`);
   return (
     <Card>
       <AppText>{t('team.passOn')}</AppText>

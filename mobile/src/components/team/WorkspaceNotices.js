@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../store/hooks';
 import { useInviteLink } from '../../utils/inviteLink';
-import UpdateBanner from '../app/UpdateBanner';
 import Banner from '../common/Banner';
 import DeletedWorkspaceBanner from './DeletedWorkspaceBanner';
 import PendingInvites from './PendingInvites';
@@ -21,7 +20,6 @@ const WorkspaceNotices = () => {
   };
   return (
     <>
-      <UpdateBanner />
       <DeletedWorkspaceBanner />
       {link && <PendingInvites />}
       {!link && invites.length > 0 && (

@@ -1,12 +1,12 @@
 import { requests } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
-import { CodeField, EmailField, PasswordField } from '../../components/auth/credentialFields';
 import ActionButton from '../../components/common/ActionButton';
 import AppText from '../../components/common/AppText';
+import { CodeField, EmailField, PasswordField } from '../../components/common/credentialFields';
 import FormProblem from '../../components/common/FormProblem';
+import { useCheckedForm } from '../../components/common/forms';
 import Page from '../../components/common/Page';
 import { resetPassword } from '../../store/actions';
-import { useCheckedForm } from '../../utils/forms';
 
 const PasswordResetScreen = () => {
   const { t } = useTranslation();

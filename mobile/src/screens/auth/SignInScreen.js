@@ -2,16 +2,16 @@ import { requests } from '@rental-checklist/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmailField, PasswordField } from '../../components/auth/credentialFields';
 import ServerChoice from '../../components/auth/ServerChoice';
 import ActionButton from '../../components/common/ActionButton';
 import AppText from '../../components/common/AppText';
+import { EmailField, PasswordField } from '../../components/common/credentialFields';
 import FormProblem from '../../components/common/FormProblem';
+import { useCheckedForm } from '../../components/common/forms';
 import Icon from '../../components/common/Icon';
 import Page from '../../components/common/Page';
 import { signIn } from '../../store/actions';
 import { colors, layout, radius, space } from '../../theme';
-import { useCheckedForm } from '../../utils/forms';
 import { useInviteLink } from '../../utils/inviteLink';
 
 const SignInScreen = ({ navigation }) => {

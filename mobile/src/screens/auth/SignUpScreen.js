@@ -1,14 +1,14 @@
 import { requests } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
-import { EmailField, PasswordField } from '../../components/auth/credentialFields';
 import ServerChoice from '../../components/auth/ServerChoice';
 import ActionButton from '../../components/common/ActionButton';
 import Banner from '../../components/common/Banner';
+import { EmailField, PasswordField } from '../../components/common/credentialFields';
 import FormProblem from '../../components/common/FormProblem';
+import { useCheckedForm } from '../../components/common/forms';
 import Page from '../../components/common/Page';
 import TextField from '../../components/common/TextField';
 import { signUp } from '../../store/actions';
-import { useCheckedForm } from '../../utils/forms';
 import { useInviteLink } from '../../utils/inviteLink';
 
 const SignUpScreen = ({ navigation }) => {

@@ -6,15 +6,17 @@ import OptionsSheet from '../../components/checklist/OptionsSheet';
 import RoomSheet from '../../components/checklist/RoomSheet';
 import ActionButton from '../../components/common/ActionButton';
 import EmptyState from '../../components/common/EmptyState';
-import Page from '../../components/common/Page';
 import Fact from '../../components/common/Fact';
+import { useGestures } from '../../components/common/gestures';
+import Page from '../../components/common/Page';
 import QueryPage from '../../components/common/QueryPage';
+import Spinner from '../../components/common/Spinner';
 import { checklistQuery, nextSortOrder } from '../../queries/checklist';
 import { newId, perform } from '../../store/actions';
 import { useAccount, useLocalQuery } from '../../store/hooks';
 import { space } from '../../theme';
 
-const Builder = ({ propertyId, rooms }) => {
+const Builder = ({ gestures, propertyId, rooms }) => {
   const { t } = useTranslation();
   const [openRoomId, setOpenRoomId] = useState(rooms[0]?.id);
   const [adding, setAdding] = useState(false);
@@ -33,7 +35,7 @@ const Builder = ({ propertyId, rooms }) => {
   return (
     <Page scroll={false} footer={footer}>
       <BuilderList
-        {...{ rooms, openRoomId }}
+        {...{ gestures, rooms, openRoomId }}
         onOpenRoom={setOpenRoomId}
         onOptions={setOptions}
         ListHeaderComponentStyle={styles.notice}
@@ -66,11 +68,17 @@ const Builder = ({ propertyId, rooms }) => {
   );
 };
 
-const ChecklistBuilderScreen = ({ route }) => {
+const ChecklistBuilderScreen = ({ navigation, route }) => {
   const { workspace } = useAccount();
   const { propertyId } = route.params;
   const query = useLocalQuery(checklistQuery, { workspaceId: workspace.id, propertyId });
-  return <QueryPage query={query}>{(rooms) => <Builder {...{ propertyId, rooms }} />}</QueryPage>;
+  const gestures = useGestures(navigation.goBack);
+  if (!gestures) return <Spinner />;
+  return (
+    <QueryPage query={query}>
+      {(rooms) => <Builder {...{ gestures, propertyId, rooms }} />}
+    </QueryPage>
+  );
 };
 
 const styles = StyleSheet.create({ notice: { marginBottom: space.md } });

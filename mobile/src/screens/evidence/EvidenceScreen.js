@@ -1,14 +1,14 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import ButtonPair from '../../components/common/ButtonPair';
 import Page from '../../components/common/Page';
 import QueryView from '../../components/common/QueryView';
-import ButtonPair from '../../components/evidence/ButtonPair';
 import EvidenceList from '../../components/evidence/EvidenceList';
 import { arrangeEvidence } from '../../components/evidence/evidenceSections';
 import ShareSheet from '../../components/evidence/ShareSheet';
-import { TrailProvider } from '../../components/evidence/TrailContext';
 import VerifySheet from '../../components/evidence/VerifySheet';
-import { useTurnoverInFull } from '../../components/review/useTurnoverInFull';
+import { TrailProvider } from '../../components/turnovers/TrailContext';
+import { useTurnoverInFull } from '../../components/turnovers/useTurnoverInFull';
 import { verifyTurnover } from '../../store/actions';
 
 const EvidencePage = ({ turnoverId }) => {

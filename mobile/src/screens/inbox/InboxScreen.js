@@ -8,9 +8,9 @@ import PagedList from '../../components/common/PagedList';
 import Pill from '../../components/common/Pill';
 import { useOpenNotification } from '../../components/inbox/openNotification';
 import { listNotifications } from '../../queries/inbox';
-import { usePagedQuery } from '../../queries/usePagedQuery';
 import { performAll } from '../../store/actions';
 import { useAccount } from '../../store/hooks';
+import { usePagedQuery } from '../../store/usePagedQuery';
 import { formatDateTime } from '../../utils/dates';
 import { describeNotification } from '../../utils/notificationText';
 

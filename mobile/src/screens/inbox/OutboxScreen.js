@@ -4,12 +4,12 @@ import ActionButton from '../../components/common/ActionButton';
 import AppText from '../../components/common/AppText';
 import Banner from '../../components/common/Banner';
 import EmptyState from '../../components/common/EmptyState';
+import { describeErrorCode } from '../../components/common/errorText';
 import Page from '../../components/common/Page';
 import NotSentCard from '../../components/inbox/NotSentCard';
 import { syncNow } from '../../store/actions';
 import { useOutbox, useSyncStatus } from '../../store/hooks';
 import { layout } from '../../theme';
-import { describeErrorCode } from '../../utils/errorText';
 
 const WaitingSummary = ({ waiting }) => {
   const { t } = useTranslation();

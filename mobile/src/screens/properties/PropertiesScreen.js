@@ -2,18 +2,19 @@ import { isHost } from '@rental-checklist/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import UpdateBanner from '../../components/app/UpdateBanner';
 import ActionButton from '../../components/common/ActionButton';
 import AppText from '../../components/common/AppText';
 import EmptyState from '../../components/common/EmptyState';
 import Page from '../../components/common/Page';
-import Agenda from '../../components/properties/Agenda';
 import PagedList from '../../components/common/PagedList';
-import PropertyTile from '../../components/properties/PropertyTile';
 import { useHeaderButton } from '../../components/common/useHeaderButton';
+import Agenda from '../../components/properties/Agenda';
+import PropertyTile from '../../components/properties/PropertyTile';
 import WorkspaceNotices from '../../components/team/WorkspaceNotices';
 import { homeQuery } from '../../queries/properties';
-import { usePagedQuery } from '../../queries/usePagedQuery';
 import { useAccount } from '../../store/hooks';
+import { usePagedQuery } from '../../store/usePagedQuery';
 import { layout, PAGE_WIDTH, space } from '../../theme';
 
 const PAGE_SIZE = 6;
@@ -39,6 +40,7 @@ const PropertiesScreen = ({ navigation }) => {
   const hasTasks = agenda?.toClean.length > 0 || agenda?.toReview.length > 0;
   const header = (
     <View style={styles.header}>
+      <UpdateBanner />
       <WorkspaceNotices />
       {hasTasks && (
         <Agenda

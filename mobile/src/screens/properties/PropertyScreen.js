@@ -2,12 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { isHost } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
 import ChecklistTab from '../../components/checklist/ChecklistTab';
-import IssueList from '../../components/issues/IssueList';
 import QueryPage from '../../components/common/QueryPage';
-import TurnoversTab from '../../components/properties/TurnoversTab';
+import { tabLook } from '../../components/common/tabLook';
 import { useHeaderButton } from '../../components/common/useHeaderButton';
 import { useHeaderTitle } from '../../components/common/useHeaderTitle';
-import { tabLook } from '../../navigation/tabLook';
+import IssueList from '../../components/issues/IssueList';
+import TurnoversTab from '../../components/properties/TurnoversTab';
 import { propertyQuery } from '../../queries/properties';
 import { useAccount, useLocalQuery } from '../../store/hooks';
 

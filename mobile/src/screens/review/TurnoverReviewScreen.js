@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/common/ActionButton';
 import Page from '../../components/common/Page';
 import QueryView from '../../components/common/QueryView';
-import { TrailProvider } from '../../components/evidence/TrailContext';
 import DecisionBar from '../../components/review/DecisionBar';
 import LostDecisions from '../../components/review/LostDecisions';
 import ReviewList from '../../components/review/ReviewList';
-import { useTurnoverInFull } from '../../components/review/useTurnoverInFull';
+import { TrailProvider } from '../../components/turnovers/TrailContext';
+import { useTurnoverInFull } from '../../components/turnovers/useTurnoverInFull';
 
 const TurnoverReviewScreen = ({ navigation, route }) => {
   const { t } = useTranslation();

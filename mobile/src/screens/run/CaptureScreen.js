@@ -2,22 +2,22 @@ import { progressOf } from '@rental-checklist/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
+import CameraFrame from '../../components/camera/CameraFrame';
+import CaptureControls from '../../components/camera/CaptureControls';
+import Shutter from '../../components/camera/Shutter';
+import { useCamera } from '../../components/camera/useCamera';
+import Viewfinder from '../../components/camera/Viewfinder';
 import AppText from '../../components/common/AppText';
-import CameraFrame from '../../components/run/CameraFrame';
-import CaptureControls from '../../components/run/CaptureControls';
+import { showError } from '../../components/common/errorText';
+import ProgressBar from '../../components/common/ProgressBar';
 import ItemGuidance from '../../components/run/ItemGuidance';
 import NotApplicableSheet from '../../components/run/NotApplicableSheet';
-import ProgressBar from '../../components/run/ProgressBar';
 import ReferenceInset from '../../components/run/ReferenceInset';
 import { saveShot } from '../../components/run/runActions';
 import { canWorkOn, nextToShoot } from '../../components/run/runState';
-import Shutter from '../../components/run/Shutter';
-import { useCamera } from '../../components/run/useCamera';
-import Viewfinder from '../../components/run/Viewfinder';
 import { runItemsQuery } from '../../queries/run';
 import { useAccount, useLocalQuery } from '../../store/hooks';
 import { colors, layout, space } from '../../theme';
-import { showError } from '../../utils/errorText';
 
 // A reloaded page names the item at which the camera was opened, which may be long done.
 const startingItem = (items, asked, single) =>

@@ -12,10 +12,9 @@ import RunItemList from '../../components/run/RunItemList';
 import RunNotice from '../../components/run/RunNotice';
 import { canStart, canWorkOn } from '../../components/run/runState';
 import RunUnavailable from '../../components/run/RunUnavailable';
-import { useFocusedQuery } from '../../components/run/useFocusedQuery';
 import { useStart } from '../../components/run/useStart';
 import { runQuery } from '../../queries/run';
-import { useAccount } from '../../store/hooks';
+import { useAccount, useLocalQuery } from '../../store/hooks';
 import { layout } from '../../theme';
 
 // In a lower window, such as a phone held sideways, the header scrolls away with the list.
@@ -107,7 +106,8 @@ const RunView = ({ run, member, chosenRoomId, navigation }) => {
 const TurnoverRunScreen = ({ route: { params }, navigation }) => {
   const { turnoverId, roomId } = params;
   const { member, workspace } = useAccount();
-  const query = useFocusedQuery(runQuery, { turnoverId, workspaceId: workspace?.id });
+  // The list rests while the camera covers it, which leaves the time to the shutter.
+  const query = useLocalQuery(runQuery, { turnoverId, workspaceId: workspace?.id }, Infinity);
   const shownId = query.data?.turnover.id;
   const [seenId, setSeenId] = useState(null);
   useEffect(() => {

@@ -1,16 +1,15 @@
 import { can, requests } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
-import { PasswordField } from '../../components/auth/credentialFields';
 import ActionButton from '../../components/common/ActionButton';
 import AppText from '../../components/common/AppText';
 import Banner from '../../components/common/Banner';
 import { confirm } from '../../components/common/confirm';
+import { PasswordField } from '../../components/common/credentialFields';
 import FormProblem from '../../components/common/FormProblem';
+import { useCheckedForm } from '../../components/common/forms';
 import Page from '../../components/common/Page';
 import { deleteAccount } from '../../store/actions';
-import { useAccount } from '../../store/hooks';
-import { useCheckedForm } from '../../utils/forms';
-import { useHasUnsentWork } from '../../utils/useHasUnsentWork';
+import { useAccount, useHasUnsentWork } from '../../store/hooks';
 
 const AccountDeleteScreen = ({ navigation }) => {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { requests } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
-import { PasswordField } from '../../components/auth/credentialFields';
 import ActionButton from '../../components/common/ActionButton';
 import AppText from '../../components/common/AppText';
+import { PasswordField } from '../../components/common/credentialFields';
+import { showSuccess } from '../../components/common/errorText';
 import FormProblem from '../../components/common/FormProblem';
+import { useCheckedForm } from '../../components/common/forms';
 import Page from '../../components/common/Page';
 import { changePassword } from '../../store/actions';
-import { showSuccess } from '../../utils/errorText';
-import { useCheckedForm } from '../../utils/forms';
 
 const PasswordChangeScreen = ({ navigation }) => {
   const { t } = useTranslation();

@@ -5,13 +5,12 @@ import AppText from '../../components/common/AppText';
 import Card from '../../components/common/Card';
 import { confirm } from '../../components/common/confirm';
 import Dropdown from '../../components/common/Dropdown';
+import { showError } from '../../components/common/errorText';
 import LinkCard from '../../components/common/LinkCard';
 import Page from '../../components/common/Page';
 import ToggleRow from '../../components/common/ToggleRow';
 import { perform, setPreferences, signOut } from '../../store/actions';
-import { useAccount, usePreferences } from '../../store/hooks';
-import { showError } from '../../utils/errorText';
-import { useHasUnsentWork } from '../../utils/useHasUnsentWork';
+import { useAccount, useHasUnsentWork, usePreferences } from '../../store/hooks';
 
 // Each in its own language, so that it can be found from any other.
 const LANGUAGE_OPTIONS = [

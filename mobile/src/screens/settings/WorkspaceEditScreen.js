@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/common/ActionButton';
 import AppText from '../../components/common/AppText';
 import Card from '../../components/common/Card';
+import { showSuccess } from '../../components/common/errorText';
 import FormProblem from '../../components/common/FormProblem';
+import { useCheckedForm } from '../../components/common/forms';
 import Page from '../../components/common/Page';
 import TextField from '../../components/common/TextField';
 import DeletedWorkspaceBanner from '../../components/team/DeletedWorkspaceBanner';
 import { perform } from '../../store/actions';
 import { useAccount } from '../../store/hooks';
-import { showSuccess } from '../../utils/errorText';
-import { useCheckedForm } from '../../utils/forms';
 
 /** Both of this screen's ops take just a name. */
 const NameForm = ({ op, label, initialName = '', button, onDone }) => {

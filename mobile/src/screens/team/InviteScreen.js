@@ -1,13 +1,13 @@
 import { OPS } from '@rental-checklist/core';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { EmailField } from '../../components/auth/credentialFields';
 import ActionButton from '../../components/common/ActionButton';
+import { EmailField } from '../../components/common/credentialFields';
 import FormProblem from '../../components/common/FormProblem';
+import { useCheckedForm, useDiscardGuard } from '../../components/common/forms';
 import Page from '../../components/common/Page';
 import RoleChoice from '../../components/team/RoleChoice';
 import { newId, perform } from '../../store/actions';
-import { useCheckedForm, useDiscardGuard } from '../../utils/forms';
 
 const schema = OPS['member.invite'].payload.omit({ id: true });
 

@@ -4,6 +4,7 @@ import ActionButton from '../../components/common/ActionButton';
 import AppText from '../../components/common/AppText';
 import Banner from '../../components/common/Banner';
 import { confirm } from '../../components/common/confirm';
+import { showError } from '../../components/common/errorText';
 import Page from '../../components/common/Page';
 import QueryView from '../../components/common/QueryView';
 import InviteCode from '../../components/team/InviteCode';
@@ -11,7 +12,6 @@ import RoleChoice from '../../components/team/RoleChoice';
 import { findTeamMember } from '../../queries/team';
 import { perform } from '../../store/actions';
 import { useAccount, useLocalQuery } from '../../store/hooks';
-import { showError } from '../../utils/errorText';
 import { memberName } from '../../utils/memberName';
 
 const MemberControls = ({ member, onRemoved }) => {

@@ -4,7 +4,9 @@ import * as z from 'zod';
 import ActionButton from '../../components/common/ActionButton';
 import AppText from '../../components/common/AppText';
 import Card from '../../components/common/Card';
+import { showError } from '../../components/common/errorText';
 import FormProblem from '../../components/common/FormProblem';
+import { useCheckedForm } from '../../components/common/forms';
 import LinkCard from '../../components/common/LinkCard';
 import Page from '../../components/common/Page';
 import Pill from '../../components/common/Pill';
@@ -13,8 +15,6 @@ import PendingInvites from '../../components/team/PendingInvites';
 import { useUnreadByMember } from '../../components/team/useUnreadByMember';
 import { chooseWorkspace, createWorkspace } from '../../store/actions';
 import { useAccount } from '../../store/hooks';
-import { showError } from '../../utils/errorText';
-import { useCheckedForm } from '../../utils/forms';
 
 const schema = z.object({ name: fields.name });
 

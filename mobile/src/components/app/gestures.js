@@ -1,2 +1,0 @@
-export { GestureHandlerRootView as GestureRoot } from 'react-native-gesture-handler';
-export * from './gestureParts';

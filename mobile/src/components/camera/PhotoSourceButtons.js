@@ -1,0 +1,107 @@
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import imageService from '../../services/imageService';
+import shutterService from '../../services/shutterService';
+import { keepDraft } from '../../store/actions';
+import { layout } from '../../theme';
+import ActionButton from '../common/ActionButton';
+import Banner from '../common/Banner';
+import { codeToShow, describeErrorCode } from '../common/errorText';
+import CameraFrame from './CameraFrame';
+import Shutter from './Shutter';
+import { useCamera } from './useCamera';
+import Viewfinder from './Viewfinder';
+
+const SingleShotCamera = ({ onShot, onClose }) => {
+  const { t } = useTranslation();
+  const camera = useCamera();
+  return (
+    <Modal statusBarTranslucent aria-label={t('run.source.camera')} onRequestClose={onClose}>
+      <CameraFrame
+        camera={camera}
+        onClose={onClose}
+        controls={<Shutter camera={camera} onShot={onShot} />}
+      >
+        <Viewfinder camera={camera} deniedHint={t('run.camera.deniedHint')} />
+      </CameraFrame>
+    </Modal>
+  );
+};
+
+// The system's picker needs no permission. In a browser it throws on a file that is no image.
+const pickFromGallery = async () => {
+  const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] }).catch((cause) => {
+    throw Object.assign(new Error('The picker failed.', { cause }), { code: 'photo_unreadable' });
+  });
+  if (!assets) return null;
+  const capturedAt = new Date().toISOString();
+  const [{ uri }] = assets;
+  // A trial run, so that a file in the wrong format is refused now and not after Save.
+  return { capturedAt, uri: imageService.prepare(uri, capturedAt).then(() => uri) };
+};
+
+/**
+ * Gets one reference or issue photo, stores it as a draft of the form at `place`, and calls
+ * `onDraft(photoId)`. `onBusy(busy)` lets the form hold Save for that moment.
+ */
+const PhotoSourceButtons = ({ place, onDraft, onBusy, gallery = true }) => {
+  const { t } = useTranslation();
+  const [problem, setProblem] = useState(null);
+  const [cameraOpen, setCameraOpen] = useState(false);
+
+  const takeFrom = async (source) => {
+    setProblem(null);
+    try {
+      const picture = await source();
+      if (!picture) return;
+      onBusy(true);
+      const uri = await picture.uri;
+      const photoId = await keepDraft({ uri, capturedAt: picture.capturedAt, place });
+      shutterService.release(uri);
+      await onDraft(photoId);
+    } catch (error) {
+      setProblem(codeToShow(error));
+    } finally {
+      onBusy(false);
+    }
+  };
+
+  // A slow camera may answer after it was closed. That shot counts too.
+  const onShot = (shot) => {
+    setCameraOpen(false);
+    takeFrom(() => shot);
+  };
+
+  return (
+    <View style={layout.stack}>
+      <View style={layout.wrap}>
+        <ActionButton
+          small
+          variant="outline"
+          icon="camera-outline"
+          title={t('run.source.camera')}
+          onPress={() => setCameraOpen(true)}
+          style={styles.button}
+        />
+        {gallery && (
+          <ActionButton
+            small
+            variant="outline"
+            icon="images-outline"
+            title={t('run.source.gallery')}
+            onPress={() => takeFrom(pickFromGallery)}
+            style={styles.button}
+          />
+        )}
+      </View>
+      {problem && <Banner tone="error" title={describeErrorCode(problem)} />}
+      {cameraOpen && <SingleShotCamera onShot={onShot} onClose={() => setCameraOpen(false)} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+
+export default PhotoSourceButtons;

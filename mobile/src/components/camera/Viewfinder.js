@@ -1,0 +1,70 @@
+import { CameraView } from 'expo-camera';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { layout, space } from '../../theme';
+import ActionButton from '../common/ActionButton';
+import AppText from '../common/AppText';
+import Banner from '../common/Banner';
+import Card from '../common/Card';
+import Spinner from '../common/Spinner';
+import { openSettings } from './openSettings';
+
+const Obstacle = ({ title, message, actionLabel, onAction }) => (
+  <ScrollView tabIndex={0} style={StyleSheet.absoluteFill} contentContainerStyle={styles.middle}>
+    <Card role="alert" style={styles.obstacle}>
+      <AppText variant="section">{title}</AppText>
+      <AppText>{message}</AppText>
+      <ActionButton title={actionLabel} onPress={onAction} />
+    </Card>
+  </ScrollView>
+);
+
+/** The live picture of a `useCamera`, or why there is none. Children lie over the picture. */
+const Viewfinder = ({ camera: { status, missed, torch, restart, view }, deniedHint, children }) => {
+  const { t } = useTranslation();
+  const allowed = status !== 'asking' && status !== 'denied';
+  return (
+    <View ref={view.frame} style={layout.fill}>
+      {allowed && (
+        <CameraView
+          key={view.starts}
+          ref={view.camera}
+          facing="back"
+          enableTorch={torch}
+          onCameraReady={view.onCameraReady}
+          onMountError={view.onMountError}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {(status === 'asking' || status === 'starting') && <Spinner />}
+      {(status === 'starting' || status === 'ready') && children}
+      {status === 'denied' && (
+        <Obstacle
+          title={t('run.camera.deniedTitle')}
+          message={deniedHint}
+          actionLabel={t('run.camera.openSettings')}
+          onAction={openSettings}
+        />
+      )}
+      {status === 'broken' && (
+        <Obstacle
+          title={t('run.camera.brokenTitle')}
+          message={t('run.camera.brokenHint')}
+          actionLabel={t('common.retry')}
+          onAction={restart}
+        />
+      )}
+      {missed && status !== 'broken' && (
+        <Banner tone="error" title={t('run.camera.missed')} style={styles.missed} />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.page },
+  obstacle: { width: '100%', maxWidth: 400, gap: space.md, padding: space.page },
+  missed: { position: 'absolute', left: space.md, right: space.md, bottom: space.md },
+});
+
+export default Viewfinder;

@@ -1,0 +1,4 @@
+import * as parts from './gestureParts';
+
+export const GestureRoot = parts.GestureHandlerRootView;
+export const useGestures = () => parts;

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSyncStatus } from '../../store/hooks';
+import { layout, space } from '../../theme';
+import AppText from '../common/AppText';
+import Banner from '../common/Banner';
+import Pill from '../common/Pill';
+import StatePill from './StatePill';
+
+/** The property and the state, and a warning while the turnover is not `complete` on this device. */
+const TurnoverHeading = ({ turnover, state, complete, children }) => {
+  const { t } = useTranslation();
+  const { online } = useSyncStatus();
+  return (
+    <>
+      <View style={styles.heading}>
+        <AppText variant="title">{turnover.propertyNameSnapshot}</AppText>
+        <View style={layout.wrap}>
+          <StatePill state={state} />
+          {turnover.round > 1 && <Pill label={t('trail.round', { round: turnover.round })} />}
+        </View>
+        {children}
+      </View>
+      {!complete && (
+        <Banner
+          tone="warning"
+          icon="cloud-download-outline"
+          title={t('evidence.partial')}
+          message={t(online ? 'evidence.partialOnline' : 'evidence.partialOffline')}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ heading: { gap: space.xs } });
+
+export default TurnoverHeading;
