@@ -25,10 +25,17 @@ async function* sqliteBatches(trx, table) {
   }
 }
 
-/** Copies every row into an empty database. Each side is a transaction, of either kind. */
+// Asked of the database, because an older version has other tables than today's.
+const tablesOf = async (sqlite) =>
+  (await sqlite.introspection.getTables())
+    .map(({ name }) => name)
+    .filter((name) => name !== 'meta')
+    .sort((a, b) => STORED_TABLES.indexOf(a) - STORED_TABLES.indexOf(b));
+
+/** Copies every row into an empty database of the other kind. Each side is a transaction. */
 export const copyTables = async (source, target) => {
   const batchesOf = isPostgres(source) ? postgresBatches : sqliteBatches;
-  for (const table of STORED_TABLES) {
+  for (const table of await tablesOf(isPostgres(source) ? target : source)) {
     for await (const rows of batchesOf(source, table)) await insertMany(target, table, rows);
   }
 };

@@ -1,5 +1,6 @@
 import { accessSync, constants, existsSync, mkdirSync } from 'node:fs';
 import { dirname, join } from 'node:path';
+import { readVersion } from '../db/migrate.js';
 import { openDatabase } from '../db/open.js';
 import { KEY_FILE } from '../evidence/key.js';
 
@@ -27,13 +28,19 @@ export const ensureWritableFolder = (path) => {
   accessSync(path, constants.W_OK);
 };
 
-/** Unlike `openDatabase`, makes nothing new where a mistyped setting points. */
+const wrongPlace = (problem) =>
+  new Error(`${problem}. Use the server's DATA_DIR and DATABASE_URL.`);
+
+/**
+ * Unlike `openDatabase`, makes nothing new where a mistyped setting points, and migrates nothing,
+ * since an older release may still be running on the data.
+ */
 export const openExistingDatabase = (settings) => {
   const { dataDir, databaseUrl } = settings;
   for (const name of databaseUrl ? [KEY_FILE] : [DATABASE_FILE, KEY_FILE]) {
-    if (!existsSync(join(dataDir, name))) {
-      throw new Error(`${dataDir} has no ${name}. Use the server's DATA_DIR and DATABASE_URL.`);
-    }
+    if (!existsSync(join(dataDir, name))) throw wrongPlace(`${dataDir} has no ${name}`);
   }
-  return openDatabase(settings);
+  return openDatabase(settings, async (db) => {
+    if (!(await readVersion(db))) throw wrongPlace('The database is empty');
+  });
 };

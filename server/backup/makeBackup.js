@@ -2,6 +2,7 @@ import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { isPostgres, readSnapshot } from '../db/dialect.js';
+import { migrate, readVersion } from '../db/migrate.js';
 import { makeDatabaseFile, openDatabase } from '../db/open.js';
 import { markRestored } from '../db/restoreMark.js';
 import { readRows } from '../db/rows.js';
@@ -18,7 +19,9 @@ import { copyFile, forEachFile, hashFile, SUMS_FILE, writeSums } from './files.j
 /** Writes one moment of the database as SQLite, and resolves to the photos stored by then. */
 const saveDatabase = async (db, folder) => {
   if (!isPostgres(db)) await sql`vacuum into ${makeDatabaseFile(folder)}`.execute(db);
-  const copy = await openDatabase({ dataDir: folder });
+  // The copy keeps the data's version, so that the release which wrote it can restore it too.
+  const version = await readVersion(db);
+  const copy = await openDatabase({ dataDir: folder }, (opened) => migrate(opened, version));
   try {
     await copy.transaction().execute(async (target) => {
       if (isPostgres(db)) await readSnapshot(db, (source) => copyTables(source, target));

@@ -1,9 +1,9 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
-import { CompiledQuery, Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect, SqliteDialect } from 'kysely';
 import pg from 'pg';
-import { MIGRATIONS } from './migrations/index.js';
+import { migrate } from './migrate.js';
 import { PostgresClient } from './postgresClient.js';
 
 const CACHED_STATEMENTS = 500;
@@ -67,21 +67,18 @@ const postgresDialect = (connectionString) => {
   return new PostgresDialect({ pool, onCreateConnection });
 };
 
-const migrate = async (db) => {
-  const provider = { getMigrations: async () => MIGRATIONS };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) throw error;
-};
-
-/** PostgreSQL if `databaseUrl` is given, or else SQLite in `dataDir`. Migrated and ready. */
-export const openDatabase = async ({ dataDir, databaseUrl, inMemory = false }) => {
+/** PostgreSQL if `databaseUrl` is given, or else SQLite in `dataDir`, once `prepare` has run. */
+export const openDatabase = async (
+  { dataDir, databaseUrl, inMemory = false },
+  prepare = migrate,
+) => {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const dialect = databaseUrl
     ? postgresDialect(databaseUrl)
     : sqliteDialect(inMemory ? ':memory:' : makeDatabaseFile(dataDir));
   const db = new Kysely({ dialect });
   try {
-    await migrate(db);
+    await prepare(db);
   } catch (error) {
     await db.destroy();
     throw error;

@@ -120,6 +120,13 @@ for (const kind of KINDS) {
     }
   });
 
+  test(`backup does not pass off an empty ${kind} database as the server's`, async () => {
+    const storage = await emptyStorage(kind);
+    fs.cpSync(shared.folder, storage.dataDir, { recursive: true });
+    fs.truncateSync(join(storage.dataDir, 'database.sqlite'));
+    await assert.rejects(backUp(storage), /database is empty/);
+  });
+
   test(`restore refuses ${kind} data that is in use, or that it was not told to replace`, async () => {
     const { storage, server } = await startBusiness(kind);
     const { folder } = await backUp(storage);
