@@ -21,7 +21,8 @@ const nodeTests = (folders, suffix, ...flags) => {
 const SUITES = {
   node: () => nodeTests(NODE_FOLDERS, '.test.js', '--test-concurrency=2'),
   jest: () => runNode([resolveInMobile('jest/bin/jest')], { cwd: inRoot('mobile') }),
-  server: () => nodeTests(['server/test', 'tests/server'], '.test.js', '--test-concurrency=2'),
+  server: () =>
+    nodeTests(['server/test', 'tests/server', 'tests/upgrade'], '.test.js', '--test-concurrency=2'),
   e2e: () => nodeTests(['e2e'], '.test.js'),
   slow: () => nodeTests(NODE_FOLDERS, '.slow.js'),
   tools: () => nodeTests(NODE_FOLDERS, '.tools.js'),
