@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
-import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdir, open, readFile, writeFile } from 'node:fs/promises';
+import { createWriteStream } from 'node:fs';
+import { mkdir, open, readFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { readSums } from '../checksums.js';
 import { KEY_FILE } from '../evidence/key.js';
 import { DATABASE_FILE } from './dataFolder.js';
 
@@ -23,12 +24,6 @@ export const forEachFile = async (items, work) => {
   };
   await Promise.all(Array.from({ length: WORKERS }, worker));
   if (failures.length > 0) throw failures[0];
-};
-
-export const hashFile = async (path) => {
-  const hash = createHash('sha256');
-  await pipeline(createReadStream(path), hash);
-  return hash.digest('hex');
 };
 
 /** Copies `file` durably between two folders. Resolves to its SHA-256, or null if it is missing. */
@@ -53,27 +48,18 @@ export const copyFile = async (file, from, to) => {
   return hash.digest('hex');
 };
 
-/** `sums` is `[file, sha256]` pairs, written as `sha256sum -c` reads them. */
-export const writeSums = (folder, sums) =>
-  writeFile(join(folder, SUMS_FILE), sums.map(([file, sum]) => `${sum}  ${file}\n`).join(''), {
-    mode: 0o600,
-    flush: true,
-  });
-
 /** The list ends with the key and the database, so one that was cut short is refused. */
-export const readSums = async (folder) => {
+export const readBackupSums = async (folder) => {
   const text = await readFile(join(folder, SUMS_FILE), 'utf8').catch((error) => {
     if (!['ENOENT', 'ENOTDIR'].includes(error.code)) throw error;
     throw new Error(`${folder} is not a finished backup: it has no ${SUMS_FILE}.`);
   });
-  const sums = text
-    .trimEnd()
-    .split('\n')
-    .map((line) => [line.slice(66), line.slice(0, 64)]);
+  const sums = [...readSums(text)];
   const files = sums.map(([file]) => file);
   const [key, database] = files.splice(-2);
   const isWhole = key === KEY_FILE && database === DATABASE_FILE;
-  if (!isWhole || !files.every((file) => PHOTO_FILE.test(file))) {
+  const isLegible = sums.length === text.trimEnd().split('\n').length;
+  if (!isWhole || !isLegible || !files.every((file) => PHOTO_FILE.test(file))) {
     throw new Error(`The backup's ${SUMS_FILE} is damaged. Nothing was changed.`);
   }
   return sums;

@@ -1,6 +1,8 @@
-import { readdir, rm } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
+import { sha256OfStream, writeSums } from '../checksums.js';
 import { isPostgres, readSnapshot } from '../db/dialect.js';
 import { migrate, readVersion } from '../db/migrate.js';
 import { makeDatabaseFile, openDatabase } from '../db/open.js';
@@ -14,7 +16,7 @@ import {
   ensureWritableFolder,
   openExistingDatabase,
 } from './dataFolder.js';
-import { copyFile, forEachFile, hashFile, SUMS_FILE, writeSums } from './files.js';
+import { copyFile, forEachFile, SUMS_FILE } from './files.js';
 
 /** Writes one moment of the database as SQLite, and resolves to the photos stored by then. */
 const saveDatabase = async (db, folder) => {
@@ -50,11 +52,12 @@ const save = async (db, dataDir, folder) => {
       faults.push({ file, problem: sum ? 'changed' : 'missing' });
     }
   });
-  await writeSums(folder, [
+  const text = writeSums([
     ...sums,
     [KEY_FILE, await copyFile(KEY_FILE, dataDir, folder)],
-    [DATABASE_FILE, await hashFile(join(folder, DATABASE_FILE))],
+    [DATABASE_FILE, await sha256OfStream(createReadStream(join(folder, DATABASE_FILE)))],
   ]);
+  await writeFile(join(folder, SUMS_FILE), text, { mode: 0o600, flush: true });
   return { photos: sums.length, faults };
 };
 

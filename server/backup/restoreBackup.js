@@ -6,7 +6,7 @@ import { syncFolder } from '../photos/photoStore.js';
 import { copyTables } from './copyTables.js';
 import { DATA_ENTRIES, DATABASE_FILE, ensureWritableFolder } from './dataFolder.js';
 import { ensurePostgresVacant, ensureSqliteClosed } from './ensureVacant.js';
-import { copyFile, forEachFile, readSums } from './files.js';
+import { copyFile, forEachFile, readBackupSums } from './files.js';
 
 const STAGE_PREFIX = '.restoring-';
 
@@ -60,7 +60,7 @@ const withStagedDatabase = async (stage, work) => {
  */
 export const restoreBackup = async (settings, folder, { replace = false } = {}) => {
   const { dataDir, databaseUrl } = settings;
-  const sums = await readSums(folder);
+  const sums = await readBackupSums(folder);
   const ensureVacant = () => {
     if (!replace && entriesIn(dataDir).length > 0) {
       throw new Error(`${dataDir} already holds data. Choose another DATA_DIR, or add --replace.`);

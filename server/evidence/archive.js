@@ -2,7 +2,8 @@ import { createHash, sign } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { Readable } from 'node:stream';
 import yazl from 'yazl';
-import { FILES, sha256, writeSums } from './format.js';
+import { sha256, writeSums } from '../checksums.js';
+import { FILES } from './format.js';
 import { writeReadme } from './readme.js';
 import { streamReport } from './report/stream.js';
 

@@ -2,7 +2,8 @@ import { createPublicKey, verify } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import yauzl from 'yauzl';
 import { SEAL_FORMATS } from '#core';
-import { AFTER_SEAL_FOLDER, FILES, keyFingerprint, readSums, sha256OfStream } from './format.js';
+import { readSums, sha256OfStream } from '../checksums.js';
+import { AFTER_SEAL_FOLDER, FILES, keyFingerprint } from './format.js';
 
 // No true manifest comes near this; it bounds what a crafted ZIP can make us hold in memory.
 const MAX_HELD_BYTES = 64 * 1024 * 1024;

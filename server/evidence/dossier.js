@@ -2,8 +2,9 @@ import { verify } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import pLimit from 'p-limit';
 import { buildEvidence, formatOf } from '#core';
+import { sha256OfStream } from '../checksums.js';
 import { readRows } from '../db/rows.js';
-import { AFTER_SEAL_FOLDER, sha256OfStream } from './format.js';
+import { AFTER_SEAL_FOLDER } from './format.js';
 import { readEvidenceRows } from './rows.js';
 
 const FILES_AT_ONCE = 4;

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { LIMITS } from '#core';
-import { sha256 } from '../format.js';
+import { sha256 } from '../../checksums.js';
 
 // Shared by all reports, so that one of Node's four worker threads stays free for other requests.
 const limit = pLimit(3);

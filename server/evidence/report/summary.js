@@ -1,6 +1,6 @@
 import { countEvidence } from '#core';
 import { isDamaged } from '../dossier.js';
-import { sha256 } from '../format.js';
+import { sha256 } from '../../checksums.js';
 import { describeSeal } from '../wording.js';
 import {
   columns,

@@ -183,6 +183,7 @@ const DAMAGE = {
   'a cut-off database': [(f) => fs.truncateSync(join(f, 'database.sqlite'), 8192), /is damaged/],
   'no checksums': [(folder) => fs.rmSync(join(folder, 'SHA256SUMS')), /not a finished backup/],
   'cut-off checksums': [editSums((text) => text.slice(0, -100)), /SHA256SUMS is damaged/],
+  'an illegible checksum': [editSums((text) => `?${text.slice(1)}`), /SHA256SUMS is damaged/],
   'a path out of the folder': [
     editSums((text) => text.replace('photos/', 'photos/../../')),
     /SHA256SUMS is damaged/,

@@ -6,8 +6,8 @@ import { join } from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { CURRENT_SEAL_FORMAT } from '#core';
+import { readSums, sha256, writeSums } from '../../checksums.js';
 import { checkArchive } from '../../evidence/checkArchive.js';
-import { readSums, sha256, writeSums } from '../../evidence/format.js';
 import {
   approvedTurnover,
   createChecklist,
