@@ -3,27 +3,22 @@ import { createWriteStream } from 'node:fs';
 import { mkdir, open, readFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import pMap from 'p-map';
 import { readSums } from '../checksums.js';
 import { KEY_FILE } from '../evidence/key.js';
 import { DATABASE_FILE } from './dataFolder.js';
 
 export const SUMS_FILE = 'SHA256SUMS';
 
-const WORKERS = 8;
+const FILES_AT_ONCE = 8;
 const PHOTO_FILE = /^photos\/[\w-]+\/[\w-]+\.jpg$/;
 
 /** Runs `work` on several items at a time. After a failure it starts no more, and lets the rest end. */
 export const forEachFile = async (items, work) => {
-  const queue = items.values();
-  const failures = [];
-  const worker = async () => {
-    for (const item of queue) {
-      await work(item).catch((error) => failures.push(error));
-      if (failures.length > 0) return;
-    }
-  };
-  await Promise.all(Array.from({ length: WORKERS }, worker));
-  if (failures.length > 0) throw failures[0];
+  let failure;
+  const attempt = (item) => failure ?? work(item).catch((error) => (failure ??= error));
+  await pMap(items, attempt, { concurrency: FILES_AT_ONCE });
+  if (failure) throw failure;
 };
 
 /** Copies `file` durably between two folders. Resolves to its SHA-256, or null if it is missing. */

@@ -1,6 +1,6 @@
 import { verify } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import pLimit from 'p-limit';
+import pMap from 'p-map';
 import { buildEvidence, formatOf } from '#core';
 import { sha256OfStream } from '../checksums.js';
 import { readRows } from '../db/rows.js';
@@ -29,8 +29,7 @@ const checkPhotos = (photos, rows, photoStore) => {
     const path = photoStore.pathOf(storagePath);
     return { ...photo, path, status: await checkFile(path, photo.sha256) };
   };
-  const limit = pLimit(FILES_AT_ONCE);
-  return Promise.all(photos.map((photo) => limit(check, photo)));
+  return pMap(photos, check, { concurrency: FILES_AT_ONCE });
 };
 
 const isSigned = (seal, { publicKey }) =>
