@@ -1,4 +1,6 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
+import imports from 'eslint-plugin-import';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
@@ -6,6 +8,36 @@ import globals from 'globals';
 const forbidImports = (group, message, paths = []) => ({
   'no-restricted-imports': ['error', { patterns: [{ group, message }], paths }],
 });
+
+const APP = `${import.meta.dirname}/mobile/src`;
+const foldersIn = (folder) => readdirSync(`${APP}/${folder}`).map((name) => `${folder}/${name}`);
+
+const SHARED_COMPONENTS = ['turnovers', 'camera', 'photos', 'common'].map(
+  (name) => `components/${name}`,
+);
+
+// From the top down. A folder imports only from the rows beneath its own.
+const LAYERS = [
+  ['App.js'],
+  ['navigation'],
+  foldersIn('screens'),
+  foldersIn('components').filter((folder) => !SHARED_COMPONENTS.includes(folder)),
+  ...SHARED_COMPONENTS.map((folder) => [folder]),
+  ['store'],
+  ['queries'],
+  ['sync', 'services'],
+  ['utils'],
+  ['locales', 'theme.js'],
+];
+
+const layerZones = LAYERS.flatMap((layer, depth) =>
+  layer.map((target) => ({
+    target,
+    from: '.',
+    except: [target, ...LAYERS.slice(depth + 1).flat()],
+    message: 'Imports run one way: see docs/architecture.md.',
+  })),
+);
 
 export default [
   { ignores: ['**/dist/', 'data/', '**/.expo/', 'mobile/android/', 'mobile/ios/'] },
@@ -60,6 +92,20 @@ export default [
       'react-hooks/exhaustive-deps': 'error',
       'react-hooks/rules-of-hooks': 'error',
     },
+  },
+  {
+    files: ['core/**', 'server/**', 'mobile/src/**'],
+    ignores: ['*/test/**'],
+    plugins: { import: imports },
+    settings: { 'import/ignore': ['node_modules'] },
+    rules: {
+      'import/no-cycle': 'error',
+      'import/no-restricted-paths': ['error', { basePath: APP, zones: layerZones }],
+    },
+  },
+  {
+    files: ['mobile/src/**/*.web.js'],
+    settings: { 'import/resolver': { node: { extensions: ['.web.js', '.js'] } } },
   },
   { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
 ];
