@@ -10,6 +10,7 @@ import { addApiHeaders, applyConventions } from './http/conventions.js';
 import { withoutSecrets } from './http/logging.js';
 import { describeApi } from './http/openApi.js';
 import { sendRefusal } from './http/refusals.js';
+import { drainOnClose } from './http/shutdown.js';
 import { openPhotoStore } from './photos/photoStore.js';
 import { createPreviews } from './photos/previews.js';
 import photoRoutes from './photos/routes.js';
@@ -70,6 +71,7 @@ export const buildServer = async (options) => {
   }
   app.decorateRequest('user', null).decorateRequest('tokenHash', null);
   applyConventions(app);
+  drainOnClose(app);
   scheduleUpkeep(app);
   if (webRoot) app.register(webPlugin, { webRoot, sentryDsn: options.sentryDsn });
   app.register(apiRoutes);

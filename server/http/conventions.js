@@ -1,15 +1,9 @@
-import { parseInput } from '#core';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { invalidField } from '#core';
 import { sendRefusal } from './refusals.js';
 
-const validatorCompiler =
-  ({ schema }) =>
-  (value) => {
-    try {
-      return { value: parseInput(schema, value) };
-    } catch (error) {
-      return { error };
-    }
-  };
+const refuseFirstField = ([{ instancePath, message }]) =>
+  invalidField(instancePath.slice(1).replaceAll('/', '.') || 'input', message);
 
 const acceptEmptyBodies = (app) => {
   const parseJson = app.getDefaultJsonParser('remove', 'remove');
@@ -24,23 +18,13 @@ const acceptEmptyBodies = (app) => {
   );
 };
 
-// A connection that falls idle after shutdown has begun would otherwise hold the process open.
-const closeConnectionsOnShutdown = (app) => {
-  let timer;
-  app.addHook('preClose', async () => {
-    timer = setInterval(() => app.server.closeIdleConnections(), 50).unref();
-  });
-  app.addHook('onClose', async () => clearInterval(timer));
-};
-
 /** What holds for every route: zod schemas, one error format, and no caching unless a route asks. */
 export const applyConventions = (app) => {
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(validatorCompiler).setSchemaErrorFormatter(refuseFirstField);
   // Reply schemas describe the API and are checked by its clients, not for each reply here.
   app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
   app.setErrorHandler(sendRefusal);
   acceptEmptyBodies(app);
-  closeConnectionsOnShutdown(app);
 };
 
 export const addApiHeaders = (_request, reply, done) => {

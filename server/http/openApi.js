@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import swagger from '@fastify/swagger';
 import * as z from 'zod';
-import { ERRORS, opEnvelope, OPS, replies, requests } from '#core';
+import { ERRORS, opEnvelope, OPS, replies } from '#core';
 
 const manifest = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url)));
 
@@ -45,9 +45,8 @@ const addComponents = ({ openapiObject: document }) => {
     operation.responses.default = { description: 'A refusal', content: refusal };
   }
   // The route takes any op so that a malformed one is rejected alone; these are the ones it applies.
-  const push = toJson(requests.push);
-  push.properties.ops.items = reference('Op');
-  document.paths['/sync/push'].post.requestBody.content['application/json'].schema = push;
+  const push = document.paths['/sync/push'].post.requestBody.content['application/json'];
+  push.schema.properties.ops.items = reference('Op');
   return document;
 };
 

@@ -98,6 +98,8 @@ for (const signal of ['SIGTERM', 'SIGINT']) {
         () => false,
       );
     while (await isUp());
+    // Under npm, one Ctrl-C arrives twice.
+    server.stop(signal);
 
     open.end(JSON.stringify({ email, password: PASSWORD }));
     const [response] = await once(open, 'response');

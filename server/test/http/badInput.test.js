@@ -53,6 +53,14 @@ test('each malformed request and passed limit is refused by name', async (t) => 
   assert.equal(results.length, LIMITS.pushOps);
 });
 
+test('a refused request names the first wrong field and its problem', async (t) => {
+  const client = await signUp(await serverFor(t));
+  const messageFor = async (body) =>
+    (await client.request('POST', '/auth/signup', body)).body.error.message;
+  assert.equal(await messageFor({ email: 'a@example.com' }), 'password: Use 8 to 200 characters.');
+  assert.match(await messageFor([]), /^input: .*expected object/);
+});
+
 test('no mix of real ids and odd values fails a push', async (t) => {
   const team = await createTeam(await serverFor(t));
   const { owner } = team;
