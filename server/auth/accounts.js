@@ -14,7 +14,7 @@ import {
   subjectsOf,
 } from './attempts.js';
 import { redeemResetCode } from './resetCodes.js';
-import { needTokenUser, startSession } from './tokens.js';
+import { issueToken, needTokenUser } from './tokens.js';
 
 // Argon2 shares Node's four worker threads with photo writes, which a rush of sign-ins must not stall.
 const hashing = pLimit(2);
@@ -73,13 +73,13 @@ export const signUp = async (app, { body: { email, password, displayName } }) =>
   return writeLocked(app.db, [email], async (trx) => {
     ensure(!(await findUser(trx, email)), 'email_taken');
     await trx.insertInto('users').values(user).execute();
-    return startSession(trx, user, app.now());
+    return issueToken(trx, user, app.now());
   });
 };
 
 export const signIn = (app, { body, ip }) =>
   withPassword(app, { ...body, ip, refusal: 'wrong_credentials' }, (trx, user) =>
-    startSession(trx, user, app.now()),
+    issueToken(trx, user, app.now()),
   );
 
 export const signOut = (app, { user, tokenHash }) =>
@@ -111,6 +111,6 @@ export const resetPassword = async (app, { body: { email, code, newPassword }, i
     await replacePassword(trx, user.id, passwordHash);
     await forgetFailures(trx, [passwordLimit(email)]);
     wake([email]);
-    return startSession(trx, user, app.now());
+    return issueToken(trx, user, app.now());
   });
 };

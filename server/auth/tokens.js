@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { ensure } from '#core';
 import { digest } from './secrets.js';
 
-export const startSession = async (db, { id, email, displayName }, now) => {
+export const issueToken = async (db, { id, email, displayName }, now) => {
   const token = randomBytes(32).toString('base64url');
   await db
     .insertInto('tokens')

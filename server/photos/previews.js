@@ -28,14 +28,14 @@ export const createPreviews = ({ dataDir, photoStore, log }) => {
   const inProgress = new Map();
 
   const save = async (path, bytes) => {
-    const draft = `${path}.${randomUUID()}`;
+    const temporary = `${path}.${randomUUID()}`;
     try {
       await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-      await writeFile(draft, bytes, { flush: true });
-      await rename(draft, path);
+      await writeFile(temporary, bytes, { flush: true });
+      await rename(temporary, path);
     } catch (err) {
       log.warn({ err }, 'could not cache a preview');
-      await rm(draft, { force: true }).catch(() => {});
+      await rm(temporary, { force: true }).catch(() => {});
     }
   };
 

@@ -32,10 +32,10 @@ export const encodeUpload = async (photo) => {
  * A client that speaks the plain wire contract. `server` is `{url, now?}`.
  * `request`, `upload` and `download` resolve to `{status, headers, body}`, whatever the status.
  */
-export const createClient = (server, session = {}) => {
+export const createClient = (server, account = {}) => {
   const client = {
     server,
-    ...session,
+    ...account,
     replica: createReplica(),
     time: () => new Date((server.now ?? Date.now)()).toISOString(),
 
@@ -110,14 +110,14 @@ export const createClient = (server, session = {}) => {
   return client;
 };
 
-const openSession = async (server, path, account) => {
-  const session = bodyOf(await createClient(server).request('POST', path, account));
-  return createClient(server, { ...account, ...session });
+const clientWithToken = async (server, path, account) => {
+  const issued = bodyOf(await createClient(server).request('POST', path, account));
+  return createClient(server, { ...account, ...issued });
 };
 
 /** A client for a new account, with its `email`, `password`, `token` and `user`. */
 export const signUp = (server, account) =>
-  openSession(server, '/auth/signup', {
+  clientWithToken(server, '/auth/signup', {
     email: `${randomUUID()}@example.com`,
     password: PASSWORD,
     displayName: 'Sam',
@@ -126,7 +126,7 @@ export const signUp = (server, account) =>
 
 /** Another device of an account; given a client, it takes over its workspace and member id too. */
 export const signIn = async (server, { email, password = PASSWORD, workspaceId, memberId }) =>
-  Object.assign(await openSession(server, '/auth/signin', { email, password }), {
+  Object.assign(await clientWithToken(server, '/auth/signin', { email, password }), {
     workspaceId,
     memberId,
   });

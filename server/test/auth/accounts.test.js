@@ -83,10 +83,10 @@ test('a reset code works once, for its account, until it expires', async (t) => 
 
   const code = await issue();
   assert.deepEqual(refusalOf(await reset(code, other.email)), WRONG);
-  const session = (await reset(` ${code.toLowerCase()} `)).body;
+  const signedIn = (await reset(` ${code.toLowerCase()} `)).body;
   assert.deepEqual(refusalOf(await reset(code)), WRONG);
   assert.equal(await isSignedIn(client), false);
-  assert.equal(await isSignedIn(createClient(server, session)), true);
+  assert.equal(await isSignedIn(createClient(server, signedIn)), true);
 });
 
 test('deleting an account leaves nothing personal, and its evidence intact', async (t) => {

@@ -42,8 +42,8 @@ test('guesses sent at once get ten verdicts, and the account rests for the windo
 test('right passwords never count', async (t) => {
   const server = await serverFor(t);
   const client = await signUp(server);
-  const sessions = await Promise.all(times(attemptsPerSecret + 2, () => signIn(server, client)));
-  assert.equal(new Set(sessions.map(({ token }) => token)).size, attemptsPerSecret + 2);
+  const devices = await Promise.all(times(attemptsPerSecret + 2, () => signIn(server, client)));
+  assert.equal(new Set(devices.map(({ token }) => token)).size, attemptsPerSecret + 2);
 });
 
 test('an invite takes ten wrong codes, even in one push', async (t) => {
