@@ -5,6 +5,7 @@ export const ERRORS = {
   invalid_input: [400, 'Something in the request is not valid.'],
   malformed_request: [400, 'The request could not be read.'],
   unknown_op: [400, 'The server does not know this operation.'],
+  unknown_field: [400, 'The server does not know a field of this operation.'],
   unauthorized: [401, 'Sign in again.'],
   wrong_credentials: [401, 'Wrong e-mail or password.'],
   wrong_password: [403, 'Wrong password.'],

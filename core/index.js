@@ -1,6 +1,7 @@
 export * from './errors.js';
 export * from './evidence/index.js';
 export * from './fields.js';
+export * from './firstRelease.js';
 export * from './ids.js';
 export * from './limits.js';
 export * from './merge.js';
@@ -9,6 +10,7 @@ export * from './ops/catalogue.js';
 export { arrangeChecklist } from './ops/checklist.js';
 export { ANONYMOUS_MEMBER } from './ops/member.js';
 export { recordPhotoArrival } from './ops/photo.js';
+export * from './release.js';
 export * from './roles.js';
 export * from './tables.js';
 export * from './turnovers.js';

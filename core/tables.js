@@ -172,6 +172,9 @@ export const NOTIFICATION_TYPES = [
   'turnover_assigned',
 ];
 
+/** A row from an earlier release, or from an older server, gains the fields added since. */
+export const withDefaults = (table, row) => ({ ...TABLES[table], ...row });
+
 export const newRow = (table, values) => ({
   ...TABLES[table],
   ...(MERGED_TABLES.includes(table) && { fieldClocks: {} }),

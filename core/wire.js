@@ -22,6 +22,8 @@ export const requests = {
   }),
   pull: z.object({
     since: cursor.optional(),
+    // The app's RELEASE. When it or the server's changes, every row is sent again.
+    release: z.string().max(40).optional(),
     wait: z.coerce
       .number()
       .min(0)
@@ -68,6 +70,9 @@ export const replies = {
     resetWorkspaces: z.array(z.string()).default([]),
     // The cursor predates a restore: the device drops all rows, and this reply starts over.
     restored: z.boolean().default(false),
+    // The server's RELEASE and, if the app named another, the fields of each op that it knows.
+    release: z.string().optional(),
+    knownOps: z.record(z.string(), z.array(z.string())).optional(),
   }),
   upload: z.object({ storagePath: z.string(), uploadedAt: serverTime }),
   verify: z.looseObject({

@@ -22,12 +22,22 @@ const asRefusal = (error) => {
   throw error;
 };
 
+const anyObject = z.looseObject({});
+
+// A newer app's field must never be dropped from an op that then counts as applied.
+const parsePayload = (schema, payload) => {
+  const given = Object.keys(parseInput(anyObject, payload));
+  const field = given.find((name) => !Object.hasOwn(schema.shape, name));
+  if (field === undefined) return parseInput(schema, payload);
+  throw new Refusal('unknown_field', `The server does not know the field "${field.slice(0, 80)}".`);
+};
+
 /** A checked op, or `{id, refusal}`: one malformed op never fails its batch. */
 export const parseOp = (raw) => {
   try {
     const envelope = parseInput(opEnvelope, raw);
     ensure(Object.hasOwn(OPS, envelope.op), 'unknown_op');
-    return { ...envelope, payload: parseInput(OPS[envelope.op].payload, envelope.payload) };
+    return { ...envelope, payload: parsePayload(OPS[envelope.op].payload, envelope.payload) };
   } catch (error) {
     return { id: typeof raw?.id === 'string' ? raw.id : null, refusal: asRefusal(error) };
   }
@@ -47,7 +57,8 @@ export const preloadOps = async (rows, ops, { user, onServer }) => {
   for (const { id, op, workspaceId, payload } of ops.filter(({ refusal }) => !refusal)) {
     want(['workspaces', workspaceId]);
     want(['members', workspaceId, 'workspaceId']);
-    if (/^(turnover|photo)/.test(op)) want(['events', eventIdFor(user.id, id)]);
+    want(['events', eventIdFor(user.id, id)]);
+    if (OPS[op].subject) want([OPS[op].subject, payload.id]);
     OPS[op].reads?.(payload).forEach(want);
     if (onServer) OPS[op].serverReads?.(payload).forEach(want);
   }

@@ -13,11 +13,15 @@ import { workspaceOps } from './workspace.js';
  * Every write in the product. An op has:
  * - `payload`: its zod schema
  * - `run(scope, payload)`: writes through the scope, or throws a Refusal
+ * - `subject`: the table of the row that `payload.id` names
  * - `right`: the right that the actor needs, if one covers the whole op
  * - `reads`, `serverReads`: `[table, value, field = 'id']` to load for a whole batch at once
  * - `outsider`: the sender is not a member yet
  * - `duringGrace`: still taken while the workspace waits to be erased
- * - `serverOnly`: needs a connection, and has no effect on the device ahead of the reply
+ * - `quiet`: holds nothing that the user typed or shot, so its refusal is no news
+ * - `follows(payload, earlier)`: it must not overtake that op, though it names none of its rows
+ * - `seals`: the server seals its turnover in the same transaction
+ * - `wrongGuess`: the refusal that counts as a failed attempt at its subject's secret
  */
 export const OPS = {
   ...workspaceOps,

@@ -34,6 +34,7 @@ const addItem = async (scope, id, changes) => {
 };
 
 const archiveOp = (table) => ({
+  subject: table,
   right: 'manage',
   payload: z.object({ id: fields.id }),
   run: async (scope, { id }) =>
@@ -42,12 +43,12 @@ const archiveOp = (table) => ({
 
 export const checklistOps = {
   'room.save': {
+    subject: 'rooms',
     right: 'manage',
     payload: z
       .object({ propertyId: fields.id, name: fields.name, sortOrder: fields.sortOrder })
       .partial()
       .extend({ id: fields.id }),
-    reads: ({ id }) => [['rooms', id]],
     async run(scope, { id, propertyId, ...changes }) {
       let room = await scope.find('rooms', id);
       if (!room) {
@@ -60,6 +61,7 @@ export const checklistOps = {
   },
 
   'item.save': {
+    subject: 'items',
     right: 'manage',
     payload: z
       .object({
@@ -72,10 +74,7 @@ export const checklistOps = {
       })
       .partial()
       .extend({ id: fields.id }),
-    reads: ({ id, referencePhotoId }) => [
-      ['items', id],
-      ['photos', referencePhotoId],
-    ],
+    reads: ({ referencePhotoId }) => [['photos', referencePhotoId]],
     async run(scope, { id, ...changes }) {
       const item = (await scope.find('items', id)) ?? (await addItem(scope, id, changes));
       if (changes.roomId) {

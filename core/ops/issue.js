@@ -68,6 +68,7 @@ const mergePhotoIds = async (scope, issue, { photoIds = [], removePhotoIds = [] 
 
 export const issueOps = {
   'issue.save': {
+    subject: 'issues',
     duringGrace: true,
     payload: z
       .object({
@@ -85,7 +86,6 @@ export const issueOps = {
       })
       .partial()
       .extend({ id: fields.id }),
-    reads: ({ id }) => [['issues', id]],
     async run(scope, payload) {
       const { id, title, note, priority, status, assigneeId } = payload;
       const before = (await scope.find('issues', id))

@@ -30,6 +30,7 @@ const needChangeableMember = async (scope, id) => {
 
 export const memberOps = {
   'member.invite': {
+    subject: 'members',
     right: 'manage',
     payload: z.object({ id: fields.id, email: fields.email, role: fields.role }),
     async run(scope, { id, email, role }) {
@@ -42,6 +43,7 @@ export const memberOps = {
   },
 
   'member.renewInvite': {
+    subject: 'members',
     right: 'manage',
     payload: z.object({ id: fields.id }),
     async run(scope, { id }) {
@@ -52,9 +54,9 @@ export const memberOps = {
   },
 
   'member.accept': {
+    subject: 'members',
     outsider: true,
-    // Only the server knows the code, so a device cannot run this ahead.
-    serverOnly: true,
+    wrongGuess: 'invite_code_wrong',
     payload: z.object({ id: fields.id, code: fields.code }),
     async run(scope, { id, code }) {
       const { user } = scope;
@@ -70,6 +72,7 @@ export const memberOps = {
   },
 
   'member.setRole': {
+    subject: 'members',
     right: 'manage',
     payload: z.object({ id: fields.id, role: fields.role }),
     run: async (scope, { id, role }) =>
@@ -77,6 +80,7 @@ export const memberOps = {
   },
 
   'member.remove': {
+    subject: 'members',
     right: 'manage',
     duringGrace: true,
     payload: z.object({ id: fields.id }),
@@ -89,6 +93,7 @@ export const memberOps = {
   },
 
   'member.savePreferences': {
+    quiet: true,
     duringGrace: true,
     payload: z
       .object({

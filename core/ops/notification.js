@@ -4,9 +4,10 @@ import { fields } from '../fields.js';
 
 export const notificationOps = {
   'notification.read': {
+    subject: 'notifications',
+    quiet: true,
     duringGrace: true,
     payload: z.object({ id: fields.id }),
-    reads: ({ id }) => [['notifications', id]],
     async run(scope, { id }) {
       const notification = await scope.need('notifications', id);
       ensure(notification.memberId === scope.actor.id, 'not_found');

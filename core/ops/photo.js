@@ -49,6 +49,7 @@ const logPhotoEvent = async (scope, type, photo) => {
 
 export const photoOps = {
   'photo.add': {
+    subject: 'photos',
     duringGrace: true,
     payload: z
       .object({
@@ -68,10 +69,7 @@ export const photoOps = {
         (payload) => parentsOf(payload).length === 1,
         'Give exactly one of turnoverItemId, itemId and issueId.',
       ),
-    reads: ({ id, turnoverItemId }) => [
-      ['photos', id],
-      ['turnoverItems', turnoverItemId],
-    ],
+    reads: ({ turnoverItemId }) => [['turnoverItems', turnoverItemId]],
     serverReads: ({ sha256 }) => [['photos', sha256, 'sha256']],
     async run(scope, payload) {
       const { id, capturedAt, sha256, width, height, clockErrorMs = null } = payload;
@@ -96,6 +94,8 @@ export const photoOps = {
   },
 
   'photo.reportLost': {
+    subject: 'photos',
+    quiet: true,
     duringGrace: true,
     payload: z.object({ id: fields.id }),
     async run(scope, { id }) {

@@ -12,12 +12,12 @@ export const needProperty = async (scope, id) => {
 
 export const propertyOps = {
   'property.save': {
+    subject: 'properties',
     right: 'manage',
     payload: z
       .object({ name: fields.name, timezone: fields.timezone, addressNote: fields.addressNote })
       .partial()
       .extend({ id: fields.id }),
-    reads: ({ id }) => [['properties', id]],
     async run(scope, { id, ...changes }) {
       if (!(await scope.find('properties', id))) {
         requireFields(changes, ['name', 'timezone']);
@@ -28,6 +28,7 @@ export const propertyOps = {
   },
 
   'property.delete': {
+    subject: 'properties',
     right: 'manage',
     payload: z.object({ id: fields.id }),
     async run(scope, { id }) {
@@ -42,6 +43,7 @@ export const propertyOps = {
   },
 
   'property.restore': {
+    subject: 'properties',
     right: 'manage',
     payload: z.object({ id: fields.id }),
     run: async (scope, { id }) =>

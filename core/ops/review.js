@@ -5,7 +5,7 @@ import { flagIssueIdFor } from '../ids.js';
 import { awaitedPhotos, itemsNeedingFixes } from '../turnovers.js';
 import { ensureOpenWork, ensureRound, ensureTransition, needTurnoverToReview } from './guards.js';
 import { mergeIssue } from './issue.js';
-import { transitionPayload } from './run.js';
+import { transition } from './run.js';
 
 const followVerdictWithIssue = async (scope, turnover, item, verdict, note) => {
   const id = flagIssueIdFor(item.id);
@@ -49,13 +49,13 @@ const referencePhotosOf = async (scope, items) => {
 
 export const reviewOps = {
   'turnoverItem.review': {
+    subject: 'turnoverItems',
     payload: z.object({
       id: fields.id,
       verdict: z.enum(['ok', 'flagged']),
       note: fields.note.nullish(),
       round: fields.round.optional(),
     }),
-    reads: ({ id }) => [['turnoverItems', id]],
     async run(scope, { id, verdict, note, round }) {
       const item = await scope.need('turnoverItems', id);
       const turnover = await needTurnoverToReview(scope, item.turnoverId);
@@ -73,7 +73,7 @@ export const reviewOps = {
   },
 
   'turnover.requestFixes': {
-    payload: transitionPayload,
+    ...transition,
     async run(scope, payload) {
       const { turnover, items, photos, decision } = await beginDecision(
         scope,
@@ -91,9 +91,9 @@ export const reviewOps = {
     },
   },
 
-  // The server seals each turnover that this op approves, in the same transaction.
   'turnover.approve': {
-    payload: transitionPayload,
+    ...transition,
+    seals: true,
     async run(scope, payload) {
       const { turnover, items, photos, decision } = await beginDecision(scope, payload, 'approved');
       ensure(awaitedPhotos(turnover, photos).length === 0, 'photos_waiting');

@@ -6,7 +6,12 @@ import { canReview } from '../roles.js';
 import { awaitedPhotos, itemsBlockingFinish, itemsToRedo } from '../turnovers.js';
 import { ensureOpenWork, ensureRound, ensureTransition, needTurnoverToRun } from './guards.js';
 
-export const transitionPayload = z.object({ id: fields.id, round: fields.round });
+/** The traits of an op that moves a turnover to its next state. */
+export const transition = {
+  subject: 'turnovers',
+  payload: z.object({ id: fields.id, round: fields.round }),
+  follows: ({ id }, earlier) => earlier.turnoverId === id,
+};
 
 /** Tells the reviewers, once per round, when a submitted turnover has all its photos. */
 export const announceIfComplete = async (scope, turnoverId) => {
@@ -42,8 +47,9 @@ const CLEARED_RESULT = { status: 'pending', photoId: null, naReason: null };
 
 export const runOps = {
   'turnover.open': {
+    ...transition,
+    quiet: true,
     duringGrace: true,
-    payload: transitionPayload,
     async run(scope, { id, round }) {
       const turnover = await needTurnoverToRun(scope, id);
       ensureTransition(turnover, 'in_progress', round);
@@ -64,16 +70,14 @@ export const runOps = {
   },
 
   'turnoverItem.complete': {
+    subject: 'turnoverItems',
     duringGrace: true,
     payload: z.object({
       id: fields.id,
       photoId: fields.id.nullish(),
       round: fields.round.optional(),
     }),
-    reads: ({ id, photoId }) => [
-      ['turnoverItems', id],
-      ['photos', photoId],
-    ],
+    reads: ({ photoId }) => [['photos', photoId]],
     async run(scope, { id, photoId = null, round }) {
       const { item, setResult } = await needItemToRun(scope, id, round);
       ensure(photoId || !item.photoRequired, 'photo_required');
@@ -88,9 +92,9 @@ export const runOps = {
   },
 
   'turnoverItem.skip': {
+    subject: 'turnoverItems',
     duringGrace: true,
     payload: z.object({ id: fields.id, naReason: fields.naReason, round: fields.round.optional() }),
-    reads: ({ id }) => [['turnoverItems', id]],
     async run(scope, { id, naReason, round }) {
       const { item, setResult } = await needItemToRun(scope, id, round);
       setResult({ ...CLEARED_RESULT, status: 'na', naReason });
@@ -99,8 +103,8 @@ export const runOps = {
   },
 
   'turnover.submit': {
+    ...transition,
     duringGrace: true,
-    payload: transitionPayload,
     async run(scope, { id, round }) {
       const turnover = await needTurnoverToRun(scope, id);
       ensureTransition(turnover, 'submitted', round);

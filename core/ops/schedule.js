@@ -46,9 +46,11 @@ const snapshotOf = (turnoverId, checklist) =>
 
 export const scheduleOps = {
   'turnover.create': {
+    subject: 'turnovers',
     right: 'manage',
     payload: z.object({ id: fields.id, propertyId: fields.id, ...assignment }),
-    reads: ({ id }) => [['turnovers', id]],
+    follows: ({ propertyId }, earlier) =>
+      earlier.creates && earlier.propertyId === propertyId && !earlier.turnoverId,
     async run(scope, { id, propertyId, ...assigned }) {
       const property = await needProperty(scope, propertyId);
       ensure(!property.deletedAt, 'property_deleted');
@@ -73,6 +75,7 @@ export const scheduleOps = {
   },
 
   'turnover.reassign': {
+    subject: 'turnovers',
     right: 'manage',
     payload: z.object(assignment).partial().extend({ id: fields.id }),
     async run(scope, { id, ...assigned }) {
@@ -90,6 +93,7 @@ export const scheduleOps = {
   },
 
   'turnover.cancel': {
+    subject: 'turnovers',
     right: 'manage',
     payload: z.object({ id: fields.id }),
     async run(scope, { id }) {

@@ -5,7 +5,7 @@ import { oneOf } from '../db/dialect.js';
 
 /**
  * A cursor holds a position for each workspace: `{held, pass}`. `held` is the viewer and the counter
- * value `{memberId, view, seq}` up to which the device is complete; `pass` is the same for the state
+ * value `{memberId, view, releases, seq}` up to which the device is complete; `pass` is the same for the state
  * that it is part of the way to, plus the `step` and `after` at which the last page ended.
  *
  * It is signed for one user. It never decides what may be sent, only what is new and what is gone.

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { deriveId, KNOWN_OPS, RELEASE } from '#core';
 import { readSnapshot } from '../db/dialect.js';
 import { encodeCursor, openCursor, readCounters } from './cursor.js';
 import { createPage } from './page.js';
@@ -11,7 +12,7 @@ export const PAGE_SIZES = { first: 2000, later: 10000 };
 const NO_VIEWER = { memberId: null, view: 'none' };
 
 /** For each workspace that the user is in or the cursor names: where the device is, and should be. */
-const readStandings = async (db, user, positions) => {
+const readStandings = async (db, user, positions, releases) => {
   const { rows: members } = await sql`select "id", "workspaceId", "role", "state" from "members"
     where ("userId" = ${user.id} and "state" = 'active')
        or ("email" = ${user.email} and "state" = 'invited')`.execute(db);
@@ -22,7 +23,13 @@ const readStandings = async (db, user, positions) => {
     const member = memberOf.get(workspaceId);
     const viewer = member ? { memberId: member.id, view: viewOf(member) } : NO_VIEWER;
     const { seq, purgeSeq } = counters.get(workspaceId);
-    return { workspaceId, member, purgeSeq, target: { ...viewer, seq }, ...positions[workspaceId] };
+    return {
+      workspaceId,
+      member,
+      purgeSeq,
+      target: { ...viewer, releases, seq },
+      ...positions[workspaceId],
+    };
   });
 };
 
@@ -51,8 +58,8 @@ const advance = async (db, page, standing, { withHistory }) => {
     pass.after = (await page.add(step, { after: pass.after, member, resuming })) ?? 0;
     if (pass.after) return;
   }
-  const { memberId, view, seq } = pass;
-  Object.assign(standing, { held: { memberId, view, seq }, pass: undefined });
+  const { step, after, ...reached } = pass;
+  Object.assign(standing, { held: reached, pass: undefined });
 };
 
 const fillPage = async (db, page, standings) => {
@@ -78,18 +85,20 @@ const positionsOf = (standings) =>
   );
 
 /** The next page for a user's cursor, as `{reply, positions, empty}`. */
-export const readPage = ({ db, pageSizes }, user, since) =>
+export const readPage = ({ db, pageSizes }, user, { since, release }) =>
   readSnapshot(db, async (trx) => {
     const { key, positions: earlier, restored } = await openCursor(trx, user.id, since);
     const page = createPage(trx, since && !restored ? pageSizes.later : pageSizes.first);
-    const standings = await readStandings(trx, user, earlier);
+    const releases = deriveId(RELEASE, release).slice(0, 8);
+    const standings = await readStandings(trx, user, earlier, releases);
     await fillPage(trx, page, standings);
 
     const positions = positionsOf(standings);
     const more = !standings.every(isCurrent);
     const cursor = encodeCursor(key, user.id, positions);
+    const knownOps = release && release !== RELEASE ? KNOWN_OPS : undefined;
     return {
-      reply: { cursor, more, ...page.contents(), restored },
+      reply: { cursor, more, ...page.contents(), restored, release: RELEASE, knownOps },
       positions,
       empty: page.isEmpty() && !more && !restored,
     };

@@ -1,5 +1,14 @@
 import { sql } from 'kysely';
-import { applyOp, createWorkingSet, ensure, LIMITS, parseOp, preloadOps, Refusal } from '#core';
+import {
+  applyOp,
+  createWorkingSet,
+  ensure,
+  LIMITS,
+  OPS,
+  parseOp,
+  preloadOps,
+  Refusal,
+} from '#core';
 import { addressLimit, countFailure, hasAttemptsLeft, inviteLimit } from '../auth/attempts.js';
 import { newCode } from '../auth/secrets.js';
 import { needTokenUser } from '../auth/tokens.js';
@@ -42,27 +51,26 @@ const openRows = (trx, ops) =>
       : readRows(trx, table, field, values),
   );
 
-const isApproval = (op) => op.op === 'turnover.approve';
-
-// A seal is made from stored rows, so an approval ends its batch.
-const splitAfterApprovals = (ops) => {
+// A seal is made from stored rows, so an op that seals ends its batch.
+const splitAfterSeals = (ops) => {
   const batches = [[]];
   for (const op of ops) {
     batches.at(-1).push(op);
-    if (isApproval(op)) batches.push([]);
+    if (OPS[op.op].seals) batches.push([]);
   }
   return batches.filter((batch) => batch.length > 0);
 };
 
 const applyWithinLimits = async (trx, rows, op, context) => {
-  if (op.op !== 'member.accept') return applyOp(rows, op, context);
+  const { wrongGuess } = OPS[op.op];
+  if (!wrongGuess) return applyOp(rows, op, context);
   const limits = [inviteLimit(op.payload.id), addressLimit(context.ip)];
   const now = Date.parse(context.now);
   if (!(await hasAttemptsLeft(trx, limits, now))) {
     return { error: new Refusal('too_many_attempts').toJSON() };
   }
   const result = await applyOp(rows, op, context);
-  if (result.error?.code === 'invite_code_wrong') await countFailure(trx, limits, now);
+  if (result.error?.code === wrongGuess) await countFailure(trx, limits, now);
   return result;
 };
 
@@ -71,7 +79,7 @@ const applyNewOps = async (app, trx, wake, ops, context) => {
   const outcomes = await readOutcomes(trx, userId, ops);
   const fresh = ops.filter(({ id }) => !outcomes.has(id) && outcomes.set(id, null));
 
-  for (const batch of splitAfterApprovals(fresh)) {
+  for (const batch of splitAfterSeals(fresh)) {
     const left = [...batch];
     while (left.length > 0) {
       const rows = openRows(trx, batch);
@@ -83,7 +91,7 @@ const applyNewOps = async (app, trx, wake, ops, context) => {
       await storeChanges(trx, rows.changes(), wake);
     }
     const last = batch.at(-1);
-    if (isApproval(last) && !outcomes.get(last.id)) {
+    if (OPS[last.op].seals && !outcomes.get(last.id)) {
       await sealTurnover({ trx, signingKey: app.signingKey, turnoverId: last.payload.id });
     }
   }

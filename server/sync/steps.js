@@ -95,12 +95,13 @@ const everythingSteps = (workspaceId, target) => {
   ];
 };
 
-export const isSameViewer = (a, b) => a.memberId === b.memberId && a.view === b.view;
+export const isSameViewer = (a, b) =>
+  a.memberId === b.memberId && a.view === b.view && a.releases === b.releases;
 
 export const stepsOf = (workspaceId, held, target) => {
   if (!held) return everythingSteps(workspaceId, target);
   if (isSameViewer(held, target)) return changeSteps(workspaceId, held, target);
-  // Another role sees other rows, and other fields of the same rows.
+  // Another role or release sees other rows, and other fields of the same rows.
   return [
     ...TABLE_NAMES.map((table) => removeStep(held, target, table, inWorkspace(workspaceId))),
     ...everythingSteps(workspaceId, target),

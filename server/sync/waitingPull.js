@@ -13,9 +13,9 @@ const topicsOf = (user, positions) => [
 ];
 
 /** Answers a pull, holding an empty reply for up to `wait` seconds. */
-export const answerPull = async (app, { user, tokenHash, query: { since, wait } }, response) => {
-  let page = await readPage(app, user, since);
-  if (!page.empty || wait === 0) return page.reply;
+export const answerPull = async (app, { user, tokenHash, query }, response) => {
+  let page = await readPage(app, user, query);
+  if (!page.empty || query.wait === 0) return page.reply;
 
   let ring;
   let timeIsUp = false;
@@ -23,7 +23,7 @@ export const answerPull = async (app, { user, tokenHash, query: { since, wait } 
   const timer = setTimeout(() => {
     timeIsUp = true;
     wake();
-  }, wait * SECOND_MS);
+  }, query.wait * SECOND_MS);
   // An empty page changes no membership, so the topics hold for the whole wait.
   const unsubscribe = app.wakeUps.subscribe([...new Set(topicsOf(user, page.positions))], wake);
   response.once('close', wake);
@@ -32,7 +32,7 @@ export const answerPull = async (app, { user, tokenHash, query: { since, wait } 
       // Armed before the read, so that a change during the read is not slept through.
       const rung = new Promise((resolve) => (ring = resolve));
       await needTokenUser(app.db, tokenHash);
-      page = await readPage(app, user, page.reply.cursor);
+      page = await readPage(app, user, { ...query, since: page.reply.cursor });
       if (!page.empty || timeIsUp) return page.reply;
       if (!app.wakeUps.closed && !response.destroyed) await rung;
       if (app.wakeUps.closed || response.destroyed) return page.reply;

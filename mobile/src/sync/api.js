@@ -1,5 +1,5 @@
 import { CANCEL } from 'redux-saga';
-import { MINUTE_MS, replies, SECOND_MS } from '@rental-checklist/core';
+import { MINUTE_MS, RELEASE, replies, SECOND_MS } from '@rental-checklist/core';
 import { SyncError } from '../utils/syncError.js';
 import { parsePullReply } from './pullReply.js';
 
@@ -78,7 +78,7 @@ export const createApi = ({ transport, serverUrl, isConnected, readToken, onUnau
         {
           method: 'GET',
           url: '/sync/pull',
-          params: { ...(since && { since }), ...(wait && { wait }) },
+          params: { release: RELEASE, ...(since && { since }), ...(wait && { wait }) },
           responseType: 'text',
           timeout: TIMEOUT_MS + wait * SECOND_MS,
         },

@@ -2,6 +2,7 @@ import { SECOND_MS, TABLE_NAMES } from '@rental-checklist/core';
 import { IN_LIST } from './database/connection.js';
 import { readMeta, writeMeta } from './database/meta.js';
 import { deleteRows, putRows } from './database/rows.js';
+import { opsKnownTo } from './outbox/olderServer.js';
 import { resendHistory, retryParked } from './outbox/history.js';
 
 /** The cursor, and the acknowledged ops whose effects a pull that starts now is sure to bring. */
@@ -51,6 +52,7 @@ const nextMeta = (meta, page, clockErrorMs) => {
     cursor: page.cursor,
     historyLoaded: !page.more || (meta.historyLoaded && !page.restored),
     restores: meta.restores + Number(page.restored),
+    serverOps: opsKnownTo(page),
     ...(drifted && { clockErrorMs }),
   };
 };

@@ -1,4 +1,4 @@
-import { countRows, findTexts } from './rows.js';
+import { countRows, findTexts, parseRow } from './rows.js';
 
 const PHOTO_WITH_UPLOAD_STATE = `json_set(data, '$.uploadState', iif(
   data->>'uploadedAt' IS NOT NULL, 'uploaded', coalesce((
@@ -8,8 +8,8 @@ const PHOTO_WITH_UPLOAD_STATE = `json_set(data, '$.uploadState', iif(
 
 /** What a screen's query reads through. `reading` notes what it saw. */
 const createReader = (sql, reading, earlierRows) => {
-  const decode = (text) => {
-    const row = reading.rows.get(text) ?? earlierRows.get(text) ?? JSON.parse(text);
+  const decode = (table, text) => {
+    const row = reading.rows.get(text) ?? earlierRows.get(text) ?? parseRow(table, text);
     reading.rows.set(text, row);
     return row;
   };
@@ -20,7 +20,7 @@ const createReader = (sql, reading, earlierRows) => {
     const select = table === 'photos' ? PHOTO_WITH_UPLOAD_STATE : undefined;
     const texts = await findTexts(sql, table, { where, orderBy, limit, select });
     reading.answers.push(texts.join());
-    return texts.map(decode);
+    return texts.map((text) => decode(table, text));
   };
 
   const tally = async (table, where, field) => {

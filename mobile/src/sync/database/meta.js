@@ -6,6 +6,8 @@ const DEFAULTS = {
   clockErrorMs: null,
   // Raised by each restore, so that a reply from before it is not believed.
   restores: 0,
+  // The fields of each op that the server knew at the last pull.
+  serverOps: null,
 };
 
 export const readMeta = async (sql) => {

@@ -70,6 +70,7 @@ export const MIGRATIONS = [
   -- Notifications that have reached this device once, so that a resync does not repeat them.
   CREATE TABLE announced (id TEXT PRIMARY KEY NOT NULL);
   `,
+  `ALTER TABLE outbox ADD COLUMN about TEXT NOT NULL DEFAULT '{"creates":true}'`,
 ];
 
 export const migrate = async (db, migrations = MIGRATIONS) => {

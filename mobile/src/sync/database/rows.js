@@ -1,4 +1,4 @@
-import { TABLES } from '@rental-checklist/core';
+import { TABLES, withDefaults } from '@rental-checklist/core';
 import { IN_LIST, LIMIT } from './connection.js';
 
 // Names go into SQL as text, so each is checked against the catalogue of tables.
@@ -48,8 +48,10 @@ export const findTexts = (sql, table, { where, orderBy, limit = -1, select = 'da
   return sql.column(`SELECT ${select} ${text} ${order} ${LIMIT}`, ...params, limit);
 };
 
+export const parseRow = (table, text) => withDefaults(table, JSON.parse(text));
+
 export const findRows = async (sql, table, where) =>
-  (await findTexts(sql, table, { where })).map((text) => JSON.parse(text));
+  (await findTexts(sql, table, { where })).map((text) => parseRow(table, text));
 
 export const getRow = async (sql, table, id) => (await findRows(sql, table, { id }))[0] ?? null;
 

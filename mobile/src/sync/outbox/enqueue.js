@@ -1,13 +1,9 @@
-import { parseOp, Refusal } from '@rental-checklist/core';
+import { OPS, parseOp, Refusal } from '@rental-checklist/core';
+import { withoutNewDefaults } from './olderServer.js';
 import { insertOps } from './table.js';
 
-const turnoverOf = async (rows, { op, payload }) => {
-  const parentOf = async (table, id) => (await rows.get(table, id))?.turnoverId ?? null;
-  if (op.startsWith('turnover.')) return payload.id;
-  if (op.startsWith('turnoverItem.')) return parentOf('turnoverItems', payload.id);
-  if (op.startsWith('issue.')) return parentOf('issues', payload.id);
-  return op.startsWith('photo.') ? parentOf('photos', payload.id) : null;
-};
+const subjectOf = (rows, { op, payload }) =>
+  OPS[op].subject && rows.get(OPS[op].subject, payload.id);
 
 const photoOf = ({ op, payload }) =>
   (op === 'photo.add' && payload.id) || (op === 'turnoverItem.complete' && payload.photoId) || null;
@@ -24,10 +20,17 @@ export const enqueue = (account, sql, drafts, { regardless = false } = {}) =>
       const op = { at: account.nowIso(), ...draft, id: account.platform.newId() };
       const parsed = parseOp({ ...op, resent: Boolean(op.resent) });
       if (parsed.refusal) throw parsed.refusal;
+      const before = await subjectOf(rows, parsed);
       const { error } = await run(parsed);
       if (error && !regardless) throw new Refusal(error.code, error.message);
-      const turnoverId = op.turnoverId ?? (await turnoverOf(rows, parsed));
-      ops.push({ ...op, payload: parsed.payload, turnoverId, photoId: photoOf(parsed) });
+      const row = await subjectOf(rows, parsed);
+      ops.push({
+        turnoverId: OPS[op.op].subject === 'turnovers' ? op.payload.id : row?.turnoverId,
+        about: { creates: !before, propertyId: row?.propertyId },
+        ...op,
+        payload: withoutNewDefaults(parsed, before),
+        photoId: photoOf(parsed),
+      });
     }
     await insertOps(sql, ops);
   });

@@ -1,8 +1,10 @@
+import { OPS } from '@rental-checklist/core';
 import { IN_LIST } from '../database/connection.js';
-import { QUIET_OPS, UNSENT } from './table.js';
+import { UNSENT } from './table.js';
 
 export const ENTRY_TABLES = ['outbox', 'uploads'];
 
+const QUIET_OPS = Object.keys(OPS).filter((op) => OPS[op].quiet);
 const UNSENT_PHOTO = `uploads.state IN ('local', 'waiting', 'failed', 'refused', 'file_gone')`;
 const SHARED = 'seq, op, payload, outbox.photoId, workspaceId, turnoverId, at';
 // Until the server has a photo's record, the photo stands or falls with its photo.add.

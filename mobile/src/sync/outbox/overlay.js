@@ -1,5 +1,7 @@
 import { applyOp, createWorkingSet, eventIdFor, parseOp, preloadOps } from '@rental-checklist/core';
+import { readMeta } from '../database/meta.js';
 import { findRows, putRows } from '../database/rows.js';
+import { tooNewFor } from './olderServer.js';
 import { selectOps, toWire, UNSENT } from './table.js';
 
 // A resent op is old news: showing it again would hide what others have done since.
@@ -55,20 +57,24 @@ export const createOverlay = ({ user, deviceId }) => {
   const run = (rows, op) => applyOp(rows, op, { user, deviceId, now: op.at });
 
   // The server takes a device's ops in order, so one op's event vouches for all before it.
-  const withoutArrived = async (rows, ops) => {
+  const withoutArrived = async (sql, rows, ops) => {
     const eventIds = ops.map((op) => eventIdFor(user.id, op.id));
     await rows.load('events', 'id', eventIds);
     const lastArrived = new Map();
     for (const [index, op] of ops.entries()) {
       if (await rows.get('events', eventIds[index])) lastArrived.set(op.workspaceId, index);
     }
-    return ops.filter((op, index) => index > (lastArrived.get(op.workspaceId) ?? -1));
+    if (lastArrived.size === 0) return ops;
+    const overtaken = tooNewFor((await readMeta(sql)).serverOps, ops);
+    return ops.filter(
+      (op, index) => overtaken.includes(op) || index > (lastArrived.get(op.workspaceId) ?? -1),
+    );
   };
 
   const replay = async (sql) => {
     const shown = await selectOps(sql, `${SHOWN} ORDER BY seq`);
     const rows = workingSetOn(sql);
-    const ops = (await withoutArrived(rows, shown)).map((op) => parseOp(toWire(op)));
+    const ops = (await withoutArrived(sql, rows, shown)).map((op) => parseOp(toWire(op)));
     await preloadOps(rows, ops, { user });
     for (const op of ops) await run(rows, op);
     await storeChanges(sql, rows.changes());

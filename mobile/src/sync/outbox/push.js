@@ -1,8 +1,9 @@
-import { LIMITS } from '@rental-checklist/core';
-import { IN_LIST, LIMIT } from '../database/connection.js';
+import { FIRST_RELEASE_OPS, LIMITS, OPS } from '@rental-checklist/core';
+import { IN_LIST } from '../database/connection.js';
 import { readMeta } from '../database/meta.js';
 import { COUNT_ATTEMPT } from '../retry.js';
-import { QUIET_OPS, selectOps, toWire, UNSENT } from './table.js';
+import { NEEDS_NEWER_SERVER, tooNewFor } from './olderServer.js';
+import { selectOps, toWire, UNSENT } from './table.js';
 
 // UTF-8 takes at most three bytes for each unit of a JavaScript string.
 const MAX_BATCH_LENGTH = LIMITS.pushBytes / 3 - 20_000;
@@ -13,16 +14,18 @@ export const readBatch = ({ db }, failures) =>
     // Each failure halves the batch, in case it is the size that a proxy or a weak signal drops.
     const limit = Math.ceil(LIMITS.pushOps / 2 ** Math.min(failures, 9));
     if (!(await sql.first(`SELECT 1 FROM outbox WHERE state = 'waiting' LIMIT 1`))) return null;
+    const meta = await readMeta(sql);
+    const unsent = await selectOps(sql, `${UNSENT} ORDER BY seq`);
+    const tooNew = new Set(tooNewFor(meta.serverOps ?? FIRST_RELEASE_OPS, unsent));
     const ops = [];
     let length = 0;
-    for (const op of await selectOps(sql, `${UNSENT} ORDER BY seq ${LIMIT}`, limit)) {
+    for (const op of unsent.filter((each) => !tooNew.has(each)).slice(0, limit)) {
       length += JSON.stringify(toWire(op)).length;
       if (op.state === 'held' || length > MAX_BATCH_LENGTH) break;
       ops.push(op);
     }
-    const meta = ops.length > 0 && (await readMeta(sql));
     // Without a cursor, a restore between this push and the first pull would go unnoticed.
-    return meta.cursor ? { ops, meta } : null;
+    return meta.cursor && ops.length > 0 ? { ops, meta } : null;
   });
 
 export const pushRequest = (account, { ops, meta }) => ({
@@ -35,16 +38,19 @@ export const pushRequest = (account, { ops, meta }) => ({
 const storeRefusal = async (sql, op, code) => {
   // After a restore, what an op builds on may be with another device that has yet to resend it.
   const parked =
-    code !== 'invite_code_wrong' &&
+    code !== OPS[op.op].wrongGuess &&
     (op.resent ||
+      NEEDS_NEWER_SERVER.includes(code) ||
       (await sql.first(
-        `SELECT 1 FROM outbox WHERE state = 'refused' AND parked AND resent AND workspaceId = ?
+        `SELECT 1 FROM outbox WHERE state = 'refused' AND parked AND workspaceId = ?
+         AND (resent OR lastError ${IN_LIST})
          AND (turnoverId IS ? OR ? = 'not_a_member') LIMIT 1`,
         op.workspaceId,
+        NEEDS_NEWER_SERVER,
         op.turnoverId,
         code,
       )));
-  if (!parked && QUIET_OPS.includes(op.op)) {
+  if (!parked && OPS[op.op].quiet) {
     await sql.run('DELETE FROM outbox WHERE id = ?', op.id);
     return;
   }
@@ -80,7 +86,7 @@ export const storeResults = (account, { ops, meta }, results) =>
     }));
     for (const op of refused) await storeRefusal(sql, op, op.lastError);
     if (refused.length > 0) await account.overlay.rebase(sql);
-    return refused.filter((op) => !op.parked && !op.resent && !QUIET_OPS.includes(op.op));
+    return refused.filter((op) => !op.parked && !op.resent && !OPS[op.op].quiet);
   });
 
 /** Counts a failed try against the whole queue, and resolves to the ops that have now failed. */

@@ -1,23 +1,17 @@
 import { IN_LIST } from '../database/connection.js';
 import { isDraftName, isRawName } from '../photos/fileNames.js';
 import { reportLost } from '../photos/upload.js';
+import { withDependants } from './dependants.js';
 import { enqueue } from './enqueue.js';
 import { selectOps, selectPhotoOp } from './table.js';
 
 const uploadOf = (sql, photoId) => sql.first('SELECT * FROM uploads WHERE photoId = ?', photoId);
 
-/** `first`, then each later refused op that names a row which one of the chosen ops is about. */
-const withDependants = async (sql, first) => {
-  const chosen = [first];
-  for (const op of await selectOps(sql, `state = 'refused' AND seq > ? ORDER BY seq`, first.seq)) {
-    const named = Object.values(op.payload).flat();
-    const finishesIt = op.op === 'turnover.submit' && op.lastError === 'items_pending';
-    const follows = ({ payload, turnoverId }) =>
-      (payload.id && named.includes(payload.id)) || (finishesIt && turnoverId === op.turnoverId);
-    if (chosen.some(follows)) chosen.push(op);
-  }
-  return chosen;
-};
+const withRefusedDependants = async (sql, { id, seq }) =>
+  withDependants(
+    await selectOps(sql, `state = 'refused' AND seq >= ? ORDER BY seq`, seq),
+    (op) => op.id === id,
+  );
 
 // The server keeps a refusal under its op id, so a second try needs a new one.
 const requeue = async (account, sql, ops) => {
@@ -38,7 +32,7 @@ const requeue = async (account, sql, ops) => {
 export const retryEntry = (account, id) =>
   account.rewrite(async (sql) => {
     const op = (await selectPhotoOp(sql, id)) ?? (await selectOps(sql, 'id = ?', id))[0];
-    if (op?.state === 'refused') return requeue(account, sql, await withDependants(sql, op));
+    if (op?.state === 'refused') return requeue(account, sql, await withRefusedDependants(sql, op));
     await sql.run(
       `UPDATE uploads SET state = 'waiting', attempts = 0
        WHERE photoId = ? AND state IN ('refused', 'file_gone')`,

@@ -9,30 +9,25 @@
  */
 export const UNSENT = `state IN ('held', 'waiting', 'failed')`;
 
-/** Ops that hold nothing the user typed or shot, so that their refusal is no news. */
-export const QUIET_OPS = [
-  'turnover.open',
-  'notification.read',
-  'member.savePreferences',
-  'photo.reportLost',
-];
-
 export const selectOps = async (sql, condition, ...params) =>
   (await sql.all(`SELECT * FROM outbox WHERE ${condition}`, ...params)).map((row) => ({
     ...row,
     payload: JSON.parse(row.payload),
+    about: JSON.parse(row.about),
   }));
 
 export const selectPhotoOp = async (sql, photoId) =>
   (await selectOps(sql, `photoId = ? AND op = 'photo.add'`, photoId))[0];
 
-const COLUMNS = 'id op workspaceId at payload turnoverId photoId state resent ackedAt'.split(' ');
+const COLUMNS = 'id op workspaceId at payload about turnoverId photoId state resent ackedAt'.split(
+  ' ',
+);
 
 export const insertOps = (sql, ops) =>
   sql.run(
     `INSERT INTO outbox (${COLUMNS}) SELECT ${COLUMNS.map((name) => `value->>'${name}'`)}
      FROM json_each(?) ORDER BY key`,
-    ops.map((op) => ({ state: 'waiting', resent: 0, ...op })),
+    ops.map((op) => ({ state: 'waiting', resent: 0, about: {}, ...op })),
   );
 
 export const toWire = ({ id, op, workspaceId, at, payload, resent }) => ({
