@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { Refusal } from './errors.js';
 import { LANGUAGES, LIMITS } from './limits.js';
+import { PHOTO_PARENTS } from './photos.js';
 
 export const PRIORITIES = ['low', 'medium', 'high', 'urgent'];
 export const ISSUE_STATUSES = ['open', 'in_progress', 'resolved'];
@@ -102,6 +103,7 @@ export const fields = {
   role: z.enum(INVITABLE_ROLES, 'required'),
   priority: z.enum(PRIORITIES, 'required'),
   issueStatus: z.enum(ISSUE_STATUSES, 'required'),
+  purpose: z.enum(Object.keys(PHOTO_PARENTS)),
   language: z.enum(LANGUAGES),
 };
 

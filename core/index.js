@@ -10,6 +10,7 @@ export * from './ops/catalogue.js';
 export { arrangeChecklist } from './ops/checklist.js';
 export { ANONYMOUS_MEMBER } from './ops/member.js';
 export { recordPhotoArrival } from './ops/photo.js';
+export * from './photos.js';
 export * from './release.js';
 export * from './roles.js';
 export * from './tables.js';

@@ -1,3 +1,5 @@
+import { usualPurposeOf } from './photos.js';
+
 /**
  * The synced tables, parents first, each with its fields and the value a new row starts with.
  * Every row also has `id` and `workspaceId`. People are named by member id.
@@ -44,6 +46,7 @@ export const TABLES = {
     cancelledAt: null,
     // Server time of the approval.
     sealedAt: null,
+    sealFormat: null,
     // Photos that the seal lists as never arrived, even if their bytes come later.
     missingAtSeal: [],
     notifiedRound: 0,
@@ -69,6 +72,7 @@ export const TABLES = {
     redoRound: null,
   },
   photos: {
+    purpose: null,
     propertyId: null,
     // Set for an item's photo, and for the photo of an issue that belongs to a turnover.
     turnoverId: null,
@@ -173,7 +177,11 @@ export const NOTIFICATION_TYPES = [
 ];
 
 /** A row from an earlier release, or from an older server, gains the fields added since. */
-export const withDefaults = (table, row) => ({ ...TABLES[table], ...row });
+export const withDefaults = (table, row) => ({
+  ...TABLES[table],
+  ...(table === 'photos' && { purpose: usualPurposeOf(row) }),
+  ...row,
+});
 
 export const newRow = (table, values) => ({
   ...TABLES[table],

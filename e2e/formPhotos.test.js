@@ -52,7 +52,7 @@ const expectNothingKept = async (page) => {
 
 test('a reloaded item form still shows its photo', async (t) => {
   const story = await shootInNewItem(t);
-  await story.page.waitForURL(/draftId=/);
+  await story.page.waitForURL(/unsavedId=/);
   await story.page.reload();
   await saveAndExpectPhoto(story);
   await expectNothingKept(story.page);
@@ -75,7 +75,7 @@ test('after a kill, an unsaved reference photo is offered on the first screen', 
 
 test('a retake replaces the photo, and leaving deletes it only after asking', async (t) => {
   const { page } = await shootInNewItem(t);
-  await page.waitForURL(/draftId=/);
+  await page.waitForURL(/unsavedId=/);
   const firstAddress = page.url();
   await takePhoto(page);
   await page.waitForURL((url) => url.href !== firstAddress);

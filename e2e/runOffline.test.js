@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { isRawName } from '../mobile/src/sync/photos/fileNames.js';
+import { parseRawName } from '../mobile/src/sync/captures/rawNames.js';
 import { sha256Of } from '../tests/support/index.js';
 import { stampOf } from '../tests/photos/cases.js';
 import { button, eventually, phoneOf, showsPicture, text } from './hostSteps.js';
@@ -67,7 +67,7 @@ test(`${ITEMS} photos taken offline survive reloads, arrive whole and reach the 
   await checkScreen(page, 'run-waiting');
   // On a busy machine the last shots are still raw, and have no final bytes yet.
   await eventually(
-    async () => (await filesOnDevice(page)).some(({ name }) => isRawName(name)),
+    async () => (await filesOnDevice(page)).some(({ name }) => parseRawName(name)),
     false,
   );
   const taken = (await filesOnDevice(page)).map(({ digest }) =>

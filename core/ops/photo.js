@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { ensure } from '../errors.js';
 import { fields } from '../fields.js';
 import { LIMITS } from '../limits.js';
+import { PHOTO_PARENTS, usualPurposeOf } from '../photos.js';
 import { isHost } from '../roles.js';
 import { ensureUnsealed, needTurnoverToRun } from './guards.js';
 import { needIssueToEdit } from './issue.js';
@@ -61,6 +62,7 @@ export const photoOps = {
         turnoverItemId: fields.id.nullish(),
         itemId: fields.id.nullish(),
         issueId: fields.id.nullish(),
+        purpose: fields.purpose.optional(),
         round: fields.round.nullish(),
         // Device clock minus server clock, at the last sync before the capture.
         clockErrorMs: z.int().nullish(),
@@ -68,16 +70,22 @@ export const photoOps = {
       .refine(
         (payload) => parentsOf(payload).length === 1,
         'Give exactly one of turnoverItemId, itemId and issueId.',
-      ),
+      )
+      .refine(({ purpose, ...payload }) => !purpose || payload[PHOTO_PARENTS[purpose]], {
+        path: ['purpose'],
+        message: 'This does not suit what the photo is of.',
+      }),
     reads: ({ turnoverItemId }) => [['turnoverItems', turnoverItemId]],
     serverReads: ({ sha256 }) => [['photos', sha256, 'sha256']],
     async run(scope, payload) {
       const { id, capturedAt, sha256, width, height, clockErrorMs = null } = payload;
       ensure(Math.max(width, height) <= LIMITS.photoPixels, 'photo_too_many_pixels');
-      const place = await PLACERS[parentsOf(payload)[0]](scope, payload);
+      const purpose = payload.purpose ?? usualPurposeOf(payload);
+      const place = await PLACERS[PHOTO_PARENTS[purpose]](scope, payload);
       const photo = await scope.insert('photos', {
         ...place,
         id,
+        purpose,
         capturedAt,
         sha256,
         width,

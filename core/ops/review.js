@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { ensure } from '../errors.js';
+import { CURRENT_SEAL_FORMAT } from '../evidence/index.js';
 import { fields } from '../fields.js';
 import { flagIssueIdFor } from '../ids.js';
 import { awaitedPhotos, itemsNeedingFixes } from '../turnovers.js';
@@ -101,8 +102,8 @@ export const reviewOps = {
         .filter((photo) => !photo.uploadedAt)
         .map((photo) => photo.id)
         .sort();
-      const sealedAt = scope.onServer ? scope.now : null;
-      scope.update('turnovers', turnover, { ...decision, sealedAt, missingAtSeal });
+      const seal = scope.onServer && { sealedAt: scope.now, sealFormat: CURRENT_SEAL_FORMAT };
+      scope.update('turnovers', turnover, { ...decision, ...seal, missingAtSeal });
       await scope.logEvent(turnover.id, 'approved');
     },
   },

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { waitFor } from '@testing-library/react-native';
 import sharp from 'sharp';
 import { engine, store } from '../src/store';
-import { capturePhoto, perform, signIn, syncNow } from '../src/store/actions';
+import { takePhoto, perform, signIn, syncNow } from '../src/store/actions';
 import { signInCleaner } from './cleaner';
 import { disk, nativeFileSystem } from './device/disk';
 import { setOnline } from './device/http';
@@ -27,7 +27,12 @@ const shootOffline = async () => {
   const create = { width: 320, height: 240, channels: 3, background: 'teal' };
   writeFileSync(disk.pathOf(uri), await sharp({ create }).jpeg().toBuffer());
   const target = { turnoverItemId: turnover.items[0].id, round: 1 };
-  const id = await capturePhoto({ uri, capturedAt: new Date().toISOString(), target });
+  const id = await takePhoto({
+    uri,
+    capturedAt: new Date().toISOString(),
+    purpose: 'result',
+    place: target,
+  });
   await waitFor(async () => expect(await shownUri(id)).toMatch(`/${id}.jpg`));
   return { id, sha256: hashOf(await shownUri(id)) };
 };

@@ -36,7 +36,7 @@ const cleanAndSubmit = async () => {
     shot,
   );
   const target = { turnoverItemId: turnoverItemIdFor(turnoverId, itemId), round: 1 };
-  await actions.capturePhoto({ uri: disk.uriOf(shot), capturedAt, target });
+  await actions.takePhoto({ uri: disk.uriOf(shot), capturedAt, purpose: 'result', place: target });
   await actions.perform('turnover.submit', { id: turnoverId, round: 1 });
   await actions.syncNow();
 };

@@ -10,7 +10,6 @@ import App from '../App';
 import imageService from '../src/services/imageService';
 import { engine } from '../src/store';
 import { discardEntry } from '../src/store/actions';
-import { readEntries } from '../src/sync/outbox/entries';
 import { signInCleaner } from './cleaner';
 import { lens } from './device/camera';
 import { disk } from './device/disk';
@@ -25,7 +24,7 @@ afterEach(async () => {
   await host.ask('heal');
   await host.ask('cancelTurnovers');
   await act(async () => setOnline(true));
-  const { notSent } = await engine.session().account.db.read(readEntries);
+  const { notSent } = await engine.session().vault.db.read(engine.session().readEntries);
   for (const { id } of notSent) await discardEntry(id);
 });
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '#core';
 import { migrate, MIGRATIONS } from '../../mobile/src/sync/database/migrations.js';
 import { trimCache } from '../../mobile/src/sync/photos/cache.js';
-import { createLocalPushChannel } from '../../mobile/src/sync/pushChannel.js';
+import { createLocalPushChannel } from '../../mobile/src/sync/alerts/pushChannel.js';
 import { drawPhoto, PASSWORD, scheduleTurnover } from '../support/index.js';
 import { htmlPage } from './support/network.js';
 import { cleanerAtWork, goOffline, goOnline, startWorld, stopAtStep } from './support/world.js';
@@ -140,9 +140,9 @@ test('a migration keeps unsent work, and one that fails changes nothing', async 
   const { world, phone, cleaner } = await cleanerAtWork(t);
   goOffline(phone);
   const photos = await world.runTurnover(phone);
-  const { db } = phone.engine.session().account;
+  const { db } = phone.engine.session().vault;
   await assert.rejects(migrate(db, [...MIGRATIONS, 'DELETE FROM outbox; SELECT nonsense']));
-  await migrate(db, [...MIGRATIONS, 'ALTER TABLE uploads ADD COLUMN note TEXT']);
+  await migrate(db, [...MIGRATIONS, 'ALTER TABLE captures ADD COLUMN note TEXT']);
   await assert.rejects(migrate(db), /newer version/);
   goOnline(phone);
   await world.assertInSync(phone, cleaner);
@@ -171,7 +171,7 @@ test("one photo's file is gone: the rest sync, and the host is not kept waiting"
   await world.pass(MINUTE_MS);
   await world.assertArrived([good]);
   const entries = (await phone.outbox()).notSent.map(({ id, state }) => [id, state]);
-  assert.deepEqual(entries, [[gone.id, 'file_gone']]);
+  assert.deepEqual(entries, [[gone.id, 'lost']]);
   assert.equal((await world.serverRow('turnovers', world.turnover.id)).notifiedRound, 1);
   await phone.actions.discardEntry(gone.id);
   await world.assertInSync(phone, cleaner);
@@ -207,7 +207,7 @@ test('the cache evicts uploaded photos, but no unsent one and no needed referenc
   goOffline(phone);
   const unsent = await phone.shoot(world.turnover.items[0].id, await drawPhoto('retake'));
   await world.pass(SECOND_MS);
-  await trimCache(phone.engine.session().account, 0);
+  await trimCache(phone.engine.session().vault, 0);
   const kept = [unsent, ...world.checklist.items.map(({ reference }) => reference.id)];
   assert.deepEqual(phone.folder().list().sort(), kept.map((id) => `${id}.jpg`).sort());
 });

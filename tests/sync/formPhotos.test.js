@@ -12,11 +12,7 @@ const hostInItemForm = async (t) => {
   const phone = await world.phoneOf(owner);
   const [{ id: itemId }] = world.checklist.items;
   const place = { roomId: world.checklist.rooms[0].id, itemId };
-  const save = (referencePhotoId) =>
-    phone.actions.saveDraft(referencePhotoId, {
-      target: { itemId },
-      after: [['item.save', { id: itemId, referencePhotoId }]],
-    });
+  const save = (id) => phone.actions.saveForm({ photoIds: [id], place: { itemId } });
   const shoot = async () => {
     const bytes = await drawPhoto('reference', 16);
     return { id: await shootInForm(phone, place, bytes), bytes };
@@ -42,8 +38,8 @@ test('the app is killed at any step from a form’s shutter to acknowledgement',
     });
     await world.pass(SECOND_MS / 2);
 
-    for (const { id, state, payload } of (await phone.outbox()).notSent) {
-      assert.deepEqual([state, payload.place], ['unsaved', place]);
+    for (const { id, state, ...entry } of (await phone.outbox()).notSent) {
+      assert.deepEqual([state, entry.place], ['unsaved', place]);
       await save(id);
       resumed += 1;
     }
@@ -59,25 +55,25 @@ test('the app is killed at any step from a form’s shutter to acknowledgement',
   await world.assertArrived(photos.map(({ id }, index) => ({ id, bytes: taken[index].bytes })));
 });
 
-test('a draft is in "Not sent" just while no form shows it, and is never sent', async (t) => {
+test('an unsaved photo is in "Not sent" just while no form shows it, and is never sent', async (t) => {
   const { world, phone, shoot } = await hostInItemForm(t);
   const { id, bytes } = await shoot();
   await world.pass(HOUR_MS);
   assert.deepEqual(await phone.outbox(), { waiting: [], notSent: [] });
   assert.deepEqual(await phone.actions.readPhotoBytes(id), bytes);
 
-  phone.actions.closeDraft(id);
+  phone.actions.leaveUnsaved(id);
   await world.pass(HOUR_MS);
   assert.deepEqual(await notSentOn(phone), [[id, 'unsaved']]);
   assert.equal(phone.status().notSentCount, 1);
   assert.equal(await world.serverRow('photos', id), undefined);
 
-  assert.equal(await phone.actions.reopenDraft(id), true);
+  assert.equal(await phone.actions.showInForm(id), true);
   await world.pass(SECOND_MS);
   assert.equal(phone.status().notSentCount, 0);
 });
 
-test('a draft outlives a sign-out, and another user does not see it', async (t) => {
+test('an unsaved photo outlives a sign-out, and another user does not see it', async (t) => {
   const { world, owner, phone, shoot, save } = await hostInItemForm(t);
   const switchTo = async ({ email }) => {
     await phone.actions.signOut();
@@ -96,14 +92,14 @@ test('a draft outlives a sign-out, and another user does not see it', async (t) 
   await world.assertArrived([photo]);
 });
 
-test('a Save that is refused, or does not fit on the disk, keeps the draft', async (t) => {
+test('a Save that is refused, or does not fit on the disk, keeps the photo', async (t) => {
   const { world, owner, phone, shoot, save } = await hostInItemForm(t);
   const photo = await shoot();
-  const target = { itemId: phone.newId() };
-  await assert.rejects(phone.actions.saveDraft(photo.id, { target }), { code: 'not_found' });
+  const form = { photoIds: [photo.id], place: { itemId: phone.newId() } };
+  await assert.rejects(phone.actions.saveForm(form), { code: 'not_found' });
   phone.diskFull = true;
   await assert.rejects(save(photo.id), { code: 'device_full' });
-  phone.actions.closeDraft(photo.id);
+  phone.actions.leaveUnsaved(photo.id);
   await world.pass(SECOND_MS);
 
   phone.diskFull = false;
@@ -114,13 +110,13 @@ test('a Save that is refused, or does not fit on the disk, keeps the draft', asy
   await world.assertArrived([photo]);
 });
 
-test('a discarded draft is gone for good, but a saved one cannot be discarded', async (t) => {
+test('a discarded photo is gone for good, but a saved one cannot be discarded', async (t) => {
   const { world, owner, phone, shoot, save } = await hostInItemForm(t);
   const [discarded, saved] = [await shoot(), await shoot()];
-  await phone.actions.discardDraft(discarded.id);
+  await phone.actions.discardUnsaved(discarded.id);
   await save(saved.id);
-  await phone.actions.discardDraft(saved.id);
-  assert.equal(await phone.actions.reopenDraft(saved.id), false);
+  await phone.actions.discardUnsaved(saved.id);
+  assert.equal(await phone.actions.showInForm(saved.id), false);
   await assert.rejects(save(discarded.id), { code: 'file_gone' });
 
   phone.kill();
@@ -128,15 +124,15 @@ test('a discarded draft is gone for good, but a saved one cannot be discarded', 
   await world.assertInSync(phone, owner);
   await world.assertArrived([saved]);
   const files = phone.folder().list();
-  assert.ok(!files.some((name) => name.includes(discarded.id) || name.startsWith('draft_')));
+  assert.ok(!files.some((name) => name.includes(discarded.id) || name.startsWith('raw_')));
 });
 
-test('a draft whose discard is killed at any step is whole or gone', async (t) => {
+test('an unsaved photo whose discard is killed at any step is whole or gone', async (t) => {
   const { world, phone, shoot } = await hostInItemForm(t);
   for (let killAt = 1, killed = true; killed; killAt += 1) {
     const { id, bytes } = await shoot();
     killed = await stopAtStep(phone, killAt, phone.kill, async () => {
-      phone.actions.discardDraft(id);
+      phone.actions.discardUnsaved(id);
       await world.pass(SECOND_MS);
     });
     await world.pass(SECOND_MS);

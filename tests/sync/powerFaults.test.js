@@ -10,7 +10,7 @@ const cutPowerAndLaunch = (phone) => {
   return phone.launch();
 };
 
-const copiesOn = (phone) => phone.storage.database(`${phone.engine.session().account.name}-copies`);
+const copiesOn = (phone) => phone.storage.database(`${phone.engine.session().vault.name}-copies`);
 
 test('the power fails at any step after the shutter: each photo shown as saved arrives', async (t) => {
   const { world, phone } = await cleanerAtWork(t);
@@ -49,7 +49,7 @@ test('a discarded photo does not come back after a power cut', async (t) => {
   const { world, phone, cleaner } = await cleanerAtWork(t);
   const before = phone.folder().list().sort();
   const place = { turnoverId: world.turnover.id };
-  await phone.actions.discardDraft(await shootInForm(phone, place, await drawPhoto('unwanted')));
+  await phone.actions.discardUnsaved(await shootInForm(phone, place, await drawPhoto('unwanted')));
   await cutPowerAndLaunch(phone);
   await world.assertInSync(phone, cleaner);
   assert.deepEqual(phone.folder().list().sort(), before);

@@ -149,7 +149,7 @@ test('many edits overlap a pull: each shows at once, and never flickers away', a
   const { propertyId } = world.checklist;
   const phone = await world.phoneOf(owner);
   const counts = [];
-  const { db } = phone.engine.session().account;
+  const { db } = phone.engine.session().vault;
   const query = (reader) => reader.count('rooms', { propertyId });
   watchQuery(db, query, ({ data }) => counts.push(data));
 

@@ -54,11 +54,11 @@ test('the server is restored from an older backup: devices send what they hold',
 
 test('a download that lands after a restore is the last copy, and is not evicted', async (t) => {
   const { world, phone, cleaner } = await cleanerAtWork(t);
-  const { account, library } = phone.engine.session();
+  const { vault, library } = phone.engine.session();
   const restore = await backUp(t, world);
   const [photo] = await world.runTurnover(phone);
   await world.assertInSync(phone, cleaner);
-  await trimCache(account, 0);
+  await trimCache(vault, 0);
 
   const slowDownload = onPath('/photos/', { replyDelayMs: 10 * SECOND_MS });
   const noPush = onPath('/sync/push', { reset: true });
@@ -67,7 +67,7 @@ test('a download that lands after a restore is the last copy, and is not evicted
   await world.pass(SECOND_MS);
   await restore();
   await world.finish(shown);
-  await trimCache(account, 0);
+  await trimCache(vault, 0);
 
   goOnline(phone);
   await world.pass(MINUTE_MS);

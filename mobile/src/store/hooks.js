@@ -3,7 +3,7 @@ import { useCallback, useContext, useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import crashReportService from '../services/crashReportService';
 import { watchQuery } from '../sync/database/liveQuery';
-import { ENTRY_TABLES, readEntries } from '../sync/outbox/entries';
+import { ENTRY_TABLES } from '../sync/outbox/entries';
 import { isReadyOffline, REFERENCE_TABLES } from '../sync/photos/references';
 import { selectAccount, selectSyncStatus } from '../sync/state';
 import { engine } from './index';
@@ -35,7 +35,7 @@ export const useLocalQuery = (query, params, coveredDelayMs) => {
 
   useEffect(() => {
     if (!session) return undefined;
-    const run = (db) => query(db, JSON.parse(key).params);
+    const run = (db) => query(db, JSON.parse(key).params, session);
     const show = (answer) => {
       if (answer.error) crashReportService.reportError(answer.error);
       setResult((last) => ({
@@ -45,7 +45,7 @@ export const useLocalQuery = (query, params, coveredDelayMs) => {
       }));
     };
     const pace = paceByFocus(navigation, coveredDelayMs);
-    const unwatch = watchQuery(session.account.db, run, show, pace.schedule);
+    const unwatch = watchQuery(session.vault.db, run, show, pace.schedule);
     return () => {
       pace.stop();
       unwatch();
@@ -58,7 +58,7 @@ export const useLocalQuery = (query, params, coveredDelayMs) => {
   return { data, loading, error, reload };
 };
 
-const outboxQuery = (db) => db.direct(ENTRY_TABLES, readEntries);
+const outboxQuery = (db, _, session) => db.direct(ENTRY_TABLES, session.readEntries);
 export const useOutbox = () => useLocalQuery(outboxQuery).data ?? NO_ENTRIES;
 
 const readyQuery = (db, id) => db.direct(REFERENCE_TABLES, (sql) => isReadyOffline(sql, id));
@@ -83,7 +83,7 @@ export const usePhotoSource = (photoId, size = 'full') => {
         return { photoId, uri, shown: uri ? { source: { uri }, status: 'ready' } : UNAVAILABLE };
       });
     };
-    const unsubscribe = session.account.photoChanges.subscribe((ids) => {
+    const unsubscribe = session.vault.photoChanges.subscribe((ids) => {
       if (!ids || ids.includes(photoId)) look();
     });
     look();

@@ -3,7 +3,7 @@ import { normaliseServerUrl } from '../utils/serverAddress.js';
 import { createApi } from './api.js';
 import { accountChanged, preferencesChanged } from './state.js';
 
-export const createAccountActions = ({ platform, store, sessions }) => {
+export const createAccountActions = ({ platform, store, gate }) => {
   const entering = (route, schema) => async (form) => {
     const { serverUrl } = store.getState().account;
     const api = createApi({
@@ -11,15 +11,15 @@ export const createAccountActions = ({ platform, store, sessions }) => {
       serverUrl,
       isConnected: () => store.getState().sync.connected,
     });
-    await sessions.signIn({ serverUrl, ...(await api[route](parseInput(schema, form))) });
+    await gate.signIn({ serverUrl, ...(await api[route](parseInput(schema, form))) });
   };
 
   const signOut = async () => {
-    const session = sessions.current();
+    const session = gate.current();
     if (!session) return;
     // Signing out must work offline too, so the server's answer is not waited for.
     session.api.signOut().catch(() => {});
-    await sessions.end(session);
+    await gate.end(session);
   };
 
   return {
@@ -29,13 +29,13 @@ export const createAccountActions = ({ platform, store, sessions }) => {
     signOut,
 
     async changePassword(form) {
-      await sessions.needSession().api.changePassword(parseInput(requests.changePassword, form));
+      await gate.needSession().api.changePassword(parseInput(requests.changePassword, form));
     },
 
     async deleteAccount(form) {
-      const session = sessions.needSession();
+      const session = gate.needSession();
       await session.api.deleteAccount(parseInput(requests.deleteAccount, form));
-      await sessions.erase(session);
+      await gate.erase(session);
     },
 
     async setServerUrl(url) {

@@ -2,8 +2,8 @@ import { configureStore } from '@reduxjs/toolkit';
 import createSagaMiddleware from 'redux-saga';
 import { SECOND_MS } from '@rental-checklist/core';
 import { createAccountActions } from './accountActions.js';
-import { createAlerts } from './alerts.js';
-import { createSessions } from './sessions.js';
+import { createAlerts } from './alerts/alerts.js';
+import { createGate } from './gate.js';
 import { accountChanged, connectionChanged, reducer, syncChanged, syncRequested } from './state.js';
 import { createWorkActions } from './workActions.js';
 
@@ -22,8 +22,8 @@ export const createEngine = (platform) => {
     enhancers: (standard) => standard({ autoBatch: false }),
   });
   const alerts = createAlerts(platform, store);
-  const sessions = createSessions({ platform, store, alerts, runSaga: sagas.run });
-  const parts = { platform, store, sessions, runSaga: sagas.run };
+  const gate = createGate({ platform, store, alerts, runSaga: sagas.run });
+  const parts = { platform, store, gate, runSaga: sagas.run };
   const actions = {
     ...createAccountActions(parts),
     ...createWorkActions(parts),
@@ -50,7 +50,7 @@ export const createEngine = (platform) => {
   const start = () => {
     if (!listening) listen();
     listening = true;
-    starting ??= sessions.resume().catch((error) => {
+    starting ??= gate.resume().catch((error) => {
       starting = null;
       platform.crashReports.reportError(error);
       store.dispatch(accountChanged({ status: 'failed' }));
@@ -86,7 +86,7 @@ export const createEngine = (platform) => {
     actions,
     start,
     syncInBackground,
-    session: sessions.current,
-    stop: sessions.close,
+    session: gate.current,
+    stop: gate.close,
   };
 };

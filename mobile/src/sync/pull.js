@@ -58,9 +58,9 @@ const nextMeta = (meta, page, clockErrorMs) => {
 };
 
 /** Stores one page together with its cursor, and then announces what it brought. */
-export const storePage = async (account, page, { ackedIds, clockErrorMs }) => {
-  const { overlay, platform } = account;
-  const arrivals = await account.rewrite(async (sql) => {
+export const storePage = async (vault, page, { ackedIds, clockErrorMs }) => {
+  const { overlay, platform } = vault;
+  const arrivals = await vault.rewrite(async (sql) => {
     const meta = await readMeta(sql);
     if (page.restored) await resendHistory(sql);
     const settled =
@@ -78,12 +78,12 @@ export const storePage = async (account, page, { ackedIds, clockErrorMs }) => {
     } else {
       await storeRows(sql, page);
     }
-    account.uncheckedTurnovers.addPulled(page);
+    vault.uncheckedTurnovers.addPulled(page);
     await writeMeta(sql, nextMeta(meta, page, clockErrorMs));
     const notifications = await firstArrivals(sql, page.records.notifications);
     return meta.historyLoaded ? notifications : [];
   });
-  arrivals.forEach(account.onNotification);
-  if (page.unread.photos) account.photoChanges.emit(null);
-  else if (page.records.photos) account.photoChanges.emit(page.records.photos.map(({ id }) => id));
+  arrivals.forEach(vault.onNotification);
+  if (page.unread.photos) vault.photoChanges.emit(null);
+  else if (page.records.photos) vault.photoChanges.emit(page.records.photos.map(({ id }) => id));
 };

@@ -1,14 +1,14 @@
-import { readMemberships } from './account.js';
+import { readMemberships } from './vault.js';
 import { createApi } from './api.js';
 import { SyncError } from '../utils/syncError.js';
-import { draftsIn, enqueue } from './outbox/enqueue.js';
+import { opsIn, enqueue } from './outbox/enqueue.js';
 import { countEntries, readEntries } from './outbox/entries.js';
 import { createLibrary } from './photos/library.js';
 import { accountChanged, syncChanged } from './state.js';
 
-/** An open account together with its token: what the sagas work on. */
-export const createSession = ({ account, serverUrl, token, store, alerts, onExpired }) => {
-  const { platform, db, user } = account;
+/** An open vault together with its account's token: what the sagas work on. */
+export const createSession = ({ vault, serverUrl, token, store, alerts, onExpired }) => {
+  const { platform, db, user } = vault;
   const registered = new Set();
 
   // Read when first needed: a locked keychain throws, which is a passing fault and no sign-out.
@@ -17,7 +17,7 @@ export const createSession = ({ account, serverUrl, token, store, alerts, onExpi
     const saved = await platform.tokens.read().catch((cause) => {
       throw new SyncError('offline', { cause });
     });
-    if (saved?.account === account.name) return (token = saved.token);
+    if (saved?.account === vault.name) return (token = saved.token);
     onExpired();
     throw new SyncError('unauthorized');
   };
@@ -30,22 +30,26 @@ export const createSession = ({ account, serverUrl, token, store, alerts, onExpi
     onUnauthorized: onExpired,
   });
 
-  const registerForPush = async (member) => {
+  const registerForAlerts = async (member) => {
     registered.add(member.id);
     const pushToken = await alerts.register(member.id);
     if (!pushToken || pushToken === member.pushToken) return;
-    const drafts = draftsIn(member.workspaceId, [['member.savePreferences', { pushToken }]]);
-    await db.write((sql) => enqueue(account, sql, drafts, { regardless: true }));
+    const ops = opsIn(member.workspaceId, [['member.savePreferences', { pushToken }]]);
+    await db.write((sql) => enqueue(vault, sql, ops, { regardless: true }));
   };
 
   const session = {
-    account,
+    vault,
     api,
-    library: createLibrary(account, api),
+    library: createLibrary(vault, api),
     ended: false,
     isUploading: false,
     // An earlier launch may have been killed before it evicted what the user lost.
     mayHaveLostAccess: true,
+
+    /** The unsaved photos that a form is showing. Only in memory, so that a kill hides none. */
+    inForms: new Set(),
+    readEntries: (sql) => readEntries(sql, session.inForms),
 
     async publishMemberships() {
       const { historyLoaded, ...known } = await db.read((sql) => readMemberships(sql, user));
@@ -54,20 +58,20 @@ export const createSession = ({ account, serverUrl, token, store, alerts, onExpi
       store.dispatch(syncChanged({ historyLoaded }));
       for (const { member } of known.memberships) {
         if (!registered.has(member.id)) {
-          registerForPush(member).catch(platform.crashReports.reportError);
+          registerForAlerts(member).catch(platform.crashReports.reportError);
         }
       }
     },
 
     async publishCounts() {
-      const counts = await db.read(countEntries);
+      const counts = countEntries(await db.read(session.readEntries));
       if (!session.ended) store.dispatch(syncChanged(counts));
     },
 
-    /** `refused` are Outbox or upload rows that have just joined the "Not sent" list. */
+    /** `refused` are ops or photos that have just joined the "Not sent" list. */
     async announceRefusals(refused) {
       const ids = new Set(refused.flatMap(({ id, photoId }) => [id, photoId]));
-      const { notSent } = await db.read(readEntries);
+      const { notSent } = await db.read(session.readEntries);
       for (const entry of notSent.filter(({ id }) => ids.has(id))) {
         const { op, lastError: code, attempts } = entry;
         platform.crashReports.reportFailedOp({ op, code, attempts });

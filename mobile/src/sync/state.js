@@ -11,11 +11,18 @@ export const pullStarted = createAction('sync/pullStarted');
 export const pullEnded = createAction('sync/pullEnded');
 /** No photo is on its way any more. */
 export const uploadsEnded = createAction('sync/uploadsEnded');
+export const photosDelivered = createAction('sync/photosDelivered');
 /** Its payload names the tables that changed. */
 export const committed = createAction('sync/committed');
 
 const NO_ACCOUNT = { user: null, loaded: false, memberships: [], invites: [], workspaceId: null };
-const NO_WORK = { pendingOps: 0, pendingPhotos: 0, notSentCount: 0, historyLoaded: false };
+const NO_WORK = {
+  pendingOps: 0,
+  pendingPhotos: 0,
+  notSentCount: 0,
+  needsNewerServer: false,
+  historyLoaded: false,
+};
 
 // Keeps the identity of what has not changed, so that screens do not render for nothing.
 const assignChanged = (state, { payload }) => {
@@ -62,23 +69,10 @@ const preferences = createSlice({
 });
 export const { preferencesChanged } = preferences.actions;
 
-/** The ids of the unsaved photos that a form is showing. */
-const openDrafts = createSlice({
-  name: 'openDrafts',
-  initialState: [],
-  reducers: {
-    draftOpened: (ids, { payload }) => [...ids, payload],
-    draftClosed: (ids, { payload }) => ids.filter((id) => id !== payload),
-  },
-  extraReducers: (builder) => builder.addCase(signedOut, () => []),
-});
-export const { draftOpened, draftClosed } = openDrafts.actions;
-
 export const reducer = {
   account: account.reducer,
   sync: sync.reducer,
   preferences: preferences.reducer,
-  openDrafts: openDrafts.reducer,
 };
 
 export const selectAccount = createSelector(

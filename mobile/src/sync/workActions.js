@@ -1,17 +1,17 @@
 import { OPS, parseInput } from '@rental-checklist/core';
 import { readMeta } from './database/meta.js';
 import { SyncError } from '../utils/syncError.js';
-import { draftsIn, enqueue } from './outbox/enqueue.js';
 import { pushRequest } from './outbox/push.js';
 import { discardEntry, retryEntry } from './outbox/remedies.js';
 import { insertOps } from './outbox/table.js';
-import { capturePhoto } from './photos/capture.js';
-import { discardDraft, isUnsaved, keepDraft, saveDraft } from './photos/drafts.js';
+import { discardPhoto } from './captures/remedies.js';
+import { saveForm, takePhoto } from './captures/shutter.js';
+import { getCapture } from './captures/table.js';
 import { requestSync } from './sagas/sessionSaga.js';
-import { accountChanged, draftClosed, draftOpened, selectAccount, syncRequested } from './state.js';
+import { accountChanged, selectAccount, syncRequested } from './state.js';
 
-export const createWorkActions = ({ platform, store, sessions, runSaga }) => {
-  const { needAccount, needSession } = sessions;
+export const createWorkActions = ({ platform, store, gate, runSaga }) => {
+  const { needVault, needSession } = gate;
 
   // Remembered, so that a shot taken just as access ends is still filed under its workspace.
   let lastWorkspaceId = null;
@@ -19,37 +19,34 @@ export const createWorkActions = ({ platform, store, sessions, runSaga }) => {
     lastWorkspaceId = selectAccount(store.getState()).workspace?.id ?? lastWorkspaceId;
   });
 
-  const performIn = (workspaceId, pairs) => {
-    const account = needAccount();
-    return account.inUserOrder(() =>
-      account.db.write((sql) => enqueue(account, sql, draftsIn(workspaceId, pairs))),
-    );
-  };
+  const performIn = (workspaceId, before) => saveForm(needVault(), workspaceId, { before });
 
   const chooseWorkspace = async (workspaceId) => {
     store.dispatch(accountChanged({ workspaceId }));
     await platform.settings.save({ workspaceId });
   };
 
-  const closeDraft = (photoId) => void store.dispatch(draftClosed(photoId));
+  const setInForm = (id, shown) => {
+    const session = gate.current();
+    session?.inForms[shown ? 'add' : 'delete'](id);
+    session?.vault.db.announce(['captures']);
+  };
 
-  const syncNow = async () => Boolean(sessions.current()) && runSaga(requestSync).toPromise();
+  const syncNow = async () => Boolean(gate.current()) && runSaga(requestSync).toPromise();
 
   // Only the server knows the code, so this op goes straight to it.
-  const sendAcceptance = async ({ account, api }, member, code) => {
+  const sendAcceptance = async ({ vault, api }, member, code) => {
     const op = {
       id: platform.newId(),
       op: 'member.accept',
       workspaceId: member.workspaceId,
-      at: account.nowIso(),
+      at: vault.nowIso(),
       payload: parseInput(OPS['member.accept'].payload, { id: member.id, code }),
     };
-    const meta = await account.db.read(readMeta);
-    const [result] = (await api.push(pushRequest(account, { ops: [op], meta }))).results;
+    const meta = await vault.db.read(readMeta);
+    const [result] = (await api.push(pushRequest(vault, { ops: [op], meta }))).results;
     if (result?.status === 'applied') {
-      await account.db.write((sql) =>
-        insertOps(sql, [{ ...op, state: 'settled', ackedAt: op.at }]),
-      );
+      await vault.db.write((sql) => insertOps(sql, [{ ...op, state: 'settled', ackedAt: op.at }]));
     } else if (result?.error?.code !== 'already_member') {
       throw new SyncError(result?.error?.code ?? 'server_unreachable');
     }
@@ -59,33 +56,26 @@ export const createWorkActions = ({ platform, store, sessions, runSaga }) => {
     newId: platform.newId,
     perform: async (op, payload) => performIn(lastWorkspaceId, [[op, payload]]),
     performAll: async (pairs) => performIn(lastWorkspaceId, pairs),
-    capturePhoto: async (shot) => capturePhoto(needAccount(), lastWorkspaceId, shot),
+    saveForm: async (form) => saveForm(needVault(), lastWorkspaceId, form),
     chooseWorkspace,
     syncNow,
 
-    /** Stores a form's photo, and resolves to its id. It stays out of "Not sent" until closed. */
-    async keepDraft(shot) {
-      const photoId = platform.newId();
-      store.dispatch(draftOpened(photoId));
-      try {
-        await keepDraft(needAccount(), { ...shot, photoId, workspaceId: lastWorkspaceId });
-      } catch (error) {
-        closeDraft(photoId);
-        throw error;
-      }
-      return photoId;
+    /** Resolves to the photo's id once it is safe on the device. */
+    async takePhoto(shot) {
+      const id = platform.newId();
+      if (shot.inForm) setInForm(id, true);
+      await takePhoto(needVault(), { id, workspaceId: lastWorkspaceId, ...shot });
+      return id;
     },
 
-    /** Takes a draft out of "Not sent" for a form. Resolves to false if it is a draft no more. */
-    async reopenDraft(photoId) {
-      const unsaved = await isUnsaved(needAccount(), photoId);
-      if (unsaved) store.dispatch(draftOpened(photoId));
-      return unsaved;
+    /** Takes an unsaved photo out of "Not sent". Resolves to false if it is unsaved no more. */
+    async showInForm(id) {
+      setInForm(id, true);
+      return (await needVault().db.read((sql) => getCapture(sql, id)))?.state === 'unsaved';
     },
 
-    saveDraft: async (photoId, work) => saveDraft(needAccount(), photoId, work),
-    discardDraft: async (photoId) => discardDraft(needAccount(), photoId),
-    closeDraft,
+    leaveUnsaved: (id) => setInForm(id, false),
+    discardUnsaved: async (id) => needVault().inUserOrder(discardPhoto, needVault(), id, 'unsaved'),
 
     async createWorkspace(name) {
       const session = needSession();
@@ -103,13 +93,13 @@ export const createWorkActions = ({ platform, store, sessions, runSaga }) => {
     },
 
     async retryEntry(id) {
-      await retryEntry(needAccount(), id);
+      await retryEntry(needVault(), id);
       store.dispatch(syncRequested());
     },
 
-    discardEntry: async (id) => discardEntry(needAccount(), id),
+    discardEntry: async (id) => discardEntry(needVault(), id),
     readPhotoBytes: async (photoId) => needSession().library.readBytes(photoId),
-    prefetchPreviews: async (photoIds) => sessions.current()?.library.prefetchPreviews(photoIds),
+    prefetchPreviews: async (photoIds) => gate.current()?.library.prefetchPreviews(photoIds),
     verifyTurnover: async (id) => needSession().api.verify(id),
     evidenceRequest: async (...request) => needSession().api.evidenceRequest(...request),
   };

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import { isPostgres } from '../dialect.js';
 
-const sealed = (turnoverId) => `exists (select 1 from "seals" where "turnoverId" = ${turnoverId})`;
+export const sealed = (turnoverId) =>
+  `exists (select 1 from "seals" where "turnoverId" = ${turnoverId})`;
 const namedBySeal = (id) => `exists (select 1 from "sealedPhotos" where "photoId" = ${id})`;
 
-const changed = (columns) =>
+export const changed = (columns) =>
   `(${columns
     .split(/\s+/)
     .map((column) => `new."${column}" is distinct from old."${column}"`)
@@ -102,8 +103,10 @@ const POSTGRES = {
   ],
 };
 
+export const spellingsOf = (db) => (isPostgres(db) ? POSTGRES : SQLITE);
+
 export const up = async (db) => {
-  const { graceRanOut, setUp, guard } = isPostgres(db) ? POSTGRES : SQLITE;
+  const { graceRanOut, setUp, guard } = spellingsOf(db);
   const erasing = `exists (
     select 1 from "workspaces" where "workspaces"."id" = old."workspaceId" and ${graceRanOut})`;
   const guards = Object.entries(REFUSED).flatMap(([table, statements]) =>

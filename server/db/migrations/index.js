@@ -1,8 +1,10 @@
 import * as tables from './001-tables.js';
 import * as immutability from './002-immutability.js';
+import * as fullerRecord from './003-fuller-record.js';
 
 /** Run in the order of their names. A released one never changes: add another. */
 export const MIGRATIONS = {
   '001-tables': tables,
   '002-immutability': immutability,
+  '003-fuller-record': fullerRecord,
 };

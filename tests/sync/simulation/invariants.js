@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { awaitedPhotos, deriveId, isHost, TRANSITIONS } from '#core';
+import { HELD_FILES } from '../../../mobile/src/sync/photos/heldFiles.js';
 import { allowedRows, createReplica, readWorkspace, sha256Of } from '../../support/index.js';
 import { inject } from '../support/network.js';
 
@@ -86,7 +87,7 @@ const phonesHoldWhatTheyMay = async (stage, all) => {
     assert.deepEqual(fresh, allowed, `a fresh pull differs from what the ${role} may see`);
 
     const mayKeep = [...rows.photos, ...(await phone.outbox()).notSent].map(({ id }) => id);
-    const cached = await phone.read((sql) => sql.column('SELECT photoId FROM cache'));
+    const cached = await phone.read((sql) => sql.column(`SELECT photoId FROM ${HELD_FILES}`));
     const stray = cached.find((id) => !mayKeep.includes(id));
     assert.ok(!stray, `the ${role}'s phone still caches photo ${stray}`);
   }

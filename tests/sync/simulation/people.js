@@ -12,10 +12,10 @@ const shoot = async ({ stage, phone }, item, round) => {
   stage.saved.set(await phone.shoot(item.id, bytes, round), { phone, bytes });
 };
 
-// `form` is `{place, target, before, link}`. Whatever happens, it closes in the end.
-const saveForm = async ({ stage, phone }, id, { target, before, link }) => {
-  const { saveDraft, closeDraft } = phone.actions;
-  await saveDraft(id, { before, target, after: [link(id)] }).finally(() => closeDraft(id));
+// `form` is `{place, target, before}`. Whatever happens, it closes in the end.
+const saveForm = async ({ stage, phone }, id, { target, before }) => {
+  const { saveForm, leaveUnsaved } = phone.actions;
+  await saveForm({ photoIds: [id], place: target, before }).finally(() => leaveUnsaved(id));
   const noted = stage.saved.get(id);
   if (noted) noted.unsavedForm = null;
 };
@@ -25,13 +25,13 @@ const withPhoto = async (actor, form) => {
   const bytes = stage.newJpeg();
   const id = await shootInForm(phone, form.place, bytes);
   stage.saved.set(id, { phone, bytes, unsavedForm: form });
-  if (stage.random.oneIn(6)) phone.actions.closeDraft(id);
+  if (stage.random.oneIn(6)) phone.actions.leaveUnsaved(id);
   else await saveForm(actor, id, form);
 };
 
 const continueForm = async (actor, id) => {
   const form = actor.stage.saved.get(id)?.unsavedForm;
-  if (form && (await actor.phone.actions.reopenDraft(id))) await saveForm(actor, id, form);
+  if (form && (await actor.phone.actions.showInForm(id))) await saveForm(actor, id, form);
 };
 
 const clean = async (actor, { id, state, round }) => {
@@ -102,7 +102,6 @@ export const ANYONE = {
       place: existing ? { issueId: id } : { turnoverId: turnover.id },
       target: { issueId: id },
       before: [['issue.save', { id, ...place, title: `Leak ${pick}`, assigneeId }]],
-      link: (photoId) => ['issue.save', { id, photoIds: [photoId] }],
     });
   },
 
@@ -133,7 +132,6 @@ export const HOSTS = {
       place: { roomId: stage.roomId },
       target: { itemId: id },
       before: [['item.save', { id, roomId: stage.roomId, title: `Item ${pick}` }]],
-      link: (referencePhotoId) => ['item.save', { id, referencePhotoId }],
     });
   },
 

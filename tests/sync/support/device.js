@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import axios from 'axios';
 import { MINUTE_MS, TABLE_NAMES } from '#core';
-import { storageNameOf } from '../../../mobile/src/sync/account.js';
+import { vaultNameOf } from '../../../mobile/src/sync/vault.js';
 import { findRows } from '../../../mobile/src/sync/database/rows.js';
 import { createEngine } from '../../../mobile/src/sync/engine.js';
 import { SyncError } from '../../../mobile/src/utils/syncError.js';
-import { readEntries } from '../../../mobile/src/sync/outbox/entries.js';
 import { selectAccount } from '../../../mobile/src/sync/state.js';
 import { byId } from '../../support/replica.js';
 import { createPlatform } from './platform.js';
@@ -94,7 +93,7 @@ export const createDevice = (options) => {
     remember({ token, user }) {
       const { serverUrl } = device;
       device.settings = { ...device.settings, serverUrl, user };
-      device.keychain = { account: storageNameOf(serverUrl, user), token };
+      device.keychain = { account: vaultNameOf(serverUrl, user), token };
     },
 
     /** What netinfo reports, which need not be true. */
@@ -106,11 +105,16 @@ export const createDevice = (options) => {
     tapNotification: (notification) => launch.tapNotification(notification),
 
     /** Presses the shutter on a turnover item. Resolves to the photo's id. */
-    shoot(turnoverItemId, bytes, round = 1) {
+    shoot(turnoverItemId, bytes, round = 1, purpose = 'result') {
       const uri = `camera/${(shots += 1)}`;
       device.cameraRoll.set(uri, bytes);
       const capturedAt = new Date(device.now()).toISOString();
-      return device.actions.capturePhoto({ uri, capturedAt, target: { turnoverItemId, round } });
+      return device.actions.takePhoto({
+        uri,
+        capturedAt,
+        purpose,
+        place: { turnoverItemId, round },
+      });
     },
 
     account: () => selectAccount(device.engine.store.getState()),
@@ -119,12 +123,12 @@ export const createDevice = (options) => {
     async read(work) {
       const session = device.engine.session();
       if (!session) throw new SyncError('unauthorized');
-      return session.account.db.read(work);
+      return session.vault.db.read((sql) => work(sql, session));
     },
     find: (table, where) => device.read(async (sql) => byId(await findRows(sql, table, where))),
     get: async (table, id) => (await device.find(table, { id }))[0],
-    outbox: () => device.read(readEntries),
-    folder: () => device.storage.folder(device.engine.session().account.name),
+    outbox: () => device.read((sql, session) => session.readEntries(sql)),
+    folder: () => device.storage.folder(device.engine.session().vault.name),
 
     /** Every row by table, in the form of a replica's `rows()`. */
     async rows() {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import imageService from '../../services/imageService';
 import shutterService from '../../services/shutterService';
-import { keepDraft } from '../../store/actions';
+import { takePhoto } from '../../store/actions';
 import { layout } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import Banner from '../common/Banner';
@@ -43,10 +43,10 @@ const pickFromGallery = async () => {
 };
 
 /**
- * Gets one reference or issue photo, stores it as a draft of the form at `place`, and calls
- * `onDraft(photoId)`. `onBusy(busy)` lets the form hold Save for that moment.
+ * Gets one reference or issue photo, stores it as unsaved in the form at `place`, and calls
+ * `onPhoto(photoId)`. `onBusy(busy)` lets the form hold Save for that moment.
  */
-const PhotoSourceButtons = ({ place, onDraft, onBusy, gallery = true }) => {
+const PhotoSourceButtons = ({ purpose, place, onPhoto, onBusy, gallery = true }) => {
   const { t } = useTranslation();
   const [problem, setProblem] = useState(null);
   const [cameraOpen, setCameraOpen] = useState(false);
@@ -58,9 +58,9 @@ const PhotoSourceButtons = ({ place, onDraft, onBusy, gallery = true }) => {
       if (!picture) return;
       onBusy(true);
       const uri = await picture.uri;
-      const photoId = await keepDraft({ uri, capturedAt: picture.capturedAt, place });
+      const photoId = await takePhoto({ ...picture, uri, purpose, place, inForm: true });
       shutterService.release(uri);
-      await onDraft(photoId);
+      await onPhoto(photoId);
     } catch (error) {
       setProblem(codeToShow(error));
     } finally {

@@ -5,7 +5,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import * as z from 'zod';
-import { newId, performAll, saveDraft } from '../../store/actions';
+import { newId, saveForm } from '../../store/actions';
 import PhotoSourceButtons from '../camera/PhotoSourceButtons';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
@@ -28,14 +28,13 @@ const schema = z.object({
 
 const BLANK = { title: '', instruction: null, photoRequired: true };
 
-const saveItem = (id, changes, { photoId, draftId, linkedPhotoId }) => {
-  const fieldsOp = ['item.save', { id, ...changes }];
-  const linkOps =
-    photoId === linkedPhotoId ? [] : [['item.save', { id, referencePhotoId: photoId }]];
-  // The item has to exist before its photo, and the photo before the link to it.
-  return draftId
-    ? saveDraft(draftId, { before: [fieldsOp], target: { itemId: id }, after: linkOps })
-    : performAll([fieldsOp, ...linkOps]);
+const saveItem = (id, changes, { photoId, unsavedId, linkedPhotoId }) => {
+  const removal = linkedPhotoId && !photoId && { referencePhotoId: null };
+  return saveForm({
+    before: [['item.save', { id, ...changes, ...removal }]],
+    photoIds: unsavedId ? [unsavedId] : [],
+    place: { itemId: id },
+  });
 };
 
 /** Edits `item`, or adds items to the end of `room`, which is at `sortOrder`. */
@@ -68,7 +67,7 @@ const ItemForm = ({ room, item, sortOrder }) => {
   const form = useCheckedForm({ schema, defaultValues: original, onSubmit: save });
   const photoChanged = photo.photoId !== photo.linkedPhotoId;
   const allowLeaving = useDiscardGuard(form.formState.isDirty || photoChanged || storing, {
-    message: photo.draftId ? t('checklist.photoGoesToo') : undefined,
+    message: photo.unsavedId ? t('checklist.photoGoesToo') : undefined,
     onDiscard: photo.remove,
   });
   const submit = (another) => () => {
@@ -134,9 +133,10 @@ const ItemForm = ({ room, item, sortOrder }) => {
           />
         )}
         <PhotoSourceButtons
+          purpose="reference"
           place={{ roomId: room.id, ...(item && { itemId: item.id }) }}
           onBusy={setStoring}
-          onDraft={photo.replace}
+          onPhoto={photo.replace}
         />
       </FieldFrame>
       {item && <Fact icon="information-circle-outline">{t('checklist.futureOnly')}</Fact>}

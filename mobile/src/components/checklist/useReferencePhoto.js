@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { closeDraft, discardDraft } from '../../store/actions';
-import { useReopenedDraft } from '../camera/useReopenedDraft';
+import { leaveUnsaved, discardUnsaved } from '../../store/actions';
+import { useUnsavedPhoto } from '../camera/useUnsavedPhoto';
 
 /**
- * The photo in an item's form: `photoId` is the linked one, a draft (`draftId`) or null.
+ * The photo in an item's form: `photoId` is the linked one, a draft (`unsavedId`) or null.
  * A form that goes away unasked leaves its draft to "Not sent".
  */
 export const useReferencePhoto = (item) => {
@@ -12,38 +12,38 @@ export const useReferencePhoto = (item) => {
   const [linkedPhotoId] = useState(item?.referencePhotoId ?? null);
   const [photoId, setPhotoId] = useState(linkedPhotoId);
   // A slow camera answers after later renders, or after the form has gone.
-  const latest = useRef({ draftId: null, gone: false });
+  const latest = useRef({ unsavedId: null, gone: false });
 
-  const show = (draftId) => {
-    latest.current.draftId = draftId;
-    setPhotoId(draftId);
+  const show = (unsavedId) => {
+    latest.current.unsavedId = unsavedId;
+    setPhotoId(unsavedId);
     // In the address, so that a reloaded page shows the photo again.
-    navigation.setParams({ draftId: draftId ?? undefined });
+    navigation.setParams({ unsavedId: unsavedId ?? undefined });
   };
 
-  const replace = async (draftId) => {
-    const { draftId: earlierId, gone } = latest.current;
-    if (gone) return closeDraft(draftId);
-    show(draftId);
-    if (earlierId) await discardDraft(earlierId).finally(() => closeDraft(earlierId));
+  const replace = async (unsavedId) => {
+    const { unsavedId: earlierId, gone } = latest.current;
+    if (gone) return leaveUnsaved(unsavedId);
+    show(unsavedId);
+    if (earlierId) await discardUnsaved(earlierId).finally(() => leaveUnsaved(earlierId));
   };
 
   /** Empties the form for the next item. Unlike `remove`, it deletes nothing. */
   const reset = () => {
-    closeDraft(latest.current.draftId);
+    leaveUnsaved(latest.current.unsavedId);
     show(null);
   };
 
-  useReopenedDraft(replace);
+  useUnsavedPhoto(replace);
   useEffect(() => {
     const form = latest.current;
     form.gone = false;
     return () => {
       form.gone = true;
-      closeDraft(form.draftId);
+      leaveUnsaved(form.unsavedId);
     };
   }, []);
 
-  const draftId = photoId === linkedPhotoId ? null : photoId;
-  return { photoId, draftId, linkedPhotoId, replace, reset, remove: () => replace(null) };
+  const unsavedId = photoId === linkedPhotoId ? null : photoId;
+  return { photoId, unsavedId, linkedPhotoId, replace, reset, remove: () => replace(null) };
 };

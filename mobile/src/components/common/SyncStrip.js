@@ -14,12 +14,13 @@ const QUIET_UPLOAD_MS = 4000;
 const SyncStrip = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { online, pendingOps, pendingPhotos, notSentCount } = useSyncStatus();
+  const { online, pendingOps, pendingPhotos, notSentCount, needsNewerServer } = useSyncStatus();
   const slowUpload = useLingering(pendingPhotos > 0, QUIET_UPLOAD_MS);
-  if (online && notSentCount === 0 && !slowUpload) return null;
+  if (online && notSentCount === 0 && !slowUpload && !needsNewerServer) return null;
 
   const parts = [
     !online && t('outbox.offline'),
+    needsNewerServer && t('outbox.serverTooOld'),
     pendingPhotos > 0 && t('outbox.photosWaiting', { count: pendingPhotos }),
     pendingPhotos === 0 && pendingOps > 0 && t('outbox.changesWaiting', { count: pendingOps }),
     notSentCount > 0 && t('outbox.notSentCount', { count: notSentCount }),

@@ -24,42 +24,42 @@ const typedTextOf = (payload) =>
     .join('\n');
 
 /** Opens the form that an unsaved photo was taken in, if the member can do that from here. */
-const ContinueButton = ({ entry: { workspaceId, photoId, payload } }) => {
+const ContinueButton = ({ entry: { workspaceId, photoId, purpose, place } }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { member } = useAccount();
-  const { place } = payload;
-  const forItem = Boolean(place.roomId);
+  const forItem = purpose === 'reference';
   if (member?.workspaceId !== workspaceId || (forItem && !can(member, 'manage'))) return null;
   return (
     <ActionButton
       small
       title={t('outbox.continue')}
       onPress={() =>
-        navigation.replace(forItem ? 'ItemEdit' : 'IssueEdit', { ...place, draftId: photoId })
+        navigation.replace(forItem ? 'ItemEdit' : 'IssueEdit', { ...place, unsavedId: photoId })
       }
     />
   );
 };
 
-const describePhoto = ({ place }, t) => {
-  if (!place) return t('outbox.what.photo');
-  return place.roomId ? t('checklist.reference') : t('outbox.what.issuePhoto');
+const PHOTO_NAMES = {
+  result: 'outbox.what.photo',
+  reference: 'checklist.reference',
+  issue: 'outbox.what.issuePhoto',
 };
 
 /** One piece of work that the server does not have: what it is, why, and what can be done. */
 const NotSentCard = ({ entry }) => {
   const { t } = useTranslation();
   const { id, op, payload, photoId, turnoverId, at, state, lastError } = entry;
-  const isPhoto = entry.kind === 'photo' || op === 'photo.add';
-  const hasFile = isPhoto && state !== 'file_gone';
+  const isPhoto = entry.kind === 'photo';
+  const hasFile = isPhoto && state !== 'lost';
   const typed = typedTextOf(payload);
   const { data: subject } = useLocalQuery(outboxSubject, {
     turnoverId,
-    turnoverItemId: (payload?.place ?? payload)?.turnoverItemId ?? payload?.id,
+    turnoverItemId: (entry.place ?? payload)?.turnoverItemId ?? payload?.id,
   });
   const what = isPhoto
-    ? describePhoto(payload, t)
+    ? t(PHOTO_NAMES[entry.purpose])
     : t([`outbox.step.${op.replace('.', '_')}`, `outbox.what.${op.split('.')[0]}`]);
 
   const share = () =>
@@ -87,9 +87,7 @@ const NotSentCard = ({ entry }) => {
         </View>
       </View>
       {Boolean(typed) && <AppText selectable>{typed}</AppText>}
-      <AppText variant="error">
-        {describeErrorCode(['file_gone', 'unsaved'].includes(state) ? state : lastError)}
-      </AppText>
+      <AppText variant="error">{describeErrorCode(lastError ?? state)}</AppText>
       <AppText variant="meta">{t(`outbox.advice.${state}`)}</AppText>
       <View style={layout.wrap}>
         {state === 'unsaved' ? (

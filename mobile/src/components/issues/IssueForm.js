@@ -3,11 +3,11 @@ import { can, fields, isActive, LIMITS } from '@rental-checklist/core';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { closeDraft, newId } from '../../store/actions';
+import { leaveUnsaved, newId } from '../../store/actions';
 import { useAccount } from '../../store/hooks';
 import { memberOptions } from '../../utils/memberName';
 import PhotoSourceButtons from '../camera/PhotoSourceButtons';
-import { useReopenedDraft } from '../camera/useReopenedDraft';
+import { useUnsavedPhoto } from '../camera/useUnsavedPhoto';
 import ActionButton from '../common/ActionButton';
 import DropdownField from '../common/DropdownField';
 import { showSuccess } from '../common/errorText';
@@ -67,12 +67,12 @@ const IssueForm = (found) => {
   const [storing, setStoring] = useState(false);
   const [removedIds, setRemovedIds] = useState([]);
 
-  const store = async (values, draftId) => {
+  const store = async (values, unsavedId) => {
     const isNew = !lastSaved.current;
     const changes = isNew
       ? { ...values, turnoverId: turnover?.id, turnoverItemId: item?.id }
       : changedValues(values, lastSaved.current);
-    await saveIssue({ id, isNew, changes, draftId, removedIds });
+    await saveIssue({ id, isNew, changes, unsavedId, removedIds });
     lastSaved.current = values;
   };
   const save = async (values) => {
@@ -95,14 +95,14 @@ const IssueForm = (found) => {
     (photoId) => !removedIds.includes(photoId),
   );
   // A photo cannot be taken again, so it does not wait for Save. A new issue is made to hold it.
-  const addPhoto = async (draftId) => {
+  const addPhoto = async (unsavedId) => {
     const values = lastSaved.current ?? provisionalIssue(form.getValues(), t('issues.new'));
     // If this fails, the photo waits in "Not sent".
-    await store(values, draftId).finally(() => closeDraft(draftId));
-    setAddedIds((earlier) => [...earlier, draftId]);
+    await store(values, unsavedId).finally(() => leaveUnsaved(unsavedId));
+    setAddedIds((earlier) => [...earlier, unsavedId]);
   };
   const removePhoto = (photoId) => setRemovedIds([...removedIds, photoId]);
-  useReopenedDraft(addPhoto);
+  useUnsavedPhoto(addPhoto);
 
   const assignable = (other) => (can(member, 'review') ? isActive(other) : other.id === member.id);
   const footer = (
@@ -152,10 +152,11 @@ const IssueForm = (found) => {
         {propertyId && photoIds.length < LIMITS.issuePhotos && (
           // Photos of a turnover's issue become its evidence, which only the camera may supply.
           <PhotoSourceButtons
+            purpose="issue"
             gallery={!issue?.turnoverId && !turnover}
             place={lastSaved.current ? { issueId: id } : placeOfNewIssue(found, propertyId)}
             onBusy={setStoring}
-            onDraft={addPhoto}
+            onPhoto={addPhoto}
           />
         )}
       </FieldFrame>

@@ -34,7 +34,7 @@ export const PhotoProblem = ({ item, stuck, editable, onRetake }) => {
   const { t } = useTranslation();
   // A newer photo, or N/A, has taken the place of the stuck one.
   const entry = stuck && (item.status === 'pending' || stuck.photoId === item.photoId) && stuck;
-  if (item.photoLost || entry?.state === 'file_gone') {
+  if (item.photoLost || entry?.state === 'lost') {
     return (
       <Banner
         tone="error"

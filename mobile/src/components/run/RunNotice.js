@@ -1,17 +1,15 @@
 import { awaitedPhotos, canRun, LIMITS } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
-import { useOutbox } from '../../store/hooks';
+import { useOutbox, useSyncStatus } from '../../store/hooks';
 import Banner from '../common/Banner';
 
 const SubmittedNotice = ({ turnover, photos }) => {
   const { t } = useTranslation();
-  const { waiting, notSent } = useOutbox();
-  const count = awaitedPhotos(turnover, photos).length;
-  const submitUnsent = [...waiting, ...notSent].some(
-    ({ op, payload, state }) =>
-      op === 'turnover.submit' && payload.id === turnover.id && state !== 'refused',
-  );
-  if (count === 0 && !submitUnsent) {
+  const { waiting } = useOutbox();
+  // The banner's count, since the cleaner should stay until all of them have gone.
+  const { pendingPhotos: count } = useSyncStatus();
+  const unsent = waiting.some(({ turnoverId }) => turnoverId === turnover.id);
+  if (!unsent && awaitedPhotos(turnover, photos).length === 0) {
     return <Banner tone="success" title={t('run.sent.title')} message={t('run.sent.message')} />;
   }
   return (

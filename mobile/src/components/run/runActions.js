@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import shutterService from '../../services/shutterService';
-import { capturePhoto, perform } from '../../store/actions';
+import { takePhoto, perform } from '../../store/actions';
 
 // The camera moves on before a shot's file is written. What the cleaner does next waits for it.
 const inOrder = pLimit(1);
@@ -9,8 +9,8 @@ const inOrder = pLimit(1);
 export const saveShot = ({ round }, item, shot) =>
   inOrder(async () => {
     const uri = await shot.uri;
-    const target = { turnoverItemId: item.id, round };
-    const photoId = await capturePhoto({ uri, capturedAt: shot.capturedAt, target });
+    const place = { turnoverItemId: item.id, round };
+    const photoId = await takePhoto({ ...shot, uri, purpose: 'result', place });
     shutterService.release(uri);
     return photoId;
   });

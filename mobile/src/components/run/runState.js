@@ -14,9 +14,9 @@ export const stuckPhotos = ({ id, round }, { waiting, notSent }) =>
     [...notSent, ...waiting]
       .filter(({ kind, turnoverId }) => kind === 'photo' && turnoverId === id)
       .filter(({ state, lastError }) => state !== 'waiting' || lastError === 'device_full')
-      .filter(({ payload }) => payload.turnoverItemId && payload.round === round)
+      .filter(({ purpose, place }) => purpose === 'result' && place.round === round)
       .sort((a, b) => Date.parse(a.at) - Date.parse(b.at))
-      .map((entry) => [entry.payload.turnoverItemId, entry]),
+      .map((entry) => [entry.place.turnoverItemId, entry]),
   );
 
 /** The first item after `current` that needs a photo, going round the end, except those `passed`. */
@@ -29,7 +29,7 @@ export const nextToShoot = (items, current, passed) => {
 export const photosSentBack = (photos, redoRound) =>
   new Map(
     photos
-      .filter((photo) => photo.turnoverItemId && photo.round < redoRound)
+      .filter((photo) => photo.purpose === 'result' && photo.round < redoRound)
       .sort((a, b) => a.round - b.round || Date.parse(a.capturedAt) - Date.parse(b.capturedAt))
       .map((photo) => [photo.turnoverItemId, photo]),
   );

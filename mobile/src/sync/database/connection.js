@@ -55,6 +55,8 @@ export const createConnection = (sqlite) => {
     write: (work) => inTurn(transact, work),
     /** Calls the listener with the names of the tables that each commit changed. */
     onCommit: commits.subscribe,
+    /** Has the listeners read these tables again. */
+    announce: commits.emit,
     close: () => inTurn(() => sqlite.closeAsync()),
   };
 };

@@ -1,11 +1,5 @@
 import { countRows, findTexts, parseRow } from './rows.js';
 
-const PHOTO_WITH_UPLOAD_STATE = `json_set(data, '$.uploadState', iif(
-  data->>'uploadedAt' IS NOT NULL, 'uploaded', coalesce((
-    SELECT CASE state WHEN 'local' THEN 'local' WHEN 'waiting' THEN 'uploading'
-      WHEN 'uploaded' THEN 'uploaded' ELSE 'failed' END
-    FROM uploads WHERE photoId = photos.id), 'local')))`;
-
 /** What a screen's query reads through. `reading` notes what it saw. */
 const createReader = (sql, reading, earlierRows) => {
   const decode = (table, text) => {
@@ -16,9 +10,7 @@ const createReader = (sql, reading, earlierRows) => {
 
   const find = async (table, { where, orderBy, limit } = {}) => {
     reading.tables.add(table);
-    if (table === 'photos') reading.tables.add('uploads');
-    const select = table === 'photos' ? PHOTO_WITH_UPLOAD_STATE : undefined;
-    const texts = await findTexts(sql, table, { where, orderBy, limit, select });
+    const texts = await findTexts(sql, table, { where, orderBy, limit });
     reading.answers.push(texts.join());
     return texts.map((text) => decode(table, text));
   };

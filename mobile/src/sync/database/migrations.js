@@ -70,8 +70,66 @@ export const MIGRATIONS = [
   -- Notifications that have reached this device once, so that a resync does not repeat them.
   CREATE TABLE announced (id TEXT PRIMARY KEY NOT NULL);
   `,
-  `ALTER TABLE outbox ADD COLUMN about TEXT NOT NULL DEFAULT '{"creates":true}'`,
+  `
+  ALTER TABLE outbox ADD COLUMN about TEXT NOT NULL DEFAULT '{"creates":true}';
+
+  CREATE TABLE captures (
+    id TEXT PRIMARY KEY NOT NULL,
+    workspaceId TEXT NOT NULL,
+    purpose TEXT NOT NULL,
+    place TEXT NOT NULL,
+    capturedAt TEXT NOT NULL,
+    clockErrorMs INTEGER,
+    fileName TEXT NOT NULL,
+    bytes INTEGER,
+    sha256 TEXT,
+    state TEXT NOT NULL,
+    attempts INTEGER NOT NULL DEFAULT 0,
+    lastError TEXT,
+    sentBefore INTEGER NOT NULL DEFAULT 0
+  );
+  CREATE INDEX captures_state ON captures (state);
+
+  INSERT OR IGNORE INTO captures (id, workspaceId, purpose, place, capturedAt, clockErrorMs,
+    fileName, bytes, sha256, state, lastError, sentBefore)
+  SELECT u.photoId, workspaceId,
+    CASE WHEN payload->>'turnoverItemId' IS NOT NULL THEN 'result'
+      WHEN coalesce(payload->>'itemId', payload->>'$.place.roomId') IS NOT NULL THEN 'reference'
+      ELSE 'issue' END,
+    coalesce(payload->'place', json_remove(payload,
+      '$.id', '$.capturedAt', '$.clockErrorMs', '$.sha256', '$.width', '$.height')),
+    payload->>'capturedAt', payload->>'clockErrorMs', fileName, bytes,
+    iif(bytes IS NULL, NULL, payload->>'sha256'),
+    CASE WHEN o.state = 'unsaved' THEN 'unsaved'
+      WHEN u.state = 'file_gone' THEN 'lost'
+      WHEN u.state = 'uploaded' THEN
+        iif(fileName IN (SELECT fileName FROM cache), 'delivered', 'evicted')
+      WHEN 'refused' IN (u.state, o.state) THEN 'refused'
+      WHEN u.state != 'local' THEN 'recorded'
+      ELSE iif(bytes IS NULL, 'raw', 'ready') END,
+    coalesce(u.lastError, o.lastError), u.resent OR u.state = 'uploaded'
+  FROM uploads AS u JOIN outbox AS o ON o.photoId = u.photoId AND op = 'photo.add'
+  ORDER BY u.rowid;
+  DROP TABLE uploads;
+
+  DELETE FROM outbox WHERE state = 'unsaved';
+  UPDATE outbox SET state = 'waiting', attempts = 0 WHERE state = 'held';
+
+  -- From here on, only downloads.
+  DELETE FROM cache WHERE fileName IN (SELECT fileName FROM captures WHERE state = 'delivered');
+  CREATE INDEX cache_photoId ON cache (photoId);
+  `,
 ];
+
+/** The name that a raw shot of the first release would have today. Other names stay as they are. */
+export const migrateRawName = (name) =>
+  name
+    .replace(
+      /^shot_(.{73})_(.{36})_(\d+)_(-?\d+)/,
+      'raw_$1_$4_result_raw_turnoverItemId_$2_round_$3',
+    )
+    .replace(/^draft_(.{73}_-?\d+)(?=.*_roomId_)/, 'raw_$1_reference_unsaved')
+    .replace(/^draft_(.{73}_-?\d+)/, 'raw_$1_issue_unsaved');
 
 export const migrate = async (db, migrations = MIGRATIONS) => {
   const [{ user_version: version }] = await db.read((sql) => sql.all('PRAGMA user_version'));

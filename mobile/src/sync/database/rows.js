@@ -41,11 +41,11 @@ const ordering = (table, orderBy) =>
     .map(([field, direction]) => `${column(table, field)} ${/desc/i.test(direction) ? 'DESC' : ''}`)
     .join(', ');
 
-/** The JSON text of the matching rows. `select` may reshape it. */
-export const findTexts = (sql, table, { where, orderBy, limit = -1, select = 'data' } = {}) => {
+/** The JSON text of the matching rows. */
+export const findTexts = (sql, table, { where, orderBy, limit = -1 } = {}) => {
   const { text, params } = source(table, where);
   const order = orderBy ? `ORDER BY ${ordering(table, orderBy)}` : '';
-  return sql.column(`SELECT ${select} ${text} ${order} ${LIMIT}`, ...params, limit);
+  return sql.column(`SELECT data ${text} ${order} ${LIMIT}`, ...params, limit);
 };
 
 export const parseRow = (table, text) => withDefaults(table, JSON.parse(text));

@@ -5,19 +5,16 @@ import { insertOps } from './table.js';
 const subjectOf = (rows, { op, payload }) =>
   OPS[op].subject && rows.get(OPS[op].subject, payload.id);
 
-const photoOf = ({ op, payload }) =>
-  (op === 'photo.add' && payload.id) || (op === 'turnoverItem.complete' && payload.photoId) || null;
-
 /**
- * Applies `drafts` (`{op, payload, workspaceId, at?, state?}`) to the local rows and adds them to
+ * Applies `given` ops (`{op, payload, workspaceId, at?, photoId?}`) to the local rows and adds them to
  * the Outbox, within the caller's transaction. A local refusal throws, unless `regardless` leaves
  * the decision to the server.
  */
-export const enqueue = (account, sql, drafts, { regardless = false } = {}) =>
-  account.overlay.extend(sql, async (run, rows) => {
+export const enqueue = (vault, sql, given, { regardless = false } = {}) =>
+  vault.overlay.extend(sql, async (run, rows) => {
     const ops = [];
-    for (const draft of drafts) {
-      const op = { at: account.nowIso(), ...draft, id: account.platform.newId() };
+    for (const each of given) {
+      const op = { at: vault.nowIso(), ...each, id: vault.platform.newId() };
       const parsed = parseOp({ ...op, resent: Boolean(op.resent) });
       if (parsed.refusal) throw parsed.refusal;
       const before = await subjectOf(rows, parsed);
@@ -29,11 +26,10 @@ export const enqueue = (account, sql, drafts, { regardless = false } = {}) =>
         about: { creates: !before, propertyId: row?.propertyId },
         ...op,
         payload: withoutNewDefaults(parsed, before),
-        photoId: photoOf(parsed),
       });
     }
     await insertOps(sql, ops);
   });
 
-export const draftsIn = (workspaceId, pairs) =>
+export const opsIn = (workspaceId, pairs) =>
   pairs.map(([op, payload]) => ({ op, payload, workspaceId }));

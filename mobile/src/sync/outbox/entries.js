@@ -1,47 +1,53 @@
 import { OPS } from '@rental-checklist/core';
-import { IN_LIST } from '../database/connection.js';
-import { UNSENT } from './table.js';
+import { selectCaptures, UNDELIVERED } from '../captures/table.js';
+import { readMeta } from '../database/meta.js';
+import { MAX_ATTEMPTS } from '../retry.js';
+import { NEEDS_NEWER_SERVER, tooNewFor } from './olderServer.js';
+import { selectOps, UNSENT } from './table.js';
 
-export const ENTRY_TABLES = ['outbox', 'uploads'];
+export const ENTRY_TABLES = ['outbox', 'captures', 'meta'];
 
-const QUIET_OPS = Object.keys(OPS).filter((op) => OPS[op].quiet);
-const UNSENT_PHOTO = `uploads.state IN ('local', 'waiting', 'failed', 'refused', 'file_gone')`;
-const SHARED = 'seq, op, payload, outbox.photoId, workspaceId, turnoverId, at';
-// Until the server has a photo's record, the photo stands or falls with its photo.add.
-const ofPhoto = (name) => `iif(uploads.state = 'local', outbox.${name}, uploads.${name})`;
-
-// A photo is one entry, together with the ops that record it and tick off its item.
-const ENTRIES = `
-  SELECT id, 'op' AS kind, ${SHARED}, state, attempts, lastError FROM outbox
-  WHERE (${UNSENT} OR (state = 'refused' AND op NOT ${IN_LIST}))
-    AND NOT EXISTS (SELECT 1 FROM uploads WHERE photoId = outbox.photoId AND ${UNSENT_PHOTO})
-  UNION ALL
-  SELECT uploads.photoId, 'photo', ${SHARED},
-    replace(${ofPhoto('state')}, 'held', 'waiting'), ${ofPhoto('attempts')}, ${ofPhoto('lastError')}
-  FROM uploads CROSS JOIN outbox ON outbox.photoId = uploads.photoId AND op = 'photo.add'
-  WHERE ${UNSENT_PHOTO}`;
-
-/** Failed work is still waiting: it goes by itself once the server can be reached again. */
+/** Failed work is still waiting: it goes by itself once the server can take it. */
 const isWaiting = ({ state }) => state === 'waiting' || state === 'failed';
 
-export const readEntries = async (sql) => {
-  const rows = await sql.all(`${ENTRIES} ORDER BY seq`, QUIET_OPS);
-  const entries = rows.map(({ seq, ...row }) => ({ ...row, payload: JSON.parse(row.payload) }));
+/** A photo is one entry, together with its ops. `op` is the first of them. */
+const photoEntry = (capture, op) => {
+  const { id, workspaceId, capturedAt: at, purpose, place } = capture;
+  const { state, attempts, lastError } = capture.state === 'ready' ? op : capture;
+  const underWay = attempts < MAX_ATTEMPTS ? 'waiting' : 'failed';
   return {
-    waiting: entries.filter(isWaiting),
-    notSent: entries.filter((entry) => !isWaiting(entry)),
+    ...op,
+    ...{ id, kind: 'photo', photoId: id, workspaceId, at, purpose, place, attempts, lastError },
+    state: ['raw', 'recorded'].includes(state) ? underWay : state,
   };
 };
 
-export const countEntries = async (sql) => {
-  const groups = await sql.all(
-    `SELECT kind, state, count(*) AS n FROM (${ENTRIES}) GROUP BY kind, state`,
-    QUIET_OPS,
+/** All that the server does not have, but for the photos in `inForms`, which a form is showing. */
+export const readEntries = async (sql, inForms) => {
+  const captures = await selectCaptures(sql, UNDELIVERED);
+  const ops = await selectOps(
+    sql,
+    `${UNSENT} OR state = 'refused' OR photoId IN (SELECT id FROM captures WHERE ${UNDELIVERED})
+     ORDER BY +seq`,
   );
-  const total = (matches) => groups.filter(matches).reduce((sum, { n }) => sum + n, 0);
-  return {
-    pendingOps: total((group) => isWaiting(group) && group.kind === 'op'),
-    pendingPhotos: total((group) => isWaiting(group) && group.kind === 'photo'),
-    notSentCount: total((group) => !isWaiting(group)),
-  };
+  for (const op of tooNewFor((await readMeta(sql)).serverOps, ops.filter(isWaiting))) {
+    Object.assign(op, { state: 'failed', lastError: NEEDS_NEWER_SERVER[0] });
+  }
+  const firstOps = new Map(captures.map(({ id }) => [id, null]));
+  const entries = [];
+  for (const op of ops) {
+    if (firstOps.has(op.photoId)) firstOps.set(op.photoId, firstOps.get(op.photoId) ?? op);
+    else if (isWaiting(op) || !OPS[op.op].quiet) entries.push({ ...op, kind: 'op' });
+  }
+  const listed = captures.filter(({ id, state }) => state !== 'unsaved' || !inForms.has(id));
+  entries.push(...listed.map((capture) => photoEntry(capture, firstOps.get(capture.id))));
+  entries.sort((a, b) => (a.seq ?? 0) - (b.seq ?? 0));
+  return { waiting: entries.filter(isWaiting), notSent: entries.filter((e) => !isWaiting(e)) };
 };
+
+export const countEntries = ({ waiting, notSent }) => ({
+  pendingOps: waiting.filter(({ kind }) => kind === 'op').length,
+  pendingPhotos: waiting.filter(({ kind }) => kind === 'photo').length,
+  notSentCount: notSent.length,
+  needsNewerServer: waiting.some(({ lastError }) => NEEDS_NEWER_SERVER.includes(lastError)),
+});

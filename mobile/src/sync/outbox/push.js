@@ -1,7 +1,8 @@
 import { FIRST_RELEASE_OPS, LIMITS, OPS } from '@rental-checklist/core';
+import { followAnswers } from '../captures/recordingOp.js';
 import { IN_LIST } from '../database/connection.js';
 import { readMeta } from '../database/meta.js';
-import { COUNT_ATTEMPT } from '../retry.js';
+import { MAX_ATTEMPTS } from '../retry.js';
 import { NEEDS_NEWER_SERVER, tooNewFor } from './olderServer.js';
 import { selectOps, toWire, UNSENT } from './table.js';
 
@@ -17,19 +18,21 @@ export const readBatch = ({ db }, failures) =>
     const meta = await readMeta(sql);
     const unsent = await selectOps(sql, `${UNSENT} ORDER BY seq`);
     const tooNew = new Set(tooNewFor(meta.serverOps ?? FIRST_RELEASE_OPS, unsent));
+    // The ops behind a photo that is not compressed yet keep their place.
+    const raw = await sql.column(`SELECT id FROM captures WHERE state = 'raw'`);
     const ops = [];
     let length = 0;
     for (const op of unsent.filter((each) => !tooNew.has(each)).slice(0, limit)) {
       length += JSON.stringify(toWire(op)).length;
-      if (op.state === 'held' || length > MAX_BATCH_LENGTH) break;
+      if (raw.includes(op.photoId) || length > MAX_BATCH_LENGTH) break;
       ops.push(op);
     }
     // Without a cursor, a restore between this push and the first pull would go unnoticed.
     return meta.cursor && ops.length > 0 ? { ops, meta } : null;
   });
 
-export const pushRequest = (account, { ops, meta }) => ({
-  sentAt: account.nowIso(),
+export const pushRequest = (vault, { ops, meta }) => ({
+  sentAt: vault.nowIso(),
   deviceId: meta.deviceId,
   since: meta.cursor ?? undefined,
   ops: ops.map(toWire),
@@ -63,8 +66,8 @@ const storeRefusal = async (sql, op, code) => {
 };
 
 /** Records the server's answers, and resolves to the ops that it refused for the first time. */
-export const storeResults = (account, { ops, meta }, results) =>
-  account.rewrite(async (sql) => {
+export const storeResults = (vault, { ops, meta }, results) =>
+  vault.rewrite(async (sql) => {
     if ((await readMeta(sql)).restores !== meta.restores) return [];
     const resultOf = new Map(results.map((result) => [result.id, result]));
     const withStatus = (status) => ops.filter((op) => resultOf.get(op.id).status === status);
@@ -72,20 +75,16 @@ export const storeResults = (account, { ops, meta }, results) =>
     await sql.run(
       `UPDATE outbox SET state = 'acked', lastError = NULL, parked = 0, ackedAt = ?
        WHERE id ${IN_LIST}`,
-      account.nowIso(),
+      vault.nowIso(),
       applied.map((op) => op.id),
     );
-    await sql.run(
-      `UPDATE uploads SET state = 'waiting' WHERE state = 'local' AND photoId ${IN_LIST}`,
-      applied.filter((op) => op.op === 'photo.add').map((op) => op.photoId),
-    );
-
     const refused = withStatus('rejected').map((op) => ({
       ...op,
       lastError: resultOf.get(op.id).error?.code ?? 'invalid_input',
     }));
+    await followAnswers(sql, applied, refused);
     for (const op of refused) await storeRefusal(sql, op, op.lastError);
-    if (refused.length > 0) await account.overlay.rebase(sql);
+    if (refused.length > 0) await vault.overlay.rebase(sql);
     return refused.filter((op) => !op.parked && !op.resent && !OPS[op.op].quiet);
   });
 
@@ -93,6 +92,10 @@ export const storeResults = (account, { ops, meta }, results) =>
 export const countPushFailure = ({ db }, code) =>
   db.write(async (sql) => {
     const ids = await sql.column(`SELECT id FROM outbox WHERE state = 'waiting'`);
-    await sql.run(`UPDATE outbox SET ${COUNT_ATTEMPT} WHERE state = 'waiting'`, code);
+    await sql.run(
+      `UPDATE outbox SET attempts = attempts + 1, lastError = ?,
+       state = iif(attempts + 1 >= ${MAX_ATTEMPTS}, 'failed', state) WHERE state = 'waiting'`,
+      code,
+    );
     return selectOps(sql, `state = 'failed' AND id ${IN_LIST}`, ids);
   });

@@ -3,6 +3,7 @@ import { IN_LIST } from '../database/connection.js';
 import { getRow } from '../database/rows.js';
 import { SyncError } from '../../utils/syncError.js';
 import { photoFileName } from './fileNames.js';
+import { HELD_FILES } from './heldFiles.js';
 import { readAssignedReferences } from './references.js';
 
 const DOWNLOADS_AT_ONCE = 4;
@@ -12,19 +13,16 @@ const unlessAboutThisPhoto = (error) => {
 };
 
 /** Finds a photo's file: this device's own, a cached one, or a download. */
-export const createLibrary = (account, api) => {
-  const { db, files, platform } = account;
+export const createLibrary = (vault, api) => {
+  const { db, files, platform } = vault;
   const inTurn = pLimit(DOWNLOADS_AT_ONCE);
   const downloads = new Map();
 
   const locate = (photoId) =>
     db.read(async (sql) => {
       const names = await sql.column(
-        `SELECT fileName FROM uploads WHERE photoId = ? AND state != 'uploaded'
-         UNION ALL SELECT fileName FROM cache WHERE fileName IN (?, ?)`,
+        `SELECT fileName FROM ${HELD_FILES} WHERE photoId = ?`,
         photoId,
-        photoFileName(photoId),
-        photoFileName(photoId, 'thumb'),
       );
       const thumb = names.find((name) => name === photoFileName(photoId, 'thumb'));
       return { thumb, full: names.find((name) => name !== thumb) };
@@ -44,15 +42,8 @@ export const createLibrary = (account, api) => {
     const fileName = photoFileName(photoId, size);
     const bytes = await fetchBytes(photoId, size);
     await files.write(fileName, bytes);
-    // A restore may meanwhile have claimed this file for upload, and then it must not be evicted.
     await db.write((sql) =>
-      sql.run(
-        `INSERT OR REPLACE INTO cache SELECT * FROM (SELECT ? AS name, ? AS id, ?) WHERE NOT EXISTS
-         (SELECT 1 FROM uploads WHERE photoId = id AND fileName = name AND state != 'uploaded')`,
-        fileName,
-        photoId,
-        bytes.length,
-      ),
+      sql.run('INSERT OR REPLACE INTO cache VALUES (?, ?, ?)', fileName, photoId, bytes.length),
     );
     return fileName;
   };
@@ -68,11 +59,11 @@ export const createLibrary = (account, api) => {
 
   const downloadReferences = async (turnoverIds) => {
     const references = await db.read((sql) =>
-      readAssignedReferences(sql, account.user.id, turnoverIds),
+      readAssignedReferences(sql, vault.user.id, turnoverIds),
     );
     const missing = references.filter(({ held, uploaded }) => uploaded && !held);
     const outcomes = await Promise.allSettled(missing.map(({ id }) => download(id, 'full')));
-    account.photoChanges.emit(missing.map(({ id }) => id));
+    vault.photoChanges.emit(missing.map(({ id }) => id));
     const failed = outcomes.find(({ status }) => status === 'rejected');
     if (failed) throw failed.reason;
   };
@@ -100,9 +91,8 @@ export const createLibrary = (account, api) => {
     /** Caches previews one at a time, which leaves room for those on screen. Never rejects. */
     async prefetchPreviews(photoIds) {
       try {
-        const names = photoIds.flatMap((id) => [photoFileName(id), photoFileName(id, 'thumb')]);
         const cached = await db.read((sql) =>
-          sql.column(`SELECT photoId FROM cache WHERE fileName ${IN_LIST}`, names),
+          sql.column(`SELECT photoId FROM ${HELD_FILES} WHERE photoId ${IN_LIST}`, photoIds),
         );
         for (const photoId of photoIds.filter((id) => !cached.includes(id))) {
           const { full, thumb } = await locate(photoId);
@@ -115,10 +105,10 @@ export const createLibrary = (account, api) => {
 
     /** Downloads the reference photos of assigned turnovers, so that they can be run offline. */
     async prefetchReferences() {
-      const turnoverIds = account.uncheckedTurnovers.take();
+      const turnoverIds = vault.uncheckedTurnovers.take();
       if (turnoverIds?.length === 0) return;
       await downloadReferences(turnoverIds).catch((error) => {
-        account.uncheckedTurnovers.addAll();
+        vault.uncheckedTurnovers.addAll();
         throw error;
       });
     },

@@ -1,13 +1,13 @@
 import { TURNOVER_STATES } from '@rental-checklist/core';
 import { IN_LIST } from '../database/connection.js';
+import { HELD_FILES } from './heldFiles.js';
 
 export const REFERENCE_TABLES = ['members', 'turnovers', 'turnoverItems', 'photos', 'cache'];
 
 const OPEN_STATES = TURNOVER_STATES.filter((state) => state !== 'approved');
 
-const HELD = `(
-  EXISTS (SELECT 1 FROM cache WHERE fileName = referenceId || '.jpg') OR
-  EXISTS (SELECT 1 FROM uploads WHERE photoId = referenceId AND state != 'uploaded'))`;
+const HELD = `EXISTS (SELECT 1 FROM ${HELD_FILES}
+  WHERE photoId = referenceId AND (own OR fileName = referenceId || '.jpg'))`;
 
 /** The reference photos of these turnovers, as `{id, held, uploaded, lost}`. */
 const readReferences = (sql, turnoverIds) =>

@@ -21,8 +21,8 @@ const MAX_BACKOFF_MS = 30 * SECOND_MS;
 
 const UNREACHED = ['offline', 'server_unreachable'];
 
-function* fetchPage({ account, api }, cursor, wait) {
-  const { clock } = account.platform;
+function* fetchPage({ vault, api }, cursor, wait) {
+  const { clock } = vault.platform;
   const askedAt = clock.now();
   const page = yield call(api.pull, cursor, wait);
   const answeredAt = clock.now();
@@ -33,24 +33,24 @@ function* fetchPage({ account, api }, cursor, wait) {
 // The flag drops first, since a file may join the cache during the sweep.
 const sweepCache = (session) => {
   session.mayHaveLostAccess = false;
-  return evictInvisible(session.account).catch((error) => {
+  return evictInvisible(session.vault).catch((error) => {
     session.mayHaveLostAccess = true;
     throw error;
   });
 };
 
 function* storePages(session, first, ackedIds) {
-  const { account, api } = session;
+  const { vault, api } = session;
   const { clockErrorMs } = first;
   let { page } = first;
   while (true) {
     // The next page travels while this one is stored, so its request gets time to leave.
     const next = page.more ? api.pull(page.cursor) : null;
     next?.catch(() => {});
-    if (next) yield pause(account.platform, 0);
+    if (next) yield pause(vault.platform, 0);
     session.mayHaveLostAccess ||=
       page.restored || page.resetWorkspaces.length > 0 || page.removed.photos?.length > 0;
-    yield call(storePage, account, page, { ackedIds, clockErrorMs });
+    yield call(storePage, vault, page, { ackedIds, clockErrorMs });
     if (!next) break;
     page = yield next;
   }
@@ -61,8 +61,8 @@ function* storePages(session, first, ackedIds) {
 
 /** Pulls until caught up. Resolves to false if a nudge ended the wait first. */
 function* pullOnce(session, nudges, mayWait) {
-  const { account } = session;
-  const { cursor, ackedIds } = yield call(readPullStart, account);
+  const { vault } = session;
+  const { cursor, ackedIds } = yield call(readPullStart, vault);
   const wait = mayWait && ackedIds.length === 0 ? WAIT_SECONDS : 0;
   const [first] = yield race([
     call(fetchPage, session, cursor, wait),
@@ -78,13 +78,13 @@ function* pullOnce(session, nudges, mayWait) {
   const spinning = wait && !hasChanges(first.page) && first.page.cursor === cursor;
   // Each of this device's own uploads would answer the next one, too.
   if (!session.isUploading && !(spinning && first.tookMs < SECOND_MS)) return true;
-  const rest = pause(account.platform, SECOND_MS);
+  const rest = pause(vault.platform, SECOND_MS);
   const [nudged] = yield race([take(nudges), take(uploadsEnded.type), rest]);
   return !nudged;
 }
 
 export function* pullSaga(session) {
-  const { platform } = session.account;
+  const { platform } = session.vault;
   const nudges = yield signal([syncRequested.type, pullWanted.type]);
   let failures = 0;
   let mayWait = false;

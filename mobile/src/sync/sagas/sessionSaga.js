@@ -1,32 +1,24 @@
 import { all, call, put, select, take } from 'redux-saga/effects';
-import { MEMBERSHIP_TABLES } from '../account.js';
+import { MEMBERSHIP_TABLES } from '../vault.js';
 import { ENTRY_TABLES } from '../outbox/entries.js';
 import { pruneHistory } from '../outbox/history.js';
 import { trimCache } from '../photos/cache.js';
-import { compressNextShot } from '../photos/capture.js';
-import { listLeftDrafts } from '../photos/drafts.js';
-import { recoverFiles } from '../photos/recovery.js';
+import { compressNextShot } from '../captures/compress.js';
+import { recoverFiles } from '../captures/recovery.js';
 import { reviveFailed } from '../retry.js';
-import {
-  draftClosed,
-  draftOpened,
-  pullEnded,
-  pullStarted,
-  queuesUrged,
-  syncRequested,
-} from '../state.js';
+import { photosDelivered, pullEnded, pullStarted, queuesUrged, syncRequested } from '../state.js';
 import { commitTo, keepDraining, reportUnexpected, signal } from './effects.js';
 import { pullSaga } from './pullSaga.js';
 import { pushSaga } from './pushSaga.js';
 import { uploadSaga } from './uploadSaga.js';
 
-function* reviveSaga({ account }) {
+function* reviveSaga({ vault }) {
   const requests = yield signal(syncRequested.type);
   while (true) {
     try {
-      yield call(reviveFailed, account);
+      yield call(reviveFailed, vault);
     } catch (error) {
-      reportUnexpected(account.platform, error);
+      reportUnexpected(vault.platform, error);
     }
     yield put(queuesUrged());
     yield take(requests);
@@ -35,9 +27,9 @@ function* reviveSaga({ account }) {
 
 /** Everything that runs while an account is signed in. */
 export function* sessionSaga(session) {
-  const { account, library } = session;
+  const { vault, library } = session;
   const after = (wakeOn, job) =>
-    call(keepDraining, account.platform, wakeOn, function* step() {
+    call(keepDraining, vault.platform, wakeOn, function* step() {
       yield call(job);
       return false;
     });
@@ -45,24 +37,19 @@ export function* sessionSaga(session) {
   let tidied = false;
   const tidyOnce = async () => {
     if (tidied) return;
-    await recoverFiles(account);
-    await pruneHistory(account);
+    await recoverFiles(vault);
+    await pruneHistory(vault);
     tidied = true;
   };
 
   const tendCache = () => {
     // A download or an upload may have finished after access to its photo ended.
     session.mayHaveLostAccess = true;
-    return trimCache(account);
+    return trimCache(vault);
   };
 
   function* prefetch() {
     if (yield select((state) => state.sync.online)) yield call(library.prefetchReferences);
-  }
-
-  // Which drafts are on show is known only in memory, so that a kill leaves none of them hidden.
-  function* listDrafts() {
-    yield call(listLeftDrafts, account, yield select((state) => state.openDrafts));
   }
 
   yield all([
@@ -71,10 +58,9 @@ export function* sessionSaga(session) {
     call(pullSaga, session),
     call(pushSaga, session),
     call(uploadSaga, session),
-    call(keepDraining, account.platform, [commitTo(['outbox'])], () => compressNextShot(account)),
+    call(keepDraining, vault.platform, [commitTo(['captures'])], () => compressNextShot(vault)),
     after([commitTo(['meta', 'cache'])], prefetch),
-    after([commitTo(['cache'])], tendCache),
-    after([draftOpened.type, draftClosed.type], listDrafts),
+    after([commitTo(['cache']), photosDelivered.type], tendCache),
     after([], tidyOnce),
     call(reviveSaga, session),
   ]);

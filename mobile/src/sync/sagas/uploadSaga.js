@@ -4,12 +4,18 @@ import { SECOND_MS } from '@rental-checklist/core';
 import {
   isOnServer,
   markFileGone,
-  markUploaded,
+  markDelivered,
   noteUploadFault,
   readUploads,
-} from '../photos/upload.js';
-import { backoffMs } from '../retry.js';
-import { connectionChanged, queuesUrged, syncChanged, uploadsEnded } from '../state.js';
+} from '../captures/upload.js';
+import { backoffMs, MAX_ATTEMPTS } from '../retry.js';
+import {
+  connectionChanged,
+  photosDelivered,
+  queuesUrged,
+  syncChanged,
+  uploadsEnded,
+} from '../state.js';
 import { commitTo, keepDraining, pause, reportUnexpected } from './effects.js';
 
 // On a fast link the round trips are what takes time. On a slow one, many uploads would hold up the
@@ -30,20 +36,20 @@ const slotFreed = createAction('sync/uploadSlotFreed');
 const cameOnline = (action) => syncChanged.match(action) && action.payload.online;
 
 /** One try. Resolves to whether the photo should rest before the next. */
-function* tryUpload({ account, api, announceRefusals }, upload) {
-  const { photoId: id, capturedAt, resent, fileName } = upload;
-  const file = yield call(account.files.formPart, fileName);
-  if ((resent || !file) && (yield call(isOnServer, account, upload))) {
+function* tryUpload({ vault, api, announceRefusals }, upload) {
+  const { id, capturedAt, sentBefore: resent, fileName } = upload;
+  const file = yield call(vault.files.formPart, fileName);
+  if ((resent || !file) && (yield call(isOnServer, vault, upload))) {
     yield put(delivered(upload));
     return false;
   }
   if (!file) {
-    yield call(markFileGone, account, upload);
-    if (!resent) yield call(announceRefusals, [{ ...upload, lastError: 'file_gone' }]);
+    yield call(markFileGone, vault, upload);
+    yield call(announceRefusals, [upload]);
     return false;
   }
   try {
-    const { now } = account.platform.clock;
+    const { now } = vault.platform.clock;
     const startedAt = now();
     const [receipt] = yield race([
       call(api.upload, { id, capturedAt, resent, file }),
@@ -53,19 +59,22 @@ function* tryUpload({ account, api, announceRefusals }, upload) {
     return false;
   } catch (error) {
     if (['offline', 'unauthorized', 'device_full'].includes(error.code)) return true;
-    const after = yield call(noteUploadFault, account, upload, error);
-    if (after?.state === 'failed') {
-      const { lastError: code, attempts } = after;
-      account.platform.crashReports.reportFailedOp({ op: 'photo.upload', code, attempts });
+    const {
+      state,
+      attempts,
+      lastError: code,
+    } = (yield call(noteUploadFault, vault, upload, error)) ?? {};
+    if (attempts === MAX_ATTEMPTS) {
+      vault.platform.crashReports.reportFailedOp({ op: 'photo.upload', code, attempts });
     }
-    if (['refused', 'file_gone'].includes(after?.state)) yield call(announceRefusals, [after]);
-    return after?.state === 'waiting';
+    if (state !== 'recorded') yield call(announceRefusals, [upload]);
+    return state === 'recorded' && attempts < MAX_ATTEMPTS;
   }
 }
 
 /** Sends several photos at once. Each has its own backoff, so one that fails holds up no other. */
 export function* uploadSaga(session) {
-  const { platform } = session.account;
+  const { platform } = session.vault;
   const sending = new Set();
   const resting = new Set();
   const receipts = new Map();
@@ -73,7 +82,7 @@ export function* uploadSaga(session) {
   let atOnce = UPLOADS_AT_ONCE.slow;
 
   function* work(upload) {
-    const { photoId } = upload;
+    const photoId = upload.id;
     let shouldRest = true;
     try {
       shouldRest = yield call(tryUpload, session, upload);
@@ -100,8 +109,8 @@ export function* uploadSaga(session) {
     const free = atOnce - sending.size;
     if (free > 0 && (yield select((state) => state.sync.online))) {
       const busyIds = [...sending, ...resting, ...receipts.keys()];
-      for (const upload of yield call(readUploads, session.account, busyIds, free)) {
-        sending.add(upload.photoId);
+      for (const upload of yield call(readUploads, session.vault, busyIds, free)) {
+        sending.add(upload.id);
         session.isUploading = true;
         yield put(started(upload));
       }
@@ -120,16 +129,15 @@ export function* uploadSaga(session) {
       yield race([take(uploadsEnded.type), pause(platform, GATHER_RECEIPTS_MS)]);
     }
     const uploads = [...receipts.values()];
-    yield call(markUploaded, session.account, uploads);
-    for (const { photoId } of uploads) receipts.delete(photoId);
-    // After a restore they were not believed, and go again.
-    yield put(slotFreed());
+    yield call(markDelivered, session.vault, uploads);
+    for (const { id } of uploads) receipts.delete(id);
+    yield put(photosDelivered());
     return true;
   }
 
   yield takeEvery(started.type, ({ payload }) => work(payload));
-  yield takeEvery(delivered.type, ({ payload }) => receipts.set(payload.photoId, payload));
-  const wakeOn = [commitTo(['uploads', 'meta']), slotFreed.type, cameOnline];
+  yield takeEvery(delivered.type, ({ payload }) => receipts.set(payload.id, payload));
+  const wakeOn = [commitTo(['captures', 'meta']), slotFreed.type, photosDelivered.type, cameOnline];
   yield all([
     call(keepDraining, platform, wakeOn, fillSlots),
     call(keepDraining, platform, [delivered.type], storeReceipts),

@@ -1,4 +1,4 @@
-import { createEmitter } from '../utils/emitter.js';
+import { createEmitter } from '../../utils/emitter.js';
 import { createWaitingPullChannel } from './pushChannel.js';
 
 /** Turns the PushChannel's messages into toasts or, behind other apps, system notifications. */

@@ -11,7 +11,7 @@ import { createUncheckedTurnovers } from './photos/references.js';
 import { withSafetyCopies } from './photos/safetyCopies.js';
 
 /** Names the database and the photo folder of one user on one server. */
-export const storageNameOf = (serverUrl, user) => deriveId(serverUrl, user.id);
+export const vaultNameOf = (serverUrl, user) => deriveId(serverUrl, user.id);
 
 const readDeviceId = async (db, newId) => {
   const stored = (await db.read(readMeta)).deviceId;
@@ -26,8 +26,8 @@ const openFolder = (platform, name) => {
 };
 
 /** All that this device holds for one account. It needs no token and no network. */
-export const openAccount = async (platform, { serverUrl, user, onNotification }) => {
-  const name = storageNameOf(serverUrl, user);
+export const openVault = async (platform, { serverUrl, user, onNotification }) => {
+  const name = vaultNameOf(serverUrl, user);
   const db = createConnection(await platform.database.open(name));
   let deviceId;
   try {

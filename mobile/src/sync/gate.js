@@ -1,15 +1,15 @@
 import pLimit from 'p-limit';
-import { openAccount, storageNameOf } from './account.js';
+import { openVault, vaultNameOf } from './vault.js';
 import { sessionSaga } from './sagas/sessionSaga.js';
 import { createSession } from './session.js';
 import { accountChanged, committed, preferencesChanged, pullEnded, signedOut } from './state.js';
 import { SyncError } from '../utils/syncError.js';
 
 /** Signs accounts in and out of the device, one change at a time. */
-export const createSessions = ({ platform, store, alerts, runSaga }) => {
+export const createGate = ({ platform, store, alerts, runSaga }) => {
   const inTurn = pLimit(1);
   // Stays open after a sign-out, so that a shot taken as the token expires still has a home.
-  let account = null;
+  let vault = null;
   let session = null;
   let stopRunning = null;
 
@@ -20,9 +20,9 @@ export const createSessions = ({ platform, store, alerts, runSaga }) => {
     [session, stopRunning] = [null, null];
   };
 
-  const closeAccount = async () => {
-    const closing = account;
-    account = null;
+  const closeVault = async () => {
+    const closing = vault;
+    vault = null;
     await closing?.close();
   };
 
@@ -36,21 +36,21 @@ export const createSessions = ({ platform, store, alerts, runSaga }) => {
 
   const switchTo = async (serverUrl, user) => {
     stop();
-    if (account?.name === storageNameOf(serverUrl, user)) return;
-    await closeAccount();
-    account = await openAccount(platform, { serverUrl, user, onNotification: alerts.onPulled });
+    if (vault?.name === vaultNameOf(serverUrl, user)) return;
+    await closeVault();
+    vault = await openVault(platform, { serverUrl, user, onNotification: alerts.onPulled });
   };
 
   const begin = async ({ serverUrl, user, token, workspaceId = null }) => {
     await switchTo(serverUrl, user);
     const onExpired = () => inTurn(end, begun).catch(platform.crashReports.reportError);
-    const begun = createSession({ account, serverUrl, token, store, alerts, onExpired });
+    const begun = createSession({ vault, serverUrl, token, store, alerts, onExpired });
     session = begun;
     await session.publishMemberships();
     await session.publishCounts();
     store.dispatch(accountChanged({ status: 'signedIn', user, workspaceId }));
 
-    const unsubscribe = account.db.onCommit((tables) => store.dispatch(committed(tables)));
+    const unsubscribe = vault.db.onCommit((tables) => store.dispatch(committed(tables)));
     const task = runSaga(sessionSaga, session);
     stopRunning = () => {
       unsubscribe();
@@ -78,7 +78,7 @@ export const createSessions = ({ platform, store, alerts, runSaga }) => {
   return {
     current: () => session,
     needSession: () => need(session),
-    needAccount: () => need(account),
+    needVault: () => need(vault),
     resume: () => inTurn(resume),
     end: (ending) => inTurn(end, ending),
 
@@ -86,7 +86,7 @@ export const createSessions = ({ platform, store, alerts, runSaga }) => {
       inTurn(async () => {
         // First, so that an account whose storage cannot be opened is not remembered.
         await switchTo(serverUrl, user);
-        await platform.tokens.save({ account: storageNameOf(serverUrl, user), token });
+        await platform.tokens.save({ account: vaultNameOf(serverUrl, user), token });
         await platform.settings.save({ serverUrl, user });
         const { workspaceId } = await platform.settings.load();
         await begin({ serverUrl, user, token, workspaceId });
@@ -96,14 +96,14 @@ export const createSessions = ({ platform, store, alerts, runSaga }) => {
     erase: (ending) =>
       inTurn(async () => {
         await end(ending);
-        await closeAccount();
-        await platform.database.remove(ending.account.name);
-        await ending.account.files.removeAll();
+        await closeVault();
+        await platform.database.remove(ending.vault.name);
+        await ending.vault.files.removeAll();
       }),
 
     async close() {
       stop();
-      await closeAccount();
+      await closeVault();
     },
   };
 };

@@ -1,4 +1,4 @@
-import { createEmitter } from '../utils/emitter.js';
+import { createEmitter } from '../../utils/emitter.js';
 
 /**
  * A PushChannel has `register(memberId)`, which resolves to a token or to null if the user declines,
