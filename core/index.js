@@ -15,6 +15,5 @@ export * from './release.js';
 export * from './roles.js';
 export * from './tables.js';
 export * from './turnovers.js';
-export * from './visibility.js';
 export * from './wire.js';
 export * from './workingSet.js';

@@ -43,7 +43,7 @@ const isRowList = (rows) => rows.every((row) => typeof row?.id === 'string');
 export const replies = {
   refusal: z.object({ error }),
   done: z.object({}),
-  session: z.object({
+  signedIn: z.object({
     token: z.string().min(1),
     user: z.object({ id: z.string(), email: z.string(), displayName: z.string() }),
   }),

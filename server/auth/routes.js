@@ -4,7 +4,7 @@ import { deleteAccount } from './deleteAccount.js';
 
 const authRoutes = async (app) => {
   const open = (summary, body) => ({
-    schema: { summary, body, response: { 200: replies.session } },
+    schema: { summary, body, response: { 200: replies.signedIn } },
   });
   const signedIn = (summary, body) => ({
     onRequest: app.authenticate,

@@ -1,26 +1,24 @@
 import { sql } from 'kysely';
 import { oneOf, selectGiven } from '../db/dialect.js';
 import { insertMany } from '../db/rows.js';
+import { whoSees } from './whoSees.js';
 
 /**
  * A grant records that its holder had a row, and all that hangs on it, from one value of the
  * workspace's counter until another. Pulls read them to tell what a cleaner or inspector has gained
  * or lost. They are kept whatever the holder's role is, because roles change.
  */
-const HOLDERS = {
-  turnovers: (turnover) => [turnover.cleanerId, turnover.inspectorId],
-  issues: (issue) => [issue.createdBy, issue.assigneeId],
-  // The whole team sees a member from the moment that they are more than an invite.
-  members: (member) => (member.state === 'invited' ? [] : [member.workspaceId]),
+const holdersOf = (table, row) => {
+  const { holders, team } = whoSees(table);
+  if (row && team?.(row)) return [row.workspaceId];
+  return [...new Set(row && holders?.(row))].filter(Boolean);
 };
-
-const holdersOf = (table, row) => (row ? [...new Set(HOLDERS[table](row))].filter(Boolean) : []);
 
 /** Brings the grants in line with numbered changes. Resolves to the holders that lost one. */
 export const updateGrants = async (trx, changes) => {
   const begun = [];
   const ended = [];
-  for (const { table, before, after } of changes.filter((change) => HOLDERS[change.table])) {
+  for (const { table, before, after } of changes) {
     const { id: targetId, workspaceId, seq } = after;
     const [earlier, current] = [holdersOf(table, before), holdersOf(table, after)];
     for (const holderId of current.filter((id) => !earlier.includes(id))) {

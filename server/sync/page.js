@@ -1,13 +1,14 @@
 import { sql } from 'kysely';
-import { PER_VIEWER_TABLES, presentRow, TABLE_NAMES } from '#core';
+import { TABLE_NAMES } from '#core';
 import { rowAsJson } from '../db/rows.js';
+import { whoSees } from './whoSees.js';
 
 const byTable = (make) => Object.fromEntries(TABLE_NAMES.map((table) => [table, make(table)]));
 
-const present = (table, json, member) =>
-  PER_VIEWER_TABLES.includes(table)
-    ? JSON.stringify(presentRow(table, JSON.parse(json), member))
-    : json;
+const presented = (json, present, viewer) => {
+  const row = JSON.parse(json);
+  return JSON.stringify({ ...row, ...present(row, viewer) });
+};
 
 /**
  * A pull's reply as text. Its `records` are already JSON, row by row. Each table's list has a line
@@ -37,9 +38,10 @@ export const createPage = (db, size) => {
         where ${where} and r."seq" > ${Math.max(above, after)}
         order by r."seq" limit cast(${page.room} as integer)`.execute(db);
       page.room -= rows.length;
+      const { present } = whoSees(table);
       for (const row of rows) {
         if (removes) removed[table].add(row.id);
-        else records[table].set(row.id, present(table, row.json, member));
+        else records[table].set(row.id, present ? presented(row.json, present, member) : row.json);
       }
       return page.room === 0 ? rows.at(-1).seq : null;
     },

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { TABLE_NAMES } from '#core';
-import { visibleAt, visibleSince } from './visibility.js';
+import { pathsTo, visibleAt, visibleSince } from './visibility.js';
 
 /**
  * A pass takes a device from the state `held` to the state `target` in steps. A step selects rows of
@@ -28,21 +28,13 @@ const removeStep = (held, target, table, narrow, traits) => ({
 });
 
 /** Every way in which rows hang on the turnovers and issues that `targets` selects. */
-const pathsFrom = (targets) => [
-  ['properties', sql`r."id" in (select "propertyId" from "turnovers" where "id" in ${targets})`],
-  ['turnovers', sql`r."id" in ${targets}`],
-  ['turnoverItems', sql`r."turnoverId" in ${targets}`],
-  ['photos', sql`r."turnoverId" in ${targets}`],
-  ['photos', sql`r."issueId" in ${targets}`],
-  [
-    'photos',
-    sql`r."id" in (select "referencePhotoIdSnapshot" from "turnoverItems"
-      where "turnoverId" in ${targets})`,
-  ],
-  ['issues', sql`r."turnoverId" in ${targets}`],
-  ['issues', sql`r."id" in ${targets}`],
-  ['events', sql`r."turnoverId" in ${targets}`],
-];
+const pathsFrom = (targets) =>
+  TABLE_NAMES.flatMap((table) =>
+    pathsTo(table, (column) => sql`${column} in ${targets}`, { fromHeld: true }).map((path) => [
+      table,
+      path,
+    ]),
+  );
 
 /** The grants whose `edge`, fromSeq or untilSeq, lies between the two states. */
 export const grantsBetween = (edge, held, target) =>
@@ -80,13 +72,16 @@ const everythingSteps = (workspaceId, target) => {
       ),
   });
   const children = ['turnoverItems', 'photos', 'events'];
+  const headings = ['workspaces', 'members', 'properties'];
+  const placed = [...headings, 'turnovers', 'issues', ...children];
+  const rest = TABLE_NAMES.filter((table) => !placed.includes(table));
   return [
-    ...['workspaces', 'members', 'properties'].map((table) => first(table)),
+    ...headings.map((table) => first(table)),
     first('turnovers', sql`r."id" in ${open}`),
     first('issues', sql`${own} and r."status" <> 'resolved'`),
     ...children.map(ofOpenWork),
     first('photos', sql`${own} and r."turnoverId" is null`),
-    ...['rooms', 'items', 'notifications'].map((table) => first(table)),
+    ...rest.map((table) => first(table)),
     later('turnovers', sql`r."id" not in ${open}`),
     later('issues', sql`r."status" = 'resolved'`),
     ...children.map((table) =>

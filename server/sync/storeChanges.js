@@ -3,6 +3,7 @@ import { TABLE_NAMES } from '#core';
 import { insertRows, updateRows } from '../db/rows.js';
 import { currentHolders, updateGrants } from './grants.js';
 import { hostsTopic } from './wakeUps.js';
+import { whoSees } from './whoSees.js';
 
 /** Raises a workspace's counter by `count`, and resolves to its new value. */
 export const raiseCounter = async (trx, workspaceId, count) => {
@@ -23,22 +24,18 @@ const numberChanges = async (trx, changes) => {
   return numbered;
 };
 
-const concernsWholeTeam = ({ table, before, after }) =>
-  table === 'workspaces' ||
-  (table === 'members' && after.state !== 'invited') ||
-  Boolean(before && (table === 'properties' || (table === 'photos' && after.itemId)));
-
 // Only those who may see a change are woken, so one cleaner's upload costs the others nothing.
 const audienceOf = async (trx, changes) => {
   const topics = [];
   const targetIds = new Set();
-  for (const change of changes) {
-    const { table, before, after } = change;
-    topics.push(table === 'notifications' ? after.memberId : hostsTopic(after.workspaceId));
-    if (concernsWholeTeam(change)) topics.push(after.workspaceId);
-    if (table === 'members') topics.push(before?.email, after.email);
-    if (table === 'turnovers' || table === 'issues') targetIds.add(after.id);
-    for (const id of [after.turnoverId, after.issueId]) if (id) targetIds.add(id);
+  for (const { table, before, after } of changes) {
+    const { everyone, own, personal, team, heldBy, namedBy } = whoSees(table);
+    const heldIds = heldBy.map((column) => after[column]).filter(Boolean);
+    // Nothing names a new row yet.
+    const mayBeNamed = namedBy && before && heldIds.length === 0;
+    topics.push(personal ? after[own] : hostsTopic(after.workspaceId), before?.email, after.email);
+    if (everyone || team?.(after) || mayBeNamed) topics.push(after.workspaceId);
+    for (const id of heldIds) targetIds.add(id);
   }
   return targetIds.size > 0 ? [...topics, ...(await currentHolders(trx, [...targetIds]))] : topics;
 };

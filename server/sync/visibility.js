@@ -1,54 +1,40 @@
 import { sql } from 'kysely';
 import { isActive, isHost } from '#core';
+import { whoSees } from './whoSees.js';
 
-// Core's `visibleRows` as SQL conditions on a table named `r`. A property test keeps the two equal.
+// `whoSees` as SQL conditions on a table named `r`.
 
 export const viewOf = (member) => {
   if (isHost(member)) return 'host';
   return isActive(member) ? 'assigned' : 'invited';
 };
 
-const anyOf = (...conditions) => sql`(${sql.join(conditions, sql` or `)})`;
-
-const assignedCondition = (table, memberId, inForce) => {
-  const granted = (target, holder = sql.val(memberId)) =>
-    sql`exists (select 1 from "grants" as g
-      where g."targetId" = ${sql.raw(target)} and g."holderId" = ${holder} and ${inForce})`;
-  const ofTurnover = granted('r."turnoverId"');
-  switch (table) {
-    case 'workspaces':
-      return sql`true`;
-    case 'members':
-      return granted('r."id"', sql`r."workspaceId"`);
-    case 'properties':
-      return sql`exists (select 1 from "turnovers" as t
-        where t."propertyId" = r."id" and ${granted('t."id"')})`;
-    case 'turnovers':
-      return granted('r."id"');
-    case 'turnoverItems':
-    case 'events':
-      return ofTurnover;
-    case 'issues':
-      return anyOf(ofTurnover, granted('r."id"'));
-    case 'photos':
-      return anyOf(
-        ofTurnover,
-        granted('r."issueId"'),
-        sql`(r."itemId" is not null and exists (select 1 from "turnoverItems" as i
-          where i."referencePhotoIdSnapshot" = r."id" and ${granted('i."turnoverId"')}))`,
-      );
-    default:
-      return null;
-  }
+/**
+ * Each way in which a row hangs on a held one. `isHeld(column)` tests one column, and `fromHeld` has the
+ * database start from the held rows, which is quicker when they are few.
+ */
+export const pathsTo = (table, isHeld, { fromHeld } = {}) => {
+  const { heldBy, namedBy } = whoSees(table);
+  const paths = heldBy.map((column) => isHeld(sql.ref(`r.${column}`)));
+  if (!namedBy) return paths;
+  const [other, column] = [sql.table(namedBy[0]), sql.ref(`n.${namedBy[1]}`)];
+  const held = sql`from ${other} as n where ${isHeld(sql.ref(`n.${whoSees(namedBy[0]).heldBy[0]}`))}`;
+  const named = fromHeld
+    ? sql`r."id" in (select ${column} ${held})`
+    : sql`exists (select 1 ${held} and ${column} = r."id")`;
+  return [...paths, named];
 };
 
 const condition = (table, { memberId, view }, inForce) => {
+  const { everyone, own, personal, team } = whoSees(table);
   if (view === 'none') return null;
-  if (view === 'invited') {
-    return { workspaces: sql`true`, members: sql`r."id" = ${memberId}` }[table] ?? null;
-  }
-  if (table === 'notifications') return sql`r."memberId" = ${memberId}`;
-  return view === 'host' ? sql`true` : assignedCondition(table, memberId, inForce);
+  if (everyone || (view === 'host' && !personal)) return sql`true`;
+  if (personal || view === 'invited') return own ? sql`${sql.ref(`r.${own}`)} = ${memberId}` : null;
+  const granted = (target, holder = memberId) => sql`exists (select 1 from "grants" as g
+    where g."targetId" = ${target} and g."holderId" = ${holder} and ${inForce})`;
+  if (team) return granted(sql`r."id"`, sql`r."workspaceId"`);
+  const paths = pathsTo(table, granted);
+  return paths.length > 0 ? sql`(${sql.join(paths, sql` or `)})` : null;
 };
 
 const bornBy = (seq, visible) => visible && sql`(r."firstSeq" <= ${seq} and ${visible})`;

@@ -1,9 +1,10 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
-import { TABLE_NAMES, visibleRows } from '#core';
+import { TABLE_NAMES } from '#core';
 import { readRows } from '../../server/db/rows.js';
 import { STORED_TABLES } from '../../server/db/schema.js';
 import { byId } from './replica.js';
+import { visibleRows } from './visibleRows.js';
 
 const byTable = async (tables, read) =>
   Object.fromEntries(await Promise.all(tables.map(async (table) => [table, await read(table)])));
@@ -14,7 +15,7 @@ export const readWorkspace = (server, workspaceId) =>
     byId(await readRows(server.app.db, table, 'workspaceId', [workspaceId])),
   );
 
-/** What core's rules let a user hold of these workspaces, in the form of `replica.rows()`. */
+/** What the rules let a user hold of these workspaces, in the form of `replica.rows()`. */
 export const allowedRows = (user, workspaces) => {
   const views = workspaces.flatMap((all) =>
     all.members

@@ -64,9 +64,9 @@ export const createApi = ({ transport, serverUrl, isConnected, readToken, onUnau
   const post = (url, data, readReply) => call({ method: 'POST', url, data }, readReply);
 
   return {
-    signUp: (data) => post('/auth/signup', data, parsedBy(replies.session)),
-    signIn: (data) => post('/auth/signin', data, parsedBy(replies.session)),
-    resetPassword: (data) => post('/auth/reset', data, parsedBy(replies.session)),
+    signUp: (data) => post('/auth/signup', data, parsedBy(replies.signedIn)),
+    signIn: (data) => post('/auth/signin', data, parsedBy(replies.signedIn)),
+    resetPassword: (data) => post('/auth/reset', data, parsedBy(replies.signedIn)),
     changePassword: (data) => post('/auth/password', data, noContent),
     signOut: () => post('/auth/signout', {}, noContent),
     deleteAccount: (data) => call({ method: 'DELETE', url: '/account', data }, noContent),

@@ -33,7 +33,7 @@ test('an address is one account, whatever its case, and secrets are stored hashe
   );
   const [created, refused] = attempts.sort((a, b) => a.status - b.status);
   assert.deepEqual(refusalOf(refused), [409, 'email_taken']);
-  const { token, user } = replies.session.parse(created.body);
+  const { token, user } = replies.signedIn.parse(created.body);
   assert.equal(user.email, 'ana@example.com');
   assert.deepEqual((await signIn(server, { email: 'ANA@example.com' })).user, user);
 

@@ -1,6 +1,6 @@
 import { hashSync } from '@node-rs/argon2';
 import { deriveId } from '#core';
-import { startSession } from '../../../server/auth/tokens.js';
+import { issueToken } from '../../../server/auth/tokens.js';
 import { drawPhoto, PASSWORD, startTestServer } from '../../support/index.js';
 import { createDevice, FLUSH_MS } from '../support/device.js';
 import { createNetwork, inject } from '../support/network.js';
@@ -28,7 +28,7 @@ const createPerson = async ({ app, clock, newId }, role) => {
     .insertInto('users')
     .values({ ...user, passwordHash, createdAt })
     .execute();
-  const { token } = await startSession(app.db, user, clock.now());
+  const { token } = await issueToken(app.db, user, clock.now());
   return { role, user, memberId: newId(), headers: { Authorization: `Bearer ${token}` } };
 };
 
@@ -92,7 +92,7 @@ const createPhone = async (stage, person) => {
       return random.oneIn(25) ? clock.sleep(random.below(40)) : undefined;
     },
   });
-  phone.remember(await startSession(app.db, person.user, clock.now()));
+  phone.remember(await issueToken(app.db, person.user, clock.now()));
   return phone;
 };
 

@@ -1,16 +1,13 @@
-import { canSeeIssue, isActive, isAssigned, isHost } from './roles.js';
-import { TABLE_NAMES } from './tables.js';
-
-/** The tables whose rows show some fields to some viewers only. */
-export const PER_VIEWER_TABLES = ['workspaces', 'members'];
+// Who sees what, said again in plain JavaScript, for tests to compare the server's answers with.
+import { canSeeIssue, isActive, isAssigned, isHost, TABLE_NAMES } from '#core';
 
 /** A row as `viewer`, a member of its workspace, receives it. */
-export const presentRow = (table, row, viewer) => {
+const presentRow = (table, row, viewer) => {
   const { fieldClocks, ...shown } = row;
-  if (!PER_VIEWER_TABLES.includes(table)) return shown;
   if (table === 'workspaces') {
     return isActive(viewer) ? shown : { ...shown, ownerId: null, createdAt: null };
   }
+  if (table !== 'members') return shown;
   const own = row.id === viewer.id;
   return {
     ...shown,
