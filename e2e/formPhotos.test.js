@@ -106,7 +106,7 @@ test('an issue’s photo that was killed before it had a row is reported after a
   await page.evaluate(() => {
     const { put } = IDBObjectStore.prototype;
     IDBObjectStore.prototype.put = function (bytes, name) {
-      if (name.startsWith('draft_')) {
+      if (name.startsWith('raw_')) {
         this.transaction.addEventListener('complete', (event) => {
           event.stopImmediatePropagation();
           window.shotOnDisk = true;
