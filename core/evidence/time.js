@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../limits.js';
+import { knownZone } from '../timezones.js';
 
 const formatters = new Map();
 const formatterFor = (locale, options) => {
@@ -12,7 +13,9 @@ const CLOCK = { hour: 'numeric', minute: 'numeric', second: 'numeric', hour12: f
 const secondsOfDay = (hour, minute, second) => (hour % 24) * 3600 + minute * 60 + second;
 
 // Hermes cannot name an offset, so it is worked out from the zone's wall clock.
-const offsetMs = (date, timeZone) => {
+const offsetMs = (date, zone) => {
+  const timeZone = knownZone(zone);
+  if (!timeZone) return -date.getTimezoneOffset() * MINUTE_MS;
   const wallClock = formatterFor('en-US', { ...DATE, ...CLOCK, timeZone }).format(date);
   const [, day, , ...clock] = wallClock.match(/\d+/g).map(Number);
   const utc = secondsOfDay(date.getUTCHours(), date.getUTCMinutes(), date.getUTCSeconds());
@@ -22,7 +25,10 @@ const offsetMs = (date, timeZone) => {
 
 const twoDigits = (number) => String(number).padStart(2, '0');
 
-/** An instant as a zone's clocks showed it: `{day: '2027-01-06', clock: '14:03:22', offset: '+01:00'}`. */
+/**
+ * An instant as a zone's clocks showed it: `{day: '2027-01-06', clock: '14:03:22', offset: '+01:00'}`.
+ * Without a zone that the device knows, it is the device's own clock, with the offset of that one.
+ */
 export const zonedTime = (iso, timeZone) => {
   const date = new Date(iso);
   const offset = offsetMs(date, timeZone);
@@ -36,7 +42,7 @@ export const zonedTime = (iso, timeZone) => {
   };
 };
 
-/** Such as "Jan 6, 2027, 14:03:22 UTC+01:00". The reader's own timezone plays no part. */
+/** Such as "Jan 6, 2027, 14:03:22 UTC+01:00". Clock and offset always name the true instant. */
 export const formatEvidenceTime = (iso, timeZone, language) => {
   const { day, clock, offset } = zonedTime(iso, timeZone);
   const dates = formatterFor(language, { ...DATE, month: 'short', timeZone: 'UTC' });
