@@ -114,6 +114,8 @@ export const createApi = ({ transport, serverUrl, isConnected, readToken, onUnau
     verify: (turnoverId) =>
       call({ method: 'GET', url: `/turnovers/${turnoverId}/verify` }, parsedBy(replies.verify)),
 
+    requestFor: async (path) => ({ url: serverUrl + path, headers: await authorization() }),
+
     evidenceRequest: async (turnoverId, format, language) => ({
       url: `${serverUrl}/turnovers/${turnoverId}/evidence.${format}?lang=${language}`,
       headers: await authorization(),
