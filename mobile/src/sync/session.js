@@ -24,6 +24,7 @@ export const createSession = ({ vault, serverUrl, token, store, alerts, onExpire
 
   const api = createApi({
     transport: platform.transport,
+    clock: platform.clock,
     serverUrl,
     isConnected: () => store.getState().sync.connected,
     readToken,
@@ -43,7 +44,6 @@ export const createSession = ({ vault, serverUrl, token, store, alerts, onExpire
     api,
     library: createLibrary(vault, api),
     ended: false,
-    isUploading: false,
     // An earlier launch may have been killed before it evicted what the user lost.
     mayHaveLostAccess: true,
 
