@@ -84,6 +84,12 @@ describe('expo prebuild', () => {
     assert.match(read('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml'), /monochrome/);
   });
 
+  test('iOS starts through the scene life cycle, without which an Xcode 27 build stops', () => {
+    assert.match(readIos('Info.plist'), /UIApplicationSceneManifest.*EXExpoAppSceneDelegate/s);
+    assert.match(readIos('AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
+    assert.doesNotMatch(readIos('AppDelegate.swift'), /UIWindow\(frame/);
+  });
+
   test('iOS may run the background sync, and Android keeps photos out of cloud backups', () => {
     assert.match(readIos('Info.plist'), /<string>processing<\/string>/);
     assert.match(manifest(), /android:allowBackup="false"/);
