@@ -15,6 +15,7 @@ export const {
   performAll,
   prefetchPreviews,
   readPhotoBytes,
+  requestFor,
   resetPassword,
   retryEntry,
   saveForm,

@@ -15,6 +15,7 @@ const UNAVAILABLE = { source: null, status: 'unavailable' };
 
 export const useAccount = () => useSelector(selectAccount);
 export const useSyncStatus = () => useSelector(selectSyncStatus);
+export const useInFront = () => useSelector((state) => state.sync.inFront);
 export const usePreferences = () => useSelector((state) => state.preferences);
 
 export const useHasUnsentWork = () => {

@@ -101,6 +101,7 @@ export const createWorkActions = ({ platform, store, gate, runSaga }) => {
     readPhotoBytes: async (photoId) => needSession().library.readBytes(photoId),
     prefetchPreviews: async (photoIds) => gate.current()?.library.prefetchPreviews(photoIds),
     verifyTurnover: async (id) => needSession().api.verify(id),
+    requestFor: async (path) => needSession().api.requestFor(path),
     evidenceRequest: async (...request) => needSession().api.evidenceRequest(...request),
   };
 };

@@ -131,6 +131,7 @@ export const createPlatform = (device, launch) => {
     },
     pushChannel: device.pushChannel,
     localAlerts: {
+      permission: async () => (device.allowsNotifications ? 'granted' : 'askable'),
       askPermission: async () => device.allowsNotifications,
       show: async (notification) => void device.systemNotifications.push(notification),
       onOpened: (listener) => void (launch.tapNotification = listener),
