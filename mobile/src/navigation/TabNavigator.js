@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { tabLook } from '../components/common/tabLook';
-import { countUnread } from '../queries/inbox';
-import { useAccount, useLocalQuery } from '../store/hooks';
+import { useUnreadByMember } from '../components/team/useUnreadByMember';
+import { useAccount } from '../store/hooks';
 import { colors } from '../theme';
 import { routesFor, TAB_ROUTES } from './routes';
 
@@ -12,8 +12,7 @@ const BADGE_LIMIT = 99;
 const TabNavigator = () => {
   const { t } = useTranslation();
   const { member } = useAccount();
-  const { data: unread } = useLocalQuery(countUnread, { memberIds: [member.id] });
-  const count = unread?.[member.id];
+  const count = useUnreadByMember()[member.id];
   const badges = { Inbox: count > BADGE_LIMIT ? `${BADGE_LIMIT}+` : count };
   return (
     <Tab.Navigator

@@ -1,10 +1,12 @@
+import { getInWorkspace } from './getInWorkspace.js';
+
 /**
  * Every row of one turnover, in the shape that core's `buildEvidence` takes, with the team.
  * `complete` is false while some of them have yet to reach this device.
  */
 export const turnoverInFull = async (db, { turnoverId, workspaceId }) => {
-  const turnover = await db.get('turnovers', turnoverId);
-  if (!turnover || turnover.workspaceId !== workspaceId) return null;
+  const turnover = await getInWorkspace(db, 'turnovers', turnoverId, workspaceId);
+  if (!turnover) return null;
   const [turnoverItems, ownPhotos, events, issues] = await Promise.all(
     ['turnoverItems', 'photos', 'events', 'issues'].map((table) =>
       db.find(table, { where: { turnoverId } }),

@@ -1,9 +1,10 @@
 import { bySortOrder } from '@rental-checklist/core';
+import { getInWorkspace } from './getInWorkspace.js';
 
 /** All that the camera needs. It runs again after every shot, so it reads nothing else. */
 export const runItemsQuery = async (db, { turnoverId, workspaceId }) => {
-  const turnover = await db.get('turnovers', turnoverId);
-  if (!turnover || turnover.workspaceId !== workspaceId) return null;
+  const turnover = await getInWorkspace(db, 'turnovers', turnoverId, workspaceId);
+  if (!turnover) return null;
   const items = await db.find('turnoverItems', { where: { turnoverId } });
   // A pull may bring the turnover a page ahead of its items.
   if (items.length === 0) return null;

@@ -1,4 +1,5 @@
 import { ROLES } from '@rental-checklist/core';
+import { getInWorkspace } from './getInWorkspace.js';
 
 const STATES = ['active', 'invited', 'removed'];
 
@@ -11,6 +12,6 @@ export const listTeam = async (db, { workspaceId }) =>
   );
 
 export const findTeamMember = async (db, { memberId, workspaceId }) => {
-  const member = await db.get('members', memberId);
-  return member?.workspaceId === workspaceId && member.state !== 'removed' ? member : null;
+  const member = await getInWorkspace(db, 'members', memberId, workspaceId);
+  return member?.state === 'removed' ? null : member;
 };

@@ -1,3 +1,4 @@
+import { DAY_MS, LIMITS } from '@rental-checklist/core';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 
@@ -16,3 +17,7 @@ export const formatDateTime = (iso, timeZone) => {
   }
   return formats.get(key).format(new Date(iso));
 };
+
+/** Until when something that was deleted can be restored. */
+export const formatEndOfGrace = ({ deletedAt }) =>
+  formatDateTime(Date.parse(deletedAt) + LIMITS.graceDays * DAY_MS);

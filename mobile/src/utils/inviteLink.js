@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { Linking } from 'react-native';
+import { createEmitter } from './emitter';
 
 export const APP_SCHEME = 'rentalchecklist://';
 
@@ -19,16 +20,11 @@ const parseInviteLink = (link) => {
 
 // Kept outside the screens, because the link has to outlast signing up.
 let opened = null;
-const listeners = new Set();
+const { subscribe, emit } = createEmitter();
 
 const setOpened = (invite) => {
   opened = invite;
-  listeners.forEach((listener) => listener());
-};
-
-const subscribe = (listener) => {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+  emit();
 };
 
 export const watchInviteLinks = () => {

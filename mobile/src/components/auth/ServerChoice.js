@@ -7,9 +7,9 @@ import { useInviteLink } from '../../utils/inviteLink';
 import { hostOf, serverAddress } from '../../utils/serverAddress';
 import ActionButton from '../common/ActionButton';
 import Banner from '../common/Banner';
-import FormProblem from '../common/FormProblem';
 import { useCheckedForm } from '../common/forms';
 import Sheet from '../common/Sheet';
+import SubmitButton from '../common/SubmitButton';
 import TextField from '../common/TextField';
 
 const schema = z.object({ address: serverAddress });
@@ -35,8 +35,7 @@ const ServerSheet = ({ current, onClose }) => {
         autoCorrect={false}
         onSubmitEditing={form.submit}
       />
-      <FormProblem form={form} />
-      <ActionButton title={t('common.save')} onPress={form.submit} />
+      <SubmitButton form={form} title={t('common.save')} />
     </Sheet>
   );
 };

@@ -1,10 +1,9 @@
 import { fields } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import ActionButton from '../common/ActionButton';
-import FormProblem from '../common/FormProblem';
-import { confirmDiscard, useCheckedForm } from '../common/forms';
+import { guardClosing, useCheckedForm } from '../common/forms';
 import Sheet from '../common/Sheet';
+import SubmitButton from '../common/SubmitButton';
 import TextField from '../common/TextField';
 
 const schema = z.object({ name: fields.name });
@@ -20,12 +19,8 @@ const RoomSheet = ({ title, name = '', onSave, onClose, children }) => {
       onClose();
     },
   });
-  const { isDirty } = form.formState;
-  const close = async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
   return (
-    <Sheet title={title} onClose={close}>
+    <Sheet title={title} onClose={guardClosing(form.formState.isDirty, onClose)}>
       <TextField
         control={form.control}
         name="name"
@@ -33,8 +28,7 @@ const RoomSheet = ({ title, name = '', onSave, onClose, children }) => {
         autoFocus={!name}
         onSubmitEditing={form.submit}
       />
-      <FormProblem form={form} />
-      <ActionButton title={name ? t('checklist.rename') : t('common.save')} onPress={form.submit} />
+      <SubmitButton form={form} title={name ? t('checklist.rename') : t('common.save')} />
       {children}
     </Sheet>
   );

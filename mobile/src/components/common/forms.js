@@ -33,13 +33,18 @@ export const useCheckedForm = ({ schema, defaultValues, onSubmit, fieldOfRefusal
 export const changedValues = (values, original) =>
   Object.fromEntries(Object.entries(values).filter(([name, value]) => value !== original[name]));
 
-export const confirmDiscard = (message) =>
+const confirmDiscard = (message) =>
   confirm({
     title: t('common.discardTitle'),
     message,
     confirmLabel: t('common.discard'),
     danger: true,
   });
+
+/** A sheet's `onClose`, which asks first while there is unsaved input. */
+export const guardClosing = (unsaved, onClose) => async () => {
+  if (!unsaved || (await confirmDiscard())) onClose();
+};
 
 /** Asks before the screen is left with unsaved input. Call the result once the input is saved. */
 export const useDiscardGuard = (unsaved, { message, onDiscard } = {}) => {

@@ -9,7 +9,7 @@ import PhotoNotes from '../photos/PhotoNotes';
 import RecordedPhoto, { useHasFile } from '../photos/RecordedPhoto';
 import { useTrail } from '../turnovers/TrailContext';
 import CheckPill from './CheckPill';
-import LabelledValue from './LabelledValue';
+import ValueList from './ValueList';
 
 const SHOWN_HASH_LENGTH = 16;
 
@@ -29,6 +29,12 @@ const EvidencePhoto = ({ photo, title, turnover, unsealed, check }) => {
   const label = t('review.photoOf', { name, title });
   const caption = `${t('trail.captured')} ${timeOf(capturedAt)}`;
   const noUpload = t(neverArrived ? 'trail.neverArrived' : 'trail.waiting');
+  const facts = [
+    [t('trail.captured'), timeOf(capturedAt)],
+    [t('trail.uploaded'), uploadedAt ? timeOf(uploadedAt) : noUpload],
+    [t('trail.takenBy'), nameOf(photo.takenBy)],
+    fingerprinted && ['SHA-256', `${photo.sha256.slice(0, SHOWN_HASH_LENGTH)}…`],
+  ];
 
   const share = () => {
     const { propertyName, timezone } = turnover;
@@ -55,15 +61,7 @@ const EvidencePhoto = ({ photo, title, turnover, unsealed, check }) => {
         )}
       </View>
       <PhotoNotes photo={photo} notes={photo.notes}>
-        <LabelledValue label={t('trail.captured')} value={timeOf(capturedAt)} />
-        <LabelledValue
-          label={t('trail.uploaded')}
-          value={uploadedAt ? timeOf(uploadedAt) : noUpload}
-        />
-        <LabelledValue label={t('trail.takenBy')} value={nameOf(photo.takenBy)} />
-        {fingerprinted && (
-          <LabelledValue label="SHA-256" value={`${photo.sha256.slice(0, SHOWN_HASH_LENGTH)}…`} />
-        )}
+        <ValueList rows={facts} />
       </PhotoNotes>
     </View>
   );

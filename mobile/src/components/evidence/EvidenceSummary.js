@@ -7,7 +7,7 @@ import Card from '../common/Card';
 import SealBanner from '../turnovers/SealBanner';
 import { useTrail } from '../turnovers/TrailContext';
 import TurnoverHeading from '../turnovers/TurnoverHeading';
-import LabelledValue from './LabelledValue';
+import ValueList from './ValueList';
 
 const ALWAYS_COUNTED = ['items', 'withPhoto', 'photos'];
 
@@ -20,25 +20,18 @@ const EvidenceSummary = ({ rows: { turnover, photos, complete }, record, broken 
     ([name, count]) => count > 0 || ALWAYS_COUNTED.includes(name),
   );
   const times = { due: !startedAt && turnover.dueAt, startedAt, submittedAt, reviewedAt };
+  const facts = [
+    [t(startedAt ? 'trail.cleaner' : 'evidence.assigned'), nameOf(cleanerId)],
+    reviewerId && [t('trail.reviewer'), nameOf(reviewerId)],
+    ...Object.entries(times).map(([name, iso]) => iso && [t(`evidence.time.${name}`), timeOf(iso)]),
+  ];
 
   return (
     <View style={layout.stack}>
       <TurnoverHeading {...{ turnover, complete }} state={displayState(turnover, photos)} />
       <SealBanner turnover={turnover} broken={broken} />
       <Card role="group" aria-label={t('evidence.summary')}>
-        <View style={styles.facts}>
-          <LabelledValue
-            label={t(startedAt ? 'trail.cleaner' : 'evidence.assigned')}
-            value={nameOf(cleanerId)}
-          />
-          {reviewerId && <LabelledValue label={t('trail.reviewer')} value={nameOf(reviewerId)} />}
-          {Object.entries(times).map(
-            ([name, iso]) =>
-              iso && (
-                <LabelledValue key={name} label={t(`evidence.time.${name}`)} value={timeOf(iso)} />
-              ),
-          )}
-        </View>
+        <ValueList rows={facts} />
         {record.selfReviewed && <AppText variant="label">{t('trail.selfReviewed')}</AppText>}
         <View style={styles.counts}>
           {shownCounts.map(([name, count]) => (
@@ -58,7 +51,6 @@ const EvidenceSummary = ({ rows: { turnover, photos, complete }, record, broken 
 };
 
 const styles = StyleSheet.create({
-  facts: { gap: space.xs },
   counts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,7 +6,7 @@ import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
 import { useTrail } from '../turnovers/TrailContext';
-import LabelledValue from './LabelledValue';
+import ValueList from './ValueList';
 
 const MARKS = {
   created: ['calendar-outline', 'grey'],
@@ -46,9 +46,7 @@ const TimelineEntry = ({ event, items }) => {
         </AppText>
       </View>
       {note && <AppText selectable>{t('trail.quoted', { text: note })}</AppText>}
-      {times.filter(Boolean).map(([label, value]) => (
-        <LabelledValue key={label} {...{ label, value }} labelWidth={116} />
-      ))}
+      <ValueList rows={times} labelWidth={116} />
     </Card>
   );
 };

@@ -7,7 +7,7 @@ import Sheet from '../common/Sheet';
 import { useTrail } from '../turnovers/TrailContext';
 import CheckPill from './CheckPill';
 import { describeKind } from './EvidencePhoto';
-import LabelledValue from './LabelledValue';
+import ValueList from './ValueList';
 
 const STATUSES = ['intact', 'changed', 'missing'];
 
@@ -36,6 +36,10 @@ const VerifySheet = ({ result, sections, onClose }) => {
     result.recordMatches === false && t('trail.check.recordChanged'),
     !passed && t('evidence.verify.remedy'),
   ];
+  const counts = STATUSES.map((status) => [
+    t(`trail.check.${status}`),
+    result.photos.filter((photo) => photo.status === status).length,
+  ]);
 
   return (
     <Sheet title={t('evidence.verify.title')} onClose={onClose}>
@@ -53,16 +57,7 @@ const VerifySheet = ({ result, sections, onClose }) => {
           <CheckPill status={status} />
         </View>
       ))}
-      <View style={styles.facts}>
-        {STATUSES.map((status) => (
-          <LabelledValue
-            key={status}
-            label={t(`trail.check.${status}`)}
-            value={result.photos.filter((photo) => photo.status === status).length}
-          />
-        ))}
-        <LabelledValue label={t('evidence.verify.checkedAt')} value={timeOf(result.checkedAt)} />
-      </View>
+      <ValueList rows={[...counts, [t('evidence.verify.checkedAt'), timeOf(result.checkedAt)]]} />
       <AppText variant="meta">{t('evidence.verify.method')}</AppText>
     </Sheet>
   );
@@ -70,7 +65,6 @@ const VerifySheet = ({ result, sections, onClose }) => {
 
 const styles = StyleSheet.create({
   fault: { paddingBottom: space.gap, borderBottomWidth: 1, borderColor: colors.border },
-  facts: { gap: space.xs },
 });
 
 export default VerifySheet;

@@ -9,10 +9,10 @@ import ActionButton from '../common/ActionButton';
 import Banner from '../common/Banner';
 import { confirm } from '../common/confirm';
 import DropdownField from '../common/DropdownField';
-import FormProblem from '../common/FormProblem';
 import { changedValues, useCheckedForm } from '../common/forms';
 import LinkCard from '../common/LinkCard';
 import Page from '../common/Page';
+import SubmitButton from '../common/SubmitButton';
 import DueTimeField from './DueTimeField';
 
 const HOURS_TO_CLEAN = 4;
@@ -73,17 +73,9 @@ const PlanForm = ({ property, turnover, members, previous, itemCount }) => {
     navigation.goBack();
   };
 
-  const footer = (
-    <>
-      <FormProblem form={form} />
-      <ActionButton
-        title={turnover ? t('common.save') : t('common.screen.TurnoverPlan')}
-        onPress={form.submit}
-      />
-    </>
-  );
+  const action = turnover ? t('common.save') : t('common.screen.TurnoverPlan');
   return (
-    <Page footer={footer}>
+    <Page footer={<SubmitButton form={form} title={action} />}>
       <LinkCard
         icon="home-outline"
         title={property.name}

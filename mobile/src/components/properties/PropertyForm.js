@@ -11,9 +11,9 @@ import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import { confirm } from '../common/confirm';
 import DropdownField from '../common/DropdownField';
-import FormProblem from '../common/FormProblem';
 import { changedValues, useCheckedForm, useDiscardGuard } from '../common/forms';
 import Page from '../common/Page';
+import SubmitButton from '../common/SubmitButton';
 import TextField from '../common/TextField';
 
 const schema = z.object({
@@ -64,14 +64,8 @@ const PropertyForm = ({ property, beingCleaned }) => {
     navigation.popToTop();
   };
 
-  const footer = (
-    <>
-      <FormProblem form={form} />
-      <ActionButton title={t('common.save')} onPress={form.submit} />
-    </>
-  );
   return (
-    <Page footer={footer}>
+    <Page footer={<SubmitButton form={form} title={t('common.save')} />}>
       <TextField
         control={form.control}
         name="name"

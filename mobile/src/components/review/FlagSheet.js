@@ -2,10 +2,9 @@ import { fields } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { perform } from '../../store/actions';
-import ActionButton from '../common/ActionButton';
-import FormProblem from '../common/FormProblem';
-import { confirmDiscard, useCheckedForm } from '../common/forms';
+import { guardClosing, useCheckedForm } from '../common/forms';
 import Sheet from '../common/Sheet';
+import SubmitButton from '../common/SubmitButton';
 import TextField from '../common/TextField';
 
 // The note is all that tells the cleaner what to redo.
@@ -21,13 +20,12 @@ const FlagSheet = ({ item, round, onClose }) => {
       onClose();
     },
   });
-  const { isDirty } = form.formState;
-  const close = async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
 
   return (
-    <Sheet title={t('review.flagTitle', { title: item.titleSnapshot })} onClose={close}>
+    <Sheet
+      title={t('review.flagTitle', { title: item.titleSnapshot })}
+      onClose={guardClosing(form.formState.isDirty, onClose)}
+    >
       <TextField
         control={form.control}
         name="note"
@@ -37,13 +35,7 @@ const FlagSheet = ({ item, round, onClose }) => {
         multiline
         autoFocus
       />
-      <FormProblem form={form} />
-      <ActionButton
-        title={t('review.flagItem')}
-        icon="flag"
-        variant="danger"
-        onPress={form.submit}
-      />
+      <SubmitButton form={form} title={t('review.flagItem')} icon="flag" variant="danger" />
     </Sheet>
   );
 };

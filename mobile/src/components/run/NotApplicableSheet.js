@@ -1,11 +1,10 @@
 import { fields } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import ActionButton from '../common/ActionButton';
 import ChipRow from '../common/ChipRow';
-import FormProblem from '../common/FormProblem';
-import { confirmDiscard, useCheckedForm } from '../common/forms';
+import { guardClosing, useCheckedForm } from '../common/forms';
 import Sheet from '../common/Sheet';
+import SubmitButton from '../common/SubmitButton';
 import TextField from '../common/TextField';
 import { markNotApplicable } from './runActions';
 
@@ -25,14 +24,10 @@ const NotApplicableSheet = ({ turnover, item, onSaved, onClose }) => {
   });
   const usual = [t('run.na.absent'), t('run.na.noAccess'), t('run.na.broken')];
   const reason = form.watch('naReason');
-
-  const close = async () => {
-    const typed = ![saved, '', ...usual].includes(reason);
-    if (!typed || (await confirmDiscard())) onClose();
-  };
+  const typed = ![saved, '', ...usual].includes(reason);
 
   return (
-    <Sheet title={item.titleSnapshot} onClose={close}>
+    <Sheet title={item.titleSnapshot} onClose={guardClosing(typed, onClose)}>
       <TextField
         control={form.control}
         name="naReason"
@@ -46,8 +41,7 @@ const NotApplicableSheet = ({ turnover, item, onSaved, onClose }) => {
         value={reason}
         onChange={(text) => form.setValue('naReason', text, { shouldValidate: true })}
       />
-      <FormProblem form={form} />
-      <ActionButton title={t('run.na.save')} onPress={form.submit} />
+      <SubmitButton form={form} title={t('run.na.save')} />
     </Sheet>
   );
 };

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { acceptInvite } from '../../store/actions';
 import { forgetInviteLink } from '../../utils/inviteLink';
-import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import { CodeField } from '../common/credentialFields';
-import FormProblem from '../common/FormProblem';
 import { useCheckedForm } from '../common/forms';
+import SubmitButton from '../common/SubmitButton';
 
 const schema = z.object({ code: fields.code });
 
@@ -38,8 +37,7 @@ const InviteCard = ({ invite: { member, workspace }, linkCode }) => {
         hint={linkCode ? undefined : t('team.codeHint')}
         onSubmitEditing={form.submit}
       />
-      <FormProblem form={form} />
-      <ActionButton title={t('team.accept')} onPress={form.submit} />
+      <SubmitButton form={form} title={t('team.accept')} />
     </Card>
   );
 };

@@ -1,11 +1,10 @@
 import { requests } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../components/common/ActionButton';
 import AppText from '../../components/common/AppText';
 import { CodeField, EmailField, PasswordField } from '../../components/common/credentialFields';
-import FormProblem from '../../components/common/FormProblem';
 import { useCheckedForm } from '../../components/common/forms';
 import Page from '../../components/common/Page';
+import SubmitButton from '../../components/common/SubmitButton';
 import { resetPassword } from '../../store/actions';
 
 const PasswordResetScreen = () => {
@@ -29,8 +28,7 @@ const PasswordResetScreen = () => {
         label={t('account.newPassword')}
         onSubmitEditing={submit}
       />
-      <FormProblem form={form} />
-      <ActionButton title={t('common.screen.PasswordReset')} onPress={submit} />
+      <SubmitButton form={form} title={t('common.screen.PasswordReset')} />
     </Page>
   );
 };

@@ -6,10 +6,10 @@ import ServerChoice from '../../components/auth/ServerChoice';
 import ActionButton from '../../components/common/ActionButton';
 import AppText from '../../components/common/AppText';
 import { EmailField, PasswordField } from '../../components/common/credentialFields';
-import FormProblem from '../../components/common/FormProblem';
 import { useCheckedForm } from '../../components/common/forms';
 import Icon from '../../components/common/Icon';
 import Page from '../../components/common/Page';
+import SubmitButton from '../../components/common/SubmitButton';
 import { signIn } from '../../store/actions';
 import { colors, layout, radius, space } from '../../theme';
 import { useInviteLink } from '../../utils/inviteLink';
@@ -45,8 +45,7 @@ const SignInScreen = ({ navigation }) => {
         </View>
         <EmailField control={control} onSubmitEditing={() => form.setFocus('password')} />
         <PasswordField control={control} onSubmitEditing={submit} />
-        <FormProblem form={form} />
-        <ActionButton title={t('account.signIn')} onPress={submit} />
+        <SubmitButton form={form} title={t('account.signIn')} />
         <ActionButton
           variant="outline"
           title={t('account.newHere')}

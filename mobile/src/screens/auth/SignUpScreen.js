@@ -4,9 +4,9 @@ import ServerChoice from '../../components/auth/ServerChoice';
 import ActionButton from '../../components/common/ActionButton';
 import Banner from '../../components/common/Banner';
 import { EmailField, PasswordField } from '../../components/common/credentialFields';
-import FormProblem from '../../components/common/FormProblem';
 import { useCheckedForm } from '../../components/common/forms';
 import Page from '../../components/common/Page';
+import SubmitButton from '../../components/common/SubmitButton';
 import TextField from '../../components/common/TextField';
 import { signUp } from '../../store/actions';
 import { useInviteLink } from '../../utils/inviteLink';
@@ -40,8 +40,7 @@ const SignUpScreen = ({ navigation }) => {
       />
       <EmailField control={control} />
       <PasswordField isNew control={control} onSubmitEditing={submit} />
-      <FormProblem form={form} />
-      <ActionButton title={t('account.signUp')} onPress={submit} />
+      <SubmitButton form={form} title={t('account.signUp')} />
       <ActionButton
         variant="text"
         title={t('account.haveAccount')}

@@ -1,12 +1,11 @@
 import { can, LIMITS, OPS } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../components/common/ActionButton';
 import AppText from '../../components/common/AppText';
 import Card from '../../components/common/Card';
 import { showSuccess } from '../../components/common/errorText';
-import FormProblem from '../../components/common/FormProblem';
 import { useCheckedForm } from '../../components/common/forms';
 import Page from '../../components/common/Page';
+import SubmitButton from '../../components/common/SubmitButton';
 import TextField from '../../components/common/TextField';
 import DeletedWorkspaceBanner from '../../components/team/DeletedWorkspaceBanner';
 import { perform } from '../../store/actions';
@@ -26,8 +25,7 @@ const NameForm = ({ op, label, initialName = '', button, onDone }) => {
   return (
     <>
       <TextField control={form.control} name="name" label={label} />
-      <FormProblem form={form} />
-      <ActionButton {...button} onPress={form.submit} />
+      <SubmitButton form={form} {...button} />
     </>
   );
 };

@@ -1,15 +1,14 @@
 import { fields } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import ActionButton from '../../components/common/ActionButton';
 import AppText from '../../components/common/AppText';
 import Card from '../../components/common/Card';
 import { showError } from '../../components/common/errorText';
-import FormProblem from '../../components/common/FormProblem';
 import { useCheckedForm } from '../../components/common/forms';
 import LinkCard from '../../components/common/LinkCard';
 import Page from '../../components/common/Page';
 import Pill from '../../components/common/Pill';
+import SubmitButton from '../../components/common/SubmitButton';
 import TextField from '../../components/common/TextField';
 import PendingInvites from '../../components/team/PendingInvites';
 import { useUnreadByMember } from '../../components/team/useUnreadByMember';
@@ -57,11 +56,10 @@ const WorkspacesScreen = ({ navigation }) => {
           label={t('team.workspaceName')}
           onSubmitEditing={form.submit}
         />
-        <FormProblem form={form} />
-        <ActionButton
+        <SubmitButton
+          form={form}
           variant={isNew ? 'filled' : 'outline'}
           title={t('team.createWorkspace')}
-          onPress={form.submit}
         />
       </Card>
       {isNew && (
