@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, radius, space } from '../../theme';
+import AppModal from './AppModal';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
@@ -10,7 +11,7 @@ const Sheet = ({ title, onClose, children }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <AppModal transparent label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.column}>
@@ -29,7 +30,7 @@ const Sheet = ({ title, onClose, children }) => {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 };
 

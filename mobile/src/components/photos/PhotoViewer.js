@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { photoRow } from '../../queries/review';
 import { useLocalQuery, usePhotoSource } from '../../store/hooks';
 import { colors, layout, space } from '../../theme';
 import ActionButton from '../common/ActionButton';
+import AppModal from '../common/AppModal';
 import AppText from '../common/AppText';
 import { useGestures } from '../common/gestures';
 import IconButton from '../common/IconButton';
@@ -38,7 +39,7 @@ const PhotoViewer = ({ photos, firstId, onClose }) => {
   if (!gestures) return null;
 
   return (
-    <Modal statusBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <AppModal label={label} onClose={onClose}>
       <StatusBar barStyle="light-content" />
       <gestures.GestureHandlerRootView style={[styles.viewer, safeArea]}>
         <View style={[layout.row, styles.bar]}>
@@ -85,7 +86,7 @@ const PhotoViewer = ({ photos, firstId, onClose }) => {
           )}
         </View>
       </gestures.GestureHandlerRootView>
-    </Modal>
+    </AppModal>
   );
 };
 
