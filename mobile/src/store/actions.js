@@ -10,6 +10,7 @@ export const {
   discardUnsaved,
   evidenceRequest,
   leaveUnsaved,
+  makeRoomForShot,
   newId,
   perform,
   performAll,

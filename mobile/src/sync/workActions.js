@@ -7,6 +7,7 @@ import { insertOps } from './outbox/table.js';
 import { discardPhoto } from './captures/remedies.js';
 import { saveForm, takePhoto } from './captures/shutter.js';
 import { getCapture } from './captures/table.js';
+import { makeRoomForCamera } from './photos/cache.js';
 import { requestSync } from './sagas/sessionSaga.js';
 import { accountChanged, selectAccount, syncRequested } from './state.js';
 
@@ -59,6 +60,9 @@ export const createWorkActions = ({ platform, store, gate, runSaga }) => {
     saveForm: async (form) => saveForm(needVault(), lastWorkspaceId, form),
     chooseWorkspace,
     syncNow,
+
+    /** Never fails: the shot is worth trying either way. */
+    makeRoomForShot: async () => makeRoomForCamera(needVault()).catch(() => {}),
 
     /** Resolves to the photo's id once it is safe on the device. */
     async takePhoto(shot) {

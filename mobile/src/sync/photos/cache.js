@@ -6,6 +6,8 @@ import { readAssignedReferences } from './references.js';
 const CACHE_BYTES = 300 * 1024 * 1024;
 // Trimming well below the limit spares a full cache a trim after every new photo.
 const SHARE_KEPT = 0.9;
+// Enough for a few full-size shots.
+const CAMERA_ROOM_BYTES = 50 * 1024 * 1024;
 
 const evict = async (vault, entries) => {
   if (entries.length === 0) return;
@@ -50,6 +52,11 @@ export const evictInvisible = async (vault) =>
       sql.all(`SELECT fileName FROM ${EVICTABLE} WHERE photoId NOT IN (SELECT id FROM photos)`),
     ),
   );
+
+/** A phone's camera writes its own file, and cannot be asked to write it again. */
+export const makeRoomForCamera = async (vault) => {
+  if ((await vault.platform.photoFiles.freeBytes()) < CAMERA_ROOM_BYTES) await trimCache(vault, 0);
+};
 
 /** A new photo matters more than any cached one. */
 export const withRoom = async (vault, work) => {
