@@ -24,6 +24,8 @@ export const requests = {
     since: cursor.optional(),
     // The app's RELEASE. When it or the server's changes, every row is sent again.
     release: z.string().max(40).optional(),
+    // At most this many rows, for a link that cannot carry a whole page.
+    limit: z.coerce.number().int().min(1).optional(),
     wait: z.coerce
       .number()
       .min(0)

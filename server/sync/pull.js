@@ -85,10 +85,11 @@ const positionsOf = (standings) =>
   );
 
 /** The next page for a user's cursor, as `{reply, positions, empty}`. */
-export const readPage = ({ db, pageSizes }, user, { since, release }) =>
+export const readPage = ({ db, pageSizes }, user, { since, release, limit = Infinity }) =>
   readSnapshot(db, async (trx) => {
     const { key, positions: earlier, restored } = await openCursor(trx, user.id, since);
-    const page = createPage(trx, since && !restored ? pageSizes.later : pageSizes.first);
+    const size = since && !restored ? pageSizes.later : pageSizes.first;
+    const page = createPage(trx, Math.min(size, limit));
     const releases = deriveId(RELEASE, release).slice(0, 8);
     const standings = await readStandings(trx, user, earlier, releases);
     await fillPage(trx, page, standings);

@@ -39,6 +39,23 @@ test('a pull follows the wire contract, and has nothing new the second time', as
   assert.deepEqual([allOf(second.records), allOf(second.removed)], [[], []]);
 });
 
+test('`limit` makes pages smaller, never larger, and they add up to the same rows', async (t) => {
+  const { owner, team, checklist } = await setUp(t, { pageSizes: { first: 5, later: 5 } });
+  await approvedTurnover(team, checklist);
+  const replica = createReplica();
+  const sizes = [];
+  for (const limit of [1, 3, 1000]) {
+    const page = await owner.pull({ since: replica.cursor, limit });
+    replica.apply(page);
+    sizes.push(allOf(page.records).length);
+  }
+  assert.deepEqual(sizes, [1, 3, 5]);
+  assert.deepEqual(await owner.sync(replica), await owner.sync(createReplica()));
+  for (const limit of [0, 1.5, 'many']) {
+    await assert.rejects(owner.pull({ limit }), { code: 'invalid_input' });
+  }
+});
+
 test('an old property comes with an assignment, and leaves with it', async (t) => {
   const { owner, cleaner, team, checklist } = await setUp(t);
   const other = await addMember(owner, 'cleaner');
