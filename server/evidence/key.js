@@ -10,16 +10,16 @@ export const KEY_FILE = 'evidence-key.pem';
 // A hard link appears whole and never replaces a file, so racing processes end up with one key.
 const createKey = async (file) => {
   const folder = path.dirname(file);
-  const draft = `${file}.${randomUUID()}.tmp`;
+  const temporary = `${file}.${randomUUID()}.tmp`;
   const pem = generateKeyPairSync('ed25519').privateKey.export({ type: 'pkcs8', format: 'pem' });
   await mkdir(folder, { recursive: true, mode: 0o700 });
   try {
-    await writeFile(draft, pem, { mode: 0o600, flush: true });
-    await link(draft, file);
+    await writeFile(temporary, pem, { mode: 0o600, flush: true });
+    await link(temporary, file);
   } catch (error) {
     if (error.code !== 'EEXIST') throw error;
   } finally {
-    await rm(draft, { force: true });
+    await rm(temporary, { force: true });
   }
   await syncFolder(folder);
 };
