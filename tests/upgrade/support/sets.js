@@ -10,6 +10,7 @@ const FOLDER = inRoot('tests/upgrade/sets');
 
 const readSet = async (fileName) => {
   const files = await unpack(readFileSync(join(FOLDER, fileName)));
+  for (const [name, bytes] of files) assert.ok(!bytes.includes('PRIVATE KEY'), name);
 
   /** `[name, bytes]` pairs. */
   const filesIn = (folder) =>
