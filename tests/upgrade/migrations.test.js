@@ -4,7 +4,9 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
+import { CURRENT_SEAL_FORMAT } from '#core';
 import { inRoot } from '../../scripts/lib/paths.js';
+import { openDatabase } from '../../server/db/open.js';
 import { commandLine, makeFolder } from '../../server/test/cli/command.js';
 import { sha256Of } from '../support/index.js';
 import { SETS } from './support/sets.js';
@@ -66,6 +68,15 @@ for (const kind of KINDS) {
     ];
     for (const args of commands) await assertRefused(args, storage);
     assert.deepEqual([await inDatabase(storage, dump), readdirSync(folder)], [before, []]);
+  });
+
+  test(`a server refuses ${kind} data that holds a newer release's seal`, async () => {
+    const storage = await storageFrom(SETS[0], kind);
+    const db = await openDatabase(storage);
+    const newer = db.updateTable('turnovers').set({ sealFormat: CURRENT_SEAL_FORMAT + 1 });
+    await newer.where('sealedAt', 'is', null).execute();
+    await db.destroy();
+    await assertRefused(['serve'], storage);
   });
 
   test(`restore to ${kind} refuses a newer release's backup`, async () => {
