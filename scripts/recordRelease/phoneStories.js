@@ -10,6 +10,12 @@ const TOO_LARGE = {
   data: { error: { code: 'photo_too_large', message: '' } },
 };
 
+// The second way of each is 77d3ebd's.
+const saveForm = ({ actions }, id, place, op) =>
+  actions.saveForm?.({ photoIds: [id], place }) ??
+  actions.saveDraft(id, { target: place, after: [op] });
+const leaveForm = ({ actions }, id) => (actions.leaveUnsaved ?? actions.closeDraft)(id);
+
 const stopCompressing = (phone) => void (phone.compress = () => new Promise(() => {}));
 
 /** The shutter stores its file, but gets no further. */
@@ -77,10 +83,10 @@ export const cleanerStory = async ({ release, world, checklist, phone, take }) =
   const inForm = (bytes) => release.shootInForm(phone, { ...place, issueId: issue.id }, bytes);
   await take('a raw shot', 'arrives', shoot);
   const damage = await take('a raw shot of an issue', 'arrives', inForm);
-  await phone.actions.saveDraft(damage.id, {
-    target: { issueId: issue.id },
-    after: [['issue.save', { id: issue.id, photoIds: [damage.id] }]],
-  });
+  await saveForm(phone, damage.id, { issueId: issue.id }, [
+    'issue.save',
+    { id: issue.id, photoIds: [damage.id] },
+  ]);
   await take('a draft in an open form', 'draft', inForm);
   await take('a shot with no row', 'arrives', withoutRow(phone, shoot));
   await take('a draft with no row', 'draft', withoutRow(phone, inForm));
@@ -112,9 +118,9 @@ export const hostStory = async ({ release, world, phone, take }) => {
   const inForm = (place) => (bytes) => release.shootInForm(phone, place, bytes);
   const reference = await take('a reference photo', 'arrives', inForm({ roomId, itemId }));
   const item = { id: itemId, referencePhotoId: reference.id };
-  await phone.actions.saveDraft(reference.id, { target: { itemId }, after: [['item.save', item]] });
+  await saveForm(phone, reference.id, { itemId }, ['item.save', item]);
   const left = await take('a draft whose form has gone', 'draft', inForm({ roomId }));
-  phone.actions.closeDraft(left.id);
+  leaveForm(phone, left.id);
 
   const property = { id: propertyId, addressNote: 'Key box 4711' };
   const cleanerId = team.cleaner.memberId;

@@ -4,7 +4,15 @@ import { describe, test } from 'node:test';
 import Database from 'better-sqlite3';
 import { MINUTE_MS, SECOND_MS } from '#core';
 import { evidenceOf } from '../../server/test/evidence/support.js';
-import { bodyOf, byId, createReplica, serverFor, sha256Of, signIn } from '../support/index.js';
+import {
+  bodyOf,
+  byId,
+  createReplica,
+  ON_POSTGRES,
+  serverFor,
+  sha256Of,
+  signIn,
+} from '../support/index.js';
 import { createDevice } from '../sync/support/device.js';
 import { createNetwork } from '../sync/support/network.js';
 import { memoryStorage } from '../sync/support/storage.js';
@@ -12,7 +20,7 @@ import { createVirtualClock } from '../sync/support/virtualClock.js';
 import { goOffline, goOnline, stopAtStep } from '../sync/support/world.js';
 import { assertKept } from './support/compare.js';
 import { SETS } from './support/sets.js';
-import { KINDS, storageFrom } from './support/storage.js';
+import { storageFrom } from './support/storage.js';
 
 // SQLite opens a database in memory only if these two bytes of its header ask for no write-ahead log.
 const inMemory = (bytes) => new Database(Buffer.from(bytes).fill(1, 18, 20));
@@ -61,15 +69,35 @@ const assertUntouched = async (phone, { rows, outbox, cachedIds, photos }) => {
   assert.deepEqual(phone.crashes, []);
 };
 
-const assertArrived = async (owner, { photos, outcomes }) => {
+/** Each still knows its form, and nothing has sent it. */
+const saveDrafts = async (phone, { photos, outbox }) => {
+  const { notSent } = await phone.outbox();
+  for (const { id } of photos.filter(({ fate }) => fate === 'draft')) {
+    const [now, then] = [notSent, outbox.notSent].map((list) =>
+      list.find((each) => each.id === id),
+    );
+    assert.deepEqual(now.place, then.place ?? then.payload.place);
+    assert.equal(await phone.get('photos', id), undefined);
+    const { issueId, roomId } = now.place;
+    const place = issueId ? { issueId } : { itemId: (await phone.find('items', { roomId }))[0].id };
+    await phone.actions.saveForm({ photoIds: [id], place });
+  }
+};
+
+const assertApplied = async (owner, { outcomes }) => {
+  await owner.sync();
+  for (const [table, fields] of outcomes) {
+    assertKept(owner.replica.tables[table].get(fields.id), fields, table);
+  }
+};
+
+const assertArrived = async (owner, { photos }) => {
   const rows = await owner.sync();
-  const rowOf = (table, { id }) => rows[table].find((row) => row.id === id);
-  for (const [table, fields] of outcomes) assertKept(rowOf(table, fields), fields, table);
   for (const { what, fate, ...photo } of photos) {
-    const row = rowOf('photos', photo);
-    assertKept(row, fate === 'draft' ? undefined : photo, what);
+    const row = owner.replica.tables.photos.get(photo.id);
+    assertKept(row, photo, what);
     if (fate === 'gone') assert.ok(row.lostAt, what);
-    else if (row) assert.equal(sha256Of(bodyOf(await owner.download(row.id))), photo.sha256, what);
+    else assert.equal(sha256Of(bodyOf(await owner.download(row.id))), photo.sha256, what);
   }
   for (const turnover of rows.turnovers.filter(({ state }) => state === 'approved')) {
     assertKept(await evidenceOf(owner, turnover, 'verify'), { sealed: true, intact: true });
@@ -80,37 +108,38 @@ const describePhone = (set, role) => () => {
   const recorded = set.phones[role];
   const idsOf = (entries) => entries.map(({ id }) => id).sort();
 
-  for (const kind of KINDS) {
-    test(`keeps everything offline, and then sends its work to a server on ${kind}`, async (t) => {
-      const { phone, clock, network } = updatedPhone(set, role);
-      t.after(phone.close);
-      await phone.launch();
-      await clock.advance(10 * MINUTE_MS);
-      await assertUntouched(phone, recorded);
+  test('keeps everything offline, and then sends its work', async (t) => {
+    const { phone, clock, network } = updatedPhone(set, role);
+    t.after(phone.close);
+    await phone.launch();
+    await clock.advance(10 * MINUTE_MS);
+    await assertUntouched(phone, recorded);
 
-      const server = await serverFor(t, { ...(await storageFrom(set, kind)), now: clock.now });
-      network.attach(server.app);
-      goOnline(phone);
-      await clock.advance(MINUTE_MS);
-      const staying = idsOf(recorded.photos.filter(({ fate }) => ['draft', 'gone'].includes(fate)));
-      const refused = idsOf(recorded.outbox.notSent).filter((id) => !staying.includes(id));
-      const left = async () => Object.values(await phone.outbox()).map(idsOf);
-      assert.deepEqual(await left(), [[], [...staying, ...refused].sort()]);
+    const server = await serverFor(t, { ...(await storageFrom(set)), now: clock.now });
+    network.attach(server.app);
+    goOnline(phone);
+    await clock.advance(MINUTE_MS);
+    const staying = idsOf(recorded.photos.filter(({ fate }) => ['draft', 'gone'].includes(fate)));
+    const refused = idsOf(recorded.outbox.notSent).filter((id) => !staying.includes(id));
+    const left = async () => Object.values(await phone.outbox()).map(idsOf);
+    assert.deepEqual(await left(), [[], [...staying, ...refused].sort()]);
 
-      for (const id of refused) await phone.actions.retryEntry(id);
-      await clock.advance(MINUTE_MS);
-      assert.deepEqual(await left(), [[], staying]);
-      await assertArrived(await signIn(server, set.people.owner), recorded);
-      const user = await signIn(server, set.people[role]);
-      assert.deepEqual(await phone.rows(), await user.sync(createReplica()));
-      for (const { id, sha256 } of recorded.photos.filter(({ fate }) => fate === 'draft')) {
-        assert.equal(await hashOn(phone, id), sha256);
-      }
-      assert.deepEqual(phone.crashes, []);
-    });
-  }
+    for (const id of refused) await phone.actions.retryEntry(id);
+    await clock.advance(MINUTE_MS);
+    assert.deepEqual(await left(), [[], staying]);
+    const owner = await signIn(server, set.people.owner);
+    await assertApplied(owner, recorded);
 
-  test('may be killed at any step of its first launch', async () => {
+    await saveDrafts(phone, recorded);
+    await clock.advance(MINUTE_MS);
+    await assertArrived(owner, recorded);
+    const user = await signIn(server, set.people[role]);
+    assert.deepEqual(await phone.rows(), await user.sync(createReplica()));
+    assert.deepEqual(phone.crashes, []);
+  });
+
+  const skip = ON_POSTGRES && 'uses no server';
+  test('may be killed at any step of its first launch', { skip }, async () => {
     let killAt = 0;
     for (let killed = true; killed;) {
       const { phone, clock } = updatedPhone(set, role);

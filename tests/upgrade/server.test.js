@@ -18,20 +18,20 @@ import {
 import * as story from '../support/index.js';
 import { assertKept } from './support/compare.js';
 import { SETS } from './support/sets.js';
-import { dump, emptyStorage, inDatabase, KINDS, storageFrom } from './support/storage.js';
+import { dump, emptyStorage, inDatabase, storageFrom } from './support/storage.js';
 
-const restored = async (backup, kind) => {
-  const storage = await emptyStorage(kind);
+const restored = async (backup) => {
+  const storage = await emptyStorage();
   await restoreBackup(storage, backup);
   return storage;
 };
 
 const WAYS = {
   'data, migrated': storageFrom,
-  'backup, restored': (set, kind) => restored(set.copyOf('backup'), kind),
+  'backup, restored': (set) => restored(set.copyOf('backup')),
 
-  async "data, backed up by today's command and restored"(set, kind) {
-    const [storage, backup] = [await storageFrom(set, kind), makeFolder()];
+  async "data, backed up by today's command and restored"(set) {
+    const [storage, backup] = [await storageFrom(set), makeFolder()];
     const { meta, ...tables } = await inDatabase(storage, dump);
     await makeBackup(storage, backup);
     // The earlier release may still be running, and may have to restore this backup.
@@ -40,7 +40,7 @@ const WAYS = {
       { ...(await inDatabase({ dataDir: backup }, dump)), meta },
       { ...tables, meta },
     );
-    return restored(backup, kind);
+    return restored(backup);
   },
 };
 
@@ -66,7 +66,7 @@ const manifestFrom = (rows, id) => {
 const describeUpgrade = (set, prepare) => () => {
   let server, owner;
   before(async () => {
-    server = await startOn(set, await prepare());
+    server = await startOn(set, await prepare(set));
     owner = await story.signIn(server, set.people.owner);
   });
   after(() => server?.close());
@@ -137,19 +137,14 @@ const EDITS = {
 };
 
 for (const set of SETS) {
-  for (const kind of KINDS) {
-    for (const [way, prepare] of Object.entries(WAYS)) {
-      describe(
-        `${set.commit}'s ${way} on ${kind}`,
-        describeUpgrade(set, () => prepare(set, kind)),
-      );
-    }
+  for (const [way, prepare] of Object.entries(WAYS)) {
+    describe(`${set.commit}'s ${way}`, describeUpgrade(set, prepare));
   }
 
   describe(`${set.commit}'s evidence`, () => {
     const [id] = set.sealedIds;
     const verdictAfter = async (t, tamper) => {
-      const server = await startOn(set, await storageFrom(set, 'SQLite'));
+      const server = await startOn(set, { dataDir: set.copyOf('data') });
       t.after(server.close);
       await tamper(server);
       return evidenceOf(await story.signIn(server, set.people.owner), { id }, 'verify');

@@ -8,14 +8,12 @@ import { openDatabase } from '../../../server/db/open.js';
 import { makeFolder } from '../../../server/test/cli/command.js';
 import { createTestDatabase, ON_POSTGRES } from '../../support/index.js';
 
-export const KINDS = ON_POSTGRES ? ['SQLite', 'PostgreSQL'] : ['SQLite'];
-
 const databases = [];
 after(() => Promise.all(databases.map((database) => database.drop())));
 
-/** A server's `{dataDir, databaseUrl}`. */
-export const emptyStorage = async (kind) => {
-  if (kind === 'SQLite') return { dataDir: makeFolder() };
+/** A server's `{dataDir, databaseUrl}`, on PostgreSQL if TEST_DATABASE_URL is set. */
+export const emptyStorage = async () => {
+  if (!ON_POSTGRES) return { dataDir: makeFolder() };
   const database = await createTestDatabase();
   databases.push(database);
   return { dataDir: makeFolder(), databaseUrl: database.url };
@@ -36,10 +34,10 @@ export const inDatabase = async (storage, work) => {
 };
 
 /** A set's data, not yet migrated. PostgreSQL gets the same rows in the tables of that version. */
-export const storageFrom = async (set, kind) => {
+export const storageFrom = async (set) => {
   const dataDir = set.copyOf('data');
-  const storage = { ...(await emptyStorage(kind)), dataDir };
-  if (kind === 'SQLite') return storage;
+  const storage = { ...(await emptyStorage()), dataDir };
+  if (!ON_POSTGRES) return storage;
   const version = await inDatabase({ dataDir }, readVersion);
   await (await openDatabase(storage, (db) => migrate(db, version))).destroy();
   await inDatabase({ dataDir }, (source) =>
