@@ -26,7 +26,10 @@ export const ERRORS = {
   workspace_deleted: [409, 'This workspace is being deleted.'],
   property_deleted: [409, 'This property has been deleted.'],
   property_purged: [410, `This property was deleted over ${LIMITS.graceDays} days ago.`],
-  turnover_in_progress: [409, 'A turnover is in progress at this property.'],
+  turnover_in_progress: [
+    409,
+    'A turnover at this property is in progress, or waits for review or fixes.',
+  ],
   checklist_empty: [409, 'Add at least one checklist item first.'],
   checklist_full: [409, `A checklist holds at most ${LIMITS.checklistItems} items.`],
   invalid_assignee: [409, 'This person is not an active member with the right role.'],
@@ -38,6 +41,14 @@ export const ERRORS = {
   items_pending: [409, 'Some required items still need a photo or N/A.'],
   photo_required: [409, 'This item needs a photo.'],
   photos_waiting: [409, 'Some photos are still waiting to upload.'],
+  flagged_since: [
+    409,
+    'Another reviewer has flagged an item since. Look at it, then decide again.',
+  ],
+  cleaner_gone: [
+    409,
+    'The cleaner can no longer clean here. A host has to reassign the turnover first.',
+  ],
   nothing_to_fix: [409, 'Flag at least one item first.'],
   too_many_photos: [409, `An issue holds at most ${LIMITS.issuePhotos} photos.`],
   photo_unknown: [404, 'The server has no record of this photo. Send its photo.add first.'],

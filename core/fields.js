@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { Refusal } from './errors.js';
 import { LANGUAGES, LIMITS } from './limits.js';
 import { PHOTO_PARENTS } from './photos.js';
+import { knownZone } from './timezones.js';
 
 export const PRIORITIES = ['low', 'medium', 'high', 'urgent'];
 export const ISSUE_STATUSES = ['open', 'in_progress', 'resolved'];
@@ -10,11 +11,13 @@ export const INVITABLE_ROLES = ['cohost', 'cleaner', 'inspector'];
 /** A schema's error message is one of these keys, so that a form can translate it. */
 export const FIELD_PROBLEMS = {
   name_length: `Enter 1 to ${LIMITS.nameMax} characters.`,
+  street_length: `Use at most ${LIMITS.addressMax} characters.`,
   address_length: `Use at most ${LIMITS.addressNoteMax} characters.`,
   instruction_length: `Use at most ${LIMITS.instructionMax} characters.`,
   note_length: `Use at most ${LIMITS.noteMax} characters.`,
   reason_length: `Enter ${LIMITS.naReasonMin} to ${LIMITS.naReasonMax} characters.`,
   password_length: `Use ${LIMITS.passwordMin} to ${LIMITS.passwordMax} characters.`,
+  email_length: `Use at most ${LIMITS.emailMax} characters.`,
   email_format: 'Enter an e-mail address, such as name@example.com.',
   timezone_unknown: 'Choose a timezone, such as Europe/Lisbon.',
   time_format: 'Enter a date and time.',
@@ -25,20 +28,30 @@ export const FIELD_PROBLEMS = {
 const UNSTORABLE = /(?![\n\t])[\p{Cc}\p{Cs}]/gu;
 // Zero-width and direction marks come along when text is pasted.
 const INVISIBLE = /\p{Cf}/gu;
+// No script needs this many marks on one letter, and sorting them takes quadratic time.
+const HEAPED_MARKS = /\p{M}{31}/u;
+const composed = (text) => (HEAPED_MARKS.test(text) ? text : text.normalize('NFC'));
 const tidyText = (value) => {
-  const text = value.replace(UNSTORABLE, '').normalize('NFC').trim();
+  const text = composed(value.replace(UNSTORABLE, '')).trim();
   return text.replace(INVISIBLE, '').trim() ? text : '';
 };
 const tidyLine = (value) => tidyText(value).replace(/\s+/g, ' ');
 
-const sized = (tidy, min, max, problem) =>
-  z
-    .string(problem)
+// A character takes at most this many units before it is composed.
+const UNITS_PER_CHARACTER = 4;
+
+/** Refuses a text that is far too long, before any work is spent on it. */
+const measured = (max, problem, tooLong = problem) =>
+  z.string(problem).refine((value) => value.trim().length <= max * UNITS_PER_CHARACTER, {
+    error: tooLong,
+    abort: true,
+  });
+
+const sized = (tidy, min, max, problem, tooLong = problem) =>
+  measured(max, problem, tooLong)
     .overwrite(tidy)
-    .refine((value) => {
-      const characters = [...value].length;
-      return characters >= min && characters <= max;
-    }, problem);
+    .refine((value) => [...value].length >= min, problem)
+    .refine((value) => [...value].length <= max, tooLong);
 
 const emptyAsNull = (schema) => schema.nullable().transform((value) => value || null);
 
@@ -51,7 +64,7 @@ const zoneSpelling = (zone) => {
       // Intl may answer with an older alias (Asia/Calcutta); take only its letter case.
       knownZones.set(key, timeZone.toLowerCase() === key ? timeZone : zone);
     } catch {
-      return null;
+      return knownZone(zone) ? zone : null;
     }
   }
   return knownZones.get(key);
@@ -64,18 +77,17 @@ const EMAIL_DOMAIN = /@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]+$/u;
 export const fields = {
   id: z.guid('required').toLowerCase(),
   name: sized(tidyLine, 1, LIMITS.nameMax, 'name_length'),
+  address: emptyAsNull(sized(tidyLine, 0, LIMITS.addressMax, 'street_length')),
   addressNote: emptyAsNull(sized(tidyText, 0, LIMITS.addressNoteMax, 'address_length')),
   instruction: emptyAsNull(sized(tidyText, 0, LIMITS.instructionMax, 'instruction_length')),
   note: sized(tidyText, 0, LIMITS.noteMax, 'note_length'),
+  itemNote: emptyAsNull(sized(tidyText, 0, LIMITS.noteMax, 'note_length')),
   naReason: sized(tidyText, LIMITS.naReasonMin, LIMITS.naReasonMax, 'reason_length'),
-  email: z
-    .string('email_format')
+  email: measured(LIMITS.emailMax, 'email_format', 'email_length')
     .overwrite((value) => tidyLine(value.replace(INVISIBLE, '')).toLowerCase())
+    .max(LIMITS.emailMax, { error: 'email_length', abort: true })
     .refine(
-      (value) =>
-        value.length <= LIMITS.emailMax &&
-        emailAddress.safeParse(value).success &&
-        EMAIL_DOMAIN.test(value),
+      (value) => emailAddress.safeParse(value).success && EMAIL_DOMAIN.test(value),
       'email_format',
     ),
   newPassword: sized(
@@ -84,10 +96,15 @@ export const fields = {
     LIMITS.passwordMax,
     'password_length',
   ),
-  password: sized((value) => value.normalize('NFC'), 1, LIMITS.passwordMax, 'required'),
+  password: sized(
+    (value) => value.normalize('NFC'),
+    1,
+    LIMITS.passwordMax,
+    'required',
+    'password_length',
+  ),
   code: sized((value) => value.replace(/[\s-]/g, '').toUpperCase(), 1, 64, 'required'),
-  timezone: z
-    .string('timezone_unknown')
+  timezone: measured(LIMITS.nameMax, 'timezone_unknown')
     .trim()
     .overwrite((zone) => zoneSpelling(zone) ?? '')
     .min(1, 'timezone_unknown'),

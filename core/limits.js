@@ -6,6 +6,7 @@ const MEGABYTE = 1024 * 1024;
 
 export const LIMITS = {
   nameMax: 80,
+  addressMax: 200,
   addressNoteMax: 500,
   instructionMax: 500,
   noteMax: 2000,

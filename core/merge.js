@@ -4,8 +4,9 @@
  */
 
 /** The clocks after a write to `key`, or null if a later write has already won. */
-export const claimClock = (fieldClocks = {}, key, { time, writer }) => {
-  const [heldTime, heldBy] = fieldClocks[key] ?? [time, writer];
+export const claimClock = (fieldClocks = {}, key, { time, writer, now = Infinity }) => {
+  // A time in the future was written while the server's clock was wrong.
+  const [heldTime, heldBy] = fieldClocks[key]?.[0] <= now ? fieldClocks[key] : [time, writer];
   if (heldBy !== writer && heldTime > time) return null;
   return { ...fieldClocks, [key]: [Math.max(heldTime, time), writer] };
 };

@@ -1,6 +1,8 @@
 /** Each purpose that a photo can have, and the field that names what it is of. */
 export const PHOTO_PARENTS = {
   result: 'turnoverItemId',
+  found: 'turnoverItemId',
+  extra: 'turnoverItemId',
   reference: 'itemId',
   issue: 'issueId',
 };

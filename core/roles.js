@@ -14,8 +14,18 @@ export const isActive = (member) => member?.state === 'active';
 export const can = (member, right) => isActive(member) && RIGHTS[member.role].includes(right);
 export const isHost = (member) => can(member, 'manage');
 
+/** A turnover is nobody's while its property is deleted. */
+export const assigneesOf = ({ cleanerId, inspectorId, withdrawnAt }) =>
+  withdrawnAt ? [] : [cleanerId, inspectorId].filter(Boolean);
+
 export const isAssigned = (member, turnover) =>
-  isActive(member) && (turnover.cleanerId === member.id || turnover.inspectorId === member.id);
+  isActive(member) && assigneesOf(turnover).includes(member.id);
+
+export const everCleanerIds = (turnover) => [turnover.cleanerId, ...turnover.formerCleanerIds];
+
+/** They may have worked on it offline, not knowing that it was taken from them. */
+export const wasEverAssigned = ({ id }, turnover) =>
+  [...everCleanerIds(turnover), turnover.inspectorId, ...turnover.formerInspectorIds].includes(id);
 
 export const canSeeTurnover = (member, turnover) => isHost(member) || isAssigned(member, turnover);
 

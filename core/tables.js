@@ -17,7 +17,14 @@ export const TABLES = {
     inviteCode: null,
     inviteExpiresAt: null,
   },
-  properties: { name: null, addressNote: null, timezone: null, deletedAt: null, purgedAt: null },
+  properties: {
+    name: null,
+    address: null,
+    addressNote: null,
+    timezone: null,
+    deletedAt: null,
+    purgedAt: null,
+  },
   rooms: { propertyId: null, name: null, sortOrder: 0, archived: false },
   items: {
     propertyId: null,
@@ -26,15 +33,20 @@ export const TABLES = {
     instruction: null,
     referencePhotoId: null,
     photoRequired: true,
+    photoOnArrival: false,
     sortOrder: 0,
     archived: false,
   },
   turnovers: {
     propertyId: null,
     propertyNameSnapshot: null,
+    addressSnapshot: null,
     timezoneSnapshot: null,
     cleanerId: null,
     inspectorId: null,
+    // Those from whom it was ever taken. What they did offline meanwhile is still accepted.
+    formerCleanerIds: [],
+    formerInspectorIds: [],
     dueAt: null,
     state: 'scheduled',
     round: 1,
@@ -44,11 +56,17 @@ export const TABLES = {
     reviewedAt: null,
     reviewerId: null,
     cancelledAt: null,
+    // Set while its property is deleted.
+    withdrawnAt: null,
+    // True between an edit of the checklist and its copy to this turnover.
+    checklistChanged: false,
     // Server time of the approval.
     sealedAt: null,
     sealFormat: null,
     // Photos that the seal lists as never arrived, even if their bytes come later.
     missingAtSeal: [],
+    // Its issues as they stood at the approval.
+    issuesAtSeal: [],
     notifiedRound: 0,
     eventCount: 0,
   },
@@ -61,15 +79,22 @@ export const TABLES = {
     instructionSnapshot: null,
     referencePhotoIdSnapshot: null,
     photoRequired: true,
+    photoOnArrival: false,
     // Position in the whole turnover, rooms in order.
     sortOrder: 0,
     status: 'pending',
     naReason: null,
+    // The cleaner's.
+    note: null,
     photoId: null,
     reviewNote: null,
     reviewerId: null,
     // The round in which the cleaner has to redo this item.
     redoRound: null,
+    // Set if it joined the checklist after the turnover was planned.
+    addedAt: null,
+    // It left the checklist before the turnover began. Only the server keeps such a row.
+    dropped: false,
   },
   photos: {
     purpose: null,
@@ -84,13 +109,23 @@ export const TABLES = {
     sha256: null,
     width: null,
     height: null,
+    // What the server found in the file.
+    fileWidth: null,
+    fileHeight: null,
+    undecodable: false,
+    // For a photo `fromGallery`, when it was picked.
     capturedAt: null,
+    fromGallery: false,
+    // The approved result whose file this reference shares.
+    copiedFromId: null,
     // Server time at which the hash arrived, ahead of the bytes.
     recordedAt: null,
     uploadedAt: null,
     storagePath: null,
     // The device reported the file gone.
     lostAt: null,
+    // Set while the server's file is missing or changed.
+    damagedAt: null,
     // Device clock minus server clock.
     clockErrorAtCaptureMs: null,
     clockErrorAtSendMs: null,
@@ -125,6 +160,11 @@ export const TABLES = {
     // The cleaner that a `created` or `reassigned` event names.
     memberId: null,
     note: null,
+    // The due times after and before a `moved` event.
+    dueAt: null,
+    earlierDueAt: null,
+    // Its actor no longer had the turnover, so it changed no item.
+    setAside: false,
     deviceAt: null,
     serverAt: null,
   },
@@ -134,6 +174,8 @@ export const TABLES = {
     targetId: null,
     // The property's name or the issue's title.
     subject: null,
+    dueAt: null,
+    timezone: null,
     createdAt: null,
     readAt: null,
   },
@@ -156,12 +198,15 @@ export const MERGED_TABLES = [
 export const EVENT_TYPES = [
   'created',
   'reassigned',
+  'moved',
   'cancelled',
   'opened',
   'photo',
   'photo_lost',
   'done',
   'na',
+  'undone',
+  'noted',
   'submitted',
   'ok',
   'flagged',
@@ -174,6 +219,9 @@ export const NOTIFICATION_TYPES = [
   'fixes_requested',
   'issue_assigned',
   'turnover_assigned',
+  'turnover_moved',
+  'turnover_withdrawn',
+  'issue_reported',
 ];
 
 /** A row from an earlier release, or from an older server, gains the fields added since. */

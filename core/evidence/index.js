@@ -3,4 +3,4 @@ export * from './fileNames.js';
 export * from './formats/index.js';
 export * from './record.js';
 export * from './texts/index.js';
-export { formatEvidenceTime } from './time.js';
+export { formatEvidenceTime, zonedTime } from './time.js';

@@ -87,7 +87,7 @@ const runOp = async (rows, { id, op, workspaceId, at, payload, resent }, context
     now,
     at: new Date(time).toISOString(),
     deviceAt: at,
-    stamp: { time, writer: `${actor?.id}/${deviceId}` },
+    stamp: { time, writer: `${actor?.id}/${deviceId}`, now: Date.parse(now) },
     clockErrorMs,
     resent,
     onServer,

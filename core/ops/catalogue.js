@@ -4,6 +4,7 @@ import { memberOps } from './member.js';
 import { notificationOps } from './notification.js';
 import { photoOps } from './photo.js';
 import { propertyOps } from './property.js';
+import { resultOps } from './results.js';
 import { reviewOps } from './review.js';
 import { runOps } from './run.js';
 import { scheduleOps } from './schedule.js';
@@ -19,6 +20,9 @@ import { workspaceOps } from './workspace.js';
  * - `outsider`: the sender is not a member yet
  * - `duringGrace`: still taken while the workspace waits to be erased
  * - `quiet`: holds nothing that the user typed or shot, so its refusal is no news
+ * - `moot`: the refusals that are no news either, since they leave nothing to do
+ * - `sets`: what it sets on its subject; it is not retried once a later op has set the same
+ * - `hints`: fields that a server which does not know them can do without
  * - `follows(payload, earlier)`: it must not overtake that op, though it names none of its rows
  * - `seals`: the server seals its turnover in the same transaction
  * - `wrongGuess`: the refusal that counts as a failed attempt at its subject's secret
@@ -30,6 +34,7 @@ export const OPS = {
   ...checklistOps,
   ...scheduleOps,
   ...runOps,
+  ...resultOps,
   ...reviewOps,
   ...photoOps,
   ...issueOps,

@@ -2,24 +2,20 @@ import * as z from 'zod';
 import { ensure } from '../errors.js';
 import { fields } from '../fields.js';
 import { LIMITS } from '../limits.js';
-import { bySortOrder } from '../turnovers.js';
 import { needProperty } from './property.js';
 import { requireFields } from './scope.js';
+import { markChecklistChanged, readChecklist } from './snapshot.js';
 
-const live = (rows) => rows.filter((row) => !row.archived).sort(bySortOrder);
+const noteChange = async (scope, { propertyId }) =>
+  markChecklistChanged(scope, await scope.where('turnovers', 'propertyId', propertyId));
 
-/** A property's rooms in order, each with its items in order, without the deleted ones. */
-export const arrangeChecklist = (rooms, items) =>
-  live(rooms).map((room) => ({
-    ...room,
-    items: live(items.filter((item) => item.roomId === room.id)),
-  }));
-
-export const readChecklist = async (scope, propertyId) =>
-  arrangeChecklist(
-    await scope.where('rooms', 'propertyId', propertyId),
-    await scope.where('items', 'propertyId', propertyId),
-  );
+// Whoever puts an item in a room has not seen its deletion. It comes back with that item alone.
+const reviveRoom = async (scope, room) => {
+  for (const item of await scope.where('items', 'propertyId', room.propertyId)) {
+    if (item.roomId === room.id && !item.archived) scope.update('items', item, { archived: true });
+  }
+  scope.update('rooms', room, { archived: false });
+};
 
 const ensureSpaceFor = async (scope, itemId, propertyId) => {
   const items = (await readChecklist(scope, propertyId)).flatMap((room) => room.items);
@@ -38,7 +34,7 @@ const archiveOp = (table) => ({
   right: 'manage',
   payload: z.object({ id: fields.id }),
   run: async (scope, { id }) =>
-    scope.update(table, await scope.need(table, id), { archived: true }),
+    noteChange(scope, scope.update(table, await scope.need(table, id), { archived: true })),
 });
 
 export const checklistOps = {
@@ -56,7 +52,7 @@ export const checklistOps = {
         await needProperty(scope, propertyId);
         room = await scope.insert('rooms', { id, propertyId });
       }
-      scope.merge('rooms', room, changes);
+      await noteChange(scope, scope.merge('rooms', room, changes));
     },
   },
 
@@ -70,6 +66,7 @@ export const checklistOps = {
         instruction: fields.instruction,
         referencePhotoId: fields.id.nullable(),
         photoRequired: z.boolean(),
+        photoOnArrival: z.boolean(),
         sortOrder: fields.sortOrder,
       })
       .partial()
@@ -83,12 +80,13 @@ export const checklistOps = {
         // The item may come from a deleted room, where it did not count.
         if (item.roomId && item.roomId !== room.id)
           await ensureSpaceFor(scope, id, room.propertyId);
+        if (room.archived && item.roomId !== room.id) await reviveRoom(scope, room);
       }
       if (changes.referencePhotoId) {
         const photo = await scope.find('photos', changes.referencePhotoId);
         ensure(photo?.itemId === id, 'photo_unknown');
       }
-      scope.merge('items', item, changes);
+      await noteChange(scope, scope.merge('items', item, changes));
     },
   },
 

@@ -1,6 +1,6 @@
 import { ensure } from '../errors.js';
-import { can, canReview, canRun } from '../roles.js';
-import { TRANSITIONS } from '../turnovers.js';
+import { can, canReview, canRun, everCleanerIds } from '../roles.js';
+import { TRANSITIONS, workingRound } from '../turnovers.js';
 
 export const ensureUnsealed = (turnover) =>
   ensure(turnover.state !== 'approved', 'turnover_sealed');
@@ -19,6 +19,26 @@ export const needTurnoverToRun = async (scope, id) => {
   return turnover;
 };
 
+/**
+ * Work on an item is taken from anyone who was ever its cleaner, since it cannot be done again. It is
+ * `setAside`, on record but changing no item, if the turnover has been out of their hands meanwhile.
+ */
+export const needItemToWorkOn = async (scope, id, round) => {
+  let item = await scope.need('turnoverItems', id);
+  const turnover = await scope.need('turnovers', item.turnoverId);
+  const { actor } = scope;
+  ensure(everCleanerIds(turnover).includes(actor.id), 'not_assigned');
+  ensureUnsealed(turnover);
+  if (item.dropped)
+    item = scope.update('turnoverItems', item, { dropped: false, photoRequired: false });
+  const takenInRound = Math.min(round ?? turnover.round, workingRound(turnover));
+  const isUnderWay =
+    turnover.state === 'in_progress' || turnover.cancelledAt || turnover.withdrawnAt;
+  const inHand = canRun(actor, turnover) && isUnderWay && takenInRound === workingRound(turnover);
+  const setAside = turnover.formerCleanerIds.includes(actor.id) && !inHand;
+  return { item, turnover, takenInRound, setAside };
+};
+
 export const needTurnoverToReview = async (scope, id) => {
   ensure(can(scope.actor, 'review'), 'forbidden');
   const turnover = await scope.need('turnovers', id);
@@ -28,6 +48,7 @@ export const needTurnoverToReview = async (scope, id) => {
 
 export const ensureTransition = (turnover, state, round) => {
   ensureOpenWork(turnover);
+  ensure(!turnover.withdrawnAt, 'property_deleted');
   ensure(TRANSITIONS[turnover.state].includes(state), 'invalid_transition');
   ensureRound(turnover, round);
 };

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { ensure } from '../errors.js';
-import { fields } from '../fields.js';
+import { fields, PRIORITIES } from '../fields.js';
 import { LIMITS } from '../limits.js';
-import { can, canEditIssue, canSeeTurnover, isActive, isAssigned, isHost } from '../roles.js';
+import { can, canEditIssue, isActive, isHost, wasEverAssigned } from '../roles.js';
 import { needProperty } from './property.js';
 import { requireFields } from './scope.js';
 
@@ -22,7 +22,7 @@ export const needIssueToEdit = async (scope, id) => {
 const worksAt = async (scope, propertyId) =>
   isHost(scope.actor) ||
   (await scope.where('turnovers', 'propertyId', propertyId)).some((turnover) =>
-    isAssigned(scope.actor, turnover),
+    wasEverAssigned(scope.actor, turnover),
   );
 
 const raiseIssue = async (scope, payload) => {
@@ -32,7 +32,7 @@ const raiseIssue = async (scope, payload) => {
   const turnoverId = item?.turnoverId ?? payload.turnoverId ?? null;
   if (turnoverId) {
     const turnover = await scope.need('turnovers', turnoverId);
-    ensure(canSeeTurnover(scope.actor, turnover), 'not_assigned');
+    ensure(isHost(scope.actor) || wasEverAssigned(scope.actor, turnover), 'not_assigned');
     ensure(turnover.propertyId === propertyId, 'not_found');
   } else {
     ensure(await worksAt(scope, propertyId), 'forbidden');
@@ -66,6 +66,16 @@ const mergePhotoIds = async (scope, issue, { photoIds = [], removePhotoIds = [] 
   return merged;
 };
 
+const tellOfIssue = async (scope, before, { id, title, assigneeId, priority }) => {
+  const tell = (memberId, type) =>
+    memberId !== scope.actor.id && scope.notify(memberId, type, { targetId: id, subject: title });
+  if (assigneeId && assigneeId !== before.assigneeId) await tell(assigneeId, 'issue_assigned');
+  const rankOf = (name) => PRIORITIES.indexOf(name);
+  if (rankOf(priority) <= Math.max(rankOf(before.priority), rankOf('medium'))) return;
+  const team = await scope.where('members', 'workspaceId', scope.workspaceId);
+  for (const host of team.filter(isHost)) await tell(host.id, 'issue_reported');
+};
+
 export const issueOps = {
   'issue.save': {
     subject: 'issues',
@@ -96,9 +106,7 @@ export const issueOps = {
       const photoIds = await mergePhotoIds(scope, before, payload);
       const changes = { title, note, priority, status, assigneeId };
       const after = mergeIssue(scope, { ...before, photoIds }, changes);
-      if (after.assigneeId && ![before.assigneeId, scope.actor.id].includes(after.assigneeId)) {
-        await scope.notify(after.assigneeId, 'issue_assigned', id, after.title);
-      }
+      await tellOfIssue(scope, before, after);
     },
   },
 };

@@ -4,19 +4,17 @@ import { fields } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { PHOTO_PARENTS, usualPurposeOf } from '../photos.js';
 import { isHost } from '../roles.js';
-import { ensureUnsealed, needTurnoverToRun } from './guards.js';
+import { isOnServer } from '../turnovers.js';
+import { needItemToWorkOn } from './guards.js';
 import { needIssueToEdit } from './issue.js';
 import { announceIfComplete } from './run.js';
 import { createScope } from './scope.js';
 
 // A photo is taken in any state short of approval, even once cancelled: it cannot be shot again.
 const placeOnTurnoverItem = async (scope, { turnoverItemId, round }) => {
-  const { turnoverId } = await scope.need('turnoverItems', turnoverItemId);
-  const turnover = await needTurnoverToRun(scope, turnoverId);
-  ensureUnsealed(turnover);
-  const { propertyId } = turnover;
-  const takenInRound = Math.min(round ?? turnover.round, turnover.round);
-  return { propertyId, turnoverId, turnoverItemId, round: takenInRound };
+  const { turnover, takenInRound, setAside } = await needItemToWorkOn(scope, turnoverItemId, round);
+  const { id: turnoverId, propertyId } = turnover;
+  return { propertyId, turnoverId, turnoverItemId, round: takenInRound, setAside };
 };
 
 const placeOnItem = async (scope, { itemId }) => {
@@ -41,11 +39,11 @@ const appearedInAnotherTurnover = async (scope, sha256, turnoverId) =>
     (photo) => photo.turnoverId && photo.turnoverId !== turnoverId,
   );
 
-const logPhotoEvent = async (scope, type, photo) => {
+const logPhotoEvent = async (scope, type, photo, setAside = false) => {
   const turnover = await scope.find('turnovers', photo.turnoverId);
   if (!turnover || turnover.state === 'approved') return;
   const { id: photoId, turnoverItemId, round } = photo;
-  await scope.logEvent(turnover.id, type, { photoId, turnoverItemId, round });
+  await scope.logEvent(turnover.id, type, { photoId, turnoverItemId, round, setAside });
 };
 
 export const photoOps = {
@@ -63,6 +61,8 @@ export const photoOps = {
         itemId: fields.id.nullish(),
         issueId: fields.id.nullish(),
         purpose: fields.purpose.optional(),
+        // Then `capturedAt` is when it was picked.
+        fromGallery: z.boolean().optional(),
         round: fields.round.nullish(),
         // Device clock minus server clock, at the last sync before the capture.
         clockErrorMs: z.int().nullish(),
@@ -81,12 +81,13 @@ export const photoOps = {
       const { id, capturedAt, sha256, width, height, clockErrorMs = null } = payload;
       ensure(Math.max(width, height) <= LIMITS.photoPixels, 'photo_too_many_pixels');
       const purpose = payload.purpose ?? usualPurposeOf(payload);
-      const place = await PLACERS[PHOTO_PARENTS[purpose]](scope, payload);
+      const { setAside, ...place } = await PLACERS[PHOTO_PARENTS[purpose]](scope, payload);
       const photo = await scope.insert('photos', {
         ...place,
         id,
         purpose,
         capturedAt,
+        fromGallery: payload.fromGallery ?? false,
         sha256,
         width,
         height,
@@ -97,7 +98,33 @@ export const photoOps = {
         reused: await appearedInAnotherTurnover(scope, sha256, place.turnoverId),
         resentAfterRestore: scope.resent,
       });
-      await logPhotoEvent(scope, 'photo', photo);
+      await logPhotoEvent(scope, 'photo', photo, setAside);
+    },
+  },
+
+  'photo.copyAsReference': {
+    subject: 'photos',
+    right: 'manage',
+    payload: z.object({ id: fields.id, photoId: fields.id }),
+    async run(scope, { id, photoId }) {
+      const result = await scope.need('photos', photoId);
+      const { itemId, turnoverId } = await scope.need('turnoverItems', result.turnoverItemId);
+      ensure(
+        (await scope.need('turnovers', turnoverId)).state === 'approved',
+        'invalid_transition',
+      );
+      ensure(isOnServer(result), 'photo_not_arrived');
+      await scope.insert('photos', {
+        ...result,
+        ...(await placeOnItem(scope, { itemId })),
+        id,
+        purpose: 'reference',
+        copiedFromId: photoId,
+        turnoverId: null,
+        turnoverItemId: null,
+        round: null,
+        reused: false,
+      });
     },
   },
 
@@ -120,16 +147,16 @@ export const photoOps = {
 };
 
 /** The server calls this once a photo's bytes are safely stored. The first arrival stands. */
-export const recordPhotoArrival = async (rows, photoId, { now, storagePath, resent = false }) => {
+export const recordPhotoArrival = async (rows, photoId, { now, resent = false, ...file }) => {
   const photo = await rows.get('photos', photoId);
   ensure(photo, 'photo_unknown');
   if (photo.uploadedAt) return photo;
   const scope = createScope(rows, { workspaceId: photo.workspaceId, now, onServer: true });
   const arrived = scope.update('photos', photo, {
     uploadedAt: now,
-    storagePath,
+    ...file,
     resentAfterRestore: photo.resentAfterRestore || resent,
   });
-  if (photo.turnoverItemId) await announceIfComplete(scope, photo.turnoverId);
+  if (photo.turnoverId) await announceIfComplete(scope, photo.turnoverId);
   return arrived;
 };

@@ -1,7 +1,10 @@
 import * as z from 'zod';
 import { ensure } from '../errors.js';
 import { fields } from '../fields.js';
+import { isOpenWork } from '../turnovers.js';
+import { changePlan } from './plan.js';
 import { requireFields } from './scope.js';
+import { hasNotBegun, propertySnapshotOf } from './snapshot.js';
 
 /** A deleted property still takes edits during its grace, so that offline work is not lost. */
 export const needProperty = async (scope, id) => {
@@ -10,12 +13,27 @@ export const needProperty = async (scope, id) => {
   return property;
 };
 
+const turnoversToCome = async (scope, id) =>
+  (await scope.where('turnovers', 'propertyId', id)).filter(hasNotBegun);
+
+const setDeletedAt = async (scope, property, time) => {
+  const { id, deletedAt } = scope.merge('properties', property, { deletedAt: time });
+  for (const turnover of await turnoversToCome(scope, id)) {
+    await changePlan(scope, turnover, { ...turnover, withdrawnAt: deletedAt });
+  }
+};
+
 export const propertyOps = {
   'property.save': {
     subject: 'properties',
     right: 'manage',
     payload: z
-      .object({ name: fields.name, timezone: fields.timezone, addressNote: fields.addressNote })
+      .object({
+        name: fields.name,
+        timezone: fields.timezone,
+        address: fields.address,
+        addressNote: fields.addressNote,
+      })
       .partial()
       .extend({ id: fields.id }),
     async run(scope, { id, ...changes }) {
@@ -23,7 +41,13 @@ export const propertyOps = {
         requireFields(changes, ['name', 'timezone']);
         await scope.insert('properties', { id });
       }
-      scope.merge('properties', await needProperty(scope, id), changes);
+      const copy = propertySnapshotOf(
+        scope.merge('properties', await needProperty(scope, id), changes),
+      );
+      for (const turnover of await turnoversToCome(scope, id)) {
+        if (Object.keys(copy).some((field) => turnover[field] !== copy[field]))
+          scope.update('turnovers', turnover, copy);
+      }
     },
   },
 
@@ -34,11 +58,9 @@ export const propertyOps = {
     async run(scope, { id }) {
       const property = await needProperty(scope, id);
       const turnovers = await scope.where('turnovers', 'propertyId', id);
-      const busy = turnovers.some(
-        ({ state, cancelledAt }) => state === 'in_progress' && !cancelledAt,
-      );
+      const busy = turnovers.some((turnover) => isOpenWork(turnover) && !hasNotBegun(turnover));
       ensure(!busy, 'turnover_in_progress');
-      scope.merge('properties', property, { deletedAt: property.deletedAt ?? scope.now });
+      await setDeletedAt(scope, property, property.deletedAt ?? scope.now);
     },
   },
 
@@ -46,7 +68,6 @@ export const propertyOps = {
     subject: 'properties',
     right: 'manage',
     payload: z.object({ id: fields.id }),
-    run: async (scope, { id }) =>
-      scope.merge('properties', await needProperty(scope, id), { deletedAt: null }),
+    run: async (scope, { id }) => setDeletedAt(scope, await needProperty(scope, id), null),
   },
 };

@@ -1,11 +1,12 @@
 import * as z from 'zod';
 import { ensure } from '../errors.js';
 import { fields } from '../fields.js';
-import { turnoverItemIdFor } from '../ids.js';
 import { can } from '../roles.js';
-import { readChecklist } from './checklist.js';
 import { ensureOpenWork } from './guards.js';
+import { changePlan } from './plan.js';
 import { needProperty } from './property.js';
+import { takeBackWork } from './results.js';
+import { markChecklistChanged, propertySnapshotOf, readSnapshot } from './snapshot.js';
 
 const assignment = {
   cleanerId: fields.id,
@@ -20,30 +21,6 @@ const ensureAssignable = async (scope, { cleanerId, inspectorId }) => {
   }
 };
 
-const notifyAssignees = async (scope, turnover, memberIds) => {
-  for (const memberId of new Set(memberIds)) {
-    if (memberId && memberId !== scope.actor.id) {
-      await scope.notify(memberId, 'turnover_assigned', turnover.id, turnover.propertyNameSnapshot);
-    }
-  }
-};
-
-const snapshotOf = (turnoverId, checklist) =>
-  checklist
-    .flatMap((room) => room.items.map((item) => ({ room, item })))
-    .map(({ room, item }, sortOrder) => ({
-      id: turnoverItemIdFor(turnoverId, item.id),
-      turnoverId,
-      itemId: item.id,
-      roomIdSnapshot: room.id,
-      roomNameSnapshot: room.name,
-      titleSnapshot: item.title,
-      instructionSnapshot: item.instruction,
-      referencePhotoIdSnapshot: item.referencePhotoId,
-      photoRequired: item.photoRequired,
-      sortOrder,
-    }));
-
 export const scheduleOps = {
   'turnover.create': {
     subject: 'turnovers',
@@ -55,22 +32,20 @@ export const scheduleOps = {
       const property = await needProperty(scope, propertyId);
       ensure(!property.deletedAt, 'property_deleted');
       await ensureAssignable(scope, assigned);
-      const items = snapshotOf(id, await readChecklist(scope, propertyId));
+      const items = await readSnapshot(scope, id, propertyId);
       ensure(items.length > 0, 'checklist_empty');
 
       const blank = await scope.insert('turnovers', {
         id,
         propertyId,
-        propertyNameSnapshot: property.name,
-        timezoneSnapshot: property.timezone,
+        ...propertySnapshotOf(property),
         createdAt: scope.at,
       });
-      const turnover = scope.merge('turnovers', blank, assigned);
+      await changePlan(scope, blank, scope.merge('turnovers', blank, assigned));
       const itemIds = items.map((item) => item.id);
       await scope.preload('turnoverItems', 'id', itemIds);
       for (const item of items) await scope.insert('turnoverItems', item);
-      await scope.logEvent(id, 'created', { memberId: turnover.cleanerId });
-      await notifyAssignees(scope, turnover, [turnover.cleanerId, turnover.inspectorId]);
+      await scope.logEvent(id, 'created', { memberId: assigned.cleanerId });
     },
   },
 
@@ -83,12 +58,15 @@ export const scheduleOps = {
       ensureOpenWork(before);
       await ensureAssignable(scope, assigned);
       const after = scope.merge('turnovers', before, assigned);
+      await changePlan(scope, before, after);
       if (after.cleanerId !== before.cleanerId) {
         await scope.logEvent(id, 'reassigned', { memberId: after.cleanerId });
+        await takeBackWork(scope, after);
       }
-      const changed = ['cleanerId', 'inspectorId'].filter((role) => after[role] !== before[role]);
-      const newcomers = changed.map((role) => after[role]);
-      await notifyAssignees(scope, after, newcomers);
+      if (after.dueAt !== before.dueAt) {
+        await scope.logEvent(id, 'moved', { dueAt: after.dueAt, earlierDueAt: before.dueAt });
+        markChecklistChanged(scope, [await scope.need('turnovers', id)]);
+      }
     },
   },
 
@@ -99,7 +77,7 @@ export const scheduleOps = {
     async run(scope, { id }) {
       const turnover = await scope.need('turnovers', id);
       ensureOpenWork(turnover);
-      scope.update('turnovers', turnover, { cancelledAt: scope.at });
+      await changePlan(scope, turnover, { ...turnover, cancelledAt: scope.at });
       await scope.logEvent(id, 'cancelled');
     },
   },

@@ -9,6 +9,8 @@ export const createScope = (rows, facts) => {
   const { workspaceId, stamp } = facts;
   const inWorkspace = (row) => row?.workspaceId === workspaceId;
 
+  let eventsLogged = 0;
+
   const scope = {
     preload: rows.load,
 
@@ -24,7 +26,7 @@ export const createScope = (rows, facts) => {
     },
 
     where: async (table, field, value) =>
-      (await rows.where(table, field, value)).filter(inWorkspace),
+      (await rows.where(table, field, value)).filter((row) => inWorkspace(row) && !row.dropped),
 
     async insert(table, values) {
       ensure(!(await rows.get(table, values.id)), 'id_taken');
@@ -49,7 +51,7 @@ export const createScope = (rows, facts) => {
       const turnover = await scope.need('turnovers', turnoverId);
       const position = turnover.eventCount + 1;
       await scope.insert('events', {
-        id: scope.idFor('event'),
+        id: eventsLogged++ === 0 ? scope.idFor('event') : scope.idFor('event', type),
         turnoverId,
         position,
         type,
@@ -63,10 +65,10 @@ export const createScope = (rows, facts) => {
     },
 
     /** Only the server notifies: a device must not hold another member's notifications. */
-    async notify(memberId, type, targetId, subject, id = scope.idFor(type, memberId)) {
+    async notify(memberId, type, news, id = scope.idFor(type, memberId)) {
       if (!facts.onServer || (await scope.find('members', memberId))?.state !== 'active') return;
       const createdAt = facts.now;
-      await scope.insert('notifications', { id, memberId, type, targetId, subject, createdAt });
+      await scope.insert('notifications', { id, memberId, type, ...news, createdAt });
     },
   };
   // Spread into the literal, the facts would make it several times slower to build.

@@ -61,7 +61,6 @@ const CASES = {
       '<carla@example.com>',
       'Carla <carla@example.com>',
       'carla@example.com, ines@example.com',
-      `${'x'.repeat(250)}@example.com`,
     ],
     problem: 'email_format',
   },
@@ -124,4 +123,21 @@ test('a refusal names the field and its limit', () => {
     code: 'invalid_input',
     message: 'password: Use 8 to 200 characters.',
   });
+});
+
+test('a text is measured before it is composed, and the problem names the limit', (t) => {
+  const normalize = t.mock.method(String.prototype, 'normalize');
+  const marks = `a${'\u0301\u0316'.repeat(40_000)}`;
+  const problems = ['password', 'newPassword', 'email', 'name', 'note'].map(
+    (field) => fields[field].safeParse(marks).error.issues[0].message,
+  );
+  assert.deepEqual(problems, [
+    'password_length',
+    'password_length',
+    'email_length',
+    'name_length',
+    'note_length',
+  ]);
+  assert.equal(fields.note.parse(marks.slice(0, 2000)).length, 2000);
+  assert.equal(normalize.mock.callCount(), 0);
 });

@@ -81,3 +81,10 @@ test("one device's writes win in their order, whatever its clock does", () => {
   };
   fc.assert(fc.property(fc.array(fc.tuple(fc.nat(), anyChanges)), keepsOrder), SEEDED);
 });
+
+test("an edit made while the server's clock was in the future loses to a later one", () => {
+  const inFuture = mergeFields({}, { name: 'Then' }, { time: 9000, now: 9000, writer: 'a' });
+  const later = mergeFields(inFuture, { name: 'Now' }, { time: 100, now: 110, writer: 'b' });
+  const stale = mergeFields(later, { name: 'Before' }, { time: 50, now: 120, writer: 'a' });
+  assert.deepEqual([later.name, stale.name], ['Now', 'Now']);
+});

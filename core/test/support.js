@@ -3,6 +3,7 @@ import {
   applyOp,
   createWorkingSet,
   deriveId,
+  followChecklist,
   MINUTE_MS,
   newRow,
   parseOp,
@@ -39,6 +40,9 @@ export const createWorkspace = () => {
       all(table).filter((row) => values.includes(row[field])),
     );
     const result = await work(rows, timeAt(minute));
+    for (const { after } of rows.changes()) {
+      if (after.checklistChanged) await followChecklist(rows, after.id, timeAt(minute));
+    }
     for (const { table, after } of rows.changes()) tables[table].set(after.id, after);
     return result;
   };

@@ -43,7 +43,11 @@ const saveDatabase = async (db, folder) => {
 const save = async (db, dataDir, folder) => {
   const sums = [];
   const faults = [];
-  await forEachFile(await saveDatabase(db, folder), async ({ id, storagePath, sha256 }) => {
+  // A copied reference shares its file with the result.
+  const files = new Map(
+    (await saveDatabase(db, folder)).map((photo) => [photo.storagePath, photo]),
+  );
+  await forEachFile(files.values(), async ({ id, storagePath, sha256 }) => {
     const file = `photos/${storagePath}`;
     const sum = await copyFile(file, dataDir, folder);
     if (sum) sums.push([file, sum]);

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { TABLE_NAMES } from '#core';
 import { rowAsJson } from '../db/rows.js';
+import { readWorkplaces } from './visibility.js';
 import { whoSees } from './whoSees.js';
 
 const byTable = (make) => Object.fromEntries(TABLE_NAMES.map((table) => [table, make(table)]));
@@ -39,9 +40,12 @@ export const createPage = (db, size) => {
         order by r."seq" limit cast(${page.room} as integer)`.execute(db);
       page.room -= rows.length;
       const { present } = whoSees(table);
+      const viewer = present &&
+        !removes &&
+        rows.length > 0 && { ...member, worksAt: await readWorkplaces(db, member) };
       for (const row of rows) {
         if (removes) removed[table].add(row.id);
-        else records[table].set(row.id, present ? presented(row.json, present, member) : row.json);
+        else records[table].set(row.id, present ? presented(row.json, present, viewer) : row.json);
       }
       return page.room === 0 ? rows.at(-1).seq : null;
     },

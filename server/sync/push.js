@@ -3,6 +3,7 @@ import {
   applyOp,
   createWorkingSet,
   ensure,
+  followChecklist,
   LIMITS,
   OPS,
   parseOp,
@@ -74,6 +75,18 @@ const applyWithinLimits = async (trx, rows, op, context) => {
   return result;
 };
 
+const followChecklists = async (trx, wake, ops, now) => {
+  const { rows: marked } = await sql`select "id" from "turnovers"
+    where ${oneOf(trx, 'workspaceId', workspaceIdsOf(ops))} and "checklistChanged" = 1`.execute(
+    trx,
+  );
+  for (const { id } of marked) {
+    const rows = openRows(trx, ops);
+    await followChecklist(rows, id, now);
+    await storeChanges(trx, rows.changes(), wake);
+  }
+};
+
 const applyNewOps = async (app, trx, wake, ops, context) => {
   const userId = context.user.id;
   const outcomes = await readOutcomes(trx, userId, ops);
@@ -95,6 +108,8 @@ const applyNewOps = async (app, trx, wake, ops, context) => {
       await sealTurnover({ trx, signingKey: app.signingKey, turnoverId: last.payload.id });
     }
   }
+
+  await followChecklists(trx, wake, ops, context.now);
 
   const results = fresh.map(({ id, workspaceId }) => {
     const error = outcomes.get(id);

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { TABLE_NAMES } from '#core';
-import { pathsTo, visibleAt, visibleSince } from './visibility.js';
+import { IS_UNFINISHED, isDropped, pathsTo, visibleAt, visibleSince } from './visibility.js';
 
 /**
  * A pass takes a device from the state `held` to the state `target` in steps. A step selects rows of
@@ -43,7 +43,13 @@ export const grantsBetween = (edge, held, target) =>
 
 const changeSteps = (workspaceId, held, target) => {
   const own = inWorkspace(workspaceId);
-  const changed = TABLE_NAMES.map((table) => sendStep(target, table, own, { above: held.seq }));
+  const recent = { above: held.seq };
+  const changed = [
+    ...TABLE_NAMES.filter(isDropped).map((table) =>
+      removeStep(held, target, table, allOf(own, isDropped(table)), recent),
+    ),
+    ...TABLE_NAMES.map((table) => sendStep(target, table, own, recent)),
+  ];
   if (target.view !== 'assigned') return changed;
   const lost = pathsFrom(grantsBetween('untilSeq', held, target)).map(([table, path]) =>
     removeStep(held, target, table, path, { edge: 'untilSeq' }),
@@ -57,7 +63,7 @@ const changeSteps = (workspaceId, held, target) => {
 // A turnover never reopens, so one that closes between two pages is sent twice, never missed.
 const everythingSteps = (workspaceId, target) => {
   const open = sql`(select "id" from "turnovers" where "workspaceId" = ${workspaceId}
-    and "state" <> 'approved' and "cancelledAt" is null)`;
+    and ${IS_UNFINISHED})`;
   const own = inWorkspace(workspaceId);
   const first = (table, narrow = own) => sendStep(target, table, narrow);
   const later = (table, narrow) => sendStep(target, table, allOf(own, narrow), { history: true });

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { TABLE_NAMES } from '#core';
-import { insertRows, updateRows } from '../db/rows.js';
+import { insertRows, readRows, updateRows } from '../db/rows.js';
 import { currentHolders, updateGrants } from './grants.js';
 import { hostsTopic } from './wakeUps.js';
-import { whoSees } from './whoSees.js';
+import { rowToResend, whoSees } from './whoSees.js';
 
 /** Raises a workspace's counter by `count`, and resolves to its new value. */
 export const raiseCounter = async (trx, workspaceId, count) => {
@@ -24,6 +24,23 @@ const numberChanges = async (trx, changes) => {
   return numbered;
 };
 
+// A change of nothing gives the row a new number, so that pulls bring it again.
+const resendsFor = async (trx, changes) => {
+  const changedIds = new Set(changes.map(({ after }) => after.id));
+  const wanted = changes.map(rowToResend).filter((row) => row?.[1] && !changedIds.has(row[1]));
+  const resends = [];
+  for (const table of new Set(wanted.map(([name]) => name))) {
+    const rows = await readRows(
+      trx,
+      table,
+      'id',
+      wanted.map(([, id]) => id),
+    );
+    resends.push(...rows.map((row) => ({ table, before: row, after: row })));
+  }
+  return resends;
+};
+
 // Only those who may see a change are woken, so one cleaner's upload costs the others nothing.
 const audienceOf = async (trx, changes) => {
   const topics = [];
@@ -42,7 +59,7 @@ const audienceOf = async (trx, changes) => {
 
 /** Stores a working set's changes, a table at a time. The caller holds their workspaces' locks. */
 export const storeChanges = async (trx, changes, wake) => {
-  const numbered = await numberChanges(trx, changes);
+  const numbered = await numberChanges(trx, [...changes, ...(await resendsFor(trx, changes))]);
   for (const table of TABLE_NAMES) {
     const own = numbered.filter((change) => change.table === table);
     const newRows = own.filter(({ before }) => !before).map(({ after }) => after);

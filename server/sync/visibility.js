@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
-import { isActive, isHost } from '#core';
+import { isActive, isHost, TABLES } from '#core';
 import { whoSees } from './whoSees.js';
 
 // `whoSees` as SQL conditions on a table named `r`.
+
+export const IS_UNFINISHED = sql`"state" <> 'approved' and "cancelledAt" is null`;
 
 export const viewOf = (member) => {
   if (isHost(member)) return 'host';
@@ -37,6 +39,21 @@ const condition = (table, { memberId, view }, inForce) => {
   return paths.length > 0 ? sql`(${sql.join(paths, sql` or `)})` : null;
 };
 
+/** The properties at which a cleaner or inspector has open work. */
+export const readWorkplaces = async (db, member) => {
+  if (isHost(member)) return null;
+  const { rows } =
+    await sql`select distinct "propertyId" from "grants" join "turnovers" on "id" = "targetId"
+    where "holderId" = ${member.id} and "untilSeq" is null and ${IS_UNFINISHED}`.execute(db);
+  return new Set(rows.map((row) => row.propertyId));
+};
+
+/** Null for a table whose rows are never dropped. */
+export const isDropped = (table) => ('dropped' in TABLES[table] ? sql`r."dropped" = 1` : null);
+
+const unlessDropped = (table, visible) =>
+  visible && isDropped(table) ? sql`(${visible} and not ${isDropped(table)})` : visible;
+
 const bornBy = (seq, visible) => visible && sql`(r."firstSeq" <= ${seq} and ${visible})`;
 
 // Each gives null where the viewer sees nothing of the table.
@@ -48,7 +65,10 @@ export const visibleNow = (table, viewer) => condition(table, viewer, sql`g."unt
 export const visibleSince = (table, viewer) =>
   bornBy(
     viewer.seq,
-    condition(table, viewer, sql`g."fromSeq" <= ${viewer.seq} and g."untilSeq" is null`),
+    unlessDropped(
+      table,
+      condition(table, viewer, sql`g."fromSeq" <= ${viewer.seq} and g."untilSeq" is null`),
+    ),
   );
 
 /** The rows that the viewer had the right to see at `viewer.seq`. */

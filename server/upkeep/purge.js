@@ -59,8 +59,15 @@ const purgeProperty = async (trx, wake, property, now) => {
   }
   const { rows: photos } = await sql`delete from "photos" where ${ofProperty}
     and not exists (select 1 from "sealedPhotos" where "photoId" = "photos"."id")
-    returning "storagePath"`.execute(trx);
-  await doomFiles(trx, photos.map((photo) => photo.storagePath).filter(Boolean));
+    returning "storagePath", "copiedFromId"`.execute(trx);
+  // A copy shares the file of a sealed photo.
+  await doomFiles(
+    trx,
+    photos
+      .filter((photo) => !photo.copiedFromId)
+      .map((photo) => photo.storagePath)
+      .filter(Boolean),
+  );
   await tellDevices(trx, wake, workspaceId);
 };
 

@@ -1,11 +1,16 @@
 // Who sees what, said again in plain JavaScript, for tests to compare the server's answers with.
-import { canSeeIssue, isActive, isAssigned, isHost, TABLE_NAMES } from '#core';
+import { canSeeIssue, isActive, isAssigned, isHost, isOpenWork, TABLE_NAMES } from '#core';
 
 /** A row as `viewer`, a member of its workspace, receives it. */
-const presentRow = (table, row, viewer) => {
+const presentRow = (table, row, viewer, all) => {
   const { fieldClocks, ...shown } = row;
   if (table === 'workspaces') {
     return isActive(viewer) ? shown : { ...shown, ownerId: null, createdAt: null };
+  }
+  if (table === 'properties' && !isHost(viewer)) {
+    const here = all.turnovers.filter(({ propertyId }) => propertyId === row.id);
+    const hasWork = here.some((turnover) => isOpenWork(turnover) && isAssigned(viewer, turnover));
+    return hasWork ? shown : { ...shown, addressNote: null };
   }
   if (table !== 'members') return shown;
   const own = row.id === viewer.id;
@@ -62,7 +67,9 @@ export const visibleRows = (viewer, all) => {
   return Object.fromEntries(
     TABLE_NAMES.map((table) => [
       table,
-      (allowed[table] ?? []).map((row) => presentRow(table, row, viewer)),
+      (allowed[table] ?? [])
+        .filter((row) => !row.dropped)
+        .map((row) => presentRow(table, row, viewer, all)),
     ]),
   );
 };

@@ -37,29 +37,6 @@ test('a synced cleaner is assigned at an old property, then reassigned', async (
   assert.deepEqual(await assignTo(cleaner), [0, 0]);
 });
 
-test('losing access keeps refused photos, and Retry sends them once it is back', async (t) => {
-  const { world, phone, cleaner } = await cleanerAtWork(t);
-  const { owner } = world.team;
-  const { id } = world.turnover;
-  goOffline(phone);
-  const photos = await world.photograph(phone);
-  await owner.perform('turnover.reassign', { id, cleanerId: owner.memberId });
-  goOnline(phone);
-  await world.pass(MINUTE_MS);
-  assert.deepEqual(await phone.find('turnovers'), []);
-  assert.deepEqual(
-    (await phone.outbox()).notSent.map((entry) => [entry.id, entry.lastError]),
-    photos.map((photo) => [photo.id, 'not_assigned']),
-  );
-
-  await owner.perform('turnover.reassign', { id, cleanerId: cleaner.memberId });
-  await world.pass(SECOND_MS);
-  await phone.actions.perform('turnover.open', { id, round: 1 });
-  for (const photo of photos) await phone.actions.retryEntry(photo.id);
-  await world.assertInSync(phone, cleaner);
-  await world.assertArrived(photos);
-});
-
 test('a pull brings a child before its parent, an unknown field and an unknown table', async (t) => {
   const { world, phone } = await cleanerAtWork(t);
   const child = { ...(await phone.find('turnoverItems'))[0], id: 'x', turnoverId: 'y', aroma: 1 };
@@ -190,4 +167,24 @@ test('a purge makes a device start over: its unsent work stays', async (t) => {
   phone.transport.fault = null;
   await world.assertInSync(phone, cleaner, 5 * MINUTE_MS);
   await world.assertArrived(photos);
+});
+
+test('an op that the server turns out not to know is kept, and goes once it is updated', async (t) => {
+  const { world, phone, cleaner } = await cleanerAtWork(t);
+  const issue = { id: phone.newId(), propertyId: world.checklist.propertyId, title: 'Leak' };
+  assert.equal(await cleaner.attempt('issue.save', { ...issue, smell: 'gas' }), 'unknown_field');
+  world.network.beforeServe = ({ data }) => data?.ops?.forEach((op) => (op.payload.smell = 'gas'));
+  await phone.actions.perform('issue.save', issue);
+  await world.pass(MINUTE_MS);
+  assert.deepEqual(
+    (await phone.outbox()).notSent.map((entry) => entry.lastError),
+    ['unknown_field'],
+  );
+  assert.equal(await world.serverRow('issues', issue.id), undefined);
+
+  // Another release on either side has the pull bring every row again.
+  world.network.beforeServe = ({ params }) => Object.assign(params ?? {}, { release: 'next' });
+  world.network.wakePulls();
+  await world.assertInSync(phone, cleaner);
+  assert.equal((await world.serverRow('issues', issue.id)).title, 'Leak');
 });

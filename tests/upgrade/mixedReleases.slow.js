@@ -158,4 +158,45 @@ describe(`${COMMIT} beside today's release`, { skip, timeout: 3 * MINUTE_MS }, (
     }
     assert.equal((await evidenceOf(team.owner, site.turnover, 'verify')).intact, true);
   });
+
+  test('what its server does not know waits, holds up nothing else, and goes after the update', async (t) => {
+    const site = await startSite(t, released);
+    const { team, checklist, turnover } = site;
+    const host = await site.phoneOf(team.owner, today);
+    const cleaner = await site.phoneOf(team.cleaner, today);
+    const plain = { id: randomUUID(), name: 'Loft', timezone: 'UTC', address: null };
+    await host.actions.performAll([
+      ['property.save', { id: checklist.propertyId, address: 'Rua Azul 1' }],
+      ['property.save', plain],
+      ['room.save', { id: randomUUID(), propertyId: checklist.propertyId, name: 'Hall' }],
+    ]);
+    await cleaner.actions.perform('turnover.open', { id: turnover.id, round: 1 });
+    const found = await cleaner.shoot(
+      turnover.items[0].id,
+      await today.drawPhoto('found'),
+      1,
+      'found',
+    );
+    for (const { id } of turnover.items) await cleaner.shoot(id, await today.drawPhoto(id));
+    await cleaner.actions.perform('turnover.submit', { id: turnover.id, round: 1 });
+
+    for (const [phone, held] of [
+      [host, ['property.save']],
+      [cleaner, ['photo.add', 'turnover.submit']],
+    ]) {
+      await today.until(async () => (await phone.outbox()).waiting.length === held.length);
+      assert.deepEqual(
+        (await phone.outbox()).waiting.map(({ op }) => op),
+        held,
+      );
+      await phone.until(({ sync }) => sync.needsNewerServer);
+    }
+
+    await site.update();
+    for (const phone of [host, cleaner]) await settle(phone);
+    const { properties, photos, turnovers } = await freshPull(team.owner, today);
+    assert.equal(properties.find(({ id }) => id === checklist.propertyId).address, 'Rua Azul 1');
+    assert.equal(photos.find(({ id }) => id === found).purpose, 'found');
+    assert.equal(turnovers[0].state, 'submitted');
+  });
 });

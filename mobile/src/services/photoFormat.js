@@ -40,7 +40,8 @@ export const stampJpeg = (jpeg, capturedAt) => {
     at = end;
   }
 
-  const parts = [...leading, exifSegment(capturedAt), ...trailing, jpeg.subarray(at)];
+  const stamp = capturedAt ? [exifSegment(capturedAt)] : [];
+  const parts = [...leading, ...stamp, ...trailing, jpeg.subarray(at)];
   const stamped = new Uint8Array(parts.reduce((total, part) => total + part.length, 0));
   let written = 0;
   for (const part of parts) {

@@ -37,7 +37,8 @@ export const openVault = async (platform, { serverUrl, user, onNotification }) =
     await db.close();
     throw error;
   }
-  const overlay = createOverlay({ user, deviceId });
+  const nowIso = () => new Date(platform.clock.now()).toISOString();
+  const overlay = createOverlay({ user, deviceId, nowIso });
   const files = trackFolder(openFolder(platform, name));
   const inUserOrder = pLimit(1);
 
@@ -55,7 +56,7 @@ export const openVault = async (platform, { serverUrl, user, onNotification }) =
     /** Keeps the user's actions in order, though some of them write a file first. */
     inUserOrder,
     oneDecodeAtATime: pLimit(1),
-    nowIso: () => new Date(platform.clock.now()).toISOString(),
+    nowIso,
 
     /** A transaction that may rebase the overlay. */
     rewrite: (work) =>

@@ -2,7 +2,7 @@ import { OPS, parseInput } from '@rental-checklist/core';
 import { readMeta } from './database/meta.js';
 import { SyncError } from '../utils/syncError.js';
 import { pushRequest } from './outbox/push.js';
-import { discardEntry, retryEntry } from './outbox/remedies.js';
+import { discardEntry, retryEntries } from './outbox/remedies.js';
 import { insertOps } from './outbox/table.js';
 import { discardPhoto } from './captures/remedies.js';
 import { saveForm, takePhoto } from './captures/shutter.js';
@@ -96,8 +96,8 @@ export const createWorkActions = ({ platform, store, gate, runSaga }) => {
       await syncNow();
     },
 
-    async retryEntry(id) {
-      await retryEntry(needVault(), id);
+    async retryEntry(...ids) {
+      await retryEntries(needVault(), ids);
       store.dispatch(syncRequested());
     },
 

@@ -15,7 +15,7 @@ import {
 } from '../../../tests/support/index.js';
 
 const REFUSED = /evidence is immutable/;
-const BOOKKEEPING = ['seq', 'firstSeq', 'fieldClocks', 'notifiedRound'];
+const BOOKKEEPING = ['damagedAt', 'seq', 'firstSeq', 'fieldClocks', 'notifiedRound'];
 
 let server, db, team, sealed, open, issueId, latePhoto, lateReference, sealedRows;
 

@@ -65,12 +65,17 @@ const attemptsOn = async (client, { team, checklist, turnover, issue }) => {
     'turnover.submit': step,
     'turnover.requestFixes': step,
     'turnover.approve': step,
-    'turnoverItem.complete': [{ id: item.id, photoId: photos[0].id }],
+    'turnoverItem.complete': [{ id: item.id, photoId: photos[0].id, note: 'Later' }],
+    'turnoverItem.undo': [{ id: item.id }],
+    'turnoverItem.annotate': [{ id: item.id, note: 'Later' }],
+    'photo.copyAsReference': [{ id: randomUUID(), photoId: photos[0].id }],
     'turnoverItem.skip': [{ id: item.id, naReason: 'Never mind' }],
     'turnoverItem.review': ['ok', 'flagged'].map((verdict) => ({ id: item.id, verdict })),
     'photo.add': [
       await shot({ turnoverItemId: item.id }),
       await shot({ turnoverItemId: item.id, round: 1 }),
+      await shot({ turnoverItemId: item.id, purpose: 'found' }),
+      await shot({ turnoverItemId: item.id, purpose: 'extra' }),
       await shot({ issueId: issue.id }),
       await shot({ itemId }),
       { ...(await shot({ issueId: issue.id })), id: photos[0].id },
@@ -188,7 +193,11 @@ test('a photo that arrives after the seal stays outside it', async (t) => {
   const { owner, cleaner } = team;
   const turnover = await submittedTurnover(team, checklist);
   const { photo } = await raiseIssue(cleaner, turnover, {}, { upload: false });
-  await owner.perform('turnover.approve', { id: turnover.id, round: 1 });
+  await owner.perform('turnover.approve', {
+    id: turnover.id,
+    round: 1,
+    withoutPhotoIds: [photo.id],
+  });
   const before = await sealedBytes(owner, turnover);
 
   await uploadAll(cleaner, [photo]);

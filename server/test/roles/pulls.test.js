@@ -48,7 +48,11 @@ const HOLDS = {
   cohost: { ...EVERYTHING, notifications: ['cohost turnover_submitted clean'] },
   cleaner: {
     ...CLEAN,
-    notifications: ['cleaner turnover_assigned clean', 'cleaner turnover_assigned moved'],
+    notifications: [
+      'cleaner turnover_assigned clean',
+      'cleaner turnover_assigned moved',
+      'cleaner turnover_withdrawn moved',
+    ],
   },
   inspector: {
     ...CLEAN,
@@ -73,7 +77,10 @@ const HOLDS = {
   otherInspector: {
     workspaces: ['home'],
     members: CLEAN.members,
-    notifications: ['otherInspector turnover_assigned moved'],
+    notifications: [
+      'otherInspector turnover_assigned moved',
+      'otherInspector turnover_withdrawn moved',
+    ],
   },
   removed: {},
   invitee: { workspaces: ['home'], members: ['invitee'] },

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addPhoto, preparePhoto } from '../../../tests/support/index.js';
+import { addPhoto, approvedTurnover, preparePhoto } from '../../../tests/support/index.js';
 import {
   awaitedPhoto,
   finished,
@@ -32,11 +32,11 @@ const onItem = (op, make, fields, allowed) => ({
   foreign,
 });
 
-const photoOf = (parent, parentId, allowed) => ({
+const photoOf = (parent, parentId, allowed, purpose) => ({
   op: 'photo.add',
-  of: `by ${parent}`,
+  of: purpose ?? `by ${parent}`,
   payload: async (team) =>
-    (await preparePhoto(team.owner, { [parent]: await parentId(team) })).payload,
+    (await preparePhoto(team.owner, { [parent]: await parentId(team), purpose })).payload,
   outcomes: allowed,
   foreign: { id: 'id_taken', [parent]: 'not_found' },
 });
@@ -108,13 +108,31 @@ export const WORK_OPS = [
     outcomes: ITS_CLEANER,
     foreign: { ...foreign, photoId: 'photo_unknown' },
   },
+  onItem('turnoverItem.undo', opened, {}, ITS_CLEANER),
+  onItem('turnoverItem.annotate', opened, { note: 'Frayed' }, ITS_CLEANER),
   transition('turnover.submit', finished, ITS_CLEANER),
 
   onItem('turnoverItem.review', submitted, { verdict: 'flagged' }, ITS_REVIEWERS),
   transition('turnover.requestFixes', flagged, ITS_REVIEWERS),
   transition('turnover.approve', submitted, ITS_REVIEWERS),
 
-  photoOf('turnoverItemId', async (team) => (await opened(team)).items[0].id, ITS_CLEANER),
+  ...['result', 'found', 'extra'].map((purpose) =>
+    photoOf(
+      'turnoverItemId',
+      async (team) => (await opened(team)).items[0].id,
+      ITS_CLEANER,
+      purpose,
+    ),
+  ),
+  {
+    op: 'photo.copyAsReference',
+    payload: async (team) => ({
+      id: randomUUID(),
+      photoId: (await approvedTurnover(team, team.checklist)).photos[0].id,
+    }),
+    outcomes: HOSTS_ONLY,
+    foreign: { id: 'id_taken', photoId: 'not_found' },
+  },
   photoOf('itemId', ({ checklist }) => checklist.items[0].id, HOSTS_ONLY),
   photoOf('issueId', turnoverIssue, ISSUE_EDITORS),
   {

@@ -72,7 +72,7 @@ test('an old property comes with an assignment, and leaves with it', async (t) =
   const { workspaces, members, notifications, ...lost } = held;
   // Exactly what was held: none of the photos and events that came after.
   assert.deepEqual(allOf(removed).sort(), idsOf(allOf(lost)));
-  assert.deepEqual(allOf(records), []);
+  assert.deepEqual(allOf(records), records.notifications);
 });
 
 test('a turnover that came and went between two pulls is never named', async (t) => {

@@ -109,6 +109,11 @@ test('pulls add up to the visible rows, however pages and writes interleave', ()
           const allowed = allowedRows(client.user, workspaces);
           // Only what was allowed at one of its pulls: access that came and went between them is not.
           if (each.pages[index] > 0) for (const id of idsIn(allowed)) client.entitled.add(id);
+          // A turnover that they held may have followed its checklist since; those ids tell nothing.
+          for (const item of workspaces.flatMap((all) => all.turnoverItems)) {
+            if (client.entitled.has(item.turnoverId))
+              client.entitled.add(item.id).add(item.referencePhotoIdSnapshot);
+          }
           for (let left = each.pages[index]; left > 0; left -= 1) {
             if (!(await pullChecked(client, allowed))) break;
           }

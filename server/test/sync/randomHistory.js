@@ -36,6 +36,8 @@ const memberById = (rows, id) => rows.members.find((member) => member.id === id)
 const assignment = (rows, pick) => {
   const active = rows.members.filter(isActive);
   return {
+    // Edits of the checklist reach only the later one.
+    dueAt: pick(['2020-01-01T10:00:00Z', '2999-01-01T10:00:00Z']),
     cleanerId: pick(active.filter(({ role }) => role !== 'inspector'))?.id,
     inspectorId: pick([null, ...active.filter(({ role }) => role !== 'cleaner')])?.id ?? null,
   };
@@ -73,16 +75,29 @@ export const MOVES = {
     ];
   }),
   editProperty: byHost((rows, pick, world) => [
-    ['property.save', { id: pick(rows.properties)?.id, name: randomUUID() }],
+    ['property.save', { id: pick(rows.properties)?.id, addressNote: randomUUID() }],
     ...newReference(world, pick(rows.items)?.id),
   ]),
-  schedule: byHost((rows, pick, world) => [
+  replaceItem: byHost((rows, pick, world) => {
+    const [{ id, roomId } = {}, itemId] = [pick(rows.items), randomUUID()];
+    return [
+      ['item.save', { id: itemId, roomId, title: 'Lamp', photoRequired: false }],
+      ...newReference(world, itemId),
+      ['item.delete', { id }],
+    ];
+  }),
+  deleteOrRestore: byHost((rows, pick) => [
+    [
+      pick(['property.delete', 'property.restore', 'property.restore']),
+      { id: pick(rows.properties)?.id },
+    ],
+  ]),
+  schedule: byHost((rows, pick) => [
     [
       'turnover.create',
       {
         id: randomUUID(),
         propertyId: pick(rows.properties)?.id,
-        dueAt: world.capturedAt,
         ...assignment(rows, pick),
       },
     ],

@@ -14,7 +14,6 @@ import {
   dumpDatabase,
   listFiles,
   readWorkspace,
-  runTurnover,
   scheduleTurnover,
   serverFor,
   startTestServer,
@@ -45,6 +44,8 @@ test('a purged property keeps its approved turnovers and their photos, and no mo
   await addPhoto(owner, { issueId: issue.id });
   await addPhoto(owner, { itemId: checklist.items[0].id });
   await owner.download(unsealed.photos[0].id, 'thumb');
+  await owner.perform('photo.copyAsReference', { id: randomUUID(), photoId: sealed.photos[0].id });
+  await owner.perform('turnover.cancel', { id: unsealed.id });
   await owner.perform('property.delete', { id: propertyId });
   await cleaner.sync();
   const during = await owner.sync();
@@ -73,7 +74,7 @@ test('a deleted property takes offline work, and a restored one is never purged'
   const turnover = await scheduleTurnover(team, checklist);
   await owner.perform('property.delete', { id: checklist.propertyId });
   await passDays(29);
-  await runTurnover(cleaner, turnover);
+  await addPhoto(cleaner, { turnoverItemId: turnover.items[0].id });
   await owner.perform('property.restore', { id: checklist.propertyId });
   const rows = await owner.sync();
   await passDays(31);

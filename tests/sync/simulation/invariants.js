@@ -25,13 +25,12 @@ const isTrueReason = (stage, all, { memberId }, { lastError, payload }) => {
   const turnover = all.turnovers.find(({ id }) => id === turnoverId);
   const happened = (name, id) =>
     sentOps(stage).some((op) => op.op === name && op.payload.id === id);
-  const reassigned = happened('turnover.reassign', turnoverId);
   const demoted = happened('member.setRole', memberId);
   const parentId = payload.turnoverItemId ?? payload.itemId ?? payload.issueId;
   const wasMissing = stage.missingParents.has(parentId);
   return {
     not_a_member: all.members.find(({ id }) => id === memberId).state === 'removed',
-    not_assigned: reassigned,
+    not_assigned: stage.strangers.has(payload.id),
     turnover_sealed: turnover?.state === 'approved',
     forbidden: demoted || Boolean(payload.issueId),
     not_found: wasMissing,
@@ -114,6 +113,12 @@ const eachNotificationCameOnce = async (stage, all) => {
     const occasions = {
       turnover_submitted: count(events, { type: 'submitted' }),
       fixes_requested: count(events, { type: 'fixes_requested' }),
+      turnover_moved: count(events, { type: 'moved' }),
+      turnover_withdrawn:
+        count(events, { type: 'reassigned' }) + count(events, { type: 'cancelled' }),
+      issue_reported: [...assignments.values()].filter(
+        ({ payload }) => payload.id === targetId && payload.priority,
+      ).length,
     }[type];
     const naming = [...assignments.values()].filter(
       ({ payload }) => payload.id === targetId && Object.values(payload).includes(memberId),
@@ -174,6 +179,8 @@ const nothingWentWrong = (stage) => {
 export const observe = (stage) => {
   stage.sealed = new Map();
   stage.missingParents = new Set();
+  // Photos by a host whose offline assignment to themselves never took effect.
+  stage.strangers = new Set();
   stage.network.afterServe = async ({ data }, response) => {
     const outcomes = (response.data.results ?? []).map(({ error }, index) => ({
       ...data.ops[index],
@@ -190,6 +197,10 @@ export const observe = (stage) => {
     for (const { payload } of orphans) {
       const parentId = payload.turnoverItemId ?? payload.itemId ?? payload.issueId;
       if (!known.has(parentId)) stage.missingParents.add(parentId);
+      const { turnoverId } = all.turnoverItems.find(({ id }) => id === parentId) ?? {};
+      const author = stage.saved.get(payload.id)?.phone.person.memberId;
+      if (!eventsOf(all, turnoverId).some(({ memberId }) => memberId === author))
+        stage.strangers.add(payload.id);
     }
   };
 };

@@ -1,15 +1,16 @@
-import { canReview, canRun, isHost, isOpenWork, itemsBlockingFinish } from '#core';
+import { canReview, canRun, DAY_MS, isHost, isOpenWork, itemsBlockingFinish } from '#core';
 import { shootInForm } from '../formShot.js';
 
 // Each act looks at what the phone shows, as its user would, and goes through the app's actions.
 
 const choose = (options, pick) => options[pick % options.length];
-const timeOn = (phone) => new Date(phone.now()).toISOString();
+const dueAtFor = ({ phone, pick }) =>
+  new Date(phone.now() + ((pick >> 1) % 3) * DAY_MS).toISOString();
 const openTurnovers = async (phone) => (await phone.find('turnovers')).filter(isOpenWork);
 
-const shoot = async ({ stage, phone }, item, round) => {
+const shoot = async ({ stage, phone }, item, round, purpose) => {
   const bytes = stage.newJpeg();
-  stage.saved.set(await phone.shoot(item.id, bytes, round), { phone, bytes });
+  stage.saved.set(await phone.shoot(item.id, bytes, round, purpose), { phone, bytes });
 };
 
 // `form` is `{place, target, before}`. Whatever happens, it closes in the end.
@@ -42,7 +43,9 @@ const clean = async (actor, { id, state, round }) => {
   const items = await phone.find('turnoverItems', { turnoverId: id });
   for (const item of itemsBlockingFinish(items)) {
     if (stage.random.oneIn(6)) return;
+    if (stage.random.oneIn(6)) await shoot(actor, item, current, 'found');
     await shoot(actor, item, current);
+    if (stage.random.oneIn(8)) await shoot(actor, item, current, 'extra');
     if (stage.random.oneIn(6)) await shoot(actor, item, current);
     if (stage.random.oneIn(6)) {
       await perform('turnoverItem.skip', { id: item.id, naReason: 'Locked', round: current });
@@ -75,7 +78,7 @@ const schedule = async (actor) => {
     propertyId: stage.propertyId,
     cleanerId: cleaner.id,
     inspectorId: (pick % 3 > 0 && inspector?.id) || null,
-    dueAt: timeOn(phone),
+    dueAt: dueAtFor(actor),
   });
 };
 
@@ -97,11 +100,12 @@ export const ANYONE = {
     if (!turnover && !existing) return;
     const id = existing?.id ?? stage.newId();
     const assigneeId = isHost(member) ? (await cleanerFor(actor))?.id : undefined;
+    const priority = pick % 3 === 0 ? 'urgent' : undefined;
     const place = !existing && { propertyId: stage.propertyId, turnoverId: turnover.id };
     await withPhoto(actor, {
       place: existing ? { issueId: id } : { turnoverId: turnover.id },
       target: { issueId: id },
-      before: [['issue.save', { id, ...place, title: `Leak ${pick}`, assigneeId }]],
+      before: [['issue.save', { id, ...place, title: `Leak ${pick}`, assigneeId, priority }]],
     });
   },
 
@@ -148,6 +152,7 @@ export const HOSTS = {
     await actor.phone.actions.perform('turnover.reassign', {
       id: turnover.id,
       cleanerId: cleaner.id,
+      ...(actor.pick % 3 === 0 && { dueAt: dueAtFor(actor) }),
     });
   },
 

@@ -79,7 +79,14 @@ const runScenario = async (shared, scenario, tamper) => {
     await heal(stage);
     const all = await checkInvariants(stage);
     const arrived = all.photos.filter(({ id }) => stage.saved.has(id)).length;
+    const reasons = {};
+    for (const phone of phones) {
+      for (const { id, lastError, state } of (await phone.outbox()).notSent) {
+        if (stage.saved.has(id)) addCounts(reasons, { [`notSent.${lastError ?? state}`]: 1 });
+      }
+    }
     return {
+      ...reasons,
       photosSaved: stage.saved.size,
       photosRefused: stage.saved.size - arrived,
       seals: stage.sealed.size,

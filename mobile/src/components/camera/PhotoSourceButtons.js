@@ -39,7 +39,11 @@ const pickFromGallery = async () => {
   const capturedAt = new Date().toISOString();
   const [{ uri }] = assets;
   // A trial run, so that a file in the wrong format is refused now and not after Save.
-  return { capturedAt, uri: imageService.prepare(uri, capturedAt).then(() => uri) };
+  return {
+    capturedAt,
+    source: 'gallery',
+    uri: imageService.prepare(uri, capturedAt).then(() => uri),
+  };
 };
 
 /**

@@ -18,7 +18,9 @@ const compress = async (vault, capture) => {
   const { id } = capture;
   const uri = await files.uriOf(capture.fileName);
   if (!uri) return giveUp(vault, capture, 'lost', 'file_gone');
-  const { bytes, width, height } = await platform.prepareImage(uri, capture.capturedAt);
+  // The file of a gallery pick must not claim the time of the pick.
+  const capturedAt = capture.source === 'camera' ? capture.capturedAt : null;
+  const { bytes, width, height } = await platform.prepareImage(uri, capturedAt);
   const [fileName, sha256] = [photoFileName(id), await platform.sha256(bytes)];
   await withRoom(vault, () => files.write(fileName, bytes));
   await db.write(async (sql) => {

@@ -2,6 +2,8 @@ import * as z from 'zod';
 import { fields, parseInput, usualPurposeOf } from '@rental-checklist/core';
 import { SyncError } from '../../utils/syncError.js';
 import { readMeta } from '../database/meta.js';
+import { getRow } from '../database/rows.js';
+import { readAbout } from '../outbox/about.js';
 import { enqueue, opsIn } from '../outbox/enqueue.js';
 import { withRoom } from '../photos/cache.js';
 import { rawNameOf } from './rawNames.js';
@@ -13,6 +15,7 @@ const shotSchema = z.object({
   workspaceId: fields.id,
   capturedAt: fields.time,
   purpose: fields.purpose,
+  source: z.enum(['camera', 'gallery']).default('camera'),
   place: z.partialRecord(z.enum([...ID_KEYS, 'round']), fields.id.or(fields.round)),
 });
 
@@ -29,9 +32,21 @@ const LINKS = {
   issue: (photoId, { issueId: id }) => ['issue.save', { id, photoIds: [photoId] }],
 };
 
-const opsOf = ({ id, workspaceId, capturedAt, clockErrorMs, purpose }, place, linked = true) => {
+const opsOf = (
+  { id, workspaceId, capturedAt, clockErrorMs, purpose, source },
+  place,
+  linked = true,
+) => {
   const stated = purpose !== usualPurposeOf(place) && { purpose };
-  const photo = { id, capturedAt, clockErrorMs, ...place, ...stated, ...NOT_YET_MEASURED };
+  const photo = {
+    id,
+    capturedAt,
+    fromGallery: source === 'gallery',
+    clockErrorMs,
+    ...place,
+    ...stated,
+    ...NOT_YET_MEASURED,
+  };
   const pairs = [['photo.add', photo], linked && LINKS[purpose]?.(id, place)].filter(Boolean);
   return opsIn(workspaceId, pairs).map((op) => ({ ...op, photoId: id }));
 };
@@ -40,8 +55,11 @@ const opsOf = ({ id, workspaceId, capturedAt, clockErrorMs, purpose }, place, li
 export const recordShot = (vault, shot, linked) =>
   vault.db.write(async (sql) => {
     const capture = { ...shot, clockErrorMs: (await readMeta(sql)).clockErrorMs };
+    if (shot.state === 'unsaved') {
+      const about = await readAbout((table, id) => getRow(sql, table, id), shot.place);
+      return addCapture(sql, { ...capture, about });
+    }
     await addCapture(sql, capture);
-    if (shot.state === 'unsaved') return;
     const ops = opsOf(capture, shot.place, linked).map((op) => ({ ...op, at: shot.capturedAt }));
     await enqueue(vault, sql, ops, { regardless: true });
   });

@@ -26,6 +26,7 @@ export const selectCaptures = async (sql, condition, ...params) =>
   (await sql.all(`SELECT * FROM captures WHERE ${condition}`, ...params)).map((row) => ({
     ...row,
     place: JSON.parse(row.place),
+    about: JSON.parse(row.about),
   }));
 
 export const getCapture = async (sql, id) => (await selectCaptures(sql, 'id = ?', id))[0];

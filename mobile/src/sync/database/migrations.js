@@ -78,6 +78,8 @@ export const MIGRATIONS = [
     workspaceId TEXT NOT NULL,
     purpose TEXT NOT NULL,
     place TEXT NOT NULL,
+    about TEXT NOT NULL DEFAULT '{}',
+    source TEXT NOT NULL DEFAULT 'camera',
     capturedAt TEXT NOT NULL,
     clockErrorMs INTEGER,
     fileName TEXT NOT NULL,
@@ -126,10 +128,10 @@ export const migrateRawName = (name) =>
   name
     .replace(
       /^shot_(.{73})_(.{36})_(\d+)_(-?\d+)/,
-      'raw_$1_$4_result_raw_turnoverItemId_$2_round_$3',
+      'raw_$1_$4_result_camera_raw_turnoverItemId_$2_round_$3',
     )
-    .replace(/^draft_(.{73}_-?\d+)(?=.*_roomId_)/, 'raw_$1_reference_unsaved')
-    .replace(/^draft_(.{73}_-?\d+)/, 'raw_$1_issue_unsaved');
+    .replace(/^draft_(.{73}_-?\d+)(?=.*_roomId_)/, 'raw_$1_reference_camera_unsaved')
+    .replace(/^draft_(.{73}_-?\d+)/, 'raw_$1_issue_camera_unsaved');
 
 export const migrate = async (db, migrations = MIGRATIONS) => {
   const [{ user_version: version }] = await db.read((sql) => sql.all('PRAGMA user_version'));

@@ -1,4 +1,5 @@
 import { OPS, parseOp, Refusal } from '@rental-checklist/core';
+import { idsIn, readAbout } from './about.js';
 import { withoutNewDefaults } from './olderServer.js';
 import { insertOps } from './table.js';
 
@@ -13,17 +14,23 @@ const subjectOf = (rows, { op, payload }) =>
 export const enqueue = (vault, sql, given, { regardless = false } = {}) =>
   vault.overlay.extend(sql, async (run, rows) => {
     const ops = [];
+    // One time for all, so that they win or lose against another device's together.
+    const at = vault.nowIso();
     for (const each of given) {
-      const op = { at: vault.nowIso(), ...each, id: vault.platform.newId() };
+      const op = { at, ...each, id: vault.platform.newId() };
       const parsed = parseOp({ ...op, resent: Boolean(op.resent) });
       if (parsed.refusal) throw parsed.refusal;
       const before = await subjectOf(rows, parsed);
       const { error } = await run(parsed);
       if (error && !regardless) throw new Refusal(error.code, error.message);
-      const row = await subjectOf(rows, parsed);
+      const row = { ...parsed.payload, ...(await subjectOf(rows, parsed)) };
+      const about = op.about ?? {
+        creates: !before,
+        ...(await readAbout(rows.get, idsIn(OPS[op.op].subject, row))),
+      };
       ops.push({
-        turnoverId: OPS[op.op].subject === 'turnovers' ? op.payload.id : row?.turnoverId,
-        about: { creates: !before, propertyId: row?.propertyId },
+        turnoverId: about.turnoverId,
+        about,
         ...op,
         payload: withoutNewDefaults(parsed, before),
       });

@@ -1,9 +1,8 @@
-import { OPS } from '@rental-checklist/core';
 import { selectCaptures, UNDELIVERED } from '../captures/table.js';
 import { readMeta } from '../database/meta.js';
 import { MAX_ATTEMPTS } from '../retry.js';
 import { NEEDS_NEWER_SERVER, tooNewFor } from './olderServer.js';
-import { selectOps, UNSENT } from './table.js';
+import { isNews, selectOps, UNSENT } from './table.js';
 
 export const ENTRY_TABLES = ['outbox', 'captures', 'meta'];
 
@@ -16,6 +15,8 @@ const photoEntry = (capture, op) => {
   const { state, attempts, lastError } = capture.state === 'ready' ? op : capture;
   const underWay = attempts < MAX_ATTEMPTS ? 'waiting' : 'failed';
   return {
+    about: capture.about,
+    turnoverId: capture.about.turnoverId,
     ...op,
     ...{ id, kind: 'photo', photoId: id, workspaceId, at, purpose, place, attempts, lastError },
     state: ['raw', 'recorded'].includes(state) ? underWay : state,
@@ -37,7 +38,7 @@ export const readEntries = async (sql, inForms) => {
   const entries = [];
   for (const op of ops) {
     if (firstOps.has(op.photoId)) firstOps.set(op.photoId, firstOps.get(op.photoId) ?? op);
-    else if (isWaiting(op) || !OPS[op.op].quiet) entries.push({ ...op, kind: 'op' });
+    else if (isWaiting(op) || isNews(op)) entries.push({ ...op, kind: 'op' });
   }
   const listed = captures.filter(({ id, state }) => state !== 'unsaved' || !inForms.has(id));
   entries.push(...listed.map((capture) => photoEntry(capture, firstOps.get(capture.id))));

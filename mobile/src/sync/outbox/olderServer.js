@@ -16,9 +16,22 @@ export const withoutNewDefaults = ({ op, payload }, before) => {
   return Object.fromEntries(Object.entries(payload).filter((entry) => !saysNothing(entry)));
 };
 
+const unknownFields = (serverOps, { op, payload }) =>
+  Object.keys(payload).filter((field) => !serverOps[op].includes(field));
+
+/** The op without the hints that this server would not understand. */
+export const fittedTo = (serverOps, op) => {
+  const payload = { ...op.payload };
+  for (const field of unknownFields(serverOps, op)) delete payload[field];
+  return { ...op, payload };
+};
+
 /** The ops that wait until the server has been updated. */
 export const tooNewFor = (serverOps, ops) =>
-  withDependants(ops, ({ op, payload }) => {
-    const known = (serverOps ?? KNOWN_OPS)[op];
-    return !known || Object.keys(payload).some((field) => !known.includes(field));
-  });
+  withDependants(
+    ops,
+    (op) =>
+      serverOps &&
+      (!serverOps[op.op] ||
+        unknownFields(serverOps, op).some((field) => !OPS[op.op].hints?.includes(field))),
+  );

@@ -1,13 +1,24 @@
-import { applyOp, createWorkingSet, eventIdFor, parseOp, preloadOps } from '@rental-checklist/core';
+import {
+  applyOp,
+  createWorkingSet,
+  eventIdFor,
+  followChecklist,
+  parseOp,
+  preloadOps,
+} from '@rental-checklist/core';
 import { readMeta } from '../database/meta.js';
-import { findRows, putRows } from '../database/rows.js';
+import { deleteRows, findRows, putRows } from '../database/rows.js';
 import { tooNewFor } from './olderServer.js';
 import { selectOps, toWire, UNSENT } from './table.js';
 
 // A resent op is old news: showing it again would hide what others have done since.
 const SHOWN = `(${UNSENT} OR state = 'acked') AND NOT resent`;
 
-const storeChanges = async (sql, changes) => {
+const storeChanges = async (sql, workingSet, now) => {
+  for (const { after } of workingSet.changes()) {
+    if (after.checklistChanged) await followChecklist(workingSet, after.id, now);
+  }
+  const changes = workingSet.changes();
   if (changes.length === 0) return;
   await sql.run(
     'INSERT OR IGNORE INTO shadows SELECT value->>0, value->>1, value->>2 FROM json_each(?)',
@@ -20,6 +31,8 @@ const storeChanges = async (sql, changes) => {
       table,
       rows.map(({ after: { fieldClocks, ...row } }) => row),
     );
+    const droppedIds = rows.filter(({ after }) => after.dropped).map(({ after }) => after.id);
+    if (droppedIds.length > 0) await deleteRows(sql, table, { id: droppedIds });
   }
 };
 
@@ -33,7 +46,7 @@ const revert = async (sql) => {
 };
 
 /** The tables hold the server's rows with the effects of this device's unsent ops on top. */
-export const createOverlay = ({ user, deviceId }) => {
+export const createOverlay = ({ user, deviceId, nowIso }) => {
   // The lookups that those ops made, as table → field → values. Unknown until they have run once.
   const lookups = new Map();
   let lookupsKnown = false;
@@ -77,7 +90,7 @@ export const createOverlay = ({ user, deviceId }) => {
     const ops = (await withoutArrived(sql, rows, shown)).map((op) => parseOp(toWire(op)));
     await preloadOps(rows, ops, { user });
     for (const op of ops) await run(rows, op);
-    await storeChanges(sql, rows.changes());
+    await storeChanges(sql, rows, nowIso());
     if (shown.length === 0) lookups.clear();
     lookupsKnown = true;
   };
@@ -87,7 +100,7 @@ export const createOverlay = ({ user, deviceId }) => {
     async extend(sql, work) {
       const rows = workingSetOn(sql);
       const result = await work((op) => run(rows, op), rows);
-      await storeChanges(sql, rows.changes());
+      await storeChanges(sql, rows, nowIso());
       return result;
     },
 

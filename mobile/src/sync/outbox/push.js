@@ -3,8 +3,8 @@ import { followAnswers } from '../captures/recordingOp.js';
 import { IN_LIST } from '../database/connection.js';
 import { readMeta } from '../database/meta.js';
 import { MAX_ATTEMPTS } from '../retry.js';
-import { NEEDS_NEWER_SERVER, tooNewFor } from './olderServer.js';
-import { selectOps, toWire, UNSENT } from './table.js';
+import { fittedTo, NEEDS_NEWER_SERVER, tooNewFor } from './olderServer.js';
+import { isNews, selectOps, toWire, UNSENT } from './table.js';
 
 // UTF-8 takes at most three bytes for each unit of a JavaScript string.
 const MAX_BATCH_LENGTH = LIMITS.pushBytes / 3 - 20_000;
@@ -17,7 +17,8 @@ export const readBatch = ({ db }, failures) =>
     if (!(await sql.first(`SELECT 1 FROM outbox WHERE state = 'waiting' LIMIT 1`))) return null;
     const meta = await readMeta(sql);
     const unsent = await selectOps(sql, `${UNSENT} ORDER BY seq`);
-    const tooNew = new Set(tooNewFor(meta.serverOps ?? FIRST_RELEASE_OPS, unsent));
+    const serverOps = meta.serverOps ?? FIRST_RELEASE_OPS;
+    const tooNew = new Set(tooNewFor(serverOps, unsent));
     // The ops behind a photo that is not compressed yet keep their place.
     const raw = await sql.column(`SELECT id FROM captures WHERE state = 'raw'`);
     const ops = [];
@@ -25,7 +26,7 @@ export const readBatch = ({ db }, failures) =>
     for (const op of unsent.filter((each) => !tooNew.has(each)).slice(0, limit)) {
       length += JSON.stringify(toWire(op)).length;
       if (raw.includes(op.photoId) || length > MAX_BATCH_LENGTH) break;
-      ops.push(op);
+      ops.push(fittedTo(serverOps, op));
     }
     // Without a cursor, a restore between this push and the first pull would go unnoticed.
     return meta.cursor && ops.length > 0 ? { ops, meta } : null;
@@ -53,7 +54,7 @@ const storeRefusal = async (sql, op, code) => {
         op.turnoverId,
         code,
       )));
-  if (!parked && OPS[op.op].quiet) {
+  if (!parked && !isNews(op)) {
     await sql.run('DELETE FROM outbox WHERE id = ?', op.id);
     return;
   }
@@ -85,7 +86,7 @@ export const storeResults = (vault, { ops, meta }, results) =>
     await followAnswers(sql, applied, refused);
     for (const op of refused) await storeRefusal(sql, op, op.lastError);
     if (refused.length > 0) await vault.overlay.rebase(sql);
-    return refused.filter((op) => !op.parked && !op.resent && !OPS[op.op].quiet);
+    return refused.filter((op) => !op.parked && !op.resent && isNews(op));
   });
 
 /** Counts a failed try against the whole queue, and resolves to the ops that have now failed. */

@@ -1,3 +1,5 @@
+import { OPS } from '@rental-checklist/core';
+
 /**
  * An op's `state` in the Outbox:
  * - `waiting`, or `failed` once its retries are used up
@@ -6,6 +8,9 @@
  * - `refused`: in the "Not sent" list; if also `parked`, it is retried when a pull brings changes
  */
 export const UNSENT = `state IN ('waiting', 'failed')`;
+
+/** Whether the user should hear of this op's refusal. */
+export const isNews = ({ op, lastError }) => !OPS[op].quiet && !OPS[op].moot?.includes(lastError);
 
 export const selectOps = async (sql, condition, ...params) =>
   (await sql.all(`SELECT * FROM outbox WHERE ${condition}`, ...params)).map((row) => ({
