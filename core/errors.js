@@ -10,6 +10,7 @@ export const ERRORS = {
   wrong_credentials: [401, 'Wrong e-mail or password.'],
   wrong_password: [403, 'Wrong password.'],
   wrong_reset_code: [403, 'The reset code is wrong or has expired.'],
+  sign_up_closed: [403, 'Signing up on this server needs a valid invite to this e-mail.'],
   forbidden: [403, 'Your role does not allow this.'],
   not_a_member: [403, 'You are not a member of this workspace.'],
   not_assigned: [403, 'This turnover is not assigned to you.'],

@@ -21,6 +21,7 @@ export const FIELD_PROBLEMS = {
   email_format: 'Enter an e-mail address, such as name@example.com.',
   timezone_unknown: 'Choose a timezone, such as Europe/Lisbon.',
   time_format: 'Enter a date and time.',
+  invite_code: 'Enter the invite code, or paste the whole link.',
   required: 'This is required.',
 };
 
@@ -74,6 +75,9 @@ const emailAddress = z.email({ pattern: z.regexes.unicodeEmail });
 // Zod's pattern takes any domain, and no mail is sent that would expose a stray comma or dot.
 const EMAIL_DOMAIN = /@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]+$/u;
 
+const typedCode = (problem) =>
+  sized((value) => value.replace(/[\s-]/g, '').toUpperCase(), 1, 64, problem);
+
 export const fields = {
   id: z.guid('required').toLowerCase(),
   name: sized(tidyLine, 1, LIMITS.nameMax, 'name_length'),
@@ -103,7 +107,11 @@ export const fields = {
     'required',
     'password_length',
   ),
-  code: sized((value) => value.replace(/[\s-]/g, '').toUpperCase(), 1, 64, 'required'),
+  code: typedCode('required'),
+  inviteCode: z
+    .string('invite_code')
+    .overwrite((codeOrLink) => /[?&]code=(\w+)/i.exec(codeOrLink)?.[1] ?? codeOrLink)
+    .pipe(typedCode('invite_code')),
   timezone: measured(LIMITS.nameMax, 'timezone_unknown')
     .trim()
     .overwrite((zone) => zoneSpelling(zone) ?? '')

@@ -26,9 +26,12 @@ export const LIMITS = {
   pullWaitSeconds: 50,
   lowStorageBytes: 200 * MEGABYTE,
   inviteDays: 14,
+  invitesShown: 20,
+  tokenIdleDays: 90,
   graceDays: 30,
   attemptsPerSecret: 10,
   attemptsPerAddress: 100,
+  signUpsPerAddress: 1000,
   attemptWindowMinutes: 15,
 };
 

@@ -4,13 +4,17 @@ import { LIMITS } from './limits.js';
 
 const { email, password, newPassword, name, code, id, time } = fields;
 const cursor = z.string().max(16384);
+// The same secret at each of a device's sign-ins, so that others' wrong guesses cannot lock it out.
+const deviceKey = id.optional();
 
 export const requests = {
-  signUp: z.object({ email, password: newPassword, displayName: name }),
-  signIn: z.object({ email, password }),
+  signUp: z.object({ email, password: newPassword, displayName: name, deviceKey }),
+  signIn: z.object({ email, password, deviceKey }),
   changePassword: z.object({ password, newPassword }),
-  resetPassword: z.object({ email, code, newPassword }),
+  resetPassword: z.object({ email, code, newPassword, deviceKey }),
+  renameAccount: z.object({ displayName: name }),
   deleteAccount: z.object({ password }),
+  findInvite: z.object({ code: fields.inviteCode }),
   push: z.object({
     sentAt: time,
     // Each op is checked by itself (parseOp), so that a malformed one is rejected alone.
@@ -37,6 +41,7 @@ export const requests = {
 };
 
 const serverTime = z.iso.datetime();
+const user = z.object({ id: z.string(), email: z.string(), displayName: z.string() });
 const error = z.object({ code: z.string(), message: z.string() });
 
 // Rows are checked only for their id: a newer server may add fields and tables.
@@ -45,9 +50,11 @@ const isRowList = (rows) => rows.every((row) => typeof row?.id === 'string');
 export const replies = {
   refusal: z.object({ error }),
   done: z.object({}),
-  signedIn: z.object({
-    token: z.string().min(1),
-    user: z.object({ id: z.string(), email: z.string(), displayName: z.string() }),
+  signedIn: z.object({ token: z.string().min(1), user }),
+  account: z.object({ user }),
+  invite: z.object({
+    member: z.object({ id: z.string(), workspaceId: z.string(), role: z.string() }),
+    workspace: z.object({ name: z.string() }),
   }),
   push: z.object({
     serverTime,

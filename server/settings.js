@@ -38,6 +38,7 @@ const environment = z.object({
       "must list your proxy's addresses or ranges, such as 127.0.0.1,10.0.0.0/8",
     )
     .optional(),
+  SIGN_UP: z.enum(['open', 'invited'], 'must be open or invited').default('open'),
   SENTRY_DSN: z
     .url({ protocol: /^https?$/, error: "must be your Sentry project's DSN" })
     .optional(),
@@ -57,6 +58,7 @@ export const readSettings = (env) => {
     databaseUrl: data.DATABASE_URL,
     publicUrl: data.PUBLIC_URL,
     trustProxy: data.TRUST_PROXY,
+    signUp: data.SIGN_UP,
     sentryDsn: data.SENTRY_DSN,
     logLevel: data.LOG_LEVEL,
   };

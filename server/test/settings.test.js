@@ -31,6 +31,7 @@ test('a bad setting gets one line that names it, without its value', () => {
     ['PUBLIC_URL', 'rentals.test'],
     ['TRUST_PROXY', 'true'],
     ['TRUST_PROXY', '0.0.0.0/0'],
+    ['SIGN_UP', 'closed'],
     ['LOG_LEVEL', 'loud'],
   ];
   for (const [name, value] of cases) {
