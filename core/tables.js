@@ -16,6 +16,8 @@ export const TABLES = {
     language: 'en',
     inviteCode: null,
     inviteExpiresAt: null,
+    // `host_left` or `restore`, if the code was replaced though no host had asked.
+    inviteRenewedFor: null,
   },
   properties: {
     name: null,

@@ -1,8 +1,9 @@
 import Fastify from 'fastify';
 import { sql } from 'kysely';
 import { LIMITS, MINUTE_MS, Refusal } from '#core';
+import { finishRestore } from './auth/afterRestore.js';
 import authRoutes from './auth/routes.js';
-import { authenticateWith } from './auth/tokens.js';
+import { authenticateWith, redateTokens } from './auth/tokens.js';
 import { openDatabase } from './db/open.js';
 import { loadSigningKey } from './evidence/key.js';
 import evidenceRoutes from './evidence/routes.js';
@@ -54,6 +55,7 @@ const openServices = async (app, { dataDir, databaseUrl, inMemory }) => {
  */
 export const buildServer = async (options) => {
   const { webRoot, publicUrl, logger, logLevel, now = Date.now, pageSizes = PAGE_SIZES } = options;
+  const { signUp = 'open' } = options;
   const app = Fastify({
     logger: Boolean(logger ?? logLevel) && withoutSecrets({ level: logLevel ?? 'info', ...logger }),
     trustProxy: options.trustProxy,
@@ -63,8 +65,10 @@ export const buildServer = async (options) => {
     frameworkErrors: sendRefusal,
   });
   try {
-    const services = { ...(await openServices(app, options)), now, pageSizes, publicUrl };
+    const services = { ...(await openServices(app, options)), now, pageSizes, publicUrl, signUp };
     for (const [name, service] of Object.entries(services)) app.decorate(name, service);
+    await finishRestore(app);
+    await redateTokens(app.db, now());
   } catch (error) {
     await app.close();
     throw error;

@@ -2,24 +2,49 @@ import * as z from 'zod';
 import { ensure } from '../errors.js';
 import { fields } from '../fields.js';
 import { DAY_MS, LIMITS } from '../limits.js';
+import { isHost } from '../roles.js';
 
-const NO_INVITE = { inviteCode: null, inviteExpiresAt: null };
+const NO_INVITE = { inviteCode: null, inviteExpiresAt: null, inviteRenewedFor: null };
 
-/** What is left of a member once their account is deleted. Their id keeps seals valid. */
-export const ANONYMOUS_MEMBER = {
+// `userId` stays, because a removed author may still upload the photos they recorded.
+const FORMER_MEMBER = {
   ...NO_INVITE,
   state: 'removed',
-  userId: null,
   email: null,
   displayName: '',
   pushToken: null,
-  language: 'en',
 };
 
-const freshInvite = (scope) => ({
+/** What is left of a member once their account is deleted. Their id keeps seals valid. */
+export const ANONYMOUS_MEMBER = { ...FORMER_MEMBER, userId: null, language: 'en' };
+
+const freshCode = (scope, inviteRenewedFor) => ({
   inviteCode: scope.onServer ? scope.newInviteCode() : null,
+  inviteRenewedFor,
+});
+
+const freshInvite = (scope) => ({
+  ...freshCode(scope, scope.resent ? 'restore' : null),
   inviteExpiresAt: new Date(Date.parse(scope.now) + LIMITS.inviteDays * DAY_MS).toISOString(),
 });
+
+// A host sees every code, and could come back through any of them.
+const renewCodesIfHostLeft = async (scope, before, after) => {
+  if (!isHost(before) || isHost(after)) return;
+  for (const member of await scope.where('members', 'workspaceId', scope.workspaceId)) {
+    if (member.state === 'invited') scope.update('members', member, freshCode(scope, 'host_left'));
+  }
+};
+
+const endMembership = (scope, member) =>
+  renewCodesIfHostLeft(scope, member, scope.update('members', member, FORMER_MEMBER));
+
+const needOwnInvite = async (scope, id) => {
+  const member = await scope.need('members', id);
+  ensure(member.email === scope.user.email && member.state !== 'removed', 'not_found');
+  ensure(member.state === 'invited', 'already_member');
+  return member;
+};
 
 const needChangeableMember = async (scope, id) => {
   const member = await scope.need('members', id);
@@ -56,13 +81,12 @@ export const memberOps = {
   'member.accept': {
     subject: 'members',
     outsider: true,
+    quiet: true,
     wrongGuess: 'invite_code_wrong',
-    payload: z.object({ id: fields.id, code: fields.code }),
+    payload: z.object({ id: fields.id, code: fields.inviteCode }),
     async run(scope, { id, code }) {
       const { user } = scope;
-      const member = await scope.need('members', id);
-      ensure(member.email === user.email && member.state !== 'removed', 'not_found');
-      ensure(member.state === 'invited', 'already_member');
+      const member = await needOwnInvite(scope, id);
       ensure(!scope.workspace.deletedAt, 'workspace_deleted');
       ensure(member.inviteCode === code, 'invite_code_wrong');
       ensure(member.inviteExpiresAt > scope.now, 'invite_expired');
@@ -71,12 +95,27 @@ export const memberOps = {
     },
   },
 
+  'member.decline': {
+    subject: 'members',
+    outsider: true,
+    quiet: true,
+    payload: z.object({ id: fields.id }),
+    async run(scope, { id }) {
+      const invite = await needOwnInvite(scope, id);
+      // Hosts see who has declined, for as long as the invite would have lasted.
+      const { email, inviteExpiresAt } = invite;
+      scope.update('members', invite, { ...FORMER_MEMBER, email, inviteExpiresAt });
+    },
+  },
+
   'member.setRole': {
     subject: 'members',
     right: 'manage',
     payload: z.object({ id: fields.id, role: fields.role }),
-    run: async (scope, { id, role }) =>
-      scope.merge('members', await needChangeableMember(scope, id), { role }),
+    async run(scope, { id, role }) {
+      const member = await needChangeableMember(scope, id);
+      await renewCodesIfHostLeft(scope, member, scope.merge('members', member, { role }));
+    },
   },
 
   'member.remove': {
@@ -84,11 +123,19 @@ export const memberOps = {
     right: 'manage',
     duringGrace: true,
     payload: z.object({ id: fields.id }),
+    run: async (scope, { id }) => endMembership(scope, await needChangeableMember(scope, id)),
+  },
+
+  'member.leave': {
+    subject: 'members',
+    duringGrace: true,
+    moot: ['not_a_member', 'not_found'],
+    payload: z.object({ id: fields.id }),
     async run(scope, { id }) {
-      const member = await needChangeableMember(scope, id);
-      // `userId` stays, because a removed author may still upload the photos they recorded.
-      const personal = { email: null, displayName: '', pushToken: null };
-      scope.update('members', member, { ...personal, ...NO_INVITE, state: 'removed' });
+      // An op that waited offline must not end a later membership.
+      ensure(id === scope.actor.id, 'not_found');
+      ensure(scope.actor.role !== 'owner', 'owns_workspace');
+      await endMembership(scope, scope.actor);
     },
   },
 

@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 import { ensure, LIMITS, MINUTE_MS } from '#core';
 import { digest } from './secrets.js';
@@ -5,10 +6,18 @@ import { digest } from './secrets.js';
 // A subject is stored as a hash, so the table names no account and no address.
 const limit = (kind, name, max) => ({ subject: digest(`${kind}:${name}`), max });
 
-export const passwordLimit = (email) => limit('password', email, LIMITS.attemptsPerSecret);
-export const resetLimit = (email) => limit('reset', email, LIMITS.attemptsPerSecret);
-export const inviteLimit = (memberId) => limit('invite', memberId, LIMITS.attemptsPerSecret);
-export const addressLimit = (ip) => limit('address', ip, LIMITS.attemptsPerAddress);
+/** One IPv6 subscriber has a whole /64 to pick addresses from. */
+export const networkOf = (ip) => {
+  const address = ipaddr.isValid(ip) ? ipaddr.process(ip) : ip;
+  return String(address?.parts?.slice(0, 4) ?? address);
+};
+
+/** `secret` names the present password or code, so a new one starts a new count. */
+export const secretLimit = (secret, guesser) => limit(secret, guesser, LIMITS.attemptsPerSecret);
+// Only the invited account can try a code, so nobody else can use up this count.
+export const inviteLimit = (id) => secretLimit('invite', id);
+export const addressLimit = (ip) => limit('address', networkOf(ip), LIMITS.attemptsPerAddress);
+export const signUpLimit = (ip) => limit('sign-up', networkOf(ip), LIMITS.signUpsPerAddress);
 
 export const subjectsOf = (limits) => limits.map(({ subject }) => subject);
 
@@ -41,6 +50,3 @@ export const countFailure = (db, limits, now) => {
     )
     .execute();
 };
-
-export const forgetFailures = (db, limits) =>
-  db.deleteFrom('attempts').where('subject', 'in', subjectsOf(limits)).execute();

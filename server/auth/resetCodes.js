@@ -1,5 +1,4 @@
 import { ensure, fields, HOUR_MS, parseInput } from '#core';
-import { forgetFailures, resetLimit } from './attempts.js';
 import { digest, newCode } from './secrets.js';
 
 export const RESET_CODE_HOURS = 24;
@@ -22,17 +21,13 @@ export const issueResetCode = async (db, address, now) => {
       conflict.column('userId').doUpdateSet({ hash: digest(code), expiresAt }),
     )
     .execute();
-  await forgetFailures(db, [resetLimit(email)]);
   return code;
 };
 
-/** Uses the code up. True if it was the user's and still valid. */
-export const redeemResetCode = async (db, userId, code, now) => {
-  const { numDeletedRows } = await db
-    .deleteFrom('resetCodes')
-    .where('userId', '=', userId)
-    .where('hash', '=', digest(code))
-    .where('expiresAt', '>', new Date(now).toISOString())
-    .executeTakeFirst();
-  return numDeletedRows > 0;
+export const findResetCode = (db, { id = '' }) =>
+  db.selectFrom('resetCodes').selectAll().where('userId', '=', id).executeTakeFirst();
+
+export const isRightResetCode = async (db, user, code, now) => {
+  const issued = await findResetCode(db, user);
+  return issued?.hash === digest(code) && Date.parse(issued.expiresAt) > now;
 };

@@ -6,4 +6,6 @@ const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const newCode = (length) =>
   Array.from({ length }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 
+export const newInviteCode = () => newCode(8);
+
 export const digest = (text) => createHash('sha256').update(text).digest('hex');

@@ -8,6 +8,7 @@ export const STORED_TABLES = [
   'users',
   'tokens',
   'resetCodes',
+  'knownSources',
   'attempts',
   'opResults',
   'counters',

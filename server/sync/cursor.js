@@ -1,7 +1,9 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import { deflateRawSync, inflateRawSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { invalidField } from '#core';
 import { oneOf } from '../db/dialect.js';
+import { readCursorKey } from '../db/restoreMark.js';
 
 /**
  * A cursor holds a position for each workspace: `{held, pass}`. `held` is the viewer and the counter
@@ -14,8 +16,22 @@ import { oneOf } from '../db/dialect.js';
 const sign = (key, userId, body) =>
   createHmac('sha256', key).update(`${userId}.${body}`).digest('base64url').slice(0, 22);
 
+// A cursor travels in each pull's address, which proxies limit to about 8 KB.
+const SHORT_LENGTH = 500;
+const DEFLATED = 'z';
+
+const pack = (json) =>
+  json.length <= SHORT_LENGTH
+    ? Buffer.from(json).toString('base64url')
+    : DEFLATED + deflateRawSync(json).toString('base64url');
+
+const unpack = (body) =>
+  body.startsWith(DEFLATED)
+    ? inflateRawSync(Buffer.from(body.slice(1), 'base64url'))
+    : Buffer.from(body, 'base64url');
+
 export const encodeCursor = (key, userId, positions) => {
-  const body = Buffer.from(JSON.stringify(positions)).toString('base64url');
+  const body = pack(JSON.stringify(positions));
   return `${body}.${sign(key, userId, body)}`;
 };
 
@@ -30,18 +46,21 @@ export const readCounters = async (db, workspaceIds) => {
   return new Map(rows.map((counter) => [counter.workspaceId, counter]));
 };
 
-/** `{key, positions, restored}`. A cursor from before a restore, or a forged one, starts over. */
+/**
+ * `{key, positions, restored}`. A cursor from before a restore, or a forged one, starts over.
+ * One that is `ahead` shows a restore of which the server does not know yet.
+ */
 export const openCursor = async (db, userId, cursor) => {
-  const { rows } = await sql`select "value" from "meta" where "name" = 'cursorKey'`.execute(db);
-  const key = rows[0].value;
+  const key = await readCursorKey(db);
   if (!cursor) return { key, positions: {}, restored: false };
 
   const [, body, signature] = /^([\w-]+)\.([\w-]{22})$/.exec(cursor) ?? [];
   if (!body) throw invalidField('since', 'Send the cursor of an earlier pull, or none.');
-  if (timingSafeEqual(Buffer.from(signature), Buffer.from(sign(key, userId, body)))) {
-    const positions = JSON.parse(Buffer.from(body, 'base64url'));
-    const counters = await readCounters(db, Object.keys(positions));
-    if (!isAheadOfDatabase(positions, counters)) return { key, positions, restored: false };
-  }
-  return { key, positions: {}, restored: true };
+  const startOver = { key, positions: {}, restored: true };
+  if (!timingSafeEqual(Buffer.from(signature), Buffer.from(sign(key, userId, body))))
+    return startOver;
+
+  const positions = JSON.parse(unpack(body));
+  const ahead = isAheadOfDatabase(positions, await readCounters(db, Object.keys(positions)));
+  return ahead ? { ...startOver, ahead } : { key, positions, restored: false };
 };

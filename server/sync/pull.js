@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
-import { deriveId, KNOWN_OPS, RELEASE } from '#core';
+import { deriveId, KNOWN_OPS, Refusal, RELEASE } from '#core';
+import { adoptRestore } from '../auth/afterRestore.js';
 import { readSnapshot } from '../db/dialect.js';
 import { encodeCursor, openCursor, readCounters } from './cursor.js';
 import { createPage } from './page.js';
 import { grantsBetween, isSameViewer, stepsOf } from './steps.js';
+import { readViewers } from './viewers.js';
 import { viewOf } from './visibility.js';
 
 // The first page is small, so that the app is usable at once; history follows in large ones.
@@ -11,12 +13,13 @@ export const PAGE_SIZES = { first: 2000, later: 10000 };
 
 const NO_VIEWER = { memberId: null, view: 'none' };
 
+// Work never waits for invites, and a new invite waits until those that have gone are cleared.
+const TURNS = { host: 0, assigned: 0, none: 1, invited: 2 };
+const turnOf = ({ target }) => TURNS[target.view];
+
 /** For each workspace that the user is in or the cursor names: where the device is, and should be. */
 const readStandings = async (db, user, positions, releases) => {
-  const { rows: members } = await sql`select "id", "workspaceId", "role", "state" from "members"
-    where ("userId" = ${user.id} and "state" = 'active')
-       or ("email" = ${user.email} and "state" = 'invited')`.execute(db);
-  const memberOf = new Map(members.map((member) => [member.workspaceId, member]));
+  const memberOf = await readViewers(db, user);
   const ids = [...new Set([...Object.keys(positions), ...memberOf.keys()])];
   const counters = await readCounters(db, ids);
   return ids.map((workspaceId) => {
@@ -45,11 +48,13 @@ const changedGrantEdges = async (db, held, target) => {
   return (await sql`select ${any('fromSeq')}, ${any('untilSeq')}`.execute(db)).rows[0];
 };
 
+const hasBegun = (pass) => pass?.step > 0 || pass?.after > 0;
+
 /** Takes one workspace's pass as far as the page has room for. */
 const advance = async (db, page, standing, { withHistory }) => {
   const { workspaceId, member, held, pass } = standing;
   const steps = stepsOf(workspaceId, held, pass);
-  const resuming = pass.step > 0 || pass.after > 0;
+  const resuming = hasBegun(pass);
   const edges = steps.some((step) => step.edge) && (await changedGrantEdges(db, held, pass));
   for (; pass.step < steps.length; pass.step += 1) {
     const step = steps[pass.step];
@@ -70,24 +75,29 @@ const fillPage = async (db, page, standings) => {
     }
     standing.pass ??= { ...standing.target, step: 0, after: 0 };
   }
-  for (const withHistory of [false, true]) {
-    for (const standing of standings) {
-      if (standing.pass) await advance(db, page, standing, { withHistory });
-    }
+  const inTurn = standings.filter(({ pass }) => pass).sort((a, b) => turnOf(a) - turnOf(b));
+  for (const standing of inTurn.filter((each) => turnOf(each) === 0)) {
+    await advance(db, page, standing, { withHistory: false });
+  }
+  for (const standing of inTurn) {
+    if (standing.pass) await advance(db, page, standing, { withHistory: true });
   }
 };
 
 const positionsOf = (standings) =>
   Object.fromEntries(
     standings
-      .filter(({ held, pass }) => pass || held.view !== 'none')
-      .map(({ workspaceId, held, pass }) => [workspaceId, { held, pass }]),
+      .map(({ workspaceId, held, pass }) => [
+        workspaceId,
+        { held, ...(hasBegun(pass) && { pass }) },
+      ])
+      .filter(([, { held = NO_VIEWER, pass }]) => pass || held.view !== 'none'),
   );
 
-/** The next page for a user's cursor, as `{reply, positions, empty}`. */
-export const readPage = ({ db, pageSizes }, user, { since, release, limit = Infinity }) =>
+const readNextPage = ({ db, pageSizes }, user, { since, release, limit = Infinity }) =>
   readSnapshot(db, async (trx) => {
-    const { key, positions: earlier, restored } = await openCursor(trx, user.id, since);
+    const { key, positions: earlier, restored, ahead } = await openCursor(trx, user.id, since);
+    if (ahead) return { outrunKey: key };
     const size = since && !restored ? pageSizes.later : pageSizes.first;
     const page = createPage(trx, Math.min(size, limit));
     const releases = deriveId(RELEASE, release).slice(0, 8);
@@ -104,3 +114,11 @@ export const readPage = ({ db, pageSizes }, user, { since, release, limit = Infi
       empty: page.isEmpty() && !more && !restored,
     };
   });
+
+/** The next page for a user's cursor, as `{reply, positions, empty}`. */
+export const readPage = async (app, user, query) => {
+  const page = await readNextPage(app, user, query);
+  if (!page.outrunKey) return page;
+  await adoptRestore(app, page.outrunKey);
+  throw new Refusal('unauthorized');
+};

@@ -6,9 +6,15 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { MINUTE_MS, SECOND_MS } from '#core';
 import { trimCache } from '../../mobile/src/sync/photos/cache.js';
+import { finishRestore } from '../../server/auth/afterRestore.js';
 import { markRestored } from '../../server/db/restoreMark.js';
-import { drawPhoto, serverFor } from '../support/index.js';
-import { cleanerAtWork, goOffline, goOnline, onPath } from './support/world.js';
+import { drawPhoto, invite, serverFor, signUp } from '../support/index.js';
+import { cleanerAtWork, goOffline, goOnline, onPath, startWorld } from './support/world.js';
+
+const signInAgain = async ({ clock }, phone, { email, password }) => {
+  await clock.finish(phone.until(({ account }) => account.status === 'signedOut'));
+  await clock.finish(phone.actions.signIn({ email, password }));
+};
 
 /** Resolves to a function that takes the world's server back to this moment. */
 const backUp = async (t, { server, clock, network }) => {
@@ -19,8 +25,17 @@ const backUp = async (t, { server, clock, network }) => {
     const { app } = await serverFor(t, { dataDir, now: clock.now });
     t.after(() => rm(dataDir, { recursive: true, force: true }));
     await markRestored(app.db);
+    await finishRestore(app);
     network.attach(app);
   };
+};
+
+const planOn = async (world, host, cleanerId) => {
+  const [id, { propertyId }] = [host.actions.newId(), world.checklist];
+  const dueAt = world.team.owner.time();
+  await host.actions.perform('turnover.create', { id, propertyId, cleanerId, dueAt });
+  await world.pass(SECOND_MS);
+  return { id, items: await host.find('turnoverItems', { turnoverId: id }) };
 };
 
 test('the server is restored from an older backup: devices send what they hold', async (t) => {
@@ -29,27 +44,24 @@ test('the server is restored from an older backup: devices send what they hold',
   const host = await world.phoneOf(owner);
   const restore = await backUp(t, world);
 
-  const id = host.actions.newId();
-  const { propertyId } = world.checklist;
-  const plan = { id, propertyId, cleanerId: cleaner.memberId, dueAt: owner.time() };
-  await host.actions.perform('turnover.create', plan);
-  await world.pass(SECOND_MS);
-  const items = await phone.find('turnoverItems', { turnoverId: id });
-  const photos = await world.runTurnover(phone, { id, items });
+  const turnover = await planOn(world, host, cleaner.memberId);
+  const photos = await world.runTurnover(phone, turnover);
   await world.assertInSync(phone, cleaner);
 
   // The cleaner resends first, while the turnover itself is still only on the host's phone.
   goOffline(host);
   await restore();
+  await signInAgain(world, phone, cleaner);
   await world.pass(MINUTE_MS);
   assert.equal((await phone.outbox()).notSent[0].lastError, 'not_found');
   goOnline(host);
+  await signInAgain(world, host, owner);
   await world.pass(MINUTE_MS);
 
   assert.deepEqual(await phone.outbox(), { waiting: [], notSent: [] });
   await world.assertArrived(photos);
   assert.equal((await world.serverRow('photos', photos[0].id)).resentAfterRestore, true);
-  assert.equal((await host.get('turnovers', id)).state, 'submitted');
+  assert.equal((await host.get('turnovers', turnover.id)).state, 'submitted');
 });
 
 test('a download that lands after a restore is the last copy, and is not evicted', async (t) => {
@@ -66,6 +78,7 @@ test('a download that lands after a restore is the last copy, and is not evicted
   const shown = library.uriOf(photo.id, 'full');
   await world.pass(SECOND_MS);
   await restore();
+  await signInAgain(world, phone, cleaner);
   await world.finish(shown);
   await trimCache(vault, 0);
 
@@ -75,12 +88,13 @@ test('a download that lands after a restore is the last copy, and is not evicted
 });
 
 test('work that was never sent outlasts a restore', async (t) => {
-  const { world, phone } = await cleanerAtWork(t);
+  const { world, phone, cleaner } = await cleanerAtWork(t);
   const restore = await backUp(t, world);
   goOffline(phone);
   const photos = await world.runTurnover(phone);
   await restore();
   goOnline(phone);
+  await signInAgain(world, phone, cleaner);
   await world.pass(MINUTE_MS);
   assert.deepEqual(await phone.outbox(), { waiting: [], notSent: [] });
   await world.assertArrived(photos);
@@ -98,8 +112,36 @@ test('photos that the backup holds do not make a slow link pass for a fast one',
   world.network.latency = () => 3 * SECOND_MS;
   phone.transport.sent.length = 0;
   await restore();
+  await signInAgain(world, phone, cleaner);
   await world.pass(5 * MINUTE_MS);
   const starts = phone.transport.sent.filter(({ url }) => url === '/photos').map(({ at }) => at);
   assert.equal(starts.length, 20);
   for (const start of starts) assert.ok(starts.filter((at) => at === start).length <= 4);
+});
+
+test('a cleaner who joined after the backup accepts a new code, and their work follows', async (t) => {
+  const world = await startWorld(t);
+  const { owner } = world.team;
+  const newcomer = await signUp(world.server);
+  const { id: cleanerId } = await invite(owner, newcomer.email, 'cleaner');
+  const [host, phone] = [await world.phoneOf(owner), await world.phoneOf(newcomer)];
+  const accept = async () => {
+    const member = await host.get('members', cleanerId);
+    await world.finish(phone.actions.acceptInvite({ member, code: member.inviteCode }));
+    await world.pass(MINUTE_MS);
+  };
+  const restore = await backUp(t, world);
+  await accept();
+  const photos = await world.runTurnover(phone, await planOn(world, host, cleanerId));
+  await world.assertInSync(phone, newcomer);
+
+  await restore();
+  await signInAgain(world, host, owner);
+  await signInAgain(world, phone, newcomer);
+  await world.pass(MINUTE_MS);
+  assert.equal(phone.account().invites[0].member.inviteRenewedFor, 'restore');
+  await accept();
+  for (const device of [host, phone])
+    assert.deepEqual(await device.outbox(), { waiting: [], notSent: [] });
+  await world.assertArrived(photos);
 });

@@ -38,7 +38,7 @@ const WAYS = {
     assert.deepEqual(await inDatabase(storage, dump), { ...tables, meta });
     assert.deepEqual(
       { ...(await inDatabase({ dataDir: backup }, dump)), meta },
-      { ...tables, meta },
+      { ...tables, meta, tokens: { ...tables.tokens, rows: [] } },
     );
     return restored(backup);
   },
@@ -64,6 +64,7 @@ const manifestFrom = (rows, id) => {
 };
 
 const describeUpgrade = (set, prepare) => () => {
+  const isRestored = prepare !== storageFrom;
   let server, owner;
   before(async () => {
     server = await startOn(set, await prepare(set));
@@ -72,15 +73,17 @@ const describeUpgrade = (set, prepare) => () => {
   after(() => server?.close());
 
   test('every stored row keeps its values', async () => {
-    // Signing in and restoring change these two.
+    // Signing in changes the tokens, and a restore the pending invite too.
     const { meta, tokens, ...then } = await inDatabase({ dataDir: set.copyOf('data') }, dump);
+    if (isRestored) for (const table of ['members', 'counters']) delete then[table];
     assert.deepEqual(await dump(server.app.db, then), then);
   });
 
   test("each role pulls the rows that it did, with all of today's fields", async () => {
     for (const [role, person] of Object.entries(set.people)) {
       const rows = await (await story.signIn(server, person)).sync();
-      assertKept(rows, person.rows, role);
+      const members = person.rows.members.map(({ inviteCode, ...member }) => member);
+      assertKept(rows, { ...person.rows, members }, role);
       for (const [table, defaults] of Object.entries(TABLES)) {
         for (const [field, standard] of Object.entries(defaults)) {
           const isUnset = (row) =>
@@ -118,7 +121,9 @@ const describeUpgrade = (set, prepare) => () => {
     const { email, ...invite } = set.invite;
     const cleaner = await story.signUp(server, { email });
     Object.assign(cleaner, { workspaceId: owner.workspaceId, memberId: invite.id });
-    await cleaner.perform('member.accept', invite);
+    const { inviteCode: code } = (await owner.sync()).members.find(({ id }) => id === invite.id);
+    assert.equal(code !== invite.code, isRestored);
+    await cleaner.perform('member.accept', { ...invite, code });
 
     const propertyId = set.deletedPropertyId;
     await owner.perform('property.restore', { id: propertyId });

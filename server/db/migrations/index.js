@@ -1,10 +1,12 @@
 import * as tables from './001-tables.js';
 import * as immutability from './002-immutability.js';
 import * as fullerRecord from './003-fuller-record.js';
+import * as accounts from './004-accounts.js';
 
 /** Run in the order of their names. A released one never changes: add another. */
 export const MIGRATIONS = {
   '001-tables': tables,
   '002-immutability': immutability,
   '003-fuller-record': fullerRecord,
+  '004-accounts': accounts,
 };

@@ -128,3 +128,22 @@ test('an owner first hands over or deletes the workspace', async (t) => {
   await cohost.perform('workspace.delete', { name: 'Seaside Stays' });
   assert.equal((await erase(cohost)).status, 200);
 });
+
+test('a new name reaches the account and its workspaces, but not one that it has left', async (t) => {
+  const server = await serverFor(t);
+  const { owner, cleaner } = await createTeam(server);
+  const left = await createTeam(server, { roles: [] });
+  const invitation = await invite(left.owner, cleaner.email, 'cleaner');
+  await cleaner.attempt('member.accept', invitation, { workspaceId: left.workspaceId });
+  await left.owner.perform('member.remove', { id: invitation.id });
+
+  const rename = (displayName) => cleaner.request('PATCH', '/account', { displayName });
+  assert.deepEqual(refusalOf(await rename(' ')), [400, 'invalid_input']);
+  const user = { ...cleaner.user, displayName: 'Carla Sá' };
+  assert.deepEqual((await rename(' Carla  Sá ')).body, { user });
+  assert.deepEqual((await signIn(server, cleaner)).user, user);
+  const namesSeenBy = async (host) =>
+    (await host.sync()).members.map((member) => member.displayName).sort();
+  assert.deepEqual(await namesSeenBy(owner), ['Carla Sá', 'Olivia']);
+  assert.deepEqual(await namesSeenBy(left.owner), ['', 'Olivia']);
+});

@@ -36,6 +36,9 @@ const createFullTeam = async (server, name, beforeRemoval) => {
   await inviteAgain(team);
   await beforeRemoval?.(team);
   await owner.perform('member.remove', { id: team.removed.memberId });
+  // A host's removal renews the code.
+  const { members } = await owner.sync();
+  team.invitation.code = members.find(({ id }) => id === team.invitation.id).inviteCode;
   return team;
 };
 

@@ -119,6 +119,8 @@ const TABLE = [
     email,
     password: PASSWORD,
   })),
+  plain('PATCH /account', SIGNED_IN, () => ({ displayName: 'Noa' })),
+  plain('POST /invites/find', only(['invitee'], 'invite_code_wrong'), () => home.invitation),
   plain('POST /auth/password', SIGNED_IN, () => ({ password: PASSWORD, newPassword: PASSWORD })),
   {
     ...plain('POST /auth/reset', OPEN, async ({ email = home.owner.email }) => ({

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { invite } from '../../../tests/support/index.js';
 import { cleanersNotification, newAddress, pendingInvite, spareChecklist } from './opTargets.js';
 import { HOSTS_ONLY, outcomes, OWNER_ONLY } from './outcomes.js';
 import { each, HOSTS, inviteAgain, MEMBERS, PEOPLE } from './people.js';
@@ -61,12 +62,34 @@ export const TEAM_OPS = [
     foreign: { id: 'not_found' },
   },
   {
+    op: 'member.decline',
+    payload: ({ invitation }) => ({ id: invitation.id }),
+    undo: inviteAgain,
+    outcomes: { ...each(PEOPLE, 'not_found'), invitee: 'applied' },
+    foreign: { id: 'not_found' },
+  },
+  {
     ...byHosts('member.setRole', ({ cleaner }) => ({ id: cleaner.memberId, role: 'cohost' })),
     undo: ({ owner }, { id }) => owner.perform('member.setRole', { id, role: 'cleaner' }),
   },
   ownerStays('member.setRole', { role: 'cleaner' }),
   byHosts('member.remove', async (team) => ({ id: (await pendingInvite(team)).id })),
   ownerStays('member.remove'),
+  {
+    op: 'member.leave',
+    payload: ({ otherCleaner }) => ({ id: otherCleaner.memberId }),
+    async undo({ owner, otherCleaner }) {
+      const invitation = await invite(owner, otherCleaner.email, 'cleaner');
+      await otherCleaner.perform('member.accept', invitation);
+      otherCleaner.memberId = invitation.id;
+    },
+    outcomes: outcomes(['otherCleaner'], 'not_found'),
+    foreign: { id: 'not_found' },
+  },
+  {
+    ...ownerStays('member.leave'),
+    outcomes: outcomes([], 'not_found', { owner: 'owns_workspace' }),
+  },
   {
     op: 'member.savePreferences',
     payload: () => ({ language: 'pt' }),

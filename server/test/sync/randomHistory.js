@@ -146,6 +146,8 @@ export const MOVES = {
   }),
   async purge(world, rows, pick) {
     await byHost(() => [['property.delete', { id: pick(rows.properties)?.id }]])(world, rows, pick);
+    // A device may sit out three purges, and must stay signed in.
+    await world.server.app.db.updateTable('tokens').set({ usedAt: null }).execute();
     world.clock.advance(31 * DAY_MS);
     await purgeExpired(world.server.app);
   },
