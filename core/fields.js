@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { Refusal } from './errors.js';
 import { LANGUAGES, LIMITS } from './limits.js';
 import { PHOTO_PARENTS } from './photos.js';
-import { knownZone } from './timezones.js';
+import { findZone } from './timezones.js';
 
 export const PRIORITIES = ['low', 'medium', 'high', 'urgent'];
 export const ISSUE_STATUSES = ['open', 'in_progress', 'resolved'];
@@ -30,27 +30,28 @@ const UNSTORABLE = /(?![\n\t])[\p{Cc}\p{Cs}]/gu;
 // Zero-width and direction marks come along when text is pasted.
 const INVISIBLE = /\p{Cf}/gu;
 // No script needs this many marks on one letter, and sorting them takes quadratic time.
-const HEAPED_MARKS = /\p{M}{31}/u;
+const HEAPED_MARKS = /(?:^|\P{M})\p{M}{31}/u;
 const composed = (text) => (HEAPED_MARKS.test(text) ? text : text.normalize('NFC'));
 const tidyText = (value) => {
   const text = composed(value.replace(UNSTORABLE, '')).trim();
   return text.replace(INVISIBLE, '').trim() ? text : '';
 };
 const tidyLine = (value) => tidyText(value).replace(/\s+/g, ' ');
+const tidyEmail = (value) => tidyLine(value.replace(INVISIBLE, '')).toLowerCase();
 
 // A character takes at most this many units before it is composed.
 const UNITS_PER_CHARACTER = 4;
 
+const asTyped = (password) => password.normalize('NFC');
+
 /** Refuses a text that is far too long, before any work is spent on it. */
-const measured = (max, problem, tooLong = problem) =>
-  z.string(problem).refine((value) => value.trim().length <= max * UNITS_PER_CHARACTER, {
-    error: tooLong,
-    abort: true,
-  });
+const measured = (tidy, max, problem, tooLong = problem) =>
+  (tidy === asTyped ? z.string(problem) : z.string(problem).trim())
+    .refine((value) => value.length <= max * UNITS_PER_CHARACTER, { error: tooLong, abort: true })
+    .overwrite(tidy);
 
 const sized = (tidy, min, max, problem, tooLong = problem) =>
-  measured(max, problem, tooLong)
-    .overwrite(tidy)
+  measured(tidy, max, problem, tooLong)
     .refine((value) => [...value].length >= min, problem)
     .refine((value) => [...value].length <= max, tooLong);
 
@@ -65,7 +66,7 @@ const zoneSpelling = (zone) => {
       // Intl may answer with an older alias (Asia/Calcutta); take only its letter case.
       knownZones.set(key, timeZone.toLowerCase() === key ? timeZone : zone);
     } catch {
-      return knownZone(zone) ? zone : null;
+      return findZone(zone) ? zone : '';
     }
   }
   return knownZones.get(key);
@@ -87,35 +88,20 @@ export const fields = {
   note: sized(tidyText, 0, LIMITS.noteMax, 'note_length'),
   itemNote: emptyAsNull(sized(tidyText, 0, LIMITS.noteMax, 'note_length')),
   naReason: sized(tidyText, LIMITS.naReasonMin, LIMITS.naReasonMax, 'reason_length'),
-  email: measured(LIMITS.emailMax, 'email_format', 'email_length')
-    .overwrite((value) => tidyLine(value.replace(INVISIBLE, '')).toLowerCase())
+  email: measured(tidyEmail, LIMITS.emailMax, 'email_format', 'email_length')
     .max(LIMITS.emailMax, { error: 'email_length', abort: true })
     .refine(
       (value) => emailAddress.safeParse(value).success && EMAIL_DOMAIN.test(value),
       'email_format',
     ),
-  newPassword: sized(
-    (value) => value.normalize('NFC'),
-    LIMITS.passwordMin,
-    LIMITS.passwordMax,
-    'password_length',
-  ),
-  password: sized(
-    (value) => value.normalize('NFC'),
-    1,
-    LIMITS.passwordMax,
-    'required',
-    'password_length',
-  ),
+  newPassword: sized(asTyped, LIMITS.passwordMin, LIMITS.passwordMax, 'password_length'),
+  password: sized(asTyped, 1, LIMITS.passwordMax, 'required', 'password_length'),
   code: typedCode('required'),
   inviteCode: z
     .string('invite_code')
     .overwrite((codeOrLink) => /[?&]code=(\w+)/i.exec(codeOrLink)?.[1] ?? codeOrLink)
     .pipe(typedCode('invite_code')),
-  timezone: measured(LIMITS.nameMax, 'timezone_unknown')
-    .trim()
-    .overwrite((zone) => zoneSpelling(zone) ?? '')
-    .min(1, 'timezone_unknown'),
+  timezone: measured(zoneSpelling, LIMITS.nameMax, 'timezone_unknown').min(1, 'timezone_unknown'),
   time: z.iso
     .datetime({ offset: true, error: 'time_format' })
     .transform((value) => new Date(value).toISOString()),

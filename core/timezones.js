@@ -20,13 +20,14 @@ const isTakenByIntl = (timeZone) => {
   }
 };
 
+/** The name by which this device knows `zone`. Undefined if the zone is newer than the device. */
+export const findZone = (zone) =>
+  [zone, ...(RENAMED.find((pair) => pair.includes(zone)) ?? [])].find(isTakenByIntl);
+
 const answers = new Map();
 
-/** The name by which this device knows `zone`. Undefined if the zone is newer than the device. */
+/** `findZone`, remembered for good: so only for stored zones, never for input. */
 export const knownZone = (zone) => {
-  if (!answers.has(zone)) {
-    const names = RENAMED.find((pair) => pair.includes(zone)) ?? [];
-    answers.set(zone, [zone, ...names].find(isTakenByIntl));
-  }
+  if (!answers.has(zone)) answers.set(zone, findZone(zone));
   return answers.get(zone);
 };
