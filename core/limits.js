@@ -23,6 +23,7 @@ export const LIMITS = {
   photoPixels: 4096,
   pushOps: 500,
   pushBytes: 2 * MEGABYTE,
+  jsonValues: 25_000,
   pullWaitSeconds: 50,
   lowStorageBytes: 200 * MEGABYTE,
   inviteDays: 14,

@@ -1,12 +1,26 @@
+// In the time that it takes to store one row.
+const EFFORT = { query: 1, read: 1 / 10, look: 1 / 100 };
+
+export const hasValues = (row, values) =>
+  Object.keys(values).every((field) => row[field] === values[field]);
+
 /**
  * The rows that a batch of ops reads and writes. Each row is read at most once and writes are held
  * back, so the owner can store a whole batch with one statement per table. Rows are never mutated.
  *
- * `read(table, field, values)` resolves to the stored rows whose `field` is one of `values`.
+ * `read(table, field, values, only)` resolves to the stored rows whose `field` is one of `values`.
+ * It may leave out those that lack the values in `only`, so that history costs nothing.
  */
 export const createWorkingSet = (read) => {
   const tables = new Map();
   let undoLog = [];
+  let readingEffort = 0;
+
+  const readRows = async (...query) => {
+    const rows = await read(...query);
+    readingEffort += EFFORT.query + rows.length * EFFORT.read;
+    return rows;
+  };
 
   const tableOf = (name) => {
     if (!tables.has(name)) {
@@ -21,21 +35,23 @@ export const createWorkingSet = (read) => {
     const { stored } = tableOf(name);
     const unread = [...new Set(ids)].filter((id) => id && !stored.has(id));
     if (unread.length === 0) return;
-    const rows = await read(name, 'id', unread);
+    const rows = await readRows(name, 'id', unread);
     for (const id of unread) stored.set(id, null);
     for (const row of rows) stored.set(row.id, row);
   };
 
-  const loadMatches = async (name, field, values) => {
+  const loadMatches = async (name, field, values, only = {}) => {
     const { stored, written, indexes } = tableOf(name);
-    if (!indexes.has(field)) indexes.set(field, new Map());
-    const index = indexes.get(field);
+    const key = JSON.stringify([field, only]);
+    if (!indexes.has(key)) indexes.set(key, { field, index: new Map() });
+    const { index } = indexes.get(key);
     const unread = [...new Set(values)].filter((value) => value && !index.has(value));
-    if (unread.length === 0) return;
-    const rows = await read(name, field, unread);
+    if (unread.length === 0) return index;
+    const rows = await readRows(name, field, unread, only);
     for (const value of unread) index.set(value, new Set());
     for (const row of rows) stored.set(row.id, row);
     for (const row of [...rows, ...written.values()]) index.get(row[field])?.add(row.id);
+    return index;
   };
 
   const load = (name, field, values) =>
@@ -50,19 +66,20 @@ export const createWorkingSet = (read) => {
       return current(table, id);
     },
 
-    async where(name, field, value) {
-      await loadMatches(name, field, [value]);
+    async where(name, field, value, only = {}) {
+      const ids = [...((await loadMatches(name, field, [value], only)).get(value) ?? [])];
       const table = tableOf(name);
-      return [...(table.indexes.get(field).get(value) ?? [])]
+      readingEffort += ids.length * EFFORT.look;
+      return ids
         .map((id) => current(table, id))
-        .filter((row) => row?.[field] === value);
+        .filter((row) => row?.[field] === value && hasValues(row, only));
     },
 
     put(name, row) {
       const { written, indexes } = tableOf(name);
       undoLog.push([written, row.id, written.get(row.id)]);
       written.set(row.id, row);
-      for (const [field, index] of indexes) index.get(row[field])?.add(row.id);
+      for (const { field, index } of indexes.values()) index.get(row[field])?.add(row.id);
       return row;
     },
 
@@ -80,11 +97,9 @@ export const createWorkingSet = (read) => {
       }
     },
 
-    size: () =>
-      [...tables.values()].reduce(
-        (sum, { stored, written }) => sum + stored.size + written.size,
-        0,
-      ),
+    /** The work so far, storing included, counted in stored rows. */
+    effort: () =>
+      [...tables.values()].reduce((sum, { written }) => sum + written.size, readingEffort),
 
     /** Every written row as `{table, before, after}`; `before` is null for a new row. */
     changes: () =>

@@ -3,7 +3,7 @@ import { ensure, Refusal } from '../errors.js';
 import { fields, parseInput } from '../fields.js';
 import { deriveId } from '../ids.js';
 import { correctedTime } from '../merge.js';
-import { can, isActive } from '../roles.js';
+import { can } from '../roles.js';
 import { OPS } from './catalogue.js';
 import { createScope } from './scope.js';
 
@@ -56,7 +56,6 @@ export const preloadOps = async (rows, ops, { user, onServer }) => {
   };
   for (const { id, op, workspaceId, payload } of ops.filter(({ refusal }) => !refusal)) {
     want(['workspaces', workspaceId]);
-    want(['members', workspaceId, 'workspaceId']);
     want(['events', eventIdFor(user.id, id)]);
     if (OPS[op].subject) want([OPS[op].subject, payload.id]);
     OPS[op].reads?.(payload).forEach(want);
@@ -69,8 +68,8 @@ const runOp = async (rows, { id, op, workspaceId, at, payload, resent }, context
   const { user, now, deviceId, clockErrorMs = 0, onServer = false, newInviteCode } = context;
   const definition = OPS[op];
   const workspace = await rows.get('workspaces', workspaceId);
-  const team = await rows.where('members', 'workspaceId', workspaceId);
-  const actor = team.find((member) => member.userId === user.id && isActive(member));
+  const own = { userId: user.id, state: 'active' };
+  const [actor] = await rows.where('members', 'workspaceId', workspaceId, own);
   if (!definition.outsider) {
     ensure(actor && workspace, 'not_a_member');
     ensure(!definition.right || can(actor, definition.right), 'forbidden');

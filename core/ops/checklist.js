@@ -4,15 +4,16 @@ import { fields } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { needProperty } from './property.js';
 import { requireFields } from './scope.js';
-import { markChecklistChanged, readChecklist } from './snapshot.js';
+import { markChecklistChanged, readChecklist, turnoversToCome } from './snapshot.js';
 
 const noteChange = async (scope, { propertyId }) =>
-  markChecklistChanged(scope, await scope.where('turnovers', 'propertyId', propertyId));
+  markChecklistChanged(scope, await turnoversToCome(scope, propertyId));
 
 // Whoever puts an item in a room has not seen its deletion. It comes back with that item alone.
 const reviveRoom = async (scope, room) => {
-  for (const item of await scope.where('items', 'propertyId', room.propertyId)) {
-    if (item.roomId === room.id && !item.archived) scope.update('items', item, { archived: true });
+  const inRoom = { roomId: room.id, archived: false };
+  for (const item of await scope.where('items', 'propertyId', room.propertyId, inRoom)) {
+    scope.update('items', item, { archived: true });
   }
   scope.update('rooms', room, { archived: false });
 };

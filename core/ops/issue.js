@@ -72,7 +72,7 @@ const tellOfIssue = async (scope, before, { id, title, assigneeId, priority }) =
   if (assigneeId && assigneeId !== before.assigneeId) await tell(assigneeId, 'issue_assigned');
   const rankOf = (name) => PRIORITIES.indexOf(name);
   if (rankOf(priority) <= Math.max(rankOf(before.priority), rankOf('medium'))) return;
-  const team = await scope.where('members', 'workspaceId', scope.workspaceId);
+  const team = await scope.activeMembers();
   for (const host of team.filter(isHost)) await tell(host.id, 'issue_reported');
 };
 

@@ -10,9 +10,9 @@ export const turnoverNews = ({ id, propertyNameSnapshot, dueAt, timezoneSnapshot
 
 // Once a turnover changes hands, earlier news of it would only mislead.
 const markEarlierNewsRead = async (scope, turnoverId, memberId) => {
-  for (const news of await scope.where('notifications', 'targetId', turnoverId)) {
-    if (news.memberId === memberId && !news.readAt)
-      scope.update('notifications', news, { readAt: scope.now });
+  const unread = { memberId, readAt: null };
+  for (const news of await scope.where('notifications', 'targetId', turnoverId, unread)) {
+    scope.update('notifications', news, { readAt: scope.now });
   }
 };
 

@@ -4,7 +4,7 @@ import { fields } from '../fields.js';
 import { isOpenWork } from '../turnovers.js';
 import { changePlan } from './plan.js';
 import { requireFields } from './scope.js';
-import { hasNotBegun, propertySnapshotOf } from './snapshot.js';
+import { hasNotBegun, propertySnapshotOf, turnoversToCome } from './snapshot.js';
 
 /** A deleted property still takes edits during its grace, so that offline work is not lost. */
 export const needProperty = async (scope, id) => {
@@ -12,9 +12,6 @@ export const needProperty = async (scope, id) => {
   ensure(!property.purgedAt, 'property_purged');
   return property;
 };
-
-const turnoversToCome = async (scope, id) =>
-  (await scope.where('turnovers', 'propertyId', id)).filter(hasNotBegun);
 
 const setDeletedAt = async (scope, property, time) => {
   const { id, deletedAt } = scope.merge('properties', property, { deletedAt: time });
@@ -57,7 +54,10 @@ export const propertyOps = {
     payload: z.object({ id: fields.id }),
     async run(scope, { id }) {
       const property = await needProperty(scope, id);
-      const turnovers = await scope.where('turnovers', 'propertyId', id);
+      const turnovers = await scope.where('turnovers', 'propertyId', id, {
+        sealedAt: null,
+        cancelledAt: null,
+      });
       const busy = turnovers.some((turnover) => isOpenWork(turnover) && !hasNotBegun(turnover));
       ensure(!busy, 'turnover_in_progress');
       await setDeletedAt(scope, property, property.deletedAt ?? scope.now);

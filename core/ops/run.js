@@ -21,11 +21,11 @@ export const announceIfComplete = async (scope, turnoverId) => {
   const turnover = await scope.need('turnovers', turnoverId);
   const { state, round, notifiedRound, cancelledAt } = turnover;
   if (state !== 'submitted' || notifiedRound === round || cancelledAt) return;
-  const photos = await scope.where('photos', 'turnoverId', turnoverId);
+  const photos = await scope.where('photos', 'turnoverId', turnoverId, { uploadedAt: null });
   if (awaitedPhotos(turnover, photos).length > 0) return;
 
   scope.update('turnovers', turnover, { notifiedRound: round });
-  const team = await scope.where('members', 'workspaceId', scope.workspaceId);
+  const team = await scope.activeMembers();
   for (const { id } of team.filter((member) => canReview(member, turnover))) {
     const notificationId = deriveId(turnoverId, 'submitted', round, id);
     await scope.notify(id, 'turnover_submitted', turnoverNews(turnover), notificationId);
@@ -52,6 +52,7 @@ export const runOps = {
         state: 'in_progress',
         round: reopening ? round + 1 : round,
         startedAt: turnover.startedAt ?? scope.at,
+        checklistChanged: false,
       });
       await scope.logEvent(id, 'opened');
       await takeBackWork(scope, opened);

@@ -2,7 +2,9 @@ import { ensure } from '../errors.js';
 import { invalidField } from '../fields.js';
 import { deriveId } from '../ids.js';
 import { claimClock, mergeFields } from '../merge.js';
-import { newRow } from '../tables.js';
+import { newRow, TABLES } from '../tables.js';
+
+const notDropped = (table) => 'dropped' in TABLES[table] && { dropped: false };
 
 /** What an op may do: read and write the rows of one workspace, and nothing outside it. */
 export const createScope = (rows, facts) => {
@@ -25,8 +27,12 @@ export const createScope = (rows, facts) => {
       return row;
     },
 
-    where: async (table, field, value) =>
-      (await rows.where(table, field, value)).filter((row) => inWorkspace(row) && !row.dropped),
+    where: async (table, field, value, only) =>
+      (await rows.where(table, field, value, { ...only, ...notDropped(table) })).filter(
+        inWorkspace,
+      ),
+
+    activeMembers: () => scope.where('members', 'workspaceId', workspaceId, { state: 'active' }),
 
     async insert(table, values) {
       ensure(!(await rows.get(table, values.id)), 'id_taken');

@@ -1,7 +1,10 @@
 // A turnover's copy of its property's checklist.
 import { deriveId, turnoverItemIdFor } from '../ids.js';
 import { bySortOrder, isDueOnALaterDay } from '../turnovers.js';
+import { hasValues } from '../workingSet.js';
 import { createScope } from './scope.js';
+
+const LIVE = { archived: false };
 
 const live = (rows) => rows.filter((row) => !row.archived).sort(bySortOrder);
 
@@ -14,8 +17,8 @@ export const arrangeChecklist = (rooms, items) =>
 
 export const readChecklist = async (scope, propertyId) =>
   arrangeChecklist(
-    await scope.where('rooms', 'propertyId', propertyId),
-    await scope.where('items', 'propertyId', propertyId),
+    await scope.where('rooms', 'propertyId', propertyId, LIVE),
+    await scope.where('items', 'propertyId', propertyId, LIVE),
   );
 
 export const propertySnapshotOf = ({ name, address, timezone }) => ({
@@ -41,7 +44,12 @@ export const readSnapshot = async (scope, turnoverId, propertyId) =>
       sortOrder,
     }));
 
-export const hasNotBegun = ({ state, cancelledAt }) => state === 'scheduled' && !cancelledAt;
+const NOT_BEGUN = { state: 'scheduled', cancelledAt: null };
+
+export const hasNotBegun = (turnover) => hasValues(turnover, NOT_BEGUN);
+
+export const turnoversToCome = (scope, propertyId) =>
+  scope.where('turnovers', 'propertyId', propertyId, NOT_BEGUN);
 
 /** An op only marks the turnovers, so that a batch of edits copies the checklist to each just once. */
 export const markChecklistChanged = (scope, turnovers) => {

@@ -1,4 +1,5 @@
 import { PostgresAdapter, sql } from 'kysely';
+import { createLane } from '../turns.js';
 
 // The few things that SQLite and PostgreSQL spell differently.
 
@@ -42,6 +43,8 @@ export const jsonObject = (db, columns, { flags, documents }) => {
   return sql.raw(`(select row_to_json(shown)::text from (select ${picks}) as shown)`);
 };
 
+const inLockOrder = (keys) => [...new Set(keys)].sort();
+
 /**
  * Holds `keys` until the transaction ends, across processes. SQLite has one writer at a time, so
  * there any write, even of nothing, takes the only lock.
@@ -49,15 +52,14 @@ export const jsonObject = (db, columns, { flags, documents }) => {
 export const lock = (trx, keys) =>
   (isPostgres(trx)
     ? sql`select pg_advisory_xact_lock(hashtextextended(value, 0))
-          from ${listTable(trx, [...new Set(keys)].sort())} as keys`
+          from ${listTable(trx, inLockOrder(keys))} as keys`
     : sql`delete from "meta" where false`
   ).execute(trx);
 
 const LOST_A_RACE = ['23505', '40P01'];
 const TRIES = 3;
 
-/** Runs `work(trx)` holding `keys`. It is run again if it collides with another transaction. */
-export const writeLocked = async (db, keys, work) => {
+const writeWithRetries = async (db, keys, work) => {
   for (let attempt = 1; ; attempt += 1) {
     try {
       return await db.transaction().execute(async (trx) => {
@@ -69,6 +71,13 @@ export const writeLocked = async (db, keys, work) => {
     }
   }
 };
+
+// Whoever waits for a key within this process does so without a connection.
+const holding = createLane({});
+
+/** Runs `work(trx)` holding `keys`. It is run again if it collides with another transaction. */
+export const writeLocked = (db, keys, work) =>
+  holding(inLockOrder(keys), () => writeWithRetries(db, keys, work));
 
 /** Runs `work(trx)` on one unchanging state of the database. */
 export const readSnapshot = (db, work) =>

@@ -39,8 +39,15 @@ export const selectRows = async (db, table, condition) => {
   return (await query.execute(db)).rows.map(({ json }) => JSON.parse(json));
 };
 
-export const readRows = (db, table, field, values) =>
-  selectRows(db, table, oneOf(db, field, values));
+/** The conditions under which a stored row has each of `values`. */
+export const withValues = (values = {}) =>
+  Object.entries(values).map(([column, value]) => {
+    if (value === null) return sql`${sql.ref(column)} is null`;
+    return sql`${sql.ref(column)} = ${typeof value === 'boolean' ? Number(value) : value}`;
+  });
+
+export const readRows = (db, table, field, values, only) =>
+  selectRows(db, table, sql.join([oneOf(db, field, values), ...withValues(only)], sql` and `));
 
 /** Inserts any number of plain rows with one statement. */
 export const insertMany = async (db, table, rows) => {

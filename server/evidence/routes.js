@@ -4,6 +4,8 @@ import * as z from 'zod';
 import { canSeeTurnover, ensure, evidenceFileName, fields, LANGUAGES } from '#core';
 import { findMember } from '../auth/membership.js';
 import { readRows } from '../db/rows.js';
+import { holdTurn } from '../http/holdTurn.js';
+import { turns } from '../turns.js';
 import { streamArchive } from './archive.js';
 import { openDossier } from './dossier.js';
 import { streamReport } from './report/stream.js';
@@ -41,17 +43,26 @@ const verdictOf = (dossier) => {
 // Old clients read only the ASCII name; the library's own stand-in for it holds question marks.
 const attachment = (name) => contentDisposition(name, { fallback: name.replace(/[^ -~]/g, '_') });
 
+const needTurnover = async (db, { user, params }) => {
+  const [turnover] = await readRows(db, 'turnovers', 'id', [params.id]);
+  const member = turnover && (await findMember(db, user.id, turnover.workspaceId));
+  ensure(member && canSeeTurnover(member, turnover), 'not_found');
+  return turnover;
+};
+
 const evidenceRoutes = async (app) => {
-  const serveDossier = (path, schema, answer) =>
+  const serveDossier = (path, schema, answer, lane) =>
     app.get(
       `/turnovers/:id/${path}`,
       { onRequest: app.authenticate, exposeHeadRoute: false, schema: { params, ...schema } },
       async (request, reply) => {
-        const [turnover] = await readRows(app.db, 'turnovers', 'id', [request.params.id]);
-        const member =
-          turnover && (await findMember(app.db, request.user.id, turnover.workspaceId));
-        ensure(member && canSeeTurnover(member, turnover), 'not_found');
-        const dossier = await openDossier(app, turnover);
+        const turnover = await needTurnover(app.db, request);
+        const parties = [request.user.id, turnover.workspaceId];
+        if (lane) await holdTurn(lane, parties, reply);
+        // The wait may have been long, so the turnover and the right to see it are read again.
+        const dossier = await turns.checks(parties, async () =>
+          openDossier(app, await needTurnover(app.db, request)),
+        );
         return answer(dossier, request, reply);
       },
     );
@@ -63,12 +74,12 @@ const evidenceRoutes = async (app) => {
   serveDossier('verify', { summary: 'Check the stored evidence against its seal' }, verdictOf);
 
   for (const [extension, { type, stream, summary }] of Object.entries(EXPORTS)) {
-    serveDossier(`evidence.${extension}`, { summary, querystring }, (dossier, request, reply) =>
+    const send = (dossier, request, reply) =>
       reply
         .type(type)
         .header('content-disposition', attachment(evidenceFileName(dossier.record, extension)))
-        .send(stream(dossier, wordingFor(dossier, languageOf(request)), app.signingKey)),
-    );
+        .send(stream(dossier, wordingFor(dossier, languageOf(request)), app.signingKey));
+    serveDossier(`evidence.${extension}`, { summary, querystring }, send, turns.exports);
   }
 };
 

@@ -20,6 +20,7 @@ const syncRoutes = async (app) => {
     '/sync/push',
     {
       onRequest: app.authenticate,
+      config: { tooManyValues: 'too_many_ops' },
       schema: {
         summary: 'Apply a batch of ops',
         body: requests.push,

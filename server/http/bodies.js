@@ -1,0 +1,68 @@
+import { promisify } from 'node:util';
+import { LIMITS, Refusal } from '#core';
+import { noteVisit, turns } from '../turns.js';
+import { holdTurn } from './holdTurn.js';
+
+// Twice the push of an ordinary turnover.
+const LARGE_BYTES = 64 * 1024;
+
+const senderOf = (request) => request.user?.id ?? request.ip;
+
+const mayBeLarge = (headers) =>
+  headers['content-length'] > LARGE_BYTES || 'transfer-encoding' in headers;
+
+// Parsing costs by the value, not by the byte: 2 MB of `{},` would take a quarter of a second.
+const hasTooManyValues = (json) => {
+  let values = 0;
+  let inText = false;
+  for (let index = 0; index < json.length && values <= LIMITS.jsonValues; index += 1) {
+    const character = json[index];
+    if (character === '"') inText = !inText;
+    else if (character === '\\') index += 1;
+    else if (!inText && (character === ',' || character === '[' || character === '{')) values += 1;
+  }
+  return values > LIMITS.jsonValues;
+};
+
+const ensureFewValues = (request, json) => {
+  if (!hasTooManyValues(json)) return;
+  throw new Refusal(
+    request.routeOptions.config.tooManyValues ?? 'request_too_large',
+    `A request holds at most ${LIMITS.jsonValues} values, and a push ${LIMITS.pushOps} ops.`,
+  );
+};
+
+/** Sets `request.arrivedAt`. A large body stays with its sender until its turn to be read. */
+export const readBodiesInTurn = (app) => {
+  app.decorateRequest('arrivedAt', 0).decorateRequest('onAnswer', null);
+  app.addHook('preParsing', async (request, reply) => {
+    const { headers, routeOptions } = request;
+    request.arrivedAt = app.now();
+    noteVisit(senderOf(request));
+    const goesToDisk = routeOptions.config.form && /^multipart\//i.test(headers['content-type']);
+    if (!mayBeLarge(headers) || goesToDisk) return;
+    // A sender who leaves at once must not get to pile up bodies.
+    const alsoUntil = new Promise((resolve) => (request.onAnswer = resolve));
+    await holdTurn(turns.largeBodies, [senderOf(request)], reply, { alsoUntil });
+  });
+  app.addHook('onSend', (request, _reply, _payload, done) => {
+    request.onAnswer?.();
+    done();
+  });
+
+  const parseJson = promisify(app.getDefaultJsonParser('remove', 'remove'));
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, async (request, text) => {
+    if (!text) return undefined;
+    const parse = () => {
+      ensureFewValues(request, text);
+      return parseJson(request, text);
+    };
+    return text.length > LARGE_BYTES ? turns.longWork([senderOf(request)], parse) : parse();
+  });
+  // Some clients give an empty POST this type.
+  app.addContentTypeParser(
+    'application/x-www-form-urlencoded',
+    { parseAs: 'string' },
+    async () => undefined,
+  );
+};

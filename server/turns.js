@@ -1,0 +1,75 @@
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
+import pLimit from 'p-limit';
+import { SECOND_MS } from '#core';
+
+const EVERYONE = Symbol('everyone');
+const LONG_TURN_MS = 25;
+
+// The latest request of the last two senders: enough to tell whether any one of them is alone.
+let visits = [];
+
+export const noteVisit = (sender) => {
+  const other = visits.filter((visit) => visit.sender !== sender).slice(0, 1);
+  visits = [{ sender, at: performance.now() }, ...other];
+};
+
+const isAlone = (parties) =>
+  visits.every(({ sender, at }) => parties.includes(sender) || performance.now() - at > SECOND_MS);
+
+/**
+ * Gives `inTurn(parties, work)`. At most `atOnce` pieces of work run, and at most `each` for one party.
+ * The rest wait in their party's own queue, so parties take turns however much each has asked for.
+ * Name parties in a fixed order: the user, then the workspace.
+ *
+ * Work that keeps the main thread busy `rests` afterwards for as long as it took. One pass of the
+ * event loop would not do: an upload needs about twenty.
+ */
+export const createLane = ({ atOnce = Infinity, each = 1, rests = false }) => {
+  const queues = new Map();
+
+  const inQueues = async ([party, ...others], work) => {
+    const limitOf = () => pLimit(party === EVERYONE ? atOnce : each);
+    const queue = queues.get(party) ?? { limit: limitOf(), size: 0 };
+    queues.set(party, queue);
+    queue.size += 1;
+    await queue.limit(() => (others.length > 0 ? inQueues(others, work) : work()));
+    queue.size -= 1;
+    if (queue.size === 0) queues.delete(party);
+  };
+
+  const isWanted = (parties) =>
+    [...parties, EVERYONE].some((party) => queues.get(party)?.limit.pendingCount > 0);
+
+  const giveWay = async (parties, busyMs) => {
+    await setImmediate();
+    const isHeavy = busyMs > LONG_TURN_MS || isWanted(parties);
+    if (rests && isHeavy && !isAlone(parties)) await sleep(busyMs);
+  };
+
+  const inTurn = (parties, work) =>
+    new Promise((resolve, reject) => {
+      inQueues([...parties, EVERYONE], async () => {
+        const start = performance.eventLoopUtilization();
+        await Promise.resolve().then(work).then(resolve, reject);
+        await giveWay(parties, performance.eventLoopUtilization(start).active);
+      });
+    });
+
+  return Object.assign(inTurn, { isWanted });
+};
+
+/** What all of a process's requests share: its thread, its memory and its database connections. */
+export const turns = {
+  // Together with `longReads` and `longWork`, these leave some of PostgreSQL's pool free.
+  writes: createLane({ atOnce: 4, rests: true }),
+  reads: createLane({ atOnce: 4, rests: true }),
+  longReads: createLane({ atOnce: 2, rests: true }),
+  // The slices of all long jobs, which together get half of the main thread while others want it.
+  longWork: createLane({ atOnce: 1, rests: true }),
+  // Reading and hashing a turnover's files.
+  checks: createLane({ atOnce: 2, rests: true }),
+  // These hold memory for as long as the peer takes: see http/holdTurn.js.
+  exports: createLane({ atOnce: 6, each: 2 }),
+  largePages: createLane({ atOnce: 12, each: 4 }),
+  largeBodies: createLane({ each: 2 }),
+};
