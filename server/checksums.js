@@ -1,4 +1,10 @@
 import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+
+const READ_BYTES = 256 * 1024;
+
+// These say nothing about the file that was asked for.
+const OUT_OF_RESOURCES = ['EMFILE', 'ENFILE', 'ENOMEM'];
 
 export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
@@ -6,6 +12,17 @@ export const sha256OfStream = async (stream) => {
   const hash = createHash('sha256');
   for await (const chunk of stream) hash.update(chunk);
   return hash.digest('hex');
+};
+
+/** `intact`, `changed`, or `missing`, which includes a file that the disk can no longer read. */
+export const checkFile = async (path, expected) => {
+  try {
+    const found = await sha256OfStream(createReadStream(path, { highWaterMark: READ_BYTES }));
+    return found === expected ? 'intact' : 'changed';
+  } catch (error) {
+    if (!error.syscall || OUT_OF_RESOURCES.includes(error.code)) throw error;
+    return 'missing';
+  }
 };
 
 /** `sums` holds `[file, sha256]` pairs; the text is what `sha256sum -c` reads. */

@@ -4,10 +4,12 @@ import { dirname, join } from 'node:path';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { Refusal } from '#core';
+import { sha256 } from '../checksums.js';
 
 const LONG_EDGE = 560;
 const QUALITY = 65;
 const AT_ONCE = 2;
+const HASH_LENGTH = 64;
 
 // Each file is read once, so libvips' cache would only hold memory and open files.
 sharp.cache(false);
@@ -21,6 +23,13 @@ const shrink = (path) =>
       throw new Refusal('photo_damaged');
     });
 
+// A cached file ends with the hash of what comes before, so one that has rotted is made again.
+const readCached = async (path) => {
+  const file = await readFile(path).catch(() => null);
+  const bytes = file?.subarray(0, -HASH_LENGTH);
+  return file && sha256(bytes) === String(file.subarray(-HASH_LENGTH)) ? bytes : null;
+};
+
 /** Small copies of photos, made when first asked for. The folder is a cache and can be emptied. */
 export const createPreviews = ({ dataDir, photoStore, log }) => {
   const pathOf = (storagePath) => join(dataDir, 'previews', storagePath);
@@ -31,7 +40,7 @@ export const createPreviews = ({ dataDir, photoStore, log }) => {
     const temporary = `${path}.${randomUUID()}`;
     try {
       await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-      await writeFile(temporary, bytes, { flush: true });
+      await writeFile(temporary, [bytes, sha256(bytes)]);
       await rename(temporary, path);
     } catch (err) {
       log.warn({ err }, 'could not cache a preview');
@@ -56,7 +65,7 @@ export const createPreviews = ({ dataDir, photoStore, log }) => {
   };
 
   return {
-    read: (storagePath) => readFile(pathOf(storagePath)).catch(() => makeOnce(storagePath)),
+    read: async (storagePath) => (await readCached(pathOf(storagePath))) ?? makeOnce(storagePath),
     erase: (storagePath) => rm(pathOf(storagePath), { recursive: true, force: true }),
   };
 };

@@ -1,17 +1,16 @@
 import { open } from 'node:fs/promises';
 import multipart from '@fastify/multipart';
 import * as z from 'zod';
-import { ensure, fields, Refusal, replies, requests } from '#core';
+import { ensure, fields, replies, requests } from '#core';
 import { readRows } from '../db/rows.js';
 import { canSeePhoto } from './access.js';
+import { checkPhoto } from './damage.js';
 import { createUploadHandler, FORM_LIMITS } from './upload.js';
 
 const FOR_A_YEAR = 'private, max-age=31536000, immutable';
 
 const openOriginal = async (app, { storagePath }) => {
-  const handle = await open(app.photoStore.pathOf(storagePath)).catch((error) => {
-    throw error.code === 'ENOENT' ? new Refusal('photo_damaged') : error;
-  });
+  const handle = await open(app.photoStore.pathOf(storagePath));
   return { length: (await handle.stat()).size, body: handle.createReadStream() };
 };
 
@@ -29,6 +28,7 @@ const sendPhoto = async (app, { user, params, query: { size }, headers }, reply)
   // `Vary` keeps a browser from answering one account with what another fetched.
   const caching = { etag, 'cache-control': FOR_A_YEAR, vary: 'Authorization' };
   if (headers['if-none-match'] === etag) return reply.code(304).headers(caching).send();
+  ensure((await checkPhoto(app, photo)) === 'intact', 'photo_damaged');
   const { length, body } = await (size === 'thumb' ? openPreview : openOriginal)(app, photo);
   return reply
     .headers({ ...caching, 'content-length': length })

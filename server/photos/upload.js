@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { ensure, invalidField, LIMITS, parseInput, Refusal, requests } from '#core';
 import { canSeePhoto } from './access.js';
 import { createArrivalRecorder } from './arrivals.js';
+import { checkPhoto } from './damage.js';
 import { storagePathFor } from './photoStore.js';
 
 export const FORM_LIMITS = { fileSize: LIMITS.photoBytes, files: 1, fields: 10, fieldSize: 1024 };
@@ -86,6 +87,7 @@ export const createUploadHandler = (app) => {
     // A purge took the photo's record while its bytes were on their way.
     if (!photo) await app.photoStore.erase(storagePath);
     ensure(photo, 'photo_unknown');
+    if (photo.damagedAt) await checkPhoto(app, photo);
     return { storagePath, uploadedAt: photo.uploadedAt };
   };
 };
