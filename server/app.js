@@ -4,6 +4,8 @@ import { LIMITS, MINUTE_MS, Refusal } from '#core';
 import { finishRestore } from './auth/afterRestore.js';
 import authRoutes from './auth/routes.js';
 import { authenticateWith, redateTokens } from './auth/tokens.js';
+import { ensureWritableFolder } from './backup/dataFolder.js';
+import { claimForServer } from './backup/folderLock.js';
 import { openDatabase } from './db/open.js';
 import { loadSigningKey } from './evidence/key.js';
 import evidenceRoutes from './evidence/routes.js';
@@ -33,8 +35,12 @@ const apiRoutes = async (api) => {
 
 const openServices = async (app, { dataDir, databaseUrl, inMemory }) => {
   const { log } = app;
+  ensureWritableFolder(dataDir);
+  const releaseFolder = claimForServer({ dataDir, databaseUrl });
+  app.addHook('onClose', async () => releaseFolder());
   const db = await openDatabase({ dataDir, databaseUrl, inMemory });
   app.addHook('onClose', () => db.destroy());
+  const signingKey = await loadSigningKey(db, dataDir);
   const wakeUps = await createWakeUps({ db, databaseUrl, log });
   app.addHook('preClose', wakeUps.close);
   app.addHook('onClose', wakeUps.close);
@@ -44,7 +50,7 @@ const openServices = async (app, { dataDir, databaseUrl, inMemory }) => {
     wakeUps,
     photoStore,
     previews: createPreviews({ dataDir, photoStore, log }),
-    signingKey: await loadSigningKey(dataDir),
+    signingKey,
     authenticate: authenticateWith(db),
   };
 };

@@ -37,9 +37,8 @@ const wrongPlace = (problem) =>
  */
 export const openExistingDatabase = (settings) => {
   const { dataDir, databaseUrl } = settings;
-  for (const name of databaseUrl ? [KEY_FILE] : [DATABASE_FILE, KEY_FILE]) {
-    if (!existsSync(join(dataDir, name))) throw wrongPlace(`${dataDir} has no ${name}`);
-  }
+  const name = databaseUrl ? 'photos' : DATABASE_FILE;
+  if (!existsSync(join(dataDir, name))) throw wrongPlace(`${dataDir} has no ${name}`);
   return openDatabase(settings, async (db) => {
     if (!(await readVersion(db))) throw wrongPlace('The database is empty');
   });

@@ -4,8 +4,7 @@ import Database from 'better-sqlite3';
 import { sql } from 'kysely';
 import { STORED_TABLES } from '../db/schema.js';
 import { DATABASE_FILE } from './dataFolder.js';
-
-const STILL_RUNNING = 'A server is using this data. Stop it, then restore.';
+import { STILL_RUNNING } from './folderLock.js';
 
 /** A damaged database passes: replacing one is what a restore is for. */
 export const ensureSqliteClosed = (dataDir) => {
@@ -28,7 +27,8 @@ export const ensurePostgresVacant = async (db) => {
     where datname = current_database() and query like 'listen %'`.execute(db);
   if (listeners.length > 0) throw new Error(STILL_RUNNING);
 
-  for (const table of STORED_TABLES) {
+  // A server lists its key as soon as it starts, which is no data yet.
+  for (const table of STORED_TABLES.filter((name) => name !== 'publicKeys')) {
     if (await db.selectFrom(table).selectAll().limit(1).executeTakeFirst()) {
       throw new Error('The database at DATABASE_URL holds data. Restore into a new, empty one.');
     }

@@ -8,7 +8,8 @@ import { migrate, readVersion } from '../db/migrate.js';
 import { makeDatabaseFile, openDatabase } from '../db/open.js';
 import { markRestored } from '../db/restoreMark.js';
 import { readRows } from '../db/rows.js';
-import { KEY_FILE } from '../evidence/key.js';
+import { KEY_FILE, lostKeyError } from '../evidence/key.js';
+import { readKeyFile } from '../evidence/keyFile.js';
 import { copyTables } from './copyTables.js';
 import {
   DATA_ENTRIES,
@@ -41,6 +42,9 @@ const saveDatabase = async (db, folder) => {
 };
 
 const save = async (db, dataDir, folder) => {
+  const keyFile = join(dataDir, KEY_FILE);
+  const { problem } = await readKeyFile(keyFile);
+  if (problem) throw lostKeyError(keyFile, problem);
   const sums = [];
   const faults = [];
   // A copied reference shares its file with the result.

@@ -2,7 +2,7 @@ import { existsSync, mkdtempSync, readdirSync, renameSync, rmSync } from 'node:f
 import { join } from 'node:path';
 import { openDatabase } from '../db/open.js';
 import { markRestored } from '../db/restoreMark.js';
-import { syncFolder } from '../photos/photoStore.js';
+import { flushPath } from '../photos/photoStore.js';
 import { copyTables } from './copyTables.js';
 import { DATA_ENTRIES, DATABASE_FILE, ensureWritableFolder } from './dataFolder.js';
 import { ensurePostgresVacant, ensureSqliteClosed } from './ensureVacant.js';
@@ -85,7 +85,7 @@ export const restoreBackup = async (settings, folder, { replace = false } = {}) 
     }
     const staged = entriesIn(stage).filter((name) => !postgres || !name.startsWith(DATABASE_FILE));
     mover.move(staged, stage, dataDir);
-    await syncFolder(dataDir);
+    await flushPath(dataDir);
   };
 
   try {
@@ -94,6 +94,7 @@ export const restoreBackup = async (settings, folder, { replace = false } = {}) 
     await copyChecked(sums, folder, stage);
     if (postgres) {
       await postgres.transaction().execute(async (target) => {
+        await target.deleteFrom('publicKeys').execute();
         await withStagedDatabase(stage, (source) => copyTables(source, target));
         await markRestored(target);
         await swapIn();

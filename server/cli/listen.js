@@ -1,7 +1,6 @@
 import { existsSync } from 'node:fs';
 import { isIPv6 } from 'node:net';
 import { buildServer } from '../app.js';
-import { ensureWritableFolder } from '../backup/dataFolder.js';
 import { WEB_ROOT } from '../web/paths.js';
 
 // Past this many connections not yet accepted, the system drops new ones. Node's default is 511.
@@ -9,8 +8,7 @@ const WAITING_CONNECTIONS = 4096;
 
 /** Serves the app and its API until SIGINT or SIGTERM, after which `stopped` resolves. */
 export const listen = async (settings) => {
-  const { host, port, dataDir } = settings;
-  ensureWritableFolder(dataDir);
+  const { host, port } = settings;
   const isBuilt = existsSync(WEB_ROOT);
   const app = await buildServer({ ...settings, webRoot: isBuilt ? WEB_ROOT : undefined });
   try {

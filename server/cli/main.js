@@ -66,6 +66,12 @@ program
 addVerifyCommand(program);
 
 program
+  .command('new-key')
+  .description('start another signing key if the old one is gone for good; stop the server first')
+  .option('--earlier <file>', 'the public half of a lost key that the server has no record of')
+  .action(withSettings('./newKey.js'));
+
+program
   .command('reset-password')
   .description('print a one-time code with which a user sets a new password')
   .argument('<email>', "the account's e-mail address")

@@ -1,15 +1,5 @@
-import { createPublicKey } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { checkArchive } from '../evidence/checkArchive.js';
-
-const readKey = async (file) => {
-  const pem = await readFile(file);
-  try {
-    return createPublicKey(pem);
-  } catch {
-    throw new Error(`${file} is not a public key in PEM form.`);
-  }
-};
+import { readPublicKeys } from './publicKeys.js';
 
 // Names come from a stranger's ZIP, and must not be able to redraw the terminal.
 const printable = (text) => text.replace(/[\p{Cc}\p{Cf}]/gu, '?');
@@ -24,17 +14,18 @@ const describeKey = (fingerprint, keyFile) => {
   ];
 };
 
-const describeSeal = ({ manifest: { turnover, photos }, afterSeal }) => [
+const describeSeal = ({ manifest: { turnover, photos }, afterSeal, earlierFingerprint }) => [
   `Property:  ${turnover.propertyName}`,
   `Turnover:  ${turnover.id}`,
   `Sealed:    ${turnover.sealedAt}`,
+  ...(earlierFingerprint ? [`           with the earlier key ${earlierFingerprint}`] : []),
   `Photos:    ${photos.filter(({ file }) => file).length} intact`,
   ...photos.filter(({ file }) => !file).map(({ id }) => `           ${id} never arrived`),
   ...afterSeal.map((file) => `           ${file} came after the seal and is not part of it`),
 ];
 
 const verify = async (file, { key: keyFile }) => {
-  const result = await checkArchive(file, keyFile && (await readKey(keyFile)));
+  const result = await checkArchive(file, keyFile && (await readPublicKeys(keyFile)));
   const verified = result.failures.length === 0;
   const lines = [
     ...(verified ? describeSeal(result) : []),

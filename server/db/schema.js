@@ -14,6 +14,7 @@ export const STORED_TABLES = [
   'counters',
   'grants',
   'doomedFiles',
+  'publicKeys',
   ...TABLE_NAMES,
   'sealedPhotos',
   'seals',

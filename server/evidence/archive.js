@@ -45,7 +45,7 @@ const streamOf = (source) => Readable.from(source, { objectMode: false });
  * SHA256SUMS, which lists them, is signed too.
  */
 export const streamArchive = (dossier, wording, signingKey) => {
-  const { record, later, manifest, signature, checkedAt } = dossier;
+  const { record, later, manifest, signature, earlierKeyPem, checkedAt } = dossier;
   const zip = lazyZip(new Date(checkedAt));
   const sums = new Map();
   const addListed = (file, content) => {
@@ -57,6 +57,7 @@ export const streamArchive = (dossier, wording, signingKey) => {
   addListed(FILES.manifest, manifest);
   if (signature) addListed(FILES.manifestSignature, signature);
   addListed(FILES.publicKey, signingKey.publicPem);
+  if (earlierKeyPem) addListed(FILES.sealKey, earlierKeyPem);
   zip.add(FILES.report, () =>
     streamOf(withHash(streamReport(dossier, wording), (hash) => sums.set(FILES.report, hash))),
   );

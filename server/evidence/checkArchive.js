@@ -1,9 +1,9 @@
-import { createPublicKey, verify } from 'node:crypto';
+import { createPublicKey } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import yauzl from 'yauzl';
 import { SEAL_FORMATS } from '#core';
 import { readSums, sha256OfStream } from '../checksums.js';
-import { AFTER_SEAL_FOLDER, FILES, keyFingerprint } from './format.js';
+import { AFTER_SEAL_FOLDER, FILES, isSignedBy, keyFingerprint } from './format.js';
 
 // No true manifest comes near this; it bounds what a crafted ZIP can make us hold in memory.
 const MAX_HELD_BYTES = 64 * 1024 * 1024;
@@ -18,9 +18,6 @@ const orNull = async (read) => {
   }
 };
 
-const isSignedBy = (key, bytes, signature) =>
-  key.asymmetricKeyType === 'ed25519' && verify(null, bytes, key, signature);
-
 const listEntries = async (zip, fail) => {
   const entries = new Map();
   for await (const entry of zip.eachEntry()) {
@@ -33,7 +30,7 @@ const listEntries = async (zip, fail) => {
   return entries;
 };
 
-const checkContents = async (zip, trustedKey) => {
+const checkContents = async (zip, trustedKeys) => {
   const failures = new Map();
   const fail = (file, problem) => {
     if (!failures.has(file)) failures.set(file, { file, problem });
@@ -48,28 +45,33 @@ const checkContents = async (zip, trustedKey) => {
     return value ?? fail(file, 'unreadable');
   };
 
-  const pem = await read(FILES.publicKey, buffer);
-  const ownKey = await orNull(() => createPublicKey(pem));
-  const key = trustedKey ?? ownKey;
-  if (!ownKey) fail(FILES.publicKey, 'not a public key');
-  else if (!ownKey.equals(key)) fail(FILES.publicKey, 'another key than the one given');
+  const readKey = async (file) => {
+    const pem = await read(file, buffer);
+    return (await orNull(() => createPublicKey(pem))) ?? fail(file, 'not a public key');
+  };
+  const ownKey = await readKey(FILES.publicKey);
+  const isTrusted = !trustedKeys || trustedKeys.some((trusted) => ownKey?.equals(trusted));
+  if (!isTrusted) fail(FILES.publicKey, 'another key than the one given');
+  const key = isTrusted ? ownKey : trustedKeys[0];
 
-  const checkSignature = async (file, bytes, signatureFile) => {
+  const checkSignature = async (file, bytes, signatureFile, signer) => {
     const signature = await read(signatureFile, buffer);
-    if (key && bytes && signature && !isSignedBy(key, bytes, signature)) {
+    if (signer && bytes && signature && !isSignedBy(signer, bytes, signature)) {
       fail(file, `does not match ${signatureFile}: edited, or signed with another key`);
     }
   };
   const sumsBytes = await read(FILES.sums, buffer);
-  await checkSignature(FILES.sums, sumsBytes, FILES.sumsSignature);
+  await checkSignature(FILES.sums, sumsBytes, FILES.sumsSignature, key);
   const sums = readSums(String(sumsBytes));
+  const earlierKey = sums.has(FILES.sealKey) ? await readKey(FILES.sealKey) : null;
 
   const manifestBytes = await read(FILES.manifest, buffer);
   const manifest = await orNull(() => JSON.parse(manifestBytes));
   const format = typeof manifest?.format === 'string' ? manifest.format : '';
   const unsealed = manifest?.sealed === false;
   if (unsealed) fail(FILES.manifest, 'unsealed: the turnover had not been approved');
-  else await checkSignature(FILES.manifest, manifestBytes, FILES.manifestSignature);
+  else
+    await checkSignature(FILES.manifest, manifestBytes, FILES.manifestSignature, earlierKey ?? key);
   const isKnown = SEAL_FORMATS.some(({ NAME }) => NAME === format);
   if (!isKnown && FORMAT_NAME.test(format)) {
     fail(FILES.manifest, `in the newer format ${format}: update rental-checklist to check it`);
@@ -84,6 +86,7 @@ const checkContents = async (zip, trustedKey) => {
   const afterSeal = [...sums.keys()].filter((file) => file.startsWith(`${AFTER_SEAL_FOLDER}/`));
   const known = new Set([...Object.values(FILES), ...photos.keys(), ...afterSeal]);
   if (unsealed) known.delete(FILES.manifestSignature);
+  if (!earlierKey) known.delete(FILES.sealKey);
   for (const file of known) {
     const found = await read(file, sha256OfStream);
     const expected = photos.get(file)?.sha256 ?? sums.get(file);
@@ -101,20 +104,21 @@ const checkContents = async (zip, trustedKey) => {
   return {
     failures: [...failures.values()].map(named),
     fingerprint: key && keyFingerprint(key),
+    earlierFingerprint: earlierKey && keyFingerprint(earlierKey),
     manifest,
     afterSeal,
   };
 };
 
 /**
- * Checks an evidence ZIP with nothing but its own contents and, if given, a trusted public key.
+ * Checks an evidence ZIP with nothing but its own contents and, if given, trusted public keys.
  * `failures` names each file that is wrong, once; the ZIP is sound only when it is empty.
  */
-export const checkArchive = async (file, trustedKey) => {
+export const checkArchive = async (file, trustedKeys) => {
   let zip;
   try {
     zip = await yauzl.openPromise(file, { autoClose: false, strictFileNames: true });
-    return await checkContents(zip, trustedKey);
+    return await checkContents(zip, trustedKeys);
   } catch (error) {
     return { failures: [{ file, problem: `cannot be read as a ZIP (${error.message})` }] };
   } finally {

@@ -1,41 +1,26 @@
-import { verify } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import pMap from 'p-map';
 import { buildEvidence, formatOf } from '#core';
-import { sha256OfStream } from '../checksums.js';
 import { readRows } from '../db/rows.js';
+import { checkPhotos } from '../photos/damage.js';
 import { AFTER_SEAL_FOLDER } from './format.js';
+import { findKeyOfSeal } from './key.js';
 import { readEvidenceRows } from './rows.js';
 
-const FILES_AT_ONCE = 4;
-
-const checkFile = async (path, expected) => {
-  try {
-    return (await sha256OfStream(createReadStream(path))) === expected ? 'intact' : 'changed';
-  } catch (error) {
-    // Any other error says nothing about the photo, and must not be reported as if it did.
-    if (error.code === 'ENOENT') return 'missing';
-    throw error;
-  }
-};
-
-/** Gives each photo that has arrived its `path` and `status`, from the bytes as they are now. */
-const checkPhotos = (photos, rows, photoStore) => {
+/** Reads the rows' files, and gives the function that adds `path` and `status` to a record's photo. */
+const checkStored = async (app, rows) => {
+  const statuses = await checkPhotos(app, rows);
   const storagePaths = new Map(rows.map((row) => [row.id, row.storagePath]));
-  const check = async (photo) => {
+  return (photo) => {
     if (!photo.uploadedAt) return photo;
     const storagePath = storagePaths.get(photo.id);
     if (!storagePath) return { ...photo, status: 'missing' };
-    const path = photoStore.pathOf(storagePath);
-    return { ...photo, path, status: await checkFile(path, photo.sha256) };
+    return { ...photo, path: app.photoStore.pathOf(storagePath), status: statuses.get(photo.id) };
   };
-  return pMap(photos, check, { concurrency: FILES_AT_ONCE });
 };
 
-const isSigned = (seal, { publicKey }) =>
-  Boolean(seal) &&
-  verify(null, Buffer.from(seal.manifest), publicKey, Buffer.from(seal.signature, 'base64')) &&
-  JSON.parse(seal.manifest).turnover.id === seal.turnoverId;
+const findSigner = (seal, keys) => {
+  const key = seal && findKeyOfSeal(seal, keys);
+  return key && JSON.parse(seal.manifest).turnover.id === seal.turnoverId ? key : null;
+};
 
 export const isDamaged = (photo) => ['changed', 'missing'].includes(photo.status);
 
@@ -43,7 +28,8 @@ export const isDamaged = (photo) => ['changed', 'missing'].includes(photo.status
  * A turnover's evidence, checked just now: what Verify reports and what the PDF and ZIP are made
  * from. Where the seal's signature holds, `record` is the sealed one, whatever the rows say.
  */
-export const openDossier = async ({ db, photoStore, signingKey, now }, requested) => {
+export const openDossier = async (app, requested) => {
+  const { db, signingKey, now } = app;
   const seal = await db
     .selectFrom('seals')
     .selectAll()
@@ -58,19 +44,21 @@ export const openDossier = async ({ db, photoStore, signingKey, now }, requested
   const current = buildEvidence(rows);
   const currentManifest = writeManifest(current.record);
   const sealed = Boolean(seal) || current.record.sealed;
-  const signatureValid = sealed ? isSigned(seal, signingKey) : null;
+  const signer = findSigner(seal, signingKey.published);
+  const { fingerprint, publicPem } = signer ?? signingKey;
+  const signatureValid = sealed ? Boolean(signer) : null;
   const recordMatches = sealed ? seal?.manifest === currentManifest : null;
   const record = JSON.parse(signatureValid ? seal.manifest : currentManifest);
 
-  const check = (photos) => checkPhotos(photos, rows.photos, photoStore);
-  const photos = await check(record.photos);
-  const laterPhotos = await check(withFiles(current.later.photos, record.items, AFTER_SEAL_FOLDER));
+  const withStatus = await checkStored(app, rows.photos);
+  const photos = record.photos.map(withStatus);
+  const laterPhotos = withFiles(current.later.photos, record.items, AFTER_SEAL_FOLDER);
   const intact = !photos.some(isDamaged) && (!sealed || (signatureValid && recordMatches));
   const stateIfSealed = intact ? 'sealed' : 'broken';
 
   return {
     record: { ...record, photos },
-    later: { ...current.later, photos: laterPhotos },
+    later: { ...current.later, photos: laterPhotos.map(withStatus) },
     members: new Map(members.map((member) => [member.id, member])),
     manifest: seal?.manifest ?? currentManifest,
     signature: seal && Buffer.from(seal.signature, 'base64'),
@@ -78,7 +66,8 @@ export const openDossier = async ({ db, photoStore, signingKey, now }, requested
     signatureValid,
     recordMatches,
     intact,
-    keyFingerprint: signingKey.fingerprint,
+    keyFingerprint: fingerprint,
+    earlierKeyPem: publicPem === signingKey.publicPem ? null : publicPem,
     checkedAt: new Date(now()).toISOString(),
   };
 };

@@ -1,49 +1,87 @@
-import { createPrivateKey, createPublicKey, generateKeyPairSync, randomUUID } from 'node:crypto';
+import { createPublicKey, sign } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
-import path from 'node:path';
-import { syncFolder } from '../photos/photoStore.js';
-import { keyFingerprint } from './format.js';
+import { join } from 'node:path';
+import { isSignedBy, keyFingerprint, pemOf } from './format.js';
+import { createKeyFile, readKeyFile } from './keyFile.js';
+
+// The private key is a file. The database lists the public half of every key that the server has
+// had, the present one last, so that losing the file takes no seal with it.
 
 export const KEY_FILE = 'evidence-key.pem';
 
-// A hard link appears whole and never replaces a file, so racing processes end up with one key.
-const createKey = async (file) => {
-  const folder = path.dirname(file);
-  const temporary = `${file}.${randomUUID()}.tmp`;
-  const pem = generateKeyPairSync('ed25519').privateKey.export({ type: 'pkcs8', format: 'pem' });
-  await mkdir(folder, { recursive: true, mode: 0o700 });
-  try {
-    await writeFile(temporary, pem, { mode: 0o600, flush: true });
-    await link(temporary, file);
-  } catch (error) {
-    if (error.code !== 'EEXIST') throw error;
-  } finally {
-    await rm(temporary, { force: true });
-  }
-  await syncFolder(folder);
+const SEALS_AT_ONCE = 50;
+
+export const publicHalfOf = (keyOrPem) => {
+  const publicKey = createPublicKey(keyOrPem);
+  return { publicKey, publicPem: pemOf(publicKey), fingerprint: keyFingerprint(publicKey) };
 };
 
-const parseKey = (pem, file) => {
-  try {
-    const key = createPrivateKey(pem);
-    if (key.asymmetricKeyType === 'ed25519') return key;
-  } catch {
-    // Reported below, in words that say what to do.
+export const signText = (text, { privateKey }) =>
+  sign(null, Buffer.from(text), privateKey).toString('base64');
+
+const isSigned = (text, signature, { publicKey }) =>
+  isSignedBy(publicKey, Buffer.from(text), Buffer.from(signature ?? '', 'base64'));
+
+export const findKeyOfSeal = ({ manifest, signature }, keys) =>
+  keys.find((key) => isSigned(manifest, signature, key));
+
+/** What the present key signs for each earlier one, so that editing the database adds no key. */
+export const endorsementText = (pem) => `An earlier key of this server:\n${pem}`;
+
+export const readKeyRows = (db) =>
+  db.selectFrom('publicKeys').selectAll().orderBy('position').execute();
+
+export const someSeal = async (db, matches) => {
+  const page = db.selectFrom('seals').selectAll().orderBy('turnoverId').limit(SEALS_AT_ONCE);
+  for (let after = ''; ;) {
+    const seals = await page.where('turnoverId', '>', after).execute();
+    if (seals.length === 0) return false;
+    if (seals.some(matches)) return true;
+    after = seals.at(-1).turnoverId;
   }
-  throw new Error(`${file} is not an Ed25519 private key. Restore it from a backup.`);
 };
 
-/** The server's signing key, made on first use. A damaged one is never replaced: seals need it. */
-export const loadSigningKey = async (dataDir) => {
-  const file = path.join(dataDir, KEY_FILE);
-  if (!existsSync(file)) await createKey(file);
-  const privateKey = parseKey(await readFile(file), file);
-  const publicKey = createPublicKey(privateKey);
-  return {
-    privateKey,
-    publicKey,
-    publicPem: publicKey.export({ type: 'spki', format: 'pem' }),
-    fingerprint: keyFingerprint(publicKey),
-  };
+const isEmpty = async (db, table) =>
+  !(await db.selectFrom(table).selectAll().limit(1).executeTakeFirst());
+
+const isPresentKey = async (db, key) => {
+  // The data may not be migrated yet.
+  const hasList = (await db.introspection.getTables()).some(({ name }) => name === 'publicKeys');
+  const listed = hasList && (await readKeyRows(db)).at(-1);
+  if (listed) return listed.pem === key.publicPem;
+  return (await isEmpty(db, 'seals')) || someSeal(db, (seal) => findKeyOfSeal(seal, [key]));
+};
+
+/** `{key}` if the file holds the key of this database, or else the file's `{problem}`. */
+export const examineKeyFile = async (db, file) => {
+  const { privateKey, problem } = await readKeyFile(file);
+  if (problem) return { problem };
+  const key = { privateKey, ...publicHalfOf(privateKey) };
+  return (await isPresentKey(db, key)) ? { key } : { problem: "is not this data's signing key" };
+};
+
+export const lostKeyError = (file, problem) =>
+  new Error(
+    `${file} ${problem}. Restore it from a backup: copy the backup's ${KEY_FILE} there. If it is gone for good, run "rental-checklist new-key".`,
+  );
+
+/**
+ * The server's signing key, with all its `published` keys, newest first. Only a server with no data
+ * makes a key by itself.
+ */
+export const loadSigningKey = async (db, dataDir) => {
+  const file = join(dataDir, KEY_FILE);
+  const isNew = (await isEmpty(db, 'publicKeys')) && (await isEmpty(db, 'workspaces'));
+  if (isNew && !existsSync(file)) await createKeyFile(file);
+  const { key, problem } = await examineKeyFile(db, file);
+  if (problem) throw lostKeyError(file, problem);
+  await db
+    .insertInto('publicKeys')
+    .values({ position: 0, pem: key.publicPem })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const earlier = (await readKeyRows(db))
+    .filter(({ pem, endorsement }) => isSigned(endorsementText(pem), endorsement, key))
+    .map(({ pem }) => publicHalfOf(pem));
+  return { ...key, published: [publicHalfOf(key.publicPem), ...earlier.reverse()] };
 };

@@ -2,8 +2,8 @@ import { isDamaged } from './dossier.js';
 import { AFTER_SEAL_FOLDER, FILES, PHOTO_FOLDER } from './format.js';
 import { describeSeal } from './wording.js';
 
-const opensslCheck = (file, signature) =>
-  `openssl pkeyutl -verify -rawin -pubin -inkey ${FILES.publicKey} -in ${file} -sigfile ${signature}`;
+const opensslCheck = (file, signature, key) =>
+  `openssl pkeyutl -verify -rawin -pubin -inkey ${key} -in ${file} -sigfile ${signature}`;
 
 const indented = (lines) =>
   lines
@@ -13,7 +13,8 @@ const indented = (lines) =>
 
 /** The ZIP's README, for someone who has never seen the app. */
 export const writeReadme = (dossier, wording) => {
-  const { record, later, signature } = dossier;
+  const { record, later, signature, earlierKeyPem } = dossier;
+  const sealKey = earlierKeyPem ? FILES.sealKey : FILES.publicKey;
   const { t } = wording;
   const seal = describeSeal(dossier, wording);
   const leftOut = [...record.photos, ...later.photos].filter(isDamaged);
@@ -27,14 +28,15 @@ export const writeReadme = (dossier, wording) => {
       later.photos.length > 0 && listing(`${AFTER_SEAL_FOLDER}/`, 'trail.later.body'),
       listing(FILES.manifest, 'readme.manifest'),
       signature && listing(FILES.manifestSignature, 'readme.seal'),
+      earlierKeyPem && listing(FILES.sealKey, 'readme.sealKey'),
       listing(FILES.sums, 'readme.sums'),
     ]),
     leftOut.length > 0 && t('readme.leftOut'),
     indented(leftOut.map(({ file, status }) => `${file}: ${t(`trail.check.${status}`)}`)),
     t('readme.commands'),
     indented([
-      signature && opensslCheck(FILES.manifest, FILES.manifestSignature),
-      opensslCheck(FILES.sums, FILES.sumsSignature),
+      signature && opensslCheck(FILES.manifest, FILES.manifestSignature, sealKey),
+      opensslCheck(FILES.sums, FILES.sumsSignature, FILES.publicKey),
       `sha256sum -c ${FILES.sums}`,
     ]),
     t('readme.key'),

@@ -67,8 +67,10 @@ const evidenceRoutes = async (app) => {
       },
     );
 
-  app.get('/evidence-key', { schema: { summary: 'The public key of the seals' } }, (_, reply) =>
-    reply.type('application/x-pem-file').send(app.signingKey.publicPem),
+  app.get('/evidence-key', { schema: { summary: 'The public keys of the seals' } }, (_, reply) =>
+    reply
+      .type('application/x-pem-file')
+      .send(app.signingKey.published.map((key) => key.publicPem).join('')),
   );
 
   serveDossier('verify', { summary: 'Check the stored evidence against its seal' }, verdictOf);

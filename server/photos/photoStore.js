@@ -6,8 +6,9 @@ import { pipeline } from 'node:stream/promises';
 
 const WRITE_BYTES = 512 * 1024;
 
-export const syncFolder = async (folder) => {
-  const handle = await open(folder, 'r');
+/** Makes a file's bytes, or a folder's names, outlast a power cut. */
+export const flushPath = async (path) => {
+  const handle = await open(path, 'r');
   try {
     await handle.sync();
   } finally {
@@ -38,7 +39,7 @@ export const openPhotoStore = async (dataDir) => {
   // Inside the photo folder, because a rename cannot cross file systems.
   const incoming = join(root, '.incoming');
   await mkdir(incoming, { recursive: true, mode: 0o700 });
-  await syncFolder(dataDir);
+  await flushPath(dataDir);
   const pathOf = (storagePath) => join(root, storagePath);
 
   const store = {
@@ -64,13 +65,13 @@ export const openPhotoStore = async (dataDir) => {
       await rename(file.path, path).catch(async (error) => {
         if (error.code !== 'ENOENT') throw error;
         await mkdir(dirname(path), { recursive: true });
-        await syncFolder(root);
+        await flushPath(root);
         await rename(file.path, path);
       });
     },
 
     flush: (workspaceId) =>
-      syncFolder(pathOf(workspaceId)).catch((error) => {
+      flushPath(pathOf(workspaceId)).catch((error) => {
         // The workspace has just been erased.
         if (error.code !== 'ENOENT') throw error;
       }),

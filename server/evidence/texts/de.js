@@ -62,6 +62,7 @@ export default {
     photos: 'Die Originalfotos, Byte für Byte.',
     manifest: 'Alle Punkte, Ereignisse und Fotos, mit Zeiten in UTC und SHA-256.',
     seal: 'Das Siegel: die Signatur des Servers für manifest.json, erstellt bei der Freigabe.',
+    sealKey: 'Der frühere Schlüssel des Servers, mit dem das Siegel erstellt wurde.',
     sums: 'Die Fingerabdrücke der übrigen Dateien, signiert beim Erstellen dieses ZIPs.',
     leftOut:
       'Diese Fotos sind auf dem Server verändert oder fehlen. Sie sind nicht enthalten, die Prüfung wird sie daher nennen:',

@@ -61,6 +61,7 @@ export default {
     photos: 'The original photos, byte for byte.',
     manifest: 'Every item, event and photo, with its times in UTC and its SHA-256.',
     seal: 'The seal: the server’s signature of manifest.json, made at the approval.',
+    sealKey: 'The server’s earlier key, with which the seal was made.',
     sums: 'The fingerprints of the other files, signed when this ZIP was made.',
     leftOut:
       'These photos have changed or are missing on the server. They are left out, so the check will name them:',

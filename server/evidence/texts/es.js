@@ -62,6 +62,7 @@ export default {
     photos: 'Las fotos originales, byte a byte.',
     manifest: 'Cada elemento, evento y foto, con sus horas en UTC y su SHA-256.',
     seal: 'El sello: la firma de manifest.json que hizo el servidor en la aprobación.',
+    sealKey: 'La clave anterior del servidor, con la que se hizo el sello.',
     sums: 'Las huellas de los demás archivos, firmadas al crear este ZIP.',
     leftOut:
       'Estas fotos han cambiado o faltan en el servidor. No se incluyen, así que la comprobación las señalará:',

@@ -63,6 +63,7 @@ export default {
     photos: 'Les photos originales, octet pour octet.',
     manifest: 'Chaque élément, événement et photo, avec ses heures en UTC et son SHA-256.',
     seal: 'Le sceau : la signature de manifest.json par le serveur, lors de l’approbation.',
+    sealKey: 'L’ancienne clé du serveur, avec laquelle le sceau a été apposé.',
     sums: 'Les empreintes des autres fichiers, signées à la création de ce ZIP.',
     leftOut:
       'Ces photos ont changé ou manquent sur le serveur. Elles sont omises ; la vérification les signalera :',

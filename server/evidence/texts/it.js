@@ -62,6 +62,7 @@ export default {
     photos: 'Le foto originali, byte per byte.',
     manifest: 'Ogni voce, evento e foto, con gli orari in UTC e lo SHA-256.',
     seal: 'Il sigillo: la firma di manifest.json apposta dal server all’approvazione.',
+    sealKey: 'La chiave precedente del server, con cui è stato apposto il sigillo.',
     sums: 'Le impronte degli altri file, firmate alla creazione di questo ZIP.',
     leftOut:
       'Queste foto sono cambiate o mancano sul server. Sono escluse, quindi la verifica le segnalerà:',

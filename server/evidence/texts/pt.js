@@ -60,6 +60,7 @@ export default {
     photos: 'As fotos originais, byte a byte.',
     manifest: 'Cada item, evento e foto, com seus horários em UTC e seu SHA-256.',
     seal: 'O selo: a assinatura de manifest.json feita pelo servidor na aprovação.',
+    sealKey: 'A chave anterior do servidor, com a qual o selo foi feito.',
     sums: 'As impressões digitais dos demais arquivos, assinadas ao criar este ZIP.',
     leftOut:
       'Estas fotos mudaram ou estão ausentes no servidor. Elas ficaram de fora, então a verificação vai apontá-las:',

@@ -24,7 +24,7 @@ const listenOnAnyPort = async () => {
 
 test('--help names every command and --version the version', async () => {
   const { stdout } = await run(['--help'], { PORT: 'settings are not read' });
-  for (const name of ['serve', 'backup', 'restore', 'verify', 'reset-password', 'DATA_DIR']) {
+  for (const name of 'serve backup restore verify new-key reset-password DATA_DIR'.split(' ')) {
     assert.match(stdout, new RegExp(`^  ${name}`, 'm'));
   }
   const { version } = JSON.parse(readFileSync(new URL('../../../package.json', import.meta.url)));

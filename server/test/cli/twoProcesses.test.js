@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { DAY_MS, LIMITS, SECOND_MS } from '#core';
 import { writeLocked } from '../../db/dialect.js';
 import {
+  addPhoto,
   approvedTurnover,
   createChecklist,
   createClient,
@@ -12,6 +15,7 @@ import {
   createTeam,
   createTestDatabase,
   dumpDatabase,
+  encodeUpload,
   listFiles,
   ON_POSTGRES,
   serverFor,
@@ -20,7 +24,7 @@ import {
 } from '../../../tests/support/index.js';
 import { commandLine, makeFolder } from './command.js';
 
-const { serve } = commandLine();
+const { run, serve } = commandLine();
 
 const WAIT_SECONDS = 50;
 const options = { skip: !ON_POSTGRES && 'needs TEST_DATABASE_URL', timeout: 180 * SECOND_MS };
@@ -37,6 +41,48 @@ const stopQuietly = async (servers) => {
 };
 
 const through = (server, { token, workspaceId }) => createClient(server, { token, workspaceId });
+
+/** Resolves once half a photo is on the server's disk, to the function that sends the rest. */
+const beginUpload = async (server, dataDir) => {
+  const { owner } = await createTeam(server, { roles: [] });
+  const { items } = await createChecklist(owner, { references: false });
+  const photo = await addPhoto(owner, { itemId: items[0].id }, { upload: false });
+  const { body, headers } = await encodeUpload(photo);
+  const upload = request(`${server.url}/photos`, {
+    method: 'POST',
+    headers: { ...headers, authorization: `Bearer ${owner.token}` },
+  }).on('error', () => {});
+  upload.write(body.subarray(0, -1000));
+  await until(async () => (await listFiles({ dataDir }, 'photos/.incoming')).length === 1);
+  return async () => {
+    const [response] = await once(upload.end(body.subarray(-1000)), 'response');
+    return response.resume().statusCode;
+  };
+};
+
+test('a second server on one SQLite folder exits, until the first has died', async (t) => {
+  const dataDir = makeFolder();
+  const first = await serve(t, { DATA_DIR: dataDir });
+  const finishUpload = await beginUpload(first, dataDir);
+  const { code, stderr } = await run(['serve'], { DATA_DIR: dataDir });
+  assert.equal(code, 1);
+  assert.match(stderr, /^\S+ is already in use by another server.*\n$/);
+  assert.equal(await finishUpload(), 200);
+
+  await beginUpload(first, dataDir);
+  await first.stop('SIGKILL');
+  await serve(t, { DATA_DIR: dataDir });
+  assert.deepEqual(await listFiles({ dataDir }, 'photos/.incoming'), []);
+});
+
+test("a starting process leaves another's upload alone", options, async (t) => {
+  const first = await serverFor(t);
+  const { dataDir, databaseUrl } = first;
+  const finishUpload = await beginUpload(first, dataDir);
+  await stopQuietly([await serve(t, { DATA_DIR: dataDir, DATABASE_URL: databaseUrl })]);
+  assert.match((await run(['serve'], { DATA_DIR: dataDir })).stderr, /already in use/);
+  assert.equal(await finishUpload(), 200);
+});
 
 test('two processes that start together on an empty database act as one', options, async (t) => {
   const database = await createTestDatabase();
@@ -91,7 +137,8 @@ test('two processes that purge at the same moment do it once', options, async (t
   const staying = await createTeam(past);
   const checklist = await createChecklist(staying.owner);
   const sealed = await approvedTurnover(staying, checklist);
-  await submittedTurnover(staying, checklist);
+  const unsealed = await submittedTurnover(staying, checklist);
+  await staying.owner.perform('turnover.cancel', { id: unsealed.id });
   await staying.owner.perform('property.delete', { id: checklist.propertyId });
 
   const counterIn = ({ counters }) =>

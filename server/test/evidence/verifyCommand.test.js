@@ -70,9 +70,16 @@ const signAsForger = (files) => {
   files.set('SHA256SUMS.sig', signatureOf('SHA256SUMS'));
 };
 
+const sealAsForger = (files) => {
+  const forged = new Map(files);
+  signAsForger(forged);
+  files.set('manifest.sig', forged.get('manifest.sig'));
+  files.set('seal-key.pem', forged.get('public-key.pem'));
+};
+
 const failuresOf = async (entries) => {
   const path = await pack(server, entries);
-  const { failures } = await checkArchive(path, server.app.signingKey.publicKey);
+  const { failures } = await checkArchive(path, [server.app.signingKey.publicKey]);
   return failures.map(({ file, problem }) => `${file}: ${problem.match(/^\w+/)}`).sort();
 };
 
@@ -115,6 +122,11 @@ describe('checking a ZIP', () => {
       [backdate, signAsForger],
       ['SHA256SUMS: does', 'manifest.json: does', 'public-key.pem: another'],
     ],
+    'a seal that poses as made with an earlier key': [
+      [backdate, sealAsForger],
+      ['manifest.json: does', 'manifest.sig: changed', 'seal-key.pem: added'],
+    ],
+    'the same with new sums': [[backdate, sealAsForger, rewriteSums], ['SHA256SUMS: does']],
     'a manifest that is not JSON': [[(f) => f.set('manifest.json', '{')], ['manifest.json: does']],
   };
   for (const [name, [edits, expected]] of Object.entries(TAMPERINGS)) {
