@@ -50,5 +50,6 @@ export const countEntries = ({ waiting, notSent }) => ({
   pendingOps: waiting.filter(({ kind }) => kind === 'op').length,
   pendingPhotos: waiting.filter(({ kind }) => kind === 'photo').length,
   notSentCount: notSent.length,
+  sendFailing: waiting.some(({ lastError }) => lastError),
   needsNewerServer: waiting.some(({ lastError }) => NEEDS_NEWER_SERVER.includes(lastError)),
 });
