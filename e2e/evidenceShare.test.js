@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
+import { createServer } from 'node:http';
 import { after, before, test } from 'node:test';
 import exifr from 'exifr';
 import { checkArchive } from '../server/evidence/checkArchive.js';
@@ -85,10 +87,10 @@ test('a failed download gives a reason and no file; an unsealed one is marked', 
     await button(page, 'Share').click();
     return reason;
   };
-  const once = { path: '/turnovers', times: 1 };
-  world.server.faults.refuse('not_found', once);
+  const oneTime = { path: '/turnovers', times: 1 };
+  world.server.faults.refuse('not_found', oneTime);
   const refused = await failsWith('PDF report');
-  world.server.faults.fail(200, once);
+  world.server.faults.fail(200, oneTime);
   const loginPage = await failsWith('PDF report');
   assert.notEqual(refused, loginPage);
 
@@ -103,4 +105,31 @@ test('a failed download gives a reason and no file; an unsealed one is marked', 
 
   const report = await download(page, button(page, 'PDF report'));
   assert.match(report.name, /_evidence_UNSEALED\.pdf$/);
+});
+
+test('a slow download shows how far it is, says when it stalls, and outlasts a cut', async (t) => {
+  const { team, checklist } = await setUpProperty(world);
+  const { id } = await submittedTurnover(team, checklist);
+  const { body } = await team.owner.request('GET', `/turnovers/${id}/evidence.zip`);
+  const link = createServer().listen(0, '127.0.0.1');
+  await once(link, 'listening');
+  t.after(() => link.close().closeAllConnections());
+  const replyTo = async (cause) => (await Promise.all([once(link, 'request'), cause]))[0][1];
+
+  const { page, context } = await openAs(t, world, team.owner, `/evidence/${id}`);
+  const url = `http://127.0.0.1:${link.address().port}`;
+  await context.route('**/evidence.zip*', (route) => route.continue({ url }));
+  await page.clock.install();
+  await button(page, 'Share').click();
+  const first = await replyTo(button(page, 'Full set (ZIP)').click());
+  await page.clock.fastForward(20_000);
+  await sees(page, 'The download has stalled');
+  await checkScreen(page, 'evidence-share-stalled');
+  first.write(Buffer.alloc(1_200_000));
+  await sees(page, 'Downloading: 1.2 MB');
+  await checkScreen(page, 'evidence-share-slow');
+
+  const saved = page.waitForEvent('download');
+  (await replyTo(first.destroy())).end(body);
+  assert.deepEqual(await readFile(await (await saved).path()), body);
 });

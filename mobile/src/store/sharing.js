@@ -1,19 +1,71 @@
-import { SHARED_FORMATS, shareFailure } from '../services/sharedFormats';
+import downloadService from '../services/downloadService';
+import { SHARED_FORMATS } from '../services/sharedFormats';
 import shareTargetService from '../services/shareTargetService';
-import { evidenceRequest, readPhotoBytes } from './actions';
+import { backoffMs } from '../sync/retry';
+import { nameFullDisk, SyncError } from '../utils/syncError';
+import { readPhotoBytes, requestFor } from './actions';
+
+const TAIL_BYTES = 32;
+// The server makes each export afresh, so one that is cut off has to start again.
+const RESTARTS = 3;
+
+/** Nothing is offered unless `fill(append)` resolves. */
+const shareCopy = async ({ format, fileName }, fill) => {
+  let copy;
+  try {
+    copy = shareTargetService.startCopy(format, fileName);
+    await fill(copy.append);
+  } catch (error) {
+    copy?.discard();
+    throw nameFullDisk(error);
+  }
+  await copy.offer();
+};
 
 /** The photo's exact bytes. One that is on this device needs no connection. */
 export const sharePhoto = async (photoId, fileName) => {
   const bytes = await readPhotoBytes(photoId);
-  await shareTargetService.offer(await shareTargetService.store(bytes, 'jpg', fileName));
+  await shareCopy({ format: 'jpg', fileName }, (append) => append(bytes));
 };
 
-/** `format` is `pdf` or `zip`. Nothing is offered unless the whole file arrived. */
-export const shareEvidence = async ({ turnoverId, format, language, fileName }) => {
-  const request = await evidenceRequest(turnoverId, format, language);
-  const copy = await shareTargetService.download(request, format, fileName);
-  const tail = String.fromCharCode(...(await shareTargetService.readTail(copy, 32)));
-  // A stream that was cut off, or a Wi-Fi login page, also answers 200.
-  if (!tail.includes(SHARED_FORMATS[format].ending)) throw shareFailure();
-  await shareTargetService.offer(copy);
+/**
+ * Shares what the API answers at `path`, which is in one of SHARED_FORMATS. Empty values of `query`
+ * are left out. `onProgress` is told `{bytes, state}`: `arriving`, `stalled` or `complete`.
+ */
+export const shareExport = async ({ path, query = {}, signal, onProgress, ...file }) => {
+  const given = Object.entries(query).filter(([, value]) => (value ?? '') !== '');
+  const request = { ...(await requestFor(`${path}?${new URLSearchParams(given)}`)), signal };
+  let bytes = 0;
+  let begun = false;
+  const report = (state) => onProgress({ bytes, state });
+
+  const download = async (append) => {
+    let tail = '';
+    bytes = 0;
+    const onChunk = (chunk) => {
+      append(chunk);
+      tail = (tail + String.fromCharCode(...chunk.subarray(-TAIL_BYTES))).slice(-TAIL_BYTES);
+      bytes += chunk.length;
+      begun = true;
+      report('arriving');
+    };
+    await downloadService.stream(request, { onChunk, onStall: () => report('stalled') });
+    // A Wi-Fi login page also answers 200.
+    if (!tail.includes(SHARED_FORMATS[file.format].ending)) {
+      throw new SyncError('server_unreachable', { final: true });
+    }
+    report('complete');
+  };
+
+  for (let attempt = 1; !signal.aborted; attempt += 1) {
+    try {
+      return await shareCopy(file, download);
+    } catch (error) {
+      const cutOff = begun && error.code === 'server_unreachable' && !error.final;
+      if (!cutOff || signal.aborted) throw error;
+      if (attempt > RESTARTS) throw new SyncError('download_cut_off', { cause: error });
+      report('stalled');
+      await new Promise((resolve) => setTimeout(resolve, backoffMs(attempt)));
+    }
+  }
 };

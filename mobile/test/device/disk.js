@@ -3,6 +3,7 @@ import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { Platform } from 'react-native';
 import { request } from './http';
 
 const root = fs.mkdtempSync(join(tmpdir(), 'rental-checklist-device-'));
@@ -77,14 +78,23 @@ class FileSystemFile extends Entry {
   write(content) {
     fs.writeFileSync(this.path, content);
   }
+  // As on iOS, the file has to exist.
   open() {
-    const content = new Uint8Array(fs.readFileSync(this.path));
-    const handle = {
-      offset: 0,
-      readBytes: (length) => content.slice(handle.offset, (handle.offset += length)),
-      close: () => {},
+    let file = fs.openSync(this.path, 'r+');
+    return {
+      readBytes(length) {
+        const bytes = new Uint8Array(length);
+        return bytes.subarray(0, fs.readSync(file, bytes));
+      },
+      writeBytes(bytes) {
+        if (bytes.length > disk.freeBytes) throw new Error('No space left on device');
+        fs.writeSync(file, bytes);
+      },
+      close() {
+        if (file) fs.closeSync(file);
+        file = null;
+      },
     };
-    return handle;
   }
 }
 
@@ -97,7 +107,10 @@ export const nativeFileSystem = {
     return disk.freeBytes;
   },
   async downloadFileAsync(url, file, { headers } = {}) {
-    const { status, body } = await request({ url, headers });
+    const silence = new AbortController();
+    const timer = setTimeout(() => silence.abort(), Platform.OS === 'android' ? 10_000 : 60_000);
+    const { status, body } = await request({ url, headers, signal: silence.signal });
+    clearTimeout(timer);
     if (status >= 300) throw new Error(`Unable to download a file: response has status ${status}`);
     file.write(body);
     return file.uri;

@@ -1,12 +1,14 @@
 // A phone for Jest: only native modules are replaced, and the app's own services run unchanged.
 import 'react-native-gesture-handler/jestSetup';
-import { AppState } from 'react-native';
+import './system';
 import { disk } from './disk';
+import './hermes';
 
 jest.mock('../../../node_modules/expo-file-system/src/ExpoFileSystem', () => ({
   __esModule: true,
   default: require('./disk').nativeFileSystem,
 }));
+jest.mock('../../../node_modules/expo/src/winter/fetch/ExpoFetchModule', () => require('./fetch'));
 jest.mock('expo-sqlite', () => require('./sqlite'));
 jest.mock('expo-image-manipulator', () => require('./manipulator'));
 jest.mock('expo-camera', () => require('./camera'));
@@ -46,25 +48,16 @@ jest.mock('react-native-keychain', () => {
   };
 });
 
-jest.mock('expo-notifications', () => ({
-  getPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true })),
-  requestPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(),
-}));
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-background-task', () => ({
-  registerTaskAsync: jest.fn(),
-  BackgroundTaskResult: { Success: 1 },
-}));
+jest.mock('expo-notifications', () => require('./notifications'));
+jest.mock('expo-task-manager', () => require('./system').taskManager);
+jest.mock('expo-background-task', () => require('./system').backgroundTask);
+jest.mock('expo-keep-awake', () => require('./system').keepAwake);
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: () => null,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sharing', () => require('./system').sharing);
 jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
 jest.mock('@sentry/react-native', () => ({
   init: jest.fn(),
@@ -83,6 +76,5 @@ jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock
 
 global.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
 global.FormData = require('react-native/Libraries/Network/FormData').default;
-AppState.currentState = 'active';
 
 afterAll(disk.erase);

@@ -1,13 +1,12 @@
 import { evidenceFileName } from '@rental-checklist/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOutbox } from '../../store/hooks';
-import { shareEvidence } from '../../store/sharing';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import Banner from '../common/Banner';
-import { codeToShow, describeErrorCode } from '../common/errorText';
+import ExportStatus from '../common/ExportStatus';
 import Sheet from '../common/Sheet';
+import { useExport } from '../common/useExport';
 
 const FORMATS = [
   { format: 'pdf', icon: 'document-text-outline', variant: 'filled' },
@@ -16,20 +15,17 @@ const FORMATS = [
 
 const ShareSheet = ({ record, onClose }) => {
   const { t, i18n } = useTranslation();
-  // A toast would be hidden behind the sheet.
-  const [problem, setProblem] = useState(null);
+  const [shareExport, status] = useExport();
   const turnoverId = record.turnover.id;
   const unsent = useOutbox().waiting.some((entry) => entry.turnoverId === turnoverId);
 
-  const share = async (format) => {
-    setProblem(null);
-    const fileName = evidenceFileName(record, format);
-    try {
-      await shareEvidence({ turnoverId, format, language: i18n.language, fileName });
-    } catch (error) {
-      setProblem(codeToShow(error));
-    }
-  };
+  const share = (format) =>
+    shareExport({
+      path: `/turnovers/${turnoverId}/evidence.${format}`,
+      query: { lang: i18n.language },
+      format,
+      fileName: evidenceFileName(record, format),
+    });
 
   return (
     <Sheet title={t('evidence.share.title')} onClose={onClose}>
@@ -42,13 +38,7 @@ const ShareSheet = ({ record, onClose }) => {
         />
       )}
       {unsent && <Banner icon="cloud-upload-outline" title={t('evidence.share.unsent')} />}
-      {problem && (
-        <Banner
-          tone="error"
-          title={t('evidence.share.failed')}
-          message={describeErrorCode(problem)}
-        />
-      )}
+      <ExportStatus {...status} />
       {FORMATS.flatMap(({ format, ...look }) => [
         <ActionButton
           key={format}
