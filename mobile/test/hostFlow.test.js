@@ -1,13 +1,13 @@
 // The host's screens as a phone renders them, with its own pickers.
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Picker } from '@react-native-picker/picker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import App from '../App';
 import { navigationRef } from '../src/navigation/NotificationOpener';
 import imageService from '../src/services/imageService';
 import { engine } from '../src/store';
-import { createWorkspace, setServerUrl, signUp } from '../src/store/actions';
+import { createWorkspace, setServerUrl, signIn, signUp, syncNow } from '../src/store/actions';
 import { startHost } from './host';
 import { button, press } from './steps';
 
@@ -97,4 +97,30 @@ test('a host sets up a property and starts a turnover on the property’s clock'
   await press('Start turnover');
   await button('Reassign or cancel');
   expect(screen.getByText(/^Mar 30, 2031.*11:00/)).toBeOnTheScreen();
+});
+
+test('a property in a zone that the phone lacks shows true times, and can be renamed', async () => {
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(150);
+  const timezone = 'America/Ciudad_Juarez';
+  const { id: turnoverId } = await host.ask('schedule', { name: 'Casa Norte', timezone });
+  const [{ dueAt, propertyId }] = (await host.ask('rows')).turnovers;
+  const clock = new Date(Date.parse(dueAt) - 150 * 60_000).toISOString().slice(11, 19);
+  const { email, password } = await host.ask('signInDetails', 'owner');
+  await signIn({ email, password });
+  await syncNow();
+
+  render(<App />);
+  await screen.findAllByText(new RegExp(`:${clock.slice(3, 5)}\\s[AP]M UTC-02:30$`));
+  await act(async () => navigationRef.navigate('Evidence', { turnoverId }));
+  await screen.findAllByText(new RegExp(`, ${clock} UTC-02:30$`));
+  await screen.findByText(/^This device does not know the property’s timezone/);
+
+  await act(async () => navigationRef.navigate('PropertyEdit', { propertyId }));
+  await type('Name', 'Casa del Norte');
+  await press('Save');
+  await waitFor(async () =>
+    expect((await host.ask('rows')).properties).toMatchObject([
+      { name: 'Casa del Norte', timezone },
+    ]),
+  );
 });

@@ -1,4 +1,4 @@
-import { DAY_MS, LIMITS } from '@rental-checklist/core';
+import { DAY_MS, knownZone, LIMITS, zonedTime } from '@rental-checklist/core';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 
@@ -8,14 +8,22 @@ const formats = new Map();
 const localeFor = (language) =>
   getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
 
-/** In the app's language; in `timeZone` if given, else the device's. */
-export const formatDateTime = (iso, timeZone) => {
-  const key = `${i18next.language} ${timeZone}`;
-  if (!formats.has(key)) {
-    const options = { dateStyle: 'medium', timeStyle: 'short', timeZone };
-    formats.set(key, new Intl.DateTimeFormat(localeFor(i18next.language), options));
+const formatIn = (language) => {
+  if (!formats.has(language)) {
+    const options = { dateStyle: 'medium', timeStyle: 'short', timeZone: 'UTC' };
+    formats.set(language, new Intl.DateTimeFormat(localeFor(language), options));
   }
-  return formats.get(key).format(new Date(iso));
+  return formats.get(language);
+};
+
+/**
+ * In the app's language; in `timeZone` if given, else the device's. Where the device's has to stand
+ * in for a zone that it does not know, the offset says so.
+ */
+export const formatDateTime = (iso, timeZone) => {
+  const { day, clock, offset } = zonedTime(iso, timeZone);
+  const shown = formatIn(i18next.language).format(new Date(`${day}T${clock}Z`));
+  return timeZone && !knownZone(timeZone) ? `${shown} UTC${offset}` : shown;
 };
 
 /** Until when something that was deleted can be restored. */

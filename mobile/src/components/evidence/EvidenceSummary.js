@@ -1,4 +1,4 @@
-import { countEvidence, displayState } from '@rental-checklist/core';
+import { countEvidence, displayState, knownZone } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, space } from '../../theme';
@@ -15,6 +15,7 @@ const EvidenceSummary = ({ rows: { turnover, photos, complete }, record, broken 
   const { t } = useTranslation();
   const { nameOf, timeOf } = useTrail();
   const { cleanerId, reviewerId, startedAt, submittedAt, reviewedAt } = turnover;
+  const zone = turnover.timezoneSnapshot;
   const counts = countEvidence(record);
   const shownCounts = Object.entries(counts).filter(
     ([name, count]) => count > 0 || ALWAYS_COUNTED.includes(name),
@@ -42,7 +43,9 @@ const EvidenceSummary = ({ rows: { turnover, photos, complete }, record, broken 
           ))}
         </View>
         <AppText variant="meta">
-          {t('trail.timesIn', { timezone: turnover.timezoneSnapshot })}
+          {knownZone(zone)
+            ? t('trail.timesIn', { timezone: zone })
+            : t('evidence.unknownZone', { zone })}
           {record.photos.some((photo) => photo.capturedOffline) && ` ${t('trail.offlineMeaning')}`}
         </AppText>
       </Card>

@@ -1,4 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { knownZone } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { colors, layout } from '../../theme';
@@ -10,7 +11,7 @@ import Tappable from '../common/Tappable';
 /** `value` is an ISO instant, picked on the clocks of `timeZone`. */
 const DateTimeInput = ({ label, value, timeZone, onChange }) => {
   const { i18n } = useTranslation();
-  const picking = { value: new Date(value), timeZoneName: timeZone };
+  const picking = { value: new Date(value), timeZoneName: knownZone(timeZone) };
   const onValueChange = (_, date) => onChange(date.toISOString());
 
   if (Platform.OS === 'ios') {

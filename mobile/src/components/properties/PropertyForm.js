@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { fields, LIMITS } from '@rental-checklist/core';
+import { fields, knownZone, LIMITS } from '@rental-checklist/core';
 import zoneNames from '@vvo/tzdb/time-zones-names.json';
 import { getCalendars } from 'expo-localization';
 import { useMemo, useState } from 'react';
@@ -16,11 +16,15 @@ import Page from '../common/Page';
 import SubmitButton from '../common/SubmitButton';
 import TextField from '../common/TextField';
 
-const schema = z.object({
-  name: fields.name,
-  addressNote: fields.addressNote,
-  timezone: fields.timezone,
-});
+// The zone that a property has may be newer than this device, and stays valid.
+const schemaFor = (original) =>
+  z.object({
+    name: fields.name,
+    addressNote: fields.addressNote,
+    timezone: z
+      .string()
+      .refine((zone) => zone === original.timezone || knownZone(zone), 'timezone_unknown'),
+  });
 
 // A device may name its zone by an alias that the list lacks, such as Asia/Calcutta.
 const zoneOptions = (current) =>
@@ -37,6 +41,7 @@ const PropertyForm = ({ property, beingCleaned }) => {
     timezone: property?.timezone ?? getCalendars()[0].timeZone ?? 'UTC',
   }));
   const zones = useMemo(() => zoneOptions(original.timezone), [original]);
+  const schema = useMemo(() => schemaFor(original), [original]);
 
   const save = async (values) => {
     const id = property?.id ?? newId();

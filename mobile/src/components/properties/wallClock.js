@@ -1,11 +1,10 @@
-import { tzOffset } from '@date-fns/tz';
-import { DAY_MS, MINUTE_MS } from '@rental-checklist/core';
-
-const offsetMs = (timeZone, time) => tzOffset(timeZone, new Date(time)) * MINUTE_MS;
+import { DAY_MS, zonedTime } from '@rental-checklist/core';
 
 /** What the clocks of `timeZone` show at an instant, as `2027-03-28T11:00`. */
-export const toWallClock = (iso, timeZone) =>
-  new Date(Date.parse(iso) + offsetMs(timeZone, iso)).toISOString().slice(0, 16);
+export const toWallClock = (iso, timeZone) => {
+  const { day, clock } = zonedTime(iso, timeZone);
+  return `${day}T${clock.slice(0, 5)}`;
+};
 
 /**
  * The instant at which the clocks of `timeZone` show `wallClock`. A time that happens twice is the
@@ -14,7 +13,7 @@ export const toWallClock = (iso, timeZone) =>
 export const fromWallClock = (wallClock, timeZone) => {
   const shown = Date.parse(`${wallClock}Z`);
   const candidates = [shown - DAY_MS, shown + DAY_MS].map((nearby) =>
-    new Date(shown - offsetMs(timeZone, nearby)).toISOString(),
+    new Date(wallClock + zonedTime(nearby, timeZone).offset).toISOString(),
   );
   return candidates.find((iso) => toWallClock(iso, timeZone) === wallClock) ?? candidates[0];
 };
