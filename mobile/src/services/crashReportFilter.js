@@ -70,7 +70,7 @@ export const filterReport = (event, hint) => {
     sdk: { ...pick(event.sdk, ['name', 'version']), settings: { infer_ip: 'never' } },
     contexts: {
       os: pick(event.contexts?.os, ['name', 'version']),
-      device: pick(event.contexts?.device, ['family', 'model', 'free_storage', 'free_memory']),
+      device: pick(event.contexts?.device, ['model']),
     },
     tags,
     ...(event.message === FAILED_OP

@@ -1,6 +1,13 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import { FAILED_OP, filterReport } from './crashReportFilter';
 import webAppService from './webAppService';
 import { withSentry } from './withSentry';
+
+const describePhone = () => ({
+  os: { name: Platform.OS, version: `${Platform.Version}` },
+  device: { model: Platform.constants.Model },
+});
 
 /** Reports go out in the background. Without a DSN, or when Sentry is unreachable, they are dropped. */
 const crashReportService = {
@@ -10,11 +17,12 @@ const crashReportService = {
     const options = {
       dsn,
       beforeSend: filterReport,
-      // Native crash reports bypass beforeSend, so nothing private may be collected at all.
+      // The native SDK's reports bypass beforeSend, and it has no switch that stops them all.
+      enableNative: false,
+      release: `rental-checklist@${Constants.expoConfig?.version}`,
+      initialScope: Platform.OS === 'web' ? {} : { contexts: describePhone() },
       maxBreadcrumbs: 0,
       sendDefaultPii: false,
-      attachScreenshot: false,
-      attachViewHierarchy: false,
       enableAutoSessionTracking: false,
       enableAutoPerformanceTracing: false,
       sendClientReports: false,
