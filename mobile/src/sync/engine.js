@@ -1,14 +1,11 @@
 import { configureStore } from '@reduxjs/toolkit';
 import createSagaMiddleware from 'redux-saga';
-import { SECOND_MS } from '@rental-checklist/core';
 import { createAccountActions } from './accountActions.js';
 import { createAlerts } from './alerts/alerts.js';
+import { backgroundSync } from './backgroundSync.js';
 import { createGate } from './gate.js';
 import { accountChanged, connectionChanged, reducer, syncChanged, syncRequested } from './state.js';
 import { createWorkActions } from './workActions.js';
-
-// iOS gives a background task about half a minute.
-const BACKGROUND_MS = 25 * SECOND_MS;
 
 /**
  * The app's data layer. It touches the device only through `platform` (see store/index.js), so the
@@ -58,28 +55,9 @@ export const createEngine = (platform) => {
     return starting;
   };
 
-  /** The system's background task: hears what is new, and sends what it can in the time. */
-  const syncInBackground = async () => {
-    const { clock } = platform;
-    let timer, unsubscribe;
-    const timeUp = new Promise((resolve) => {
-      timer = clock.setTimeout(resolve, BACKGROUND_MS);
-    });
-    const allSent = () =>
-      new Promise((resolve) => {
-        const check = () => {
-          const { pendingOps, pendingPhotos } = store.getState().sync;
-          if (pendingOps + pendingPhotos === 0) resolve();
-        };
-        unsubscribe = store.subscribe(check);
-        check();
-      });
-
-    const caughtUp = await Promise.race([start().then(actions.syncNow), timeUp]);
-    if (caughtUp) await Promise.race([allSent(), timeUp]);
-    unsubscribe?.();
-    clock.clearTimeout(timer);
-  };
+  const catchUp = () => start().then(actions.syncNow);
+  const syncInBackground = (expired) =>
+    sagas.run(backgroundSync, platform, catchUp, expired).toPromise().then(alerts.whenAnnounced);
 
   return {
     store,

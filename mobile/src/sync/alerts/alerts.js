@@ -9,6 +9,7 @@ export const createAlerts = (platform, store) => {
   const channel =
     platform.pushChannel ??
     createWaitingPullChannel({ onPulledNotification: pulled.subscribe, localAlerts });
+  let lastShown;
   let listeners = 0;
   // A tap can launch the app, and so come before any screen listens.
   let unheardTap = null;
@@ -17,7 +18,7 @@ export const createAlerts = (platform, store) => {
     const { preferences, sync } = store.getState();
     if (!preferences.notify[notification.type]) return;
     if (sync.inFront) alerts.emit({ kind: 'notification', notification });
-    else localAlerts.show(notification).catch(crashReports.reportError);
+    else lastShown = localAlerts.show(notification).catch(crashReports.reportError);
   };
 
   const onOpened = (notification) => {
@@ -30,6 +31,8 @@ export const createAlerts = (platform, store) => {
       channel.onMessage(onMessage);
       localAlerts.onOpened(onOpened);
     },
+    /** Resolves when the system has the latest notification. */
+    whenAnnounced: async () => lastShown,
     register: channel.register,
     onPulled: pulled.emit,
     onRefused: (entry) => alerts.emit({ kind: 'refused', entry }),
