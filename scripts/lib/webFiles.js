@@ -24,6 +24,7 @@ export const writeServiceWorker = async (folder) => {
     manifestTransforms: [markPage],
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [API_PATH],
+    importScripts: ['/notifications.js'],
     cleanupOutdatedCaches: true,
     clientsClaim: true,
     inlineWorkboxRuntime: true,

@@ -1,18 +1,43 @@
 import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+import i18n from '../locales';
 import { describeNotification } from '../utils/notificationText';
 
+const CHANNEL = 'turnovers';
+
+// Android lists the channel in its settings. Set anew each time, its name follows the language.
+const nameChannel = async () => {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: i18n.t('inbox.channel'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+};
+
 const localAlertService = {
-  async askPermission() {
-    const current = await Notifications.getPermissionsAsync();
-    if (current.status !== 'undetermined') return current.granted;
-    return (await Notifications.requestPermissionsAsync()).granted;
+  /** `granted`, `askable`, `blocked` or, in some browsers, `unsupported`. It never prompts. */
+  async permission() {
+    // Not by `status`: from Android 13 on, that is "denied" before anyone has been asked.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain ? 'askable' : 'blocked';
   },
 
+  /** Only from a tap. */
+  async askPermission() {
+    await nameChannel();
+    await Notifications.requestPermissionsAsync();
+  },
+
+  openSettings: () => Linking.openSettings(),
+
   async show(notification) {
+    if ((await localAlertService.permission()) !== 'granted') return;
+    await nameChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: notification.id,
-      content: { ...describeNotification(notification), data: { notification } },
-      trigger: null,
+      content: { ...describeNotification(notification), sound: true, data: { notification } },
+      trigger: { channelId: CHANNEL },
     });
   },
 

@@ -34,6 +34,8 @@ export const createSession = ({ vault, serverUrl, token, store, alerts, onExpire
   const registerForAlerts = async (member) => {
     registered.add(member.id);
     const pushToken = await alerts.register(member.id);
+    // Permission may come later.
+    if (!pushToken) registered.delete(member.id);
     if (!pushToken || pushToken === member.pushToken) return;
     const ops = opsIn(member.workspaceId, [['member.savePreferences', { pushToken }]]);
     await db.write((sql) => enqueue(vault, sql, ops, { regardless: true }));

@@ -2,22 +2,29 @@ import { awaitedPhotos, canRun, LIMITS } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
 import { useOutbox, useSyncStatus } from '../../store/hooks';
 import Banner from '../common/Banner';
+import NotificationOffer from '../common/NotificationOffer';
 
 const SubmittedNotice = ({ turnover, photos }) => {
   const { t } = useTranslation();
   const { waiting } = useOutbox();
   // The banner's count, since the cleaner should stay until all of them have gone.
-  const { pendingPhotos: count } = useSyncStatus();
+  const { pendingPhotos: count, online } = useSyncStatus();
   const unsent = waiting.some(({ turnoverId }) => turnoverId === turnover.id);
   if (!unsent && awaitedPhotos(turnover, photos).length === 0) {
-    return <Banner tone="success" title={t('run.sent.title')} message={t('run.sent.message')} />;
+    return (
+      <>
+        <Banner tone="success" title={t('run.sent.title')} message={t('run.sent.message')} />
+        <NotificationOffer />
+      </>
+    );
   }
+  const photosLeft = t(online ? 'run.sendingPhotos' : 'run.waitingPhotos', { count });
   return (
     <Banner
       tone="warning"
       icon="cloud-upload"
       title={t('common.state.waiting_upload')}
-      message={count > 0 ? t('run.waitingPhotos', { count }) : t('run.waitingConnection')}
+      message={count > 0 ? photosLeft : t('run.waitingConnection')}
     />
   );
 };

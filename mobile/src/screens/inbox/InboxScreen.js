@@ -3,6 +3,7 @@ import ActionButton from '../../components/common/ActionButton';
 import AppText from '../../components/common/AppText';
 import EmptyState from '../../components/common/EmptyState';
 import LinkCard from '../../components/common/LinkCard';
+import NotificationOffer from '../../components/common/NotificationOffer';
 import Page from '../../components/common/Page';
 import PagedList from '../../components/common/PagedList';
 import Pill from '../../components/common/Pill';
@@ -55,6 +56,7 @@ const InboxScreen = () => {
     <Page scroll={false} footer={footer}>
       <PagedList
         query={query}
+        header={<NotificationOffer />}
         renderItem={({ item }) => <NotificationRow notification={item} />}
         empty={
           <EmptyState

@@ -7,6 +7,7 @@ import { confirm } from '../../components/common/confirm';
 import Dropdown from '../../components/common/Dropdown';
 import { showError } from '../../components/common/errorText';
 import LinkCard from '../../components/common/LinkCard';
+import NotificationOffer from '../../components/common/NotificationOffer';
 import Page from '../../components/common/Page';
 import ToggleRow from '../../components/common/ToggleRow';
 import { perform, setPreferences, signOut } from '../../store/actions';
@@ -70,6 +71,7 @@ const SettingsScreen = ({ navigation }) => {
       </Card>
       <Card>
         <AppText variant="cardTitle">{t('settings.notifications')}</AppText>
+        <NotificationOffer explain />
         <AppText variant="meta">{t('settings.notificationsDetail')}</AppText>
         {NOTIFICATION_TYPES.map((type) => (
           <ToggleRow

@@ -1,13 +1,15 @@
 import { createEmitter } from '../../utils/emitter.js';
 
 /**
- * A PushChannel has `register(memberId)`, which resolves to a token or to null if the user declines,
+ * A PushChannel has `register(memberId)`, which resolves to a token or, without permission, to null,
  * and `onMessage(handler)`, which passes on notification rows and returns an unsubscribe function.
+ * Sync calls `register`, so it must not prompt.
  */
 
 /** With no push vendor, messages come from the pull that waits on the server. */
 export const createWaitingPullChannel = ({ onPulledNotification, localAlerts }) => ({
-  register: async (memberId) => ((await localAlerts.askPermission()) ? `pull:${memberId}` : null),
+  register: async (memberId) =>
+    (await localAlerts.permission()) === 'granted' ? `pull:${memberId}` : null,
   onMessage: onPulledNotification,
 });
 
