@@ -26,6 +26,7 @@ test('the native SDK, which knows no filter, never starts, and reports still arr
     const [request, reply] = await once(sentry, 'request');
     const envelope = await text(request);
     reply.end();
+    await require('@sentry/react-native').flush();
     expect(envelope).not.toMatch(/Secret/);
     expect(JSON.parse(envelope.split('\n')[2])).toMatchObject({
       exception: { values: [{ type: 'RangeError', value: '(message withheld)' }] },

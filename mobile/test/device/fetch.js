@@ -10,6 +10,10 @@ class NativeResponse extends SharedObject {
     return this.reply.statusCode;
   }
 
+  get _rawHeaders() {
+    return Object.entries(this.reply.headers);
+  }
+
   receive(reply) {
     this.reply = reply;
     const tell = (...event) => this.streaming && this.emit(...event);
@@ -46,10 +50,10 @@ class NativeRequest {
     this.response = response;
   }
 
-  async start(url, { method, headers }) {
+  async start(url, { method, headers }, body) {
     const { signal } = this.cancelled;
     this.response.receive(
-      await connect({ url, method, signal, headers: Object.fromEntries(headers) }),
+      await connect({ url, method, body, signal, headers: Object.fromEntries(headers) }),
     );
   }
 
