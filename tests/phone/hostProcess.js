@@ -9,10 +9,14 @@ import {
 
 const server = await startTestServer();
 const team = await createTeam(server);
-const { owner, cleaner } = team;
+const { owner } = team;
 
 const calls = {
-  signInDetails: () => ({ url: server.url, email: cleaner.email, password: cleaner.password }),
+  signInDetails: (role = 'cleaner') => ({
+    url: server.url,
+    email: team[role].email,
+    password: team[role].password,
+  }),
   schedule: async (checklist) => scheduleTurnover(team, await createChecklist(owner, checklist)),
   async cancelTurnovers() {
     const open = (await owner.sync()).turnovers.filter(isOpenWork);

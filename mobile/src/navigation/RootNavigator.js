@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../store/hooks';
 import { colors } from '../theme';
+import AwakeWhileSending from './AwakeWhileSending';
 import { deepLinks } from './links';
 import NotificationOpener, { navigationRef } from './NotificationOpener';
 import { ACCOUNT_ROUTES, routesFor, SIGNED_OUT_ROUTES, WORKSPACE_ROUTES } from './routes';
@@ -34,6 +35,7 @@ const RootNavigator = () => {
   const account = useAccount();
   return (
     <NavigationContainer ref={navigationRef} theme={theme} linking={deepLinks}>
+      <AwakeWhileSending />
       <NotificationOpener>
         <Stack.Navigator
           screenOptions={{

@@ -8,7 +8,6 @@ export const {
   deleteAccount,
   discardEntry,
   discardUnsaved,
-  evidenceRequest,
   leaveUnsaved,
   makeRoomForShot,
   newId,

@@ -106,6 +106,5 @@ export const createWorkActions = ({ platform, store, gate, runSaga }) => {
     prefetchPreviews: async (photoIds) => gate.current()?.library.prefetchPreviews(photoIds),
     verifyTurnover: async (id) => needSession().api.verify(id),
     requestFor: async (path) => needSession().api.requestFor(path),
-    evidenceRequest: async (...request) => needSession().api.evidenceRequest(...request),
   };
 };

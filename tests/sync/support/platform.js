@@ -132,7 +132,6 @@ export const createPlatform = (device, launch) => {
     pushChannel: device.pushChannel,
     localAlerts: {
       permission: async () => (device.allowsNotifications ? 'granted' : 'askable'),
-      askPermission: async () => device.allowsNotifications,
       show: async (notification) => void device.systemNotifications.push(notification),
       onOpened: (listener) => void (launch.tapNotification = listener),
     },

@@ -1,4 +1,4 @@
-import { isHost, TURNOVER_STATES } from '@rental-checklist/core';
+import { isHost, isOpenWork, TURNOVER_STATES } from '@rental-checklist/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +11,7 @@ import Banner from '../common/Banner';
 import Dropdown from '../common/Dropdown';
 import EmptyState from '../common/EmptyState';
 import Fact from '../common/Fact';
+import NotificationOffer from '../common/NotificationOffer';
 import Page from '../common/Page';
 import PagedList from '../common/PagedList';
 import StartTurnoverButton from '../turnovers/StartTurnoverButton';
@@ -54,6 +55,7 @@ const TurnoversTab = ({ property }) => {
           onAction={() => restoreProperty(property)}
         />
       )}
+      {host && query.data?.rows.some(isOpenWork) && <NotificationOffer />}
       {addressNote && <Fact icon="location-outline">{addressNote}</Fact>}
       <Dropdown
         label={t('properties.state')}
