@@ -16,9 +16,9 @@ const recordTogether = async (app, arrivals) => {
     const ids = arrivals.map(({ id }) => id);
     await rows.load('photos', 'id', ids);
     const photos = [];
-    for (const { id, storagePath, resent } of arrivals) {
+    for (const { id, workspaceId, ...arrival } of arrivals) {
       const known = await rows.get('photos', id);
-      photos.push(known && (await recordPhotoArrival(rows, id, { now, storagePath, resent })));
+      photos.push(known && (await recordPhotoArrival(rows, id, { now, ...arrival })));
     }
     await storeChanges(trx, rows.changes(), wake);
     return photos;

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, stat, unlink } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, unlink, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
@@ -16,19 +16,21 @@ export const flushPath = async (path) => {
   }
 };
 
-const writeDurably = async (path, stream) => {
+const writeHashed = async (path, stream) => {
   const hash = createHash('sha256');
-  const file = createWriteStream(path, {
-    flags: 'wx',
-    mode: 0o400,
-    flush: true,
-    highWaterMark: WRITE_BYTES,
-  });
+  const file = createWriteStream(path, { flags: 'wx', mode: 0o400, highWaterMark: WRITE_BYTES });
   // A stream may fail while the file is still being made, too early to remove it.
   const closed = new Promise((resolve) => file.once('close', resolve));
   stream.on('data', (chunk) => hash.update(chunk));
   await pipeline(stream, file).finally(() => closed);
   return { size: file.bytesWritten, sha256: hash.digest('hex') };
+};
+
+// The processes that share a folder may be on machines whose clocks differ.
+const readDiskClock = async (folder) => {
+  const path = join(folder, randomUUID());
+  await writeFile(path, '');
+  return (await stat(path).finally(() => unlink(path))).mtimeMs;
 };
 
 export const storagePathFor = ({ workspaceId, id }) => `${workspaceId}/${id}.jpg`;
@@ -49,7 +51,7 @@ export const openPhotoStore = async (dataDir) => {
     async receive(stream) {
       const path = join(incoming, randomUUID());
       try {
-        return { path, ...(await writeDurably(path, stream)) };
+        return { path, ...(await writeHashed(path, stream)) };
       } catch (error) {
         await store.discard({ path });
         throw error;
@@ -57,8 +59,8 @@ export const openPhotoStore = async (dataDir) => {
     },
 
     /**
-     * Moves a file that has the photo's recorded hash into place, where it can only replace the
-     * same bytes or damaged ones. It outlasts a power cut once its folder is flushed.
+     * Moves a flushed file that has the photo's recorded hash into place, where it can only replace
+     * the same bytes or damaged ones. It outlasts a power cut once its folder is flushed.
      */
     async keep(file, storagePath) {
       const path = pathOf(storagePath);
@@ -83,10 +85,13 @@ export const openPhotoStore = async (dataDir) => {
 
     /** Removes the temporary files that a killed process left, once they are `ageMs` old. */
     async sweep(ageMs) {
-      for (const name of await readdir(incoming)) {
+      const names = await readdir(incoming);
+      if (names.length === 0) return;
+      const now = ageMs === 0 ? Infinity : await readDiskClock(incoming);
+      for (const name of names) {
         const path = join(incoming, name);
         const file = await stat(path).catch(() => null);
-        if (file && Date.now() - Math.floor(file.mtimeMs) >= ageMs) await store.discard({ path });
+        if (file && now - file.mtimeMs >= ageMs) await store.discard({ path });
       }
     },
   };

@@ -5,7 +5,8 @@ import { ensure, fields, replies, requests } from '#core';
 import { readRows } from '../db/rows.js';
 import { canSeePhoto } from './access.js';
 import { checkPhoto } from './damage.js';
-import { createUploadHandler, FORM_LIMITS } from './upload.js';
+import { FORM_LIMITS } from './form.js';
+import { createUploadHandler } from './upload.js';
 
 const FOR_A_YEAR = 'private, max-age=31536000, immutable';
 

@@ -1,48 +1,19 @@
+import { Readable } from 'node:stream';
 import { sql } from 'kysely';
-import sharp from 'sharp';
-import { ensure, invalidField, LIMITS, parseInput, Refusal, requests } from '#core';
+import { ensure, LIMITS, parseInput, Refusal, requests } from '#core';
 import { canSeePhoto } from './access.js';
 import { createArrivalRecorder } from './arrivals.js';
 import { checkPhoto } from './damage.js';
-import { storagePathFor } from './photoStore.js';
+import { openForm, throwAsRefusal } from './form.js';
+import { measurePhoto } from './measure.js';
+import { flushPath, storagePathFor } from './photoStore.js';
+import { createWaitingRoom } from './waitingRoom.js';
 
-export const FORM_LIMITS = { fileSize: LIMITS.photoBytes, files: 1, fields: 10, fieldSize: 1024 };
-
-const FORM_OVERHEAD_BYTES = 64 * 1024;
-
-const asFormRefusal = (error) => {
-  // A failing disk is the server's fault, not the form's.
-  if (error instanceof Refusal || (error.syscall && error.code !== 'ECONNRESET')) return error;
-  const cutShort = /terminated early|unexpected end|premature|aborted/i.test(error.message);
-  return new Refusal(cutShort ? 'upload_incomplete' : 'malformed_request');
-};
-
-// Stops at the limit, where the parser alone would read an endless file to its end.
-const refusePastLimit = (stream) => {
-  const refuse = () => stream.destroy(new Refusal('photo_too_large'));
-  if (stream.truncated) refuse();
-  return stream.once('limit', refuse);
-};
-
-/** Fills `form` part by part, so that the caller can discard its file whatever happens. */
-const readForm = async (photoStore, request, form) => {
-  const declaredBytes = Number(request.headers['content-length'] ?? 0);
-  ensure(declaredBytes <= LIMITS.photoBytes + FORM_OVERHEAD_BYTES, 'photo_too_large');
-  try {
-    for await (const part of request.parts({ throwFileSizeLimit: false })) {
-      if (part.type === 'field') form.fields[part.fieldname] = part.value;
-      else if (part.fieldname !== 'file') throw invalidField('file', 'required');
-      else form.file = await photoStore.receive(refusePastLimit(part.file));
-    }
-  } catch (error) {
-    throw asFormRefusal(error);
-  }
-  if (!form.file) throw invalidField('file', 'required');
-  ensure(form.file.size > 0, 'upload_incomplete');
-};
+const idOnly = requests.upload.pick({ id: true });
 
 // The author may always deliver, even after removal, reassignment or cancellation.
-const needOwnPhoto = async (db, user, id) => {
+const needOwnPhoto = async (db, user, fields) => {
+  const { id } = parseInput(idOnly, fields);
   const { rows } = await sql`select p."id", p."workspaceId", "sha256", "capturedAt", "userId"
     from "photos" as p join "members" as m on m."id" = p."takenBy" where p."id" = ${id}`.execute(
     db,
@@ -52,27 +23,42 @@ const needOwnPhoto = async (db, user, id) => {
   throw new Refusal(photo && (await canSeePhoto(db, user, photo)) ? 'forbidden' : 'photo_unknown');
 };
 
-const ensureJpeg = async (path) => {
-  const { format, width, height } = await sharp(path, { limitInputPixels: false, failOn: 'none' })
-    .metadata()
-    .catch(() => ({}));
-  ensure(format === 'jpeg', 'not_jpeg');
-  ensure(Math.max(width, height) <= LIMITS.photoPixels, 'photo_too_many_pixels');
+/** Resolves to `{photo, file}`. Nothing is written before the sender is known to be the author. */
+const receiveFromAuthor = async ({ db, photoStore }, waitingRoom, request, form) => {
+  let stream = await form.readUpToFile();
+  try {
+    if (form.fields.id === undefined) {
+      await waitingRoom.hold(request, stream).catch(throwAsRefusal);
+      await form.readToEnd();
+      stream = Readable.from(waitingRoom.chunksOf(request));
+    }
+    const photo = await needOwnPhoto(db, request.user, form.fields);
+    return { photo, file: await photoStore.receive(stream).catch(throwAsRefusal) };
+  } finally {
+    waitingRoom.release(request);
+  }
 };
 
-const receivePhoto = async ({ db, photoStore }, request) => {
-  const form = { fields: {}, file: null };
+const receivePhoto = async (app, waitingRoom, request) => {
+  const form = openForm(request);
+  const { photo, file } = await receiveFromAuthor(app, waitingRoom, request, form);
   try {
-    await readForm(photoStore, request, form);
+    await form.readToEnd();
+    ensure(file.size > 0, 'upload_incomplete');
     const { id, capturedAt, resent } = parseInput(requests.upload, form.fields);
-    const photo = await needOwnPhoto(db, request.user, id);
-    ensure(photo.sha256 === form.file.sha256 && photo.capturedAt === capturedAt, 'photo_mismatch');
-    await ensureJpeg(form.file.path);
+    const matches = photo.sha256 === file.sha256 && photo.capturedAt === capturedAt;
+    ensure(photo.id === id && matches, 'photo_mismatch');
+
+    const [found] = await Promise.all([measurePhoto(file.path), flushPath(file.path)]);
+    ensure(found, 'not_jpeg');
+    const longEdge = Math.max(found.fileWidth, found.fileHeight);
+    ensure(longEdge <= LIMITS.photoPixels, 'photo_too_many_pixels');
+
     const storagePath = storagePathFor(photo);
-    await photoStore.keep(form.file, storagePath);
-    return { id, workspaceId: photo.workspaceId, storagePath, resent };
+    await app.photoStore.keep(file, storagePath);
+    return { id, workspaceId: photo.workspaceId, storagePath, resent, ...found };
   } catch (error) {
-    if (form.file) await photoStore.discard(form.file);
+    await app.photoStore.discard(file);
     throw error;
   }
 };
@@ -80,8 +66,9 @@ const receivePhoto = async ({ db, photoStore }, request) => {
 /** The upload route's handler. The bytes are on disk before the database says so, then it replies. */
 export const createUploadHandler = (app) => {
   const recordArrival = createArrivalRecorder(app);
+  const waitingRoom = createWaitingRoom();
   return async (request) => {
-    const arriving = receivePhoto(app, request);
+    const arriving = receivePhoto(app, waitingRoom, request);
     const photo = await recordArrival(arriving);
     const { storagePath } = await arriving;
     // A purge took the photo's record while its bytes were on their way.

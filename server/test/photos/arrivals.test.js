@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { PassThrough } from 'node:stream';
+import { existsSync } from 'node:fs';
+import { utimes } from 'node:fs/promises';
+import { PassThrough, Readable } from 'node:stream';
 import { test } from 'node:test';
+import { DAY_MS, HOUR_MS } from '#core';
 import { createArrivalRecorder } from '../../photos/arrivals.js';
 import {
   bodyOf,
@@ -72,4 +75,15 @@ test('a stream that fails at once leaves no temporary file', async (t) => {
     await assert.rejects(server.app.photoStore.receive(broken), /cut off/);
   }
   assert.deepEqual(await listFiles(server, 'photos'), []);
+});
+
+test("a process whose clock is ahead sweeps old temporary files, and not another's upload", async (t) => {
+  const server = await serverFor(t);
+  const { photoStore } = server.app;
+  const receive = () => photoStore.receive(Readable.from('half a photo'));
+  const [old, young] = [await receive(), await receive()];
+  await utimes(old.path, 0, new Date(Date.now() - 2 * HOUR_MS));
+  t.mock.timers.enable({ apis: ['Date'], now: Date.now() + DAY_MS });
+  await photoStore.sweep(HOUR_MS);
+  assert.deepEqual([existsSync(old.path), existsSync(young.path)], [false, true]);
 });
