@@ -2,6 +2,7 @@ export * from './errors.js';
 export * from './evidence/index.js';
 export * from './fields.js';
 export * from './firstRelease.js';
+export * from './grace.js';
 export * from './ids.js';
 export * from './limits.js';
 export * from './merge.js';

@@ -5,7 +5,7 @@ import { usualPurposeOf } from './photos.js';
  * Every row also has `id` and `workspaceId`. People are named by member id.
  */
 export const TABLES = {
-  workspaces: { name: null, ownerId: null, createdAt: null, deletedAt: null },
+  workspaces: { name: null, ownerId: null, createdAt: null, deletedAt: null, keptUntil: null },
   members: {
     userId: null,
     email: null,
@@ -25,6 +25,8 @@ export const TABLES = {
     addressNote: null,
     timezone: null,
     deletedAt: null,
+    // Set if the server has put off the purge, as after a restore.
+    keptUntil: null,
     purgedAt: null,
   },
   rooms: { propertyId: null, name: null, sortOrder: 0, archived: false },

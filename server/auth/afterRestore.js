@@ -1,11 +1,14 @@
 import { sql } from 'kysely';
 import { markRestored, readCursorKey, takeRestoreMark } from '../db/restoreMark.js';
 import { transact } from '../sync/transact.js';
+import { forgetNotedTime } from '../upkeep/grace.js';
 import { renewInviteCodes } from './invites.js';
 
-// Any of these codes may have been used or withdrawn since the backup.
 const renewIfMarked = async (trx, wake) => {
-  if (await takeRestoreMark(trx)) await renewInviteCodes(trx, wake, sql`true`, 'restore');
+  if (!(await takeRestoreMark(trx))) return;
+  await forgetNotedTime(trx);
+  // Any of these codes may have been used or withdrawn since the backup.
+  await renewInviteCodes(trx, wake, sql`true`, 'restore');
 };
 
 /** At start: the part of a restore that needs today's schema. */

@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
-import { DAY_MS, LIMITS, TABLE_NAMES } from '#core';
+import { endOfGrace, TABLE_NAMES } from '#core';
 import { flushDeleted } from '../db/dialect.js';
 import { insertMany, readRows } from '../db/rows.js';
 import { raiseCounter, storeChanges } from '../sync/storeChanges.js';
 import { transact } from '../sync/transact.js';
+import { readInGrace } from './grace.js';
 
 // Devices whose cursor is older than this point drop the workspace and fetch what is left of it.
 const tellDevices = async (trx, wake, workspaceId) => {
@@ -83,30 +84,30 @@ const eraseWorkspace = async (trx, wake, { id }, now) => {
   await doomFiles(trx, [id]);
 };
 
-/** Removes what has been deleted for 30 days. Any number of processes may run this at once. */
-export const purgeExpired = async (app) => {
-  const now = new Date(app.now()).toISOString();
-  const deadline = new Date(app.now() - LIMITS.graceDays * DAY_MS).toISOString();
-  const isDue = (row) => row?.deletedAt && row.deletedAt <= deadline && !row.purgedAt;
+const PURGES = { workspaces: eraseWorkspace, properties: purgeProperty };
 
-  let purged = false;
-  for (const [table, purge] of Object.entries({
-    workspaces: eraseWorkspace,
-    properties: purgeProperty,
-  })) {
-    const deleted = app.db.selectFrom(table).selectAll().where('deletedAt', '<=', deadline);
-    for (const { id, workspaceId } of (await deleted.execute()).filter(isDue)) {
-      await transact(app, [workspaceId], async (trx, wake) => {
-        // Another process may have purged it, or a host restored it, before we had the lock.
-        const [row] = await readRows(trx, table, 'id', [id]);
-        if (isDue(row)) await purge(trx, wake, row, now);
-      });
-      purged = true;
-    }
+const isDue = (row, time) => row?.deletedAt && !row.purgedAt && endOfGrace(row) <= time;
+
+/**
+ * Removes whatever has reached the end of its grace by the time that `readTime(db)` gives. Any number
+ * of processes may run this at once.
+ */
+export const purgeExpired = async (app, readTime = app.now) => {
+  const startedAt = await readTime(app.db);
+  const due = (await readInGrace(app.db)).filter(({ row }) => isDue(row, startedAt));
+  for (const { table, row } of due) {
+    await transact(app, [row.workspaceId], async (trx, wake) => {
+      // Another process may have purged it, or a host restored it, before we had the lock.
+      const [current] = await readRows(trx, table, 'id', [row.id]);
+      const time = await readTime(trx);
+      if (isDue(current, time))
+        await PURGES[table](trx, wake, current, new Date(time).toISOString());
+    });
   }
   await eraseDoomedFiles(app);
+  const now = new Date(app.now()).toISOString();
   for (const table of ['attempts', 'resetCodes']) {
     await app.db.deleteFrom(table).where('expiresAt', '<=', now).execute();
   }
-  if (purged) await flushDeleted(app.db);
+  if (due.length > 0) await flushDeleted(app.db);
 };

@@ -1,15 +1,17 @@
 import { HOUR_MS, MINUTE_MS } from '#core';
+import { redateTokens } from '../auth/tokens.js';
 import { isPostgres } from '../db/dialect.js';
 import { noticeMendedPhotos } from '../photos/damage.js';
+import { noteTime, readNotedTime } from './grace.js';
 import { purgeExpired } from './purge.js';
 
-const tidy = async (app) => {
-  await app.photoStore.sweep(HOUR_MS);
-  await purgeExpired(app);
-};
+// The noted time is used in place of the clock, which may jump between the two steps.
+export const eraseWhatIsDue = (app) => noteTime(app).then(() => purgeExpired(app, readNotedTime));
 
 const CHORES = [
-  [tidy, HOUR_MS],
+  [eraseWhatIsDue, HOUR_MS],
+  [(app) => app.photoStore.sweep(HOUR_MS), HOUR_MS],
+  [(app) => redateTokens(app.db, app.now()), HOUR_MS],
   [noticeMendedPhotos, MINUTE_MS],
 ];
 

@@ -1,4 +1,4 @@
-import { DAY_MS, knownZone, LIMITS, zonedTime } from '@rental-checklist/core';
+import { endOfGrace, knownZone, zonedTime } from '@rental-checklist/core';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 
@@ -27,5 +27,4 @@ export const formatDateTime = (iso, timeZone) => {
 };
 
 /** Until when something that was deleted can be restored. */
-export const formatEndOfGrace = ({ deletedAt }) =>
-  formatDateTime(Date.parse(deletedAt) + LIMITS.graceDays * DAY_MS);
+export const formatEndOfGrace = (row) => formatDateTime(endOfGrace(row));

@@ -5,6 +5,8 @@ const STATEMENTS = [
   `create table "publicKeys" ("position" bigint not null, "pem" text, "endorsement" text,
     constraint "publicKeys_key" primary key ("position"))`,
   `create index "photos_damagedAt" on "photos" ("damagedAt") where "damagedAt" is not null`,
+  `alter table "workspaces" add "keptUntil" text`,
+  `alter table "properties" add "keptUntil" text`,
 ];
 
 export const up = async (db) => {

@@ -6,6 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { DAY_MS, LIMITS, SECOND_MS } from '#core';
 import { writeLocked } from '../../db/dialect.js';
+import { noteTime } from '../../upkeep/grace.js';
 import {
   addPhoto,
   approvedTurnover,
@@ -127,7 +128,7 @@ test('two processes that start together on an empty database act as one', option
 });
 
 test('two processes that purge at the same moment do it once', options, async (t) => {
-  const clock = createClock(Date.now() - (LIMITS.graceDays + 1) * DAY_MS);
+  const clock = createClock(Date.now() - LIMITS.graceDays * DAY_MS);
   const past = await serverFor(t, { now: clock.now });
   const { db } = past.app;
 
@@ -140,6 +141,11 @@ test('two processes that purge at the same moment do it once', options, async (t
   const unsealed = await submittedTurnover(staying, checklist);
   await staying.owner.perform('turnover.cancel', { id: unsealed.id });
   await staying.owner.perform('property.delete', { id: checklist.propertyId });
+
+  for (let day = 0; day < LIMITS.graceDays; day += 1) {
+    clock.advance(DAY_MS);
+    await noteTime(past.app);
+  }
 
   const counterIn = ({ counters }) =>
     counters.find(({ workspaceId }) => workspaceId === leaving.workspaceId).seq;
