@@ -67,8 +67,12 @@ export const TABLES = {
     // Server time of the approval.
     sealedAt: null,
     sealFormat: null,
-    // Photos that the seal lists as never arrived, even if their bytes come later.
+    // Set while the latest check found its signature or its record wrong.
+    sealBrokenAt: null,
+    // Photos that the seal lists without a file, even if their bytes come later.
     missingAtSeal: [],
+    // Those of them that had arrived.
+    damagedAtSeal: [],
     // Its issues as they stood at the approval.
     issuesAtSeal: [],
     notifiedRound: 0,

@@ -86,6 +86,8 @@ const REPORTED = [
 ];
 const asReported = (issue) => Object.fromEntries(REPORTED.map((field) => [field, issue[field]]));
 
+const idsOf = (rows) => rows.map(({ id }) => id).sort();
+
 const MAX_IDS = 5000;
 
 export const reviewOps = {
@@ -164,13 +166,14 @@ export const reviewOps = {
       )) {
         await followVerdictWithIssue(scope, turnover, item, 'ok');
       }
-      const missingAtSeal = all
-        .filter((photo) => !isOnServer(photo))
-        .map((photo) => photo.id)
-        .sort();
-      const issuesAtSeal = (await scope.where('issues', 'turnoverId', turnover.id)).map(asReported);
+      const absent = all.filter((photo) => !isOnServer(photo));
+      const atSeal = {
+        missingAtSeal: idsOf(absent),
+        damagedAtSeal: idsOf(absent.filter((photo) => photo.uploadedAt)),
+        issuesAtSeal: (await scope.where('issues', 'turnoverId', turnover.id)).map(asReported),
+      };
       const seal = scope.onServer && { sealedAt: scope.now, sealFormat: CURRENT_SEAL_FORMAT };
-      scope.update('turnovers', turnover, { ...decision, ...seal, missingAtSeal, issuesAtSeal });
+      scope.update('turnovers', turnover, { ...decision, ...seal, ...atSeal });
       await scope.logEvent(turnover.id, 'approved');
     },
   },

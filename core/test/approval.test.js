@@ -49,6 +49,18 @@ test("no reviewer can do without an item's result", async () => {
   );
 });
 
+test('the seal tells a photo that was damaged from one that never arrived', async () => {
+  const { get, perform, put, upload } = await withTurnover('submitted');
+  const [rotted, slow] = ['rotted', 'slow'].map((name) => photoOfTowels(name));
+  for (const photo of [rotted, slow]) {
+    await perform('cleaner', 'photo.add', { ...photo, purpose: 'extra' });
+  }
+  put('photos', { ...(await upload(rotted.id)), damagedAt: rotted.capturedAt });
+  await perform('owner', 'turnover.approve', { ...FIRST, withoutPhotoIds: [rotted.id, slow.id] });
+  const { missingAtSeal, damagedAtSeal } = get('turnovers', TURNOVER);
+  assert.deepEqual([missingAtSeal, damagedAtSeal], [[rotted.id, slow.id].sort(), [rotted.id]]);
+});
+
 test('an approval covers only the flags that its reviewer saw', async () => {
   const { attempt, perform } = await withTurnover('submitted');
   await perform('owner', 'turnoverItem.review', flag('Stain'));

@@ -14,6 +14,8 @@ const COLUMNS = {
     withdrawnAt: TEXT,
     checklistChanged: FLAG,
     sealFormat: NUMBER,
+    sealBrokenAt: TEXT,
+    damagedAtSeal: LIST,
     issuesAtSeal: LIST,
   },
   turnoverItems: { photoOnArrival: FLAG, note: TEXT, addedAt: TEXT, dropped: FLAG },
@@ -50,7 +52,7 @@ const fillIn = (listOf) => [
 /** For each table, the updates of its new columns that are refused. */
 const REFUSED = {
   turnovers: `${changed(`sealFormat addressSnapshot formerCleanerIds formerInspectorIds
-    checklistChanged withdrawnAt issuesAtSeal`)} and ${sealed('old."id"')}`,
+    checklistChanged withdrawnAt damagedAtSeal issuesAtSeal`)} and ${sealed('old."id"')}`,
   turnoverItems: `${changed('photoOnArrival note addedAt dropped')} and ${sealed('old."turnoverId"')}`,
   photos: `${changed('purpose fromGallery copiedFromId')}
     or (${changed('fileWidth fileHeight undecodable')} and old."uploadedAt" is not null)`,

@@ -15,7 +15,14 @@ import {
 } from '../../../tests/support/index.js';
 
 const REFUSED = /evidence is immutable/;
-const BOOKKEEPING = ['damagedAt', 'seq', 'firstSeq', 'fieldClocks', 'notifiedRound'];
+const BOOKKEEPING = [
+  'damagedAt',
+  'sealBrokenAt',
+  'seq',
+  'firstSeq',
+  'fieldClocks',
+  'notifiedRound',
+];
 
 let server, db, team, sealed, open, issueId, latePhoto, lateReference, sealedRows;
 
