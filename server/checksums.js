@@ -6,6 +6,9 @@ const READ_BYTES = 256 * 1024;
 // These say nothing about the file that was asked for.
 const OUT_OF_RESOURCES = ['EMFILE', 'ENFILE', 'ENOMEM'];
 
+export const isFaultOfFile = ({ syscall, code }) =>
+  ['open', 'read'].includes(syscall) && !OUT_OF_RESOURCES.includes(code);
+
 export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
 export const sha256OfStream = async (stream) => {
@@ -20,7 +23,7 @@ export const checkFile = async (path, expected) => {
     const found = await sha256OfStream(createReadStream(path, { highWaterMark: READ_BYTES }));
     return found === expected ? 'intact' : 'changed';
   } catch (error) {
-    if (!error.syscall || OUT_OF_RESOURCES.includes(error.code)) throw error;
+    if (!isFaultOfFile(error)) throw error;
     return 'missing';
   }
 };

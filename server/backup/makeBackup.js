@@ -1,4 +1,4 @@
-import { createReadStream } from 'node:fs';
+import { createReadStream, existsSync } from 'node:fs';
 import { readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
@@ -7,9 +7,8 @@ import { isPostgres, readSnapshot } from '../db/dialect.js';
 import { migrate, readVersion } from '../db/migrate.js';
 import { makeDatabaseFile, openDatabase } from '../db/open.js';
 import { markRestored } from '../db/restoreMark.js';
-import { readRows } from '../db/rows.js';
-import { KEY_FILE, lostKeyError } from '../evidence/key.js';
-import { readKeyFile } from '../evidence/keyFile.js';
+import { examineKeyFile, KEY_FILE, lostKeyError } from '../evidence/key.js';
+import { flushPath } from '../photos/photoStore.js';
 import { copyTables } from './copyTables.js';
 import {
   DATA_ENTRIES,
@@ -17,7 +16,9 @@ import {
   ensureWritableFolder,
   openExistingDatabase,
 } from './dataFolder.js';
-import { copyFile, forEachFile, SUMS_FILE } from './files.js';
+import { copyFile, readPhotoHashes, SUMS_FILE } from './files.js';
+import { findPrevious } from './previousBackup.js';
+import { savePhotos } from './savePhotos.js';
 
 /** Writes one moment of the database as SQLite, and resolves to the photos stored by then. */
 const saveDatabase = async (db, folder) => {
@@ -31,56 +32,56 @@ const saveDatabase = async (db, folder) => {
       // Devices then notice a backup that is put in place by hand, too.
       await markRestored(target);
     });
-    return await copy
-      .selectFrom('photos')
-      .select(['id', 'storagePath', 'sha256'])
-      .where('storagePath', 'is not', null)
-      .execute();
+    return await readPhotoHashes(copy);
   } finally {
     await copy.destroy();
   }
 };
 
-const save = async (db, dataDir, folder) => {
-  const keyFile = join(dataDir, KEY_FILE);
-  const { problem } = await readKeyFile(keyFile);
-  if (problem) throw lostKeyError(keyFile, problem);
-  const sums = [];
-  const faults = [];
-  // A copied reference shares its file with the result.
-  const files = new Map(
-    (await saveDatabase(db, folder)).map((photo) => [photo.storagePath, photo]),
-  );
-  await forEachFile(files.values(), async ({ id, storagePath, sha256 }) => {
-    const file = `photos/${storagePath}`;
-    const sum = await copyFile(file, dataDir, folder);
-    if (sum) sums.push([file, sum]);
-    // A photo that was purged since the snapshot is no fault: a restored server purges its row too.
-    if (sum !== sha256 && (await readRows(db, 'photos', 'id', [id])).length > 0) {
-      faults.push({ file, problem: sum ? 'changed' : 'missing' });
-    }
-  });
+/** With no key a backup could not be restored. With a wrong one, the rest is still worth saving. */
+const findKeyFaults = async (db, dataDir) => {
+  const path = join(dataDir, KEY_FILE);
+  const { problem } = await examineKeyFile(db, path);
+  if (!existsSync(path)) throw lostKeyError(path, problem);
+  return problem ? [{ file: KEY_FILE, problem: 'changed' }] : [];
+};
+
+const withoutPurged = async (db, faults) => {
+  const stored = faults.length > 0 && (await readPhotoHashes(db));
+  return faults.filter(({ file }) => stored.has(file));
+};
+
+const save = async (db, dataDir, folder, options) => {
+  const keyFaults = await findKeyFaults(db, dataDir);
+  const hashes = await saveDatabase(db, folder);
+  const previous = await findPrevious(folder, hashes, options.previous);
+  const { sums, faults, ...rest } = await savePhotos({ dataDir, folder, hashes, previous });
   const text = writeSums([
     ...sums,
     [KEY_FILE, await copyFile(KEY_FILE, dataDir, folder)],
     [DATABASE_FILE, await sha256OfStream(createReadStream(join(folder, DATABASE_FILE)))],
   ]);
   await writeFile(join(folder, SUMS_FILE), text, { mode: 0o600, flush: true });
-  return { photos: sums.length, faults };
+  await flushPath(folder);
+  return {
+    ...rest,
+    photos: sums.length,
+    faults: [...keyFaults, ...(await withoutPurged(db, faults))],
+  };
 };
 
 /**
  * Fills `folder` with a data folder for SQLite and its checksums, whichever database is in use.
  * A photo that is already damaged on the server is listed in `faults`, and stops nothing.
  */
-export const makeBackup = async (settings, folder) => {
+export const makeBackup = async (settings, folder, options = {}) => {
   const db = await openExistingDatabase(settings);
   try {
     ensureWritableFolder(folder);
     if ((await readdir(folder)).length > 0) {
       throw new Error(`${folder} is not empty. Give a new folder for each backup.`);
     }
-    return await save(db, settings.dataDir, folder).catch(async (error) => {
+    return await save(db, settings.dataDir, folder, options).catch(async (error) => {
       for (const name of [SUMS_FILE, ...DATA_ENTRIES]) {
         await rm(join(folder, name), { recursive: true, force: true });
       }

@@ -6,7 +6,8 @@ import { flushPath } from '../photos/photoStore.js';
 import { copyTables } from './copyTables.js';
 import { DATA_ENTRIES, DATABASE_FILE, ensureWritableFolder } from './dataFolder.js';
 import { ensurePostgresVacant, ensureSqliteClosed } from './ensureVacant.js';
-import { copyFile, forEachFile, readBackupSums } from './files.js';
+import { copyFile, forEachPhoto, readBackupSums, readPhotoHashes, statusOfCopy } from './files.js';
+import { whileStopped } from './folderLock.js';
 
 const STAGE_PREFIX = '.restoring-';
 
@@ -21,15 +22,25 @@ const makeStage = (dataDir) => {
   return mkdtempSync(join(dataDir, STAGE_PREFIX));
 };
 
-const copyChecked = (sums, folder, stage) =>
-  forEachFile(sums, async ([file, expected]) => {
+const copyKeyAndDatabase = async (sums, folder, stage) => {
+  for (const [file, expected] of sums.slice(-2)) {
     const sum = await copyFile(file, folder, stage);
-    if (sum !== expected) {
-      throw new Error(
-        `The backup's ${file} is ${sum ? 'damaged' : 'missing'}. Nothing was changed.`,
-      );
-    }
+    if (sum === expected) continue;
+    throw new Error(`The backup's ${file} is ${sum ? 'damaged' : 'missing'}. Nothing was changed.`);
+  }
+};
+
+/** A photo that lacks its recorded hash is left out, and listed in `faults`. */
+const copyPhotos = async (hashes, folder, stage) => {
+  const faults = [];
+  await forEachPhoto([...hashes.keys()], stage, async (file) => {
+    const problem = statusOfCopy(await copyFile(file, folder, stage), hashes.get(file));
+    if (problem === 'intact') return;
+    remove(join(stage, file));
+    faults.push({ file, problem });
   });
+  return { photos: hashes.size - faults.length, faults };
+};
 
 /** Renames that can all be taken back. */
 const createMover = () => {
@@ -48,7 +59,7 @@ const createMover = () => {
 // Opening the staged copy also migrates a backup made by an older version.
 const withStagedDatabase = async (stage, work) => {
   const staged = await openDatabase({ dataDir: stage });
-  await staged
+  return staged
     .transaction()
     .execute(work)
     .finally(() => staged.destroy());
@@ -91,18 +102,24 @@ export const restoreBackup = async (settings, folder, { replace = false } = {}) 
   try {
     if (postgres) await ensurePostgresVacant(postgres);
     stage = makeStage(dataDir);
-    await copyChecked(sums, folder, stage);
+    await copyKeyAndDatabase(sums, folder, stage);
+    const copied = await copyPhotos(
+      await withStagedDatabase(stage, readPhotoHashes),
+      folder,
+      stage,
+    );
     if (postgres) {
       await postgres.transaction().execute(async (target) => {
         await target.deleteFrom('publicKeys').execute();
         await withStagedDatabase(stage, (source) => copyTables(source, target));
         await markRestored(target);
-        await swapIn();
+        await whileStopped(dataDir, swapIn);
       });
     } else {
       await withStagedDatabase(stage, markRestored);
-      await swapIn();
+      await whileStopped(dataDir, swapIn);
     }
+    return { ...copied, setAside };
   } catch (error) {
     mover.undo();
     throw error;
@@ -110,5 +127,4 @@ export const restoreBackup = async (settings, folder, { replace = false } = {}) 
     if (stage) remove(stage);
     if (postgres) await postgres.destroy();
   }
-  return { photos: sums.length - 2, setAside };
 };

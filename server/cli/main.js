@@ -17,6 +17,7 @@ Settings, from the environment:
   DATABASE_URL  a postgres:// address, to use PostgreSQL in place of SQLite
   PUBLIC_URL    the address at which people reach this server
   TRUST_PROXY   addresses of the proxies in front of this server
+  SIGN_UP       open (default), or invited: only the first account and invited addresses
   SENTRY_DSN    where the web app reports errors (default: nowhere)
   LOG_LEVEL     silent, error, warn (default) or info, which logs every request`;
 
@@ -54,6 +55,7 @@ program
   .command('backup')
   .description('copy the database, photos and signing key; the server may keep running')
   .argument('<folder>', 'a new or empty folder')
+  .option('--previous <folder>', 'the backup to share photos with (default: the newest beside it)')
   .action(withSettings('./backup.js'));
 
 program

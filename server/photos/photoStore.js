@@ -6,6 +6,9 @@ import { pipeline } from 'node:stream/promises';
 
 const WRITE_BYTES = 512 * 1024;
 
+// Inside the photo folder, because a rename cannot cross file systems.
+export const INCOMING_FOLDER = 'photos/.incoming';
+
 /** Makes a file's bytes, or a folder's names, outlast a power cut. */
 export const flushPath = async (path) => {
   const handle = await open(path, 'r');
@@ -38,8 +41,7 @@ export const storagePathFor = ({ workspaceId, id }) => `${workspaceId}/${id}.jpg
 /** Photos on disk. A file appears whole or not at all, and its bytes are never changed. */
 export const openPhotoStore = async (dataDir) => {
   const root = join(dataDir, 'photos');
-  // Inside the photo folder, because a rename cannot cross file systems.
-  const incoming = join(root, '.incoming');
+  const incoming = join(dataDir, INCOMING_FOLDER);
   await mkdir(incoming, { recursive: true, mode: 0o700 });
   await flushPath(dataDir);
   const pathOf = (storagePath) => join(root, storagePath);
