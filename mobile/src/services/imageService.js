@@ -77,6 +77,9 @@ const compress = (uri) =>
   });
 
 const imageService = {
+  /** Rejects as `prepare` would, if the file cannot be decoded. */
+  check: (uri) => oneAtATime(withFile, uri, () => {}),
+
   /** The bytes that are hashed and kept: `{bytes, width, height}`. */
   prepare: (uri, capturedAt) =>
     oneAtATime(async () => {

@@ -8,13 +8,19 @@ const oneAtATime = pLimit(1);
 const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
 
 // In a browser expo-image-manipulator resizes and encodes on the main thread, behind the shutter.
+const compress = async (uri) => {
+  const file = await (await fetch(uri)).blob();
+  return encodeJpeg(file, LIMITS.photoQuality).catch(async (error) => {
+    throw undecodable(await bytesOf(file.slice(0, 12)), error);
+  });
+};
+
 const imageService = {
+  check: (uri) => oneAtATime(compress, uri),
+
   prepare: (uri, capturedAt) =>
     oneAtATime(async () => {
-      const file = await (await fetch(uri)).blob();
-      const { jpeg, ...size } = await encodeJpeg(file, LIMITS.photoQuality).catch(async (error) => {
-        throw undecodable(await bytesOf(file.slice(0, 12)), error);
-      });
+      const { jpeg, ...size } = await compress(uri);
       return { bytes: stampJpeg(await bytesOf(jpeg), capturedAt), ...size };
     }),
 };
