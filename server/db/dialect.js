@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { PostgresAdapter, sql } from 'kysely';
 import { createLane } from '../turns.js';
 
@@ -83,7 +84,22 @@ export const writeLocked = (db, keys, work) =>
 export const readSnapshot = (db, work) =>
   db.transaction().setIsolationLevel('repeatable read').execute(work);
 
+const FLUSH = { tries: 200, pauseMs: 50 };
+
+// Left to itself, SQLite would wait for readers with the whole server at a standstill.
+const tryToEmptyLog = (db) =>
+  db.connection().execute(async (connection) => {
+    const pragma = async (text) => (await sql.raw(`pragma ${text}`).execute(connection)).rows[0];
+    const { timeout } = await pragma('busy_timeout');
+    await pragma('busy_timeout = 0');
+    const emptied = pragma('wal_checkpoint(truncate)');
+    return !(await emptied.finally(() => pragma(`busy_timeout = ${timeout}`))).busy;
+  });
+
 /** Drops the old copies of deleted rows that SQLite's write-ahead log still holds. */
 export const flushDeleted = async (db) => {
-  if (!isPostgres(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  if (isPostgres(db)) return;
+  for (let tries = 1; !(await tryToEmptyLog(db)) && tries < FLUSH.tries; tries += 1) {
+    await sleep(FLUSH.pauseMs);
+  }
 };

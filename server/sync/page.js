@@ -11,6 +11,12 @@ const presented = (json, present, viewer) => {
   return JSON.stringify({ ...row, ...present(row, viewer) });
 };
 
+// Rows are cut off in the database, because 10,000 with the longest notes would fill the memory.
+const untilPast = (bytes, rows) => sql`select * from (
+    select *, sum(octet_length("json")) over (order by "seq" rows unbounded preceding) as "bytes"
+    from (${rows}) as next) as summed
+  where "bytes" - octet_length("json") < ${bytes} order by "seq"`;
+
 /**
  * A pull's reply as text. Its `records` are already JSON, row by row. Each table's list has a line
  * to itself, so that a device can store it without parsing it.
@@ -20,8 +26,9 @@ export const serializePage = ({ records, ...rest }) => {
   return `${JSON.stringify(rest).slice(0, -1)},"records":{${lists.join()}}}`;
 };
 
-/** One pull's reply, filled step by step until it holds `size` rows. */
-export const createPage = (db, size) => {
+/** One pull's reply, filled step by step until it holds `size` rows or has passed `bytes`. */
+export const createPage = (db, size, bytes) => {
+  let bytesLeft = bytes;
   const records = byTable(() => new Map());
   const removed = byTable(() => new Set());
   const resetWorkspaces = [];
@@ -33,12 +40,14 @@ export const createPage = (db, size) => {
     async add({ table, removes, above = 0, condition }, { after, member, resuming }) {
       const where = condition({ resuming });
       if (!where) return null;
-      const json = removes ? sql`null` : rowAsJson(db, table);
+      const json = removes ? sql`"id"` : rowAsJson(db, table);
       // Without the cast, SQLite compiles the query again each time the limit is bound.
-      const { rows } = await sql`select "id", "seq", ${json} as "json" from ${sql.table(table)} as r
+      const next = sql`select "id", "seq", ${json} as "json" from ${sql.table(table)} as r
         where ${where} and r."seq" > ${Math.max(above, after)}
-        order by r."seq" limit cast(${page.room} as integer)`.execute(db);
-      page.room -= rows.length;
+        order by r."seq" limit cast(${page.room} as integer)`;
+      const { rows } = await untilPast(bytesLeft, next).execute(db);
+      bytesLeft -= rows.at(-1)?.bytes ?? 0;
+      page.room = bytesLeft > 0 ? page.room - rows.length : 0;
       const { present } = whoSees(table);
       const viewer = present &&
         !removes &&

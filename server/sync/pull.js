@@ -11,6 +11,12 @@ import { viewOf } from './visibility.js';
 // The first page is small, so that the app is usable at once; history follows in large ones.
 export const PAGE_SIZES = { first: 2000, later: 10000 };
 
+const MEGABYTE = 1_000_000;
+
+// A page that follows no more changes than these is quick to read, however large the workspace.
+const QUICK = { changes: 500, grants: 5, bytes: MEGABYTE / 2 };
+const LONG_PAGE_BYTES = 10 * MEGABYTE;
+
 const NO_VIEWER = { memberId: null, view: 'none' };
 
 // Work never waits for invites, and a new invite waits until those that have gone are cleared.
@@ -43,9 +49,28 @@ const isCurrent = ({ held, pass, target }) =>
 const mustStartOver = ({ held, pass, target, purgeSeq }) =>
   (held ?? pass)?.seq < purgeSeq || (pass && !isSameViewer(pass, target));
 
+/** How many grants have begun and ended, counted to just past what is quick. */
 const changedGrantEdges = async (db, held, target) => {
-  const any = (edge) => sql`exists ${grantsBetween(edge, held, target)} as ${sql.ref(edge)}`;
-  return (await sql`select ${any('fromSeq')}, ${any('untilSeq')}`.execute(db)).rows[0];
+  const count = (edge) => sql`(select count(*) from (
+    select 1 from ${grantsBetween(edge, held, target)} as changed
+    limit ${sql.lit(QUICK.grants + 1)}) as first) as ${sql.ref(edge)}`;
+  return (await sql`select ${count('fromSeq')}, ${count('untilSeq')}`.execute(db)).rows[0];
+};
+
+const isQuick = async (db, standings) => {
+  let changes = 0;
+  for (const standing of standings.filter((each) => !isCurrent(each))) {
+    const { held, target } = standing;
+    const buildsOn = held && isSameViewer(held, target) && !mustStartOver(standing);
+    const edges =
+      buildsOn && held.view === 'assigned' && (await changedGrantEdges(db, held, target));
+    const hasFewGrants = !edges || edges.fromSeq + edges.untilSeq <= QUICK.grants;
+    const behind = buildsOn && hasFewGrants ? target.seq - held.seq : target.seq;
+    // Each workspace also takes its own queries.
+    changes += Math.max(behind, QUICK.changes / 5);
+    if (changes > QUICK.changes) return false;
+  }
+  return true;
 };
 
 const hasBegun = (pass) => pass?.step > 0 || pass?.after > 0;
@@ -94,14 +119,15 @@ const positionsOf = (standings) =>
       .filter(([, { held = NO_VIEWER, pass }]) => pass || held.view !== 'none'),
   );
 
-const readNextPage = ({ db, pageSizes }, user, { since, release, limit = Infinity }) =>
-  readSnapshot(db, async (trx) => {
+const readNextPage = (app, user, { since, release, limit = Infinity }, long) =>
+  readSnapshot(long ? app.longReader : app.db, async (trx) => {
     const { key, positions: earlier, restored, ahead } = await openCursor(trx, user.id, since);
     if (ahead) return { outrunKey: key };
-    const size = since && !restored ? pageSizes.later : pageSizes.first;
-    const page = createPage(trx, Math.min(size, limit));
     const releases = deriveId(RELEASE, release).slice(0, 8);
     const standings = await readStandings(trx, user, earlier, releases);
+    if (!long && !(await isQuick(trx, standings))) return null;
+    const size = Math.min(limit, app.pageSizes[since && !restored ? 'later' : 'first']);
+    const page = createPage(trx, size, long ? LONG_PAGE_BYTES : QUICK.bytes);
     await fillPage(trx, page, standings);
 
     const positions = positionsOf(standings);
@@ -115,10 +141,13 @@ const readNextPage = ({ db, pageSizes }, user, { since, release, limit = Infinit
     };
   });
 
-/** The next page for a user's cursor, as `{reply, positions, empty}`. */
-export const readPage = async (app, user, query) => {
-  const page = await readNextPage(app, user, query);
-  if (!page.outrunKey) return page;
+/**
+ * The next page for a user's cursor, as `{reply, positions, empty}`. Unless it may take `long`,
+ * it is null where it could.
+ */
+export const readPage = async (app, user, query, { long = false } = {}) => {
+  const page = await readNextPage(app, user, query, long);
+  if (!page?.outrunKey) return page;
   await adoptRestore(app, page.outrunKey);
   throw new Refusal('unauthorized');
 };

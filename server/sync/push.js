@@ -1,5 +1,5 @@
 import { ensure, LIMITS, OPS, parseOp } from '#core';
-import { newCode } from '../auth/secrets.js';
+import { newInviteCode } from '../auth/secrets.js';
 import { needTokenUser } from '../auth/tokens.js';
 import { createLane, turns } from '../turns.js';
 import { openCursor } from './cursor.js';
@@ -8,8 +8,6 @@ import { transact } from './transact.js';
 
 // Checking an op takes microseconds, or a millisecond if it holds the worst of texts.
 const PARSING = { ops: 10, ms: 15 };
-
-const newInviteCode = () => newCode(8);
 
 // A push goes on after its sender has given up. The retry waits here, and then finds its results.
 const inOrderSent = createLane({});

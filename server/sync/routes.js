@@ -1,5 +1,6 @@
 import compress from '@fastify/compress';
 import { replies, requests } from '#core';
+import { openLongReader } from '../db/longReader.js';
 import { serializePage } from './page.js';
 import { answerPush } from './push.js';
 import { answerPull } from './waitingPull.js';
@@ -14,6 +15,9 @@ const syncRoutes = async (app) => {
     syncThreshold: 256 * 1024,
     globalDecompression: false,
   });
+  const longReader = await openLongReader(app.db);
+  app.decorate('longReader', longReader ?? app.db);
+  app.addHook('onClose', async () => longReader?.destroy());
   const stamped = (reply) => ({ serverTime: new Date(app.now()).toISOString(), ...reply });
 
   app.post(
@@ -41,8 +45,8 @@ const syncRoutes = async (app) => {
       },
     },
     async (request, reply) => {
-      const page = stamped(await answerPull(app, request, reply.raw));
-      return reply.type('application/json').send(serializePage(page));
+      const page = stamped(await answerPull(app, request, reply));
+      return reply.type('application/json; charset=utf-8').send(Buffer.from(serializePage(page)));
     },
   );
 };
