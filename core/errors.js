@@ -52,6 +52,38 @@ export const ERRORS = {
   ],
   nothing_to_fix: [409, 'Flag at least one item first.'],
   too_many_photos: [409, `An issue holds at most ${LIMITS.issuePhotos} photos.`],
+  too_many_workspaces: [
+    409,
+    `An account belongs to at most ${LIMITS.workspacesPerAccount} workspaces.`,
+  ],
+  too_many_invites: [409, `At most ${LIMITS.pendingInvites} invites can be pending.`],
+  team_full: [
+    409,
+    `A team has at most ${LIMITS.members} members, and ${LIMITS.membersEver} with former ones.`,
+  ],
+  too_many_properties: [409, `A workspace holds at most ${LIMITS.properties} properties.`],
+  too_many_rooms: [409, `A checklist holds at most ${LIMITS.checklistRooms} rooms.`],
+  too_many_planned: [409, `A property has at most ${LIMITS.plannedTurnovers} scheduled turnovers.`],
+  property_full: [
+    409,
+    `A property ever has at most ${LIMITS.checklistRowsEver} rooms, as many items and ${LIMITS.turnoversEver} turnovers.`,
+  ],
+  photos_full: [
+    409,
+    `A turnover holds ${LIMITS.turnoverPhotos} photos and an item or issue ${LIMITS.photosPerSubject}, at most half from one person.`,
+  ],
+  too_many_issues: [
+    409,
+    `A turnover holds ${LIMITS.turnoverIssues} issues and a property ${LIMITS.propertyIssues}, at most half from one person.`,
+  ],
+  timeline_full: [
+    409,
+    `A timeline holds ${LIMITS.turnoverEvents} entries, at most half from one person.`,
+  ],
+  notes_full: [
+    409,
+    `A turnover's notes hold ${LIMITS.turnoverNoteCharacters} characters, at most half from one person.`,
+  ],
   photo_unknown: [404, 'The server has no record of this photo. Send its photo.add first.'],
   photo_mismatch: [409, 'The file or its capture time differs from the record of this photo.'],
   photo_not_arrived: [404, 'This photo has not been uploaded yet.'],

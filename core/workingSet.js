@@ -10,10 +10,12 @@ export const hasValues = (row, values) =>
  *
  * `read(table, field, values, only)` resolves to the stored rows whose `field` is one of `values`.
  * It may leave out those that lack the values in `only`, so that history costs nothing.
+ * `admit(changes)` sees what each attempt has written, and may throw to take it back.
  */
-export const createWorkingSet = (read) => {
+export const createWorkingSet = (read, admit) => {
   const tables = new Map();
-  let undoLog = [];
+  // By table and id, what had been written to a row before the current attempt, if anything.
+  let undoLog = new Map();
   let readingEffort = 0;
 
   const readRows = async (...query) => {
@@ -54,8 +56,28 @@ export const createWorkingSet = (read) => {
     return index;
   };
 
-  const load = (name, field, values) =>
-    field === 'id' ? loadIds(name, values) : loadMatches(name, field, values);
+  const load = (name, field, values, only) =>
+    field === 'id' ? loadIds(name, values) : loadMatches(name, field, values, only);
+
+  const attemptedChanges = () =>
+    [...undoLog].flatMap(([table, earlier]) => {
+      const { stored, written } = tableOf(table);
+      return [...earlier].map(([id, row = stored.get(id)]) => ({
+        table,
+        before: row ?? null,
+        after: written.get(id),
+      }));
+    });
+
+  const undo = () => {
+    for (const [name, earlier] of undoLog) {
+      const { written } = tableOf(name);
+      for (const [id, row] of earlier) {
+        if (row) written.set(id, row);
+        else written.delete(id);
+      }
+    }
+  };
 
   return {
     load,
@@ -77,7 +99,8 @@ export const createWorkingSet = (read) => {
 
     put(name, row) {
       const { written, indexes } = tableOf(name);
-      undoLog.push([written, row.id, written.get(row.id)]);
+      if (!undoLog.has(name)) undoLog.set(name, new Map());
+      if (!undoLog.get(name).has(row.id)) undoLog.get(name).set(row.id, written.get(row.id));
       written.set(row.id, row);
       for (const { field, index } of indexes.values()) index.get(row[field])?.add(row.id);
       return row;
@@ -85,14 +108,12 @@ export const createWorkingSet = (read) => {
 
     /** Runs `work`, and takes back its writes if it throws. */
     async attempt(work) {
-      undoLog = [];
+      undoLog = new Map();
       try {
-        return await work();
+        await work();
+        await admit?.(attemptedChanges());
       } catch (error) {
-        for (const [written, id, earlier] of undoLog.reverse()) {
-          if (earlier) written.set(id, earlier);
-          else written.delete(id);
-        }
+        undo();
         throw error;
       }
     },

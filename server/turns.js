@@ -19,13 +19,19 @@ const isAlone = (parties) =>
 /**
  * Gives `inTurn(parties, work)`. At most `atOnce` pieces of work run, and at most `each` for one party.
  * The rest wait in their party's own queue, so parties take turns however much each has asked for.
- * Name parties in a fixed order: the user, then the workspace.
+ * Name the user, then the workspace. Each place has its own queues, since clients choose ids, unless
+ * the parties are `alike`: those must come sorted.
  *
  * Work that keeps the main thread busy `rests` afterwards for as long as it took. One pass of the
  * event loop would not do: an upload needs about twenty.
  */
-export const createLane = ({ atOnce = Infinity, each = 1, rests = false }) => {
+export const createLane = ({ atOnce = Infinity, each = 1, rests = false, alike = false }) => {
   const queues = new Map();
+
+  const keysOf = (parties) => [
+    ...parties.map((party, place) => (alike ? party : `${place} ${party}`)),
+    EVERYONE,
+  ];
 
   const inQueues = async ([party, ...others], work) => {
     const limitOf = () => pLimit(party === EVERYONE ? atOnce : each);
@@ -38,7 +44,7 @@ export const createLane = ({ atOnce = Infinity, each = 1, rests = false }) => {
   };
 
   const isWanted = (parties) =>
-    [...parties, EVERYONE].some((party) => queues.get(party)?.limit.pendingCount > 0);
+    keysOf(parties).some((party) => queues.get(party)?.limit.pendingCount > 0);
 
   const giveWay = async (parties, busyMs) => {
     await setImmediate();
@@ -48,7 +54,7 @@ export const createLane = ({ atOnce = Infinity, each = 1, rests = false }) => {
 
   const inTurn = (parties, work) =>
     new Promise((resolve, reject) => {
-      inQueues([...parties, EVERYONE], async () => {
+      inQueues(keysOf(parties), async () => {
         const start = performance.eventLoopUtilization();
         await Promise.resolve().then(work).then(resolve, reject);
         await giveWay(parties, performance.eventLoopUtilization(start).active);
@@ -60,6 +66,8 @@ export const createLane = ({ atOnce = Infinity, each = 1, rests = false }) => {
 
 /** What all of a process's requests share: its thread, its memory and its database connections. */
 export const turns = {
+  // A token's requests start a few at a time, which paces all the queries that follow.
+  tokens: createLane({ each: 2 }),
   // Together with `longReads` and `longWork`, these leave some of PostgreSQL's pool free.
   writes: createLane({ atOnce: 4, rests: true }),
   reads: createLane({ atOnce: 4, rests: true }),
@@ -68,8 +76,14 @@ export const turns = {
   longWork: createLane({ atOnce: 1, rests: true }),
   // Reading and hashing a turnover's files.
   checks: createLane({ atOnce: 2, rests: true }),
+  downloads: createLane({ atOnce: 6, each: 3 }),
+  // Passwords and images leave one of Node's four worker threads free for files.
+  threads: createLane({ atOnce: 3, each: 2 }),
+  // Decoding one takes up to 130 MB.
+  largeImages: createLane({ atOnce: 1 }),
   // These hold memory for as long as the peer takes: see http/holdTurn.js.
   exports: createLane({ atOnce: 6, each: 2 }),
   largePages: createLane({ atOnce: 12, each: 4 }),
   largeBodies: createLane({ each: 2 }),
+  uploads: createLane({ each: 16 }),
 };

@@ -31,9 +31,10 @@ const freshInvite = (scope) => ({
 // A host sees every code, and could come back through any of them.
 const renewCodesIfHostLeft = async (scope, before, after) => {
   if (!isHost(before) || isHost(after)) return;
-  for (const member of await scope.where('members', 'workspaceId', scope.workspaceId)) {
-    if (member.state === 'invited') scope.update('members', member, freshCode(scope, 'host_left'));
-  }
+  const invites = await scope.where('members', 'workspaceId', scope.workspaceId, {
+    state: 'invited',
+  });
+  for (const invite of invites) scope.update('members', invite, freshCode(scope, 'host_left'));
 };
 
 const endMembership = (scope, member) =>
@@ -59,8 +60,8 @@ export const memberOps = {
     right: 'manage',
     payload: z.object({ id: fields.id, email: fields.email, role: fields.role }),
     async run(scope, { id, email, role }) {
-      const team = await scope.where('members', 'workspaceId', scope.workspaceId);
-      const states = team.filter((member) => member.email === email).map(({ state }) => state);
+      const same = await scope.where('members', 'workspaceId', scope.workspaceId, { email });
+      const states = same.map(({ state }) => state);
       ensure(!states.includes('active'), 'already_member');
       ensure(!states.includes('invited'), 'already_invited');
       await scope.insert('members', { id, email, role, ...freshInvite(scope) });

@@ -8,11 +8,22 @@ export const turnoverNews = ({ id, propertyNameSnapshot, dueAt, timezoneSnapshot
   timezone: timezoneSnapshot,
 });
 
+const UNREAD = { readAt: null };
+
+/** Spares `changePlan` a query for each of many turnovers. */
+export const preloadNews = (scope, turnovers) =>
+  scope.onServer &&
+  scope.preload(
+    'notifications',
+    'targetId',
+    turnovers.map(({ id }) => id),
+    UNREAD,
+  );
+
 // Once a turnover changes hands, earlier news of it would only mislead.
 const markEarlierNewsRead = async (scope, turnoverId, memberId) => {
-  const unread = { memberId, readAt: null };
-  for (const news of await scope.where('notifications', 'targetId', turnoverId, unread)) {
-    scope.update('notifications', news, { readAt: scope.now });
+  for (const news of await scope.where('notifications', 'targetId', turnoverId, UNREAD)) {
+    if (news.memberId === memberId) scope.update('notifications', news, { readAt: scope.now });
   }
 };
 

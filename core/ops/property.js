@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { ensure } from '../errors.js';
 import { fields } from '../fields.js';
 import { isOpenWork } from '../turnovers.js';
-import { changePlan } from './plan.js';
+import { changePlan, preloadNews } from './plan.js';
 import { requireFields } from './scope.js';
 import { hasNotBegun, propertySnapshotOf, turnoversToCome } from './snapshot.js';
 
@@ -15,7 +15,9 @@ export const needProperty = async (scope, id) => {
 
 const setDeletedAt = async (scope, property, time) => {
   const { id, deletedAt } = scope.merge('properties', property, { deletedAt: time });
-  for (const turnover of await turnoversToCome(scope, id)) {
+  const turnovers = await turnoversToCome(scope, id);
+  await preloadNews(scope, turnovers);
+  for (const turnover of turnovers) {
     await changePlan(scope, turnover, { ...turnover, withdrawnAt: deletedAt });
   }
 };

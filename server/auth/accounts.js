@@ -31,7 +31,7 @@ export const signOut = (app, { user, tokenHash }) =>
   });
 
 export const changePassword = async (app, request) => {
-  const passwordHash = await hashPassword(request.body.newPassword);
+  const passwordHash = await hashPassword(request, request.body.newPassword);
   return withPassword(app, request, async (trx, user, wake) => {
     await needTokenUser(trx, request.tokenHash);
     await replacePassword(trx, user.id, passwordHash, request.tokenHash);
@@ -46,7 +46,7 @@ export const resetPassword = async (app, request) => {
   const secret = `reset:${(await findResetCode(app.db, user))?.hash}`;
   const limits = await guessLimits(app.db, user, secret, request);
   await ensureAttemptsLeft(app.db, limits, app.now());
-  const passwordHash = await hashPassword(newPassword);
+  const passwordHash = await hashPassword(request, newPassword);
   const guess = { limits, lockKeys: [email], refusal: 'wrong_reset_code' };
   return settleGuess(app, guess, async (trx, wake) => {
     if (!(await isRightResetCode(trx, user, code, app.now()))) return null;

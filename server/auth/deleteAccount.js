@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { ANONYMOUS_MEMBER, can, ensure, isHost } from '#core';
 import { flushDeleted, oneOf } from '../db/dialect.js';
 import { readRows } from '../db/rows.js';
+import { forgetOutcomes } from '../sync/opResults.js';
 import { storeChanges } from '../sync/storeChanges.js';
 import { withPassword } from './guesses.js';
 import { renewInviteCodes } from './invites.js';
@@ -21,7 +22,7 @@ const eraseUser = async (trx, user, wake) => {
   );
   const hosted = oneOf(trx, 'workspaceId', workspaceIdsOf(members.filter(isHost)));
   await renewInviteCodes(trx, wake, hosted, 'host_left');
-  for (const table of ['tokens', 'resetCodes', 'knownSources', 'opResults']) {
+  for (const table of ['tokens', 'resetCodes', 'knownSources']) {
     await trx.deleteFrom(table).where('userId', '=', user.id).execute();
   }
   await trx.deleteFrom('users').where('id', '=', user.id).execute();
@@ -31,6 +32,7 @@ const eraseUser = async (trx, user, wake) => {
 
 export const deleteAccount = async (app, request) => {
   await withPassword(app, request, eraseUser);
+  await forgetOutcomes(app.db, request.user.id);
   await flushDeleted(app.db);
   return {};
 };

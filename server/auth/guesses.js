@@ -1,22 +1,23 @@
 import { hash, verify } from '@node-rs/argon2';
-import pLimit from 'p-limit';
 import { ensure } from '#core';
 import { transact } from '../sync/transact.js';
-import { countFailure, ensureAttemptsLeft, subjectsOf } from './attempts.js';
+import { turns } from '../turns.js';
+import { countFailure, ensureAttemptsLeft, networkOf, subjectsOf } from './attempts.js';
 import { guessLimits } from './sources.js';
 
-// Argon2 shares Node's four worker threads with photo writes, which a rush of sign-ins must not stall.
-const hashing = pLimit(2);
-export const hashPassword = (password) => hashing(() => hash(password));
+const inSendersTurn = ({ user, body, ip }, work) =>
+  turns.threads([(user ?? body).email, networkOf(ip)], work);
+
+export const hashPassword = (request, password) => inSendersTurn(request, () => hash(password));
 
 export const findUser = (db, email) =>
   db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 
 // An unknown address costs the same time as a wrong password.
-const passwordMatches = async ({ passwordHash }, password) =>
+const passwordMatches = ({ passwordHash }, request) =>
   passwordHash
-    ? hashing(() => verify(passwordHash, password))
-    : hashPassword(password).then(() => false);
+    ? inSendersTurn(request, () => verify(passwordHash, request.body.password))
+    : hashPassword(request, request.body.password).then(() => false);
 
 /**
  * Settles one guess at a secret: `judge(trx)` gives the reply, or nothing if the guess is wrong.
@@ -39,7 +40,7 @@ export const withPassword = async (app, request, work) => {
   const user = (await findUser(app.db, email)) ?? { email };
   const limits = await guessLimits(app.db, user, `password:${user.passwordHash}`, request);
   await ensureAttemptsLeft(app.db, limits, app.now());
-  const matches = await passwordMatches(user, request.body.password);
+  const matches = await passwordMatches(user, request);
   // A 401 would sign the user out.
   const refusal = request.user ? 'wrong_password' : 'wrong_credentials';
   return settleGuess(app, { limits, lockKeys: [email], refusal }, async (trx, wake) => {

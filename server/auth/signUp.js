@@ -32,7 +32,7 @@ export const signUp = async (app, request) => {
   };
 
   await ensureWelcome(app.db);
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashPassword(request, password);
   const user = { id: randomUUID(), email, displayName, passwordHash, createdAt };
   // One at a time, so that only one account is the first, and each is counted.
   return writeLocked(app.db, ['sign-up'], async (trx) => {

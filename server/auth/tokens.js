@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import { DAY_MS, ensure, HOUR_MS, LIMITS, Refusal } from '#core';
+import { turns } from '../turns.js';
 import { digest } from './secrets.js';
 
 export const issueToken = async (db, { id, email, displayName }, now) => {
@@ -42,7 +43,7 @@ export const authenticateWith = (db) => async (request) => {
   const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
   ensure(token, 'unauthorized');
   const tokenHash = digest(token);
-  const { usedAt, ...user } = await needTokenUser(db, tokenHash);
+  const { usedAt, ...user } = await turns.tokens([tokenHash], () => needTokenUser(db, tokenHash));
   const now = request.server.now();
   const idleMs = now - Date.parse(usedAt);
   if (idleMs >= LIMITS.tokenIdleDays * DAY_MS) {

@@ -17,6 +17,14 @@ export const oneOf = (db, column, values) =>
     ? sql`${sql.ref(column)} = any(${values}::text[])`
     : sql`${sql.ref(column)} in (select value from ${listTable(db, values)})`;
 
+/** A condition that holds for at most `count` of the rows that meet `condition`. */
+export const someOf = (db, table, condition, count) => {
+  const rows = sql`from ${sql.table(table)} where ${condition} limit ${sql.lit(count)}`;
+  return isPostgres(db)
+    ? sql`ctid = any(array(select ctid ${rows}))`
+    : sql`rowid in (select rowid ${rows})`;
+};
+
 export const quoteName = (name) => `"${name}"`;
 
 /** A query that yields `rows` with the given columns of `table`, from one parameter. */
@@ -74,7 +82,7 @@ const writeWithRetries = async (db, keys, work) => {
 };
 
 // Whoever waits for a key within this process does so without a connection.
-const holding = createLane({});
+const holding = createLane({ alike: true });
 
 /** Runs `work(trx)` holding `keys`. It is run again if it collides with another transaction. */
 export const writeLocked = (db, keys, work) =>

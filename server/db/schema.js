@@ -13,6 +13,7 @@ export const STORED_TABLES = [
   'opResults',
   'counters',
   'grants',
+  'purges',
   'doomedFiles',
   'publicKeys',
   ...TABLE_NAMES,

@@ -39,11 +39,13 @@ export const readBodiesInTurn = (app) => {
     const { headers, routeOptions } = request;
     request.arrivedAt = app.now();
     noteVisit(senderOf(request));
-    const goesToDisk = routeOptions.config.form && /^multipart\//i.test(headers['content-type']);
-    if (!mayBeLarge(headers) || goesToDisk) return;
+    if (!mayBeLarge(headers)) return;
+    const isUpload = routeOptions.config.form && /^multipart\//i.test(headers['content-type']);
     // A sender who leaves at once must not get to pile up bodies.
     const alsoUntil = new Promise((resolve) => (request.onAnswer = resolve));
-    await holdTurn(turns.largeBodies, [senderOf(request)], reply, { alsoUntil });
+    await holdTurn(isUpload ? turns.uploads : turns.largeBodies, [senderOf(request)], reply, {
+      alsoUntil,
+    });
   });
   app.addHook('onSend', (request, _reply, _payload, done) => {
     request.onAnswer?.();

@@ -1,11 +1,9 @@
 import { open } from 'node:fs/promises';
-import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { LIMITS } from '#core';
+import { turns } from '../turns.js';
 
 const END_MARKER = Buffer.from([0xff, 0xd9]);
-
-const oneAtATime = pLimit(1);
 
 const hasEndMarker = async (path) => {
   const file = await open(path);
@@ -31,7 +29,7 @@ const decodesDownTo = (path, row) =>
  * A decoder gives up either on the tables, before the first row, or where the file is cut short. So
  * the first row is enough for a file that has its end, at a sixth of the cost of a shrunk decode.
  */
-export const measurePhoto = async (path) => {
+export const measurePhoto = async (path, workspaceId) => {
   const header = sharp(path, { limitInputPixels: false, failOn: 'none' }).metadata();
   const [{ format, height, isProgressive, autoOrient }, isWhole] = await Promise.all([
     header.catch(() => ({})),
@@ -40,6 +38,6 @@ export const measurePhoto = async (path) => {
   if (format !== 'jpeg') return null;
   const decodes = await (isWhole && !isProgressive
     ? decodesDownTo(path, 0)
-    : oneAtATime(decodesDownTo, path, height - 1));
+    : turns.largeImages([workspaceId], () => decodesDownTo(path, height - 1)));
   return { fileWidth: autoOrient.width, fileHeight: autoOrient.height, undecodable: !decodes };
 };

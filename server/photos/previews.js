@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { Refusal } from '#core';
 import { sha256 } from '../checksums.js';
+import { decodeInTurn } from './decodeInTurn.js';
 
 const LONG_EDGE = 560;
 const QUALITY = 65;
-const AT_ONCE = 2;
 const HASH_LENGTH = 64;
 
 // Each file is read once, so libvips' cache would only hold memory and open files.
@@ -33,7 +32,6 @@ const readCached = async (path) => {
 /** Small copies of photos, made when first asked for. The folder is a cache and can be emptied. */
 export const createPreviews = ({ dataDir, photoStore, log }) => {
   const pathOf = (storagePath) => join(dataDir, 'previews', storagePath);
-  const queue = pLimit(AT_ONCE);
   const inProgress = new Map();
 
   const save = async (path, bytes) => {
@@ -49,7 +47,7 @@ export const createPreviews = ({ dataDir, photoStore, log }) => {
   };
 
   const make = async (storagePath) => {
-    const bytes = await queue(() => shrink(photoStore.pathOf(storagePath)));
+    const bytes = await decodeInTurn(photoStore.pathOf(storagePath), shrink);
     await save(pathOf(storagePath), bytes);
     return bytes;
   };

@@ -3,6 +3,7 @@ import multipart from '@fastify/multipart';
 import * as z from 'zod';
 import { ensure, fields, replies, requests } from '#core';
 import { readRows } from '../db/rows.js';
+import { turns } from '../turns.js';
 import { canSeePhoto } from './access.js';
 import { checkPhoto } from './damage.js';
 import { FORM_LIMITS } from './form.js';
@@ -29,7 +30,8 @@ const sendPhoto = async (app, { user, params, query: { size }, headers }, reply)
   // `Vary` keeps a browser from answering one account with what another fetched.
   const caching = { etag, 'cache-control': FOR_A_YEAR, vary: 'Authorization' };
   if (headers['if-none-match'] === etag) return reply.code(304).headers(caching).send();
-  ensure((await checkPhoto(app, photo)) === 'intact', 'photo_damaged');
+  const status = await turns.downloads([user.id, photo.workspaceId], () => checkPhoto(app, photo));
+  ensure(status === 'intact', 'photo_damaged');
   const { length, body } = await (size === 'thumb' ? openPreview : openOriginal)(app, photo);
   return reply
     .headers({ ...caching, 'content-length': length })

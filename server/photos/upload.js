@@ -49,7 +49,10 @@ const receivePhoto = async (app, waitingRoom, request) => {
     const matches = photo.sha256 === file.sha256 && photo.capturedAt === capturedAt;
     ensure(photo.id === id && matches, 'photo_mismatch');
 
-    const [found] = await Promise.all([measurePhoto(file.path), flushPath(file.path)]);
+    const [found] = await Promise.all([
+      measurePhoto(file.path, photo.workspaceId),
+      flushPath(file.path),
+    ]);
     ensure(found, 'not_jpeg');
     const longEdge = Math.max(found.fileWidth, found.fileHeight);
     ensure(longEdge <= LIMITS.photoPixels, 'photo_too_many_pixels');

@@ -1,6 +1,7 @@
 import { ensure, LIMITS, OPS, parseOp } from '#core';
 import { newInviteCode } from '../auth/secrets.js';
 import { needTokenUser } from '../auth/tokens.js';
+import { checkBeforeSeal } from '../evidence/seal.js';
 import { createLane, turns } from '../turns.js';
 import { openCursor } from './cursor.js';
 import { applySlice, followSlice, readOutdatedTurnovers, SLICE } from './slice.js';
@@ -42,8 +43,10 @@ const applyOps = async (app, tokenHash, ops, context) => {
   let size = SLICE.ops;
   while (errors.length < ops.length) {
     const run = leadingRun(ops.slice(errors.length, errors.length + size));
-    const [{ workspaceId }] = run;
-    const sliceErrors = await laneAfter(errors)([user.id, workspaceId], () =>
+    const [{ op, workspaceId }] = run;
+    const parties = [user.id, workspaceId];
+    if (OPS[op].seals) await turns.checks(parties, () => checkBeforeSeal(app, user, run[0]));
+    const sliceErrors = await laneAfter(errors)(parties, () =>
       transact(app, [user.email, workspaceId], async (trx, wake) => {
         // The account may have been deleted since the push arrived.
         await needTokenUser(trx, tokenHash);

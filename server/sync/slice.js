@@ -6,6 +6,7 @@ import { readRows, selectRows } from '../db/rows.js';
 import { sealTurnover } from '../evidence/seal.js';
 import { readOutcomes, storeOutcomes } from './opResults.js';
 import { storeChanges } from './storeChanges.js';
+import { createTally } from './tally.js';
 
 /** A slice is what one transaction does of a push. An ordinary turnover fits into one. */
 export const SLICE = { ops: 100, effort: 250 };
@@ -20,12 +21,10 @@ const readSameFiles = (trx, workspaceId, hashes) => {
   return selectRows(trx, 'photos', sql`"id" in (${end(sql`asc`)} union ${end(sql`desc`)})`);
 };
 
-const openRows = (trx, workspaceId) =>
-  createWorkingSet((table, field, values, only) =>
-    field === 'sha256'
-      ? readSameFiles(trx, workspaceId, values)
-      : readRows(trx, table, field, values, only),
-  );
+const readerOf = (trx, workspaceId) => (table, field, values, only) =>
+  field === 'sha256'
+    ? readSameFiles(trx, workspaceId, values)
+    : readRows(trx, table, field, values, only);
 
 const applyWithinLimits = async (trx, rows, op, context) => {
   const { wrongGuess } = OPS[op.op];
@@ -48,13 +47,14 @@ export const applySlice = async (app, trx, wake, ops, context) => {
   const userId = context.user.id;
   const outcomes = await readOutcomes(trx, userId, ops);
   const isNew = (op) => !outcomes.has(op.id);
-  const rows = openRows(trx, ops[0].workspaceId);
+  const tally = createTally(trx);
+  const rows = createWorkingSet(readerOf(trx, ops[0].workspaceId), tally.admit);
   await preloadOps(rows, ops.filter(isNew), context);
 
   const [errors, fresh] = [[], []];
   for (const op of ops) {
     if (isNew(op)) {
-      if (fresh.length > 0 && rows.effort() >= SLICE.effort) break;
+      if (fresh.length > 0 && rows.effort() + tally.effort() >= SLICE.effort) break;
       outcomes.set(op.id, (await applyWithinLimits(trx, rows, op, context)).error ?? null);
       fresh.push(op);
     }
@@ -79,7 +79,7 @@ export const readOutdatedTurnovers = async (db, workspaceId) => {
 
 /** Copies edited checklists to as many turnovers as make a slice. */
 export const followSlice = async (trx, wake, workspaceId, now) => {
-  const rows = openRows(trx, workspaceId);
+  const rows = createWorkingSet(readerOf(trx, workspaceId));
   for (const id of await readOutdatedTurnovers(trx, workspaceId)) {
     if (rows.effort() >= SLICE.effort) break;
     await followChecklist(rows, id, now);

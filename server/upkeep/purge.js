@@ -1,9 +1,10 @@
-import { sql } from 'kysely';
-import { endOfGrace, TABLE_NAMES } from '#core';
-import { flushDeleted } from '../db/dialect.js';
-import { insertMany, readRows } from '../db/rows.js';
+import { endOfGrace } from '#core';
+import { flushDeleted, oneOf } from '../db/dialect.js';
+import { readRows } from '../db/rows.js';
 import { raiseCounter, storeChanges } from '../sync/storeChanges.js';
 import { transact } from '../sync/transact.js';
+import { turns } from '../turns.js';
+import { eraseSomeOfProperty, eraseSomeOfWorkspace } from './eraseSome.js';
 import { readInGrace } from './grace.js';
 
 // Devices whose cursor is older than this point drop the workspace and fetch what is left of it.
@@ -18,73 +19,69 @@ const tellDevices = async (trx, wake, workspaceId) => {
   wake(members.map((member) => member.email));
 };
 
-// Files go after the commit, from a list in the database, so that a crash in between loses neither.
-const doomFiles = (trx, storagePaths) =>
-  insertMany(
-    trx,
-    'doomedFiles',
-    storagePaths.map((storagePath) => ({ storagePath })),
-  );
-
-const eraseDoomedFiles = async (app) => {
-  for (const { storagePath } of await app.db.selectFrom('doomedFiles').selectAll().execute()) {
-    await app.photoStore.erase(storagePath);
-    await app.previews.erase(storagePath);
-    await app.db.deleteFrom('doomedFiles').where('storagePath', '=', storagePath).execute();
+const eraseDoomedFiles = async ({ db, photoStore, previews }) => {
+  const doomed = await db.selectFrom('doomedFiles').selectAll().execute();
+  const paths = doomed.map((file) => file.storagePath);
+  for (const path of paths) {
+    await photoStore.erase(path);
+    await previews.erase(path);
   }
+  await db
+    .deleteFrom('doomedFiles')
+    .where(oneOf(db, 'storagePath', paths))
+    .execute();
 };
 
-const purgeProperty = async (trx, wake, property, now) => {
-  const { id, workspaceId } = property;
-  const after = { ...property, purgedAt: now, addressNote: null };
-  await storeChanges(trx, [{ table: 'properties', before: property, after }], wake);
-
-  const ofProperty = sql`"workspaceId" = ${workspaceId} and "propertyId" = ${id}`;
-  const unsealed = sql`select "id" from "turnovers" where ${ofProperty} and "state" <> 'approved'`;
-  const issues = sql`select "id" from "issues" where ${ofProperty}`;
-  const targets = sql`"workspaceId" = ${workspaceId} and "targetId" in (${unsealed} union ${issues})`;
-  const doomed = {
-    notifications: targets,
-    grants: targets,
-    events: sql`"turnoverId" in (${unsealed})`,
-    turnoverItems: sql`"turnoverId" in (${unsealed})`,
-    turnovers: sql`"id" in (${unsealed})`,
-    issues: ofProperty,
-    items: ofProperty,
-    rooms: ofProperty,
-    // Kept only as the heading for its approved turnovers.
-    properties: sql`"id" = ${id} and not exists (select 1 from "turnovers" where ${ofProperty})`,
-  };
-  for (const [table, condition] of Object.entries(doomed)) {
-    await sql`delete from ${sql.table(table)} where ${condition}`.execute(trx);
-  }
-  const { rows: photos } = await sql`delete from "photos" where ${ofProperty}
-    and not exists (select 1 from "sealedPhotos" where "photoId" = "photos"."id")
-    returning "storagePath", "copiedFromId"`.execute(trx);
-  // A copy shares the file of a sealed photo.
-  await doomFiles(
-    trx,
-    photos
-      .filter((photo) => !photo.copiedFromId)
-      .map((photo) => photo.storagePath)
-      .filter(Boolean),
-  );
-  await tellDevices(trx, wake, workspaceId);
+/** `begin` is the point of no return. `advance` does one slice, and says whether more is left. */
+const PURGES = {
+  workspaces: {
+    async begin(trx, wake, { id }, now) {
+      await tellDevices(trx, wake, id);
+      await trx.updateTable('workspaces').set({ erasingAt: now }).where('id', '=', id).execute();
+      // Without members, nobody can see or change what is left.
+      await trx.deleteFrom('members').where('workspaceId', '=', id).execute();
+    },
+    advance: (trx, _wake, { id }) => eraseSomeOfWorkspace(trx, id),
+  },
+  properties: {
+    begin(trx, wake, before, now) {
+      const after = { ...before, purgedAt: now, addressNote: null };
+      return storeChanges(trx, [{ table: 'properties', before, after }], wake);
+    },
+    async advance(trx, wake, { id, workspaceId }) {
+      const more = await eraseSomeOfProperty(trx, id);
+      if (!more) await tellDevices(trx, wake, workspaceId);
+      return more;
+    },
+  },
 };
 
-// The workspace's own row goes last: the triggers read from it that the grace has run out.
-const ERASED_TABLES = ['opResults', 'grants', 'seals', 'sealedPhotos', ...TABLE_NAMES.toReversed()];
+const advancePurge = (app, purge) =>
+  transact(app, [purge.workspaceId], async (trx, wake) => {
+    const isThisOne = (where) => where.and(purge);
+    // Another process may have finished it.
+    if (!(await trx.selectFrom('purges').select('id').where(isThisOne).executeTakeFirst()))
+      return false;
+    const more = await PURGES[purge.table].advance(trx, wake, purge);
+    if (!more) await trx.deleteFrom('purges').where(isThisOne).execute();
+    return more;
+  });
 
-const eraseWorkspace = async (trx, wake, { id }, now) => {
-  await tellDevices(trx, wake, id);
-  await trx.updateTable('workspaces').set({ erasingAt: now }).where('id', '=', id).execute();
-  for (const table of ERASED_TABLES) {
-    await trx.deleteFrom(table).where('workspaceId', '=', id).execute();
+// The rest waits for the next start.
+const SLICES_WHILE_CLOSING = 200;
+
+const finishPurges = async (app) => {
+  let slicesLeft = SLICES_WHILE_CLOSING;
+  const purges = await app.db.selectFrom('purges').selectAll().execute();
+  for (const purge of purges) {
+    for (let more = true; more && slicesLeft > 0;) {
+      if (app.wakeUps.closed) slicesLeft -= 1;
+      more = await turns.longWork([purge.workspaceId], () => advancePurge(app, purge));
+      await eraseDoomedFiles(app);
+    }
   }
-  await doomFiles(trx, [id]);
+  if (purges.length > 0) await flushDeleted(app.db);
 };
-
-const PURGES = { workspaces: eraseWorkspace, properties: purgeProperty };
 
 const isDue = (row, time) => row?.deletedAt && !row.purgedAt && endOfGrace(row) <= time;
 
@@ -100,14 +97,19 @@ export const purgeExpired = async (app, readTime = app.now) => {
       // Another process may have purged it, or a host restored it, before we had the lock.
       const [current] = await readRows(trx, table, 'id', [row.id]);
       const time = await readTime(trx);
-      if (isDue(current, time))
-        await PURGES[table](trx, wake, current, new Date(time).toISOString());
+      if (!isDue(current, time)) return;
+      await PURGES[table].begin(trx, wake, current, new Date(time).toISOString());
+      await trx
+        .insertInto('purges')
+        .values({ table, id: row.id, workspaceId: row.workspaceId })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
     });
   }
   await eraseDoomedFiles(app);
+  await finishPurges(app);
   const now = new Date(app.now()).toISOString();
   for (const table of ['attempts', 'resetCodes']) {
     await app.db.deleteFrom(table).where('expiresAt', '<=', now).execute();
   }
-  if (due.length > 0) await flushDeleted(app.db);
 };

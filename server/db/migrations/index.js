@@ -3,6 +3,7 @@ import * as immutability from './002-immutability.js';
 import * as fullerRecord from './003-fuller-record.js';
 import * as accounts from './004-accounts.js';
 import * as upkeep from './005-upkeep.js';
+import * as limits from './006-limits.js';
 
 /** Run in the order of their names. A released one never changes: add another. */
 export const MIGRATIONS = {
@@ -11,4 +12,5 @@ export const MIGRATIONS = {
   '003-fuller-record': fullerRecord,
   '004-accounts': accounts,
   '005-upkeep': upkeep,
+  '006-limits': limits,
 };

@@ -1,11 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { LIMITS } from '#core';
 import { sha256 } from '../../checksums.js';
-
-// Shared by all reports, so that one of Node's four worker threads stays free for other requests.
-const limit = pLimit(3);
+import { decodeInTurn } from '../../photos/decodeInTurn.js';
 
 // About 200 dpi. The reference is only there to compare with, so it gets fewer of the bytes.
 const pixelsPerPoint = (photo) => (photo.kind === 'reference' ? 2.1 : 2.8);
@@ -39,8 +36,8 @@ const squeeze = async ({ data, info }, maxBytes) => {
 
 /** A photo mark's JPEG in at most `maxBytes`, or null if its file cannot be decoded. */
 export const reducePhoto = (mark, maxBytes) =>
-  limit(async () => {
-    const { id, path, sha256: expected } = mark.photo;
+  decodeInTurn(mark.photo.path, async (path) => {
+    const { id, sha256: expected } = mark.photo;
     const bytes = await readFile(path);
     // The summary has already called this photo intact; better no report than a false one.
     if (sha256(bytes) !== expected) throw new Error(`Photo ${id} changed while it was being read.`);

@@ -13,6 +13,7 @@ import {
   signIn,
   signUp,
   submittedTurnover,
+  times,
 } from '../../../tests/support/index.js';
 
 const JSON_TYPE = { 'content-type': 'application/json' };
@@ -37,11 +38,15 @@ test('each malformed request and passed limit is refused by name', async (t) => 
     [400, 'invalid_input', ['GET', `/photos/${randomUUID()}?size=huge`]],
     [400, 'invalid_input', signUpWith({ email: `${'a'.repeat(5000)}@example.com` })],
     [400, 'invalid_input', signUpWith({ password: 'short' })],
+    [400, 'invalid_input', signUpWith({ password: PASSWORD + ' '.repeat(1_000_000) })],
     [400, 'invalid_input', signUpWith({ displayName: '\u0000' })],
     [401, 'unauthorized', ['GET', '/sync/pull', undefined, { authorization: 'Bearer nope' }]],
     [404, 'not_found', ['GET', '/sync/nothing']],
     [404, 'not_found', ['DELETE', `/photos/${randomUUID()}`]],
     [413, 'too_many_ops', push({ sentAt, ops: Array(LIMITS.pushOps + 1).fill({}) })],
+    [413, 'too_many_ops', push({ sentAt, ops: [Array(LIMITS.jsonValues).fill(0)] })],
+    [413, 'request_too_large', signUpWith({ more: Array(LIMITS.jsonValues).fill(0) })],
+    [413, 'request_too_large', ['POST', '/auth/signin', '['.repeat(1_000_000), JSON_TYPE]],
     [413, 'request_too_large', push({ sentAt, ops: ['x'.repeat(LIMITS.pushBytes)] })],
   ];
   for (const [status, code, request] of cases) {
@@ -51,6 +56,16 @@ test('each malformed request and passed limit is refused by name', async (t) => 
   }
   const { results } = await owner.push(Array(LIMITS.pushOps).fill({}));
   assert.equal(results.length, LIMITS.pushOps);
+});
+
+test('commas, brackets and padding within a text are no values', async (t) => {
+  const { owner } = await createTeam(await serverFor(t), { roles: [] });
+  const { propertyId } = await createChecklist(owner, { references: false });
+  const note = '\\",[{'.repeat(LIMITS.noteMax / 5);
+  const issue = { propertyId, title: `${' '.repeat(10_000)}Padded`, note };
+  await owner.performAll(times(100, () => ['issue.save', { id: randomUUID(), ...issue }]));
+  const [saved] = (await owner.sync()).issues;
+  assert.deepEqual([saved.title, saved.note], ['Padded', note]);
 });
 
 test('a refused request names the first wrong field and its problem', async (t) => {

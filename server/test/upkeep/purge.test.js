@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY_MS } from '#core';
+import { turns } from '../../turns.js';
 import { purgeExpired } from '../../upkeep/purge.js';
 import {
   addPhoto,
@@ -64,6 +65,41 @@ test('a purged property keeps its approved turnovers and their photos, and no mo
   assert.deepEqual(await listFiles(server, 'previews'), []);
   assert.equal((await owner.request('GET', `/turnovers/${sealed.id}/verify`)).body.intact, true);
   assert.equal(await owner.attempt('property.restore', { id: propertyId }), 'property_purged');
+});
+
+test('purges that are cut off after any slice cannot be undone, and end at a later run', async (t) => {
+  const { server, team, owner, checklist, workspaceId, passDays } = await setUp(t);
+  await approvedTurnover(team, checklist);
+  await owner.perform('workspace.delete', { name: 'seaside stays' });
+  const other = await createTeam(server);
+  const house = await createChecklist(other.owner);
+  await scheduleTurnover(other, house);
+  await other.owner.perform('property.delete', { id: house.propertyId });
+
+  const { longWork } = turns;
+  let slices = 0;
+  t.mock.method(turns, 'longWork', (...turn) =>
+    slices++ % 2 ? Promise.reject(new Error('Killed')) : longWork(...turn),
+  );
+  const isCutOff = (days) =>
+    passDays(days).then(
+      () => false,
+      ({ message }) => message === 'Killed',
+    );
+  for (let days = 30; await isCutOff(days); days = 0) {
+    assert.deepEqual(Object.values(await owner.sync()).flat(), []);
+    assert.notEqual(
+      await other.owner.attempt('property.restore', { id: house.propertyId }),
+      'applied',
+    );
+    await other.owner.sync();
+  }
+  assert.ok(slices > 20);
+  const { counters, ...tables } = await dumpDatabase(server);
+  for (const id of [workspaceId, house.propertyId]) {
+    assert.ok(!JSON.stringify([tables, await other.owner.sync()]).includes(id));
+  }
+  assert.deepEqual(await listFiles(server, 'photos'), []);
 });
 
 test('a deleted property takes offline work, and a restored one is never purged', async (t) => {
