@@ -1,18 +1,34 @@
 import { clear, delMany, get, keys, promisifyRequest, set } from 'idb-keyval';
 
-// idb-keyval's own store lets the browser report a write before it is on disk.
-const openDurableStore = (name) => {
+const connect = async (name) => {
   const request = indexedDB.open(name);
   request.onupgradeneeded = () => request.result.createObjectStore('files');
-  const opened = promisifyRequest(request);
-  return async (mode, use) =>
-    use((await opened).transaction('files', mode, { durability: 'strict' }).objectStore('files'));
+  return promisifyRequest(request);
+};
+
+// idb-keyval's own store lets the browser report a write before it is on disk.
+const openDurableStore = (name) => {
+  let connection = null;
+  const attempt = async (mode, work) => {
+    const used = (connection ??= connect(name));
+    try {
+      const transaction = (await used).transaction('files', mode, { durability: 'strict' });
+      return await work(transaction.objectStore('files'));
+    } catch (error) {
+      if (connection === used) connection = null;
+      throw error;
+    }
+  };
+  // A phone's browser drops connections without a word, even in mid-write. Every use can be repeated.
+  return (mode, work) => attempt(mode, work).catch(() => attempt(mode, work));
 };
 
 const photoFileService = {
   flushesWrites: true,
 
   async freeBytes() {
+    // Safari 16 cannot tell.
+    if (!navigator.storage.estimate) return Infinity;
     const { quota, usage } = await navigator.storage.estimate();
     return quota - usage;
   },
