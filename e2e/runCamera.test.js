@@ -1,8 +1,18 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { button, field, onServer, showsPicture, tab, text } from './hostSteps.js';
-import { aimingAt, finish, itemCard, shoot, shutter, startRun, stateOf } from './runSteps.js';
-import { checkScreen, startWorld } from './support/index.js';
+import {
+  aimingAt,
+  finish,
+  isBlank,
+  itemCard,
+  shoot,
+  shutter,
+  sizesOfResults,
+  startRun,
+  stateOf,
+} from './runSteps.js';
+import { checkScreen, eventually, startWorld } from './support/index.js';
 
 let world;
 before(async () => {
@@ -105,6 +115,122 @@ test('a camera that has stopped takes no stale photo, and starts again', async (
   await page.locator('video').evaluate((video) => video.srcObject.getTracks()[0].stop());
   await shoot(page, 'Towels folded');
   await text(page, 'No photo was taken. Try again.').waitFor();
+  await shoot(page, 'Towels folded');
+  await aimingAt(page, 'Mirror clean').waitFor();
+});
+
+const FULL_SIZE = '1600×1200';
+
+/** Opens the camera with a grant that is for one time, so that the query goes on saying `prompt`. */
+const openCameraOnce = async (page) => {
+  await page.evaluate(() => {
+    navigator.permissions.query = async () => ({ state: 'prompt' });
+  });
+  await button(page, 'Take photos').click();
+  await shutter(page).click({ trial: true });
+};
+
+const setHidden = (page, hidden) =>
+  page.evaluate((value) => {
+    Object.defineProperties(document, {
+      hidden: { value, configurable: true },
+      visibilityState: { value: value ? 'hidden' : 'visible', configurable: true },
+    });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, hidden);
+
+const cameraTrack = (page) =>
+  page.locator('video').evaluateHandle((video) => video.srcObject.getTracks()[0]);
+
+test('a one-time grant gives full-size photos with autofocus, also after the torch', async (t) => {
+  const { page, owner } = await startRun(t, world);
+  await page.evaluate(() => {
+    const { prototype } = MediaStreamTrack;
+    const { applyConstraints } = prototype;
+    window.lens = {};
+    prototype.getCapabilities = () => ({ focusMode: ['manual', 'continuous'], torch: true });
+    prototype.applyConstraints = function ({ advanced = [], ...size }) {
+      Object.assign(window.lens, ...advanced);
+      return applyConstraints.call(this, size);
+    };
+  });
+  await openCameraOnce(page);
+  await shoot(page, 'Towels folded');
+  await page.getByRole('switch', { name: 'Torch' }).click();
+  await eventually(() => page.evaluate(() => window.lens), {
+    focusMode: 'continuous',
+    torch: true,
+  });
+  await shoot(page, 'Mirror clean');
+  await onServer(owner, sizesOfResults, [FULL_SIZE, FULL_SIZE]);
+});
+
+test('faults 29 and 33: back from a pocket, the camera is asked for again with no tap', async (t) => {
+  const { page, owner } = await startRun(t, world);
+  await openCameraOnce(page);
+  const mishaps = {
+    'Towels folded': (track) => track.stop(),
+    'Mirror clean': (track) => void Object.defineProperty(track, 'muted', { value: true }),
+    'Sink clean': () => document.querySelector('video').pause(),
+  };
+  for (const [title, mishap] of Object.entries(mishaps)) {
+    await setHidden(page, true);
+    await (await cameraTrack(page)).evaluate(mishap);
+    await setHidden(page, false);
+    await page.waitForFunction(() => {
+      const video = document.querySelector('video');
+      return video?.srcObject?.active && !video.srcObject.getTracks()[0].muted && !video.paused;
+    });
+    await shoot(page, title);
+  }
+  await onServer(owner, sizesOfResults, [FULL_SIZE, FULL_SIZE, FULL_SIZE]);
+});
+
+test('fault 28: a shot is saved after the browser has closed its storage connection', async (t) => {
+  const { page, owner } = await startRun(t, world);
+  await page.evaluate(() => {
+    const { transaction } = IDBDatabase.prototype;
+    IDBDatabase.prototype.transaction = function (...options) {
+      window.connection = this;
+      return transaction.apply(this, options);
+    };
+  });
+  await button(page, 'Take photos').click();
+  await shoot(page, 'Towels folded');
+  await onServer(owner, sizesOfResults, [FULL_SIZE]);
+  await page.evaluate(() => window.connection.close());
+  await shoot(page, 'Mirror clean');
+  await onServer(owner, sizesOfResults, [FULL_SIZE, FULL_SIZE]);
+});
+
+test('an empty frame, such as WebKit gives now and then, is not saved as the photo', async (t) => {
+  const { page, owner } = await startRun(t, world);
+  await page.evaluate(() => {
+    const copy = createImageBitmap;
+    delete window.VideoFrame;
+    window.createImageBitmap = () => {
+      window.createImageBitmap = copy;
+      return copy(new ImageData(1920, 1440));
+    };
+  });
+  await button(page, 'Take photos').click();
+  await shoot(page, 'Towels folded');
+  await onServer(owner, sizesOfResults, [FULL_SIZE]);
+  const { id } = (await owner.sync()).photos.find((photo) => photo.turnoverId);
+  assert.equal(await isBlank((await owner.download(id)).body), false);
+});
+
+test('a camera that another app holds is not called denied, and Retry takes it', async (t) => {
+  const { page } = await startRun(t, world);
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = async () => {
+      delete navigator.mediaDevices.getUserMedia;
+      throw new DOMException('Device in use', 'NotReadableError');
+    };
+  });
+  await button(page, 'Take photos').click();
+  await text(page, 'The camera is not responding').waitFor();
+  await button(page, 'Retry').click();
   await shoot(page, 'Towels folded');
   await aimingAt(page, 'Mirror clean').waitFor();
 });

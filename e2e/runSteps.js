@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { createChecklist, createTeam, scheduleTurnover } from '../tests/support/index.js';
 import { button, roomPhoto } from './hostSteps.js';
 import { signIn } from './support/index.js';
@@ -86,4 +87,15 @@ export const reloadInGerman = async (page) => {
     Object.defineProperties(navigator, { language: { value: 'de' }, languages: { value: ['de'] } });
   });
   await page.reload();
+};
+
+/** The size of each turnover photo that has arrived, such as "1600×1200". */
+export const sizesOfResults = ({ photos }) =>
+  photos
+    .filter((photo) => photo.turnoverId && photo.uploadedAt)
+    .map(({ width, height }) => `${width}×${height}`);
+
+export const isBlank = async (jpeg) => {
+  const [brightness] = await sharp(jpeg).resize(1, 1).greyscale().raw().toBuffer();
+  return brightness < 5 || brightness > 250;
 };

@@ -1,43 +1,59 @@
 import { encodeJpeg, warmUpEncoder } from './jpegEncoder.web';
 
 // A browser gives 640×480 unless it is asked for more.
-const FULL_SIZE = { width: { ideal: 1920 }, height: { ideal: 1440 } };
+const CAMERA = { facingMode: 'environment', width: 1920, height: 1440 };
 // The shot is compressed once more before it is stored.
 const SHOT_QUALITY = 0.92;
+const FRAME_TRIES = 5;
 
-const nextEvent = (target, type) =>
-  new Promise((resolve) => target.addEventListener(type, resolve, { once: true }));
-const nextFrame = () => new Promise(requestAnimationFrame);
+const isEmpty = (bitmap) => {
+  const context = new OffscreenCanvas(1, 1).getContext('2d');
+  context.drawImage(bitmap, 0, 0);
+  return context.getImageData(0, 0, 1, 1).data[3] === 0;
+};
+
+// Now and then WebKit copies nothing from a playing video, which would be saved as a white photo.
+const copyFrame = async (video) => {
+  for (let tries = 0; tries < FRAME_TRIES; tries += 1) {
+    const bitmap = await createImageBitmap(video);
+    if (!isEmpty(bitmap)) return bitmap;
+    bitmap.close();
+    await new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+  }
+  throw new Error('The camera gives no picture.');
+};
 
 // A VideoFrame costs no copy, but only a browser that knows its rotation draws it upright.
 const catchFrame = (video) =>
-  'rotation' in (window.VideoFrame?.prototype ?? {})
-    ? new VideoFrame(video)
-    : createImageBitmap(video);
+  'rotation' in (window.VideoFrame?.prototype ?? {}) ? new VideoFrame(video) : copyFrame(video);
 
+/**
+ * Not on expo-camera, whose web half asks for no size, overwrites ours with manual focus, and
+ * encodes on the main thread.
+ */
 const shutterService = {
-  async tune({ frame }) {
+  /** Resolves to the camera's stream. The browser asks the user whenever it has to. */
+  async open() {
     warmUpEncoder();
-    const video = frame.querySelector('video');
-    // Show the whole picture that will be saved, and unmirrored like the reference.
-    Object.assign(video.style, { objectFit: 'contain', transform: 'none' });
-    if (video.readyState < video.HAVE_CURRENT_DATA) await nextEvent(video, 'loadeddata');
-    // expo-camera sets constraints of its own a frame after loading, which would undo ours.
-    await nextFrame();
-    await nextFrame();
-    const [track] = video.srcObject.getVideoTracks();
-    await track.applyConstraints({ ...track.getConstraints(), ...FULL_SIZE });
-    const { width, height } = track.getSettings();
-    const stillSmall = video.videoWidth * video.videoHeight < width * height;
-    if (stillSmall) await nextEvent(video, 'resize');
+    return navigator.mediaDevices.getUserMedia({ video: CAMERA });
   },
 
-  // expo-camera's `takePictureAsync` encodes on the main thread, which would freeze the screen.
-  async shoot({ frame }) {
-    const video = frame.querySelector('video');
+  /** Turns autofocus on and sets the torch, on a camera that has them. */
+  async adjust(track, torch) {
+    const able = track.getCapabilities();
+    const advanced = [
+      able.focusMode?.includes('continuous') && { focusMode: 'continuous' },
+      able.torch && { torch },
+    ].filter(Boolean);
+    if (advanced.length > 0) await track.applyConstraints({ advanced });
+  },
+
+  async shoot(video) {
     // A stopped camera leaves its last picture on show, which must not pass for a new one.
     const [track] = video.srcObject.getVideoTracks();
-    if (track.readyState !== 'live' || track.muted) throw new Error('The camera has stopped.');
+    if (track.readyState !== 'live' || track.muted || video.paused) {
+      throw new Error('The camera has stopped.');
+    }
     const encoding = encodeJpeg(await catchFrame(video), SHOT_QUALITY);
     return { uri: encoding.then(({ jpeg }) => URL.createObjectURL(jpeg)) };
   },

@@ -1,12 +1,13 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import imageService from '../../services/imageService';
 import shutterService from '../../services/shutterService';
 import { takePhoto } from '../../store/actions';
 import { layout } from '../../theme';
 import ActionButton from '../common/ActionButton';
+import AppModal from '../common/AppModal';
 import Banner from '../common/Banner';
 import { codeToShow, describeErrorCode } from '../common/errorText';
 import CameraFrame from './CameraFrame';
@@ -17,16 +18,18 @@ import Viewfinder from './Viewfinder';
 const SingleShotCamera = ({ onShot, onClose }) => {
   const { t } = useTranslation();
   const camera = useCamera();
+  // Closing would drop the shot on its way, which closes the camera anyway.
+  const close = () => camera.isShooting() || onClose();
   return (
-    <Modal statusBarTranslucent aria-label={t('run.source.camera')} onRequestClose={onClose}>
+    <AppModal label={t('run.source.camera')} onClose={close}>
       <CameraFrame
         camera={camera}
-        onClose={onClose}
+        onClose={close}
         controls={<Shutter camera={camera} onShot={onShot} />}
       >
         <Viewfinder camera={camera} deniedHint={t('run.camera.deniedHint')} />
       </CameraFrame>
-    </Modal>
+    </AppModal>
   );
 };
 
@@ -72,7 +75,6 @@ const PhotoSourceButtons = ({ purpose, place, onPhoto, onBusy, gallery = true })
     }
   };
 
-  // A slow camera may answer after it was closed. That shot counts too.
   const onShot = (shot) => {
     setCameraOpen(false);
     takeFrom(() => shot);

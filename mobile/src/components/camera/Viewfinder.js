@@ -1,4 +1,3 @@
-import { CameraView } from 'expo-camera';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { layout, space } from '../../theme';
@@ -7,7 +6,10 @@ import AppText from '../common/AppText';
 import Banner from '../common/Banner';
 import Card from '../common/Card';
 import Spinner from '../common/Spinner';
+import Lens from './Lens';
 import { openSettings } from './openSettings';
+
+const FAILURE_TEXTS = { missed: 'run.camera.missed', full: 'errors.device_full' };
 
 const Obstacle = ({ title, message, actionLabel, onAction }) => (
   <ScrollView tabIndex={0} style={StyleSheet.absoluteFill} contentContainerStyle={styles.middle}>
@@ -20,22 +22,12 @@ const Obstacle = ({ title, message, actionLabel, onAction }) => (
 );
 
 /** The live picture of a `useCamera`, or why there is none. Children lie over the picture. */
-const Viewfinder = ({ camera: { status, missed, torch, restart, view }, deniedHint, children }) => {
+const Viewfinder = ({ camera, deniedHint, children }) => {
   const { t } = useTranslation();
-  const allowed = status !== 'asking' && status !== 'denied';
+  const { status, failure, restart } = camera;
   return (
-    <View ref={view.frame} style={layout.fill}>
-      {allowed && (
-        <CameraView
-          key={view.starts}
-          ref={view.camera}
-          facing="back"
-          enableTorch={torch}
-          onCameraReady={view.onCameraReady}
-          onMountError={view.onMountError}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+    <View style={layout.fill}>
+      <Lens key={camera.starts} {...camera.lens} />
       {(status === 'asking' || status === 'starting') && <Spinner />}
       {(status === 'starting' || status === 'ready') && children}
       {status === 'denied' && (
@@ -54,8 +46,8 @@ const Viewfinder = ({ camera: { status, missed, torch, restart, view }, deniedHi
           onAction={restart}
         />
       )}
-      {missed && status !== 'broken' && (
-        <Banner tone="error" title={t('run.camera.missed')} style={styles.missed} />
+      {failure && status !== 'broken' && (
+        <Banner tone="error" title={t(FAILURE_TEXTS[failure])} style={styles.failure} />
       )}
     </View>
   );
@@ -64,7 +56,7 @@ const Viewfinder = ({ camera: { status, missed, torch, restart, view }, deniedHi
 const styles = StyleSheet.create({
   middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.page },
   obstacle: { width: '100%', maxWidth: 400, gap: space.md, padding: space.page },
-  missed: { position: 'absolute', left: space.md, right: space.md, bottom: space.md },
+  failure: { position: 'absolute', left: space.md, right: space.md, bottom: space.md },
 });
 
 export default Viewfinder;

@@ -1,10 +1,8 @@
-import { useCameraPermissions } from 'expo-camera';
-import { useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
-import shutterService from '../../services/shutterService';
+import { useCallback, useRef, useState } from 'react';
+import { isDeviceFull } from '../../utils/syncError';
 import { useLingering } from '../../utils/useLingering';
 
-export const CAMERA_PATIENCE_MS = 8000;
+const CAMERA_PATIENCE_MS = 8000;
 
 const inTime = (promise) =>
   new Promise((resolve, reject) => {
@@ -12,62 +10,34 @@ const inTime = (promise) =>
     promise.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 
-/** Asks once, and looks again when the user comes back from the settings. */
-const usePermission = () => {
-  const [permission, request, refresh] = useCameraPermissions();
-  const [asked, setAsked] = useState(false);
-  useEffect(() => {
-    request().finally(() => setAsked(true));
-    const listener = AppState.addEventListener('change', (state) => {
-      if (state === 'active') refresh();
-    });
-    return () => listener.remove();
-  }, [request, refresh]);
-  if (permission?.granted) return 'granted';
-  return asked ? 'denied' : 'asking';
-};
-
 /**
  * The camera behind a `<Viewfinder>`. `status` is asking, denied, starting, ready or broken.
- * `shoot` gives `{uri, capturedAt}`, where `uri` may be a promise, or null if no photo was taken.
+ * `shoot` gives `{uri, capturedAt}`, where `uri` may be a promise. If no photo was taken it gives
+ * null, and `failure` is `missed` or `full`.
  */
 export const useCamera = () => {
-  const permission = usePermission();
-  const camera = useRef(null);
-  const frame = useRef(null);
+  const ref = useRef(null);
   const shooting = useRef(false);
-  const [phase, setPhase] = useState('starting');
+  const [status, setStatus] = useState('asking');
   const [starts, setStarts] = useState(0);
-  const [missed, setMissed] = useState(false);
+  const [failure, setFailure] = useState(null);
   const [torch, setTorch] = useState(false);
-  const stuck = useLingering(permission === 'granted' && phase === 'starting', CAMERA_PATIENCE_MS);
+  const stuck = useLingering(status === 'starting', CAMERA_PATIENCE_MS);
 
-  const restart = () => {
-    setPhase('starting');
+  const restart = useCallback(() => {
+    setStatus('asking');
     setStarts((count) => count + 1);
-  };
-
-  const onCameraReady = async () => {
-    const mounted = camera.current;
-    if (!mounted) return;
-    const outcome = await shutterService.tune({ frame: frame.current }).then(
-      () => 'ready',
-      () => 'broken',
-    );
-    if (camera.current === mounted) setPhase(outcome);
-  };
+  }, []);
 
   const shoot = async () => {
-    if (shooting.current) return null;
     shooting.current = true;
     const capturedAt = new Date().toISOString();
     try {
-      const parts = { camera: camera.current, frame: frame.current };
-      const { uri } = await inTime(shutterService.shoot(parts));
-      if (missed) setMissed(false);
+      const { uri } = await inTime(ref.current.shoot());
+      if (failure) setFailure(null);
       return { uri, capturedAt };
-    } catch {
-      setMissed(true);
+    } catch (error) {
+      setFailure(isDeviceFull(error) ? 'full' : 'missed');
       restart();
       return null;
     } finally {
@@ -75,14 +45,15 @@ export const useCamera = () => {
     }
   };
 
-  const cameraStatus = stuck ? 'broken' : phase;
   return {
-    status: permission === 'granted' ? cameraStatus : permission,
-    missed,
+    status: stuck ? 'broken' : status,
+    failure,
     torch,
     toggleTorch: () => setTorch(!torch),
     shoot,
+    isShooting: () => shooting.current,
     restart,
-    view: { camera, frame, starts, onCameraReady, onMountError: () => setPhase('broken') },
+    starts,
+    lens: { ref, torch, onStatus: setStatus, onLost: restart },
   };
 };
