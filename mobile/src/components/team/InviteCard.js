@@ -1,7 +1,7 @@
 import { fields } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { acceptInvite } from '../../store/actions';
+import { acceptInvite, setPreferences } from '../../store/actions';
 import { forgetInviteLink } from '../../utils/inviteLink';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -20,6 +20,7 @@ const InviteCard = ({ invite: { member, workspace }, linkCode }) => {
     async onSubmit({ code }) {
       await acceptInvite({ member, code });
       forgetInviteLink();
+      await setPreferences({ joinedHere: true });
     },
     fieldOfRefusal: {
       invite_code_wrong: 'code',

@@ -2,6 +2,7 @@ import { isHost } from '@rental-checklist/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import InstallOffer from '../../components/app/InstallOffer';
 import UpdateBanner from '../../components/app/UpdateBanner';
 import ActionButton from '../../components/common/ActionButton';
 import AppText from '../../components/common/AppText';
@@ -42,6 +43,7 @@ const PropertiesScreen = ({ navigation }) => {
     <View style={styles.header}>
       <UpdateBanner />
       <WorkspaceNotices />
+      <InstallOffer />
       {hasTasks && (
         <Agenda
           agenda={agenda}
