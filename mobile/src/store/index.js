@@ -10,6 +10,7 @@ import networkService from '../services/networkService';
 import photoFileService from '../services/photoFileService';
 import preferenceService from '../services/preferenceService';
 import tokenService from '../services/tokenService';
+import webAppService from '../services/webAppService';
 import { createEngine } from '../sync/engine';
 
 export const engine = createEngine({
@@ -49,3 +50,10 @@ export const startEngine = async () => {
   await engine.start();
   backgroundSyncService.schedule().catch(crashReportService.reportError);
 };
+
+/** Starts again with nothing that the failed start left open. */
+export const restartApp = () =>
+  webAppService.startAfresh(async () => {
+    await engine.stop().catch(crashReportService.reportError);
+    await startEngine();
+  });

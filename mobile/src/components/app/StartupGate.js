@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { startEngine } from '../../store';
+import { restartApp } from '../../store';
 import { signOut, syncNow } from '../../store/actions';
 import { useAccount } from '../../store/hooks';
 import { useLingering } from '../../utils/useLingering';
@@ -24,7 +24,7 @@ const StartupGate = ({ obstacle, children }) => {
         title={t(`account.obstacle.${problem}`)}
         message={t(`account.remedy.${problem}`)}
       >
-        {!obstacle && <ActionButton title={t('common.retry')} onPress={startEngine} />}
+        {!obstacle && <ActionButton title={t('common.retry')} onPress={restartApp} />}
       </FullPageNotice>
     );
   }
