@@ -24,6 +24,7 @@ const SUITES = {
   server: () =>
     nodeTests(['server/test', 'tests/server', 'tests/upgrade'], '.test.js', '--test-concurrency=2'),
   e2e: () => nodeTests(['e2e'], '.test.js'),
+  browsers: () => nodeTests(['e2e'], '.browsers.js'),
   slow: () => nodeTests(NODE_FOLDERS, '.slow.js'),
   tools: () => nodeTests(NODE_FOLDERS, '.tools.js'),
   install: () => nodeTests(['tests/install'], '.install.js', '--test-concurrency=1'),

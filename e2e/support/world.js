@@ -8,16 +8,21 @@ import { launchBrowser } from './browser.js';
 import { writeCameraFeed } from './fakeCamera.js';
 import { PATIENCE_MS } from './steps.js';
 
+/** A temporary folder that holds a private copy of the web build. */
+export const copyBuild = () => {
+  const folder = mkdtempSync(join(tmpdir(), 'rental-checklist-e2e-'));
+  process.on('exit', () => rmSync(folder, { recursive: true, force: true }));
+  const webRoot = join(folder, 'web');
+  cpSync(WEB_ROOT, webRoot, { recursive: true });
+  return { folder, webRoot };
+};
+
 /**
  * A real server on a private copy of the web build, and a browser whose camera sees rooms.
  * Other options go to the server. `close` fails if a page threw or broke its security policy.
  */
 export const startWorld = async ({ browserArgs = [], ...serverOptions } = {}) => {
-  const folder = mkdtempSync(join(tmpdir(), 'rental-checklist-e2e-'));
-  process.on('exit', () => rmSync(folder, { recursive: true, force: true }));
-  const webRoot = join(folder, 'web');
-  cpSync(WEB_ROOT, webRoot, { recursive: true });
-
+  const { folder, webRoot } = copyBuild();
   const browser = await launchBrowser([
     '--use-fake-device-for-media-stream',
     `--use-file-for-fake-video-capture=${await writeCameraFeed(folder)}`,

@@ -1,0 +1,60 @@
+import { test } from 'node:test';
+import { serverFor } from '../tests/support/index.js';
+import { onServer } from './hostSteps.js';
+import { coreJourney, startRun } from './journey.js';
+import { sizesOfResults } from './runSteps.js';
+import { openPhone } from './support/webDriver/phone.js';
+import { adaptBuild, launch } from './support/webDriver/webkit.js';
+import { copyBuild } from './support/world.js';
+
+const { folder, webRoot } = copyBuild();
+adaptBuild(webRoot);
+const newPhone = (t) => openPhone(t, folder, launch);
+
+test('WebKit: a turnover outlasts a stopped server and a restart, and is approved', (t) =>
+  coreJourney(t, { name: 'webkit', folder, webRoot, newPhone }));
+
+test('WebKit: a run carries on after the page was put away', async (t) => {
+  const phone = await newPhone(t);
+  const server = await serverFor(t, { webRoot });
+  const { owner } = await startRun(phone, server);
+
+  await t.test(
+    'fault 32: another address starts, and so does the frozen page after Back',
+    async () => {
+      await phone.run(() => {
+        addEventListener('pagehide', ({ persisted }) =>
+          sessionStorage.setItem('frozen', persisted),
+        );
+      });
+      await phone.visit(`${server.url}/settings`);
+      await phone.until(() => sessionStorage.getItem('frozen') === 'true');
+      await phone.sees('Sign out');
+
+      await phone.run(() => history.back());
+      await phone.until(() => performance.getEntriesByType('navigation')[0].type !== 'navigate');
+      await phone.tap('Take photos');
+      await phone.tap('Take photo');
+      await phone.sees('1/2');
+    },
+  );
+
+  await t.test(
+    'fault 33: back from a pocket it asks again, and photos stay full size',
+    async () => {
+      await phone.run(() => {
+        const show = (visible) => window.webkit.messageHandlers.visible.postMessage(visible);
+        const [track] = document.querySelector('video').srcObject.getTracks();
+        document.addEventListener('visibilitychange', () => {
+          window.isBack = !document.hidden;
+          track.stop();
+          show(true);
+        });
+        show(false);
+      });
+      await phone.until(() => window.isBack && document.querySelector('video')?.srcObject?.active);
+      await phone.tap('Take photo');
+      await onServer(owner, sizesOfResults, ['1600×1200', '1600×1200']);
+    },
+  );
+});
