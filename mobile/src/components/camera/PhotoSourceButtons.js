@@ -45,7 +45,7 @@ const pickFromGallery = async () => {
   return {
     capturedAt,
     source: 'gallery',
-    uri: imageService.prepare(uri, capturedAt).then(() => uri),
+    uri: imageService.check(uri).then(() => uri),
   };
 };
 
