@@ -27,6 +27,7 @@ const SUITES = {
   browsers: () => nodeTests(['e2e'], '.browsers.js'),
   slow: () => nodeTests(NODE_FOLDERS, '.slow.js'),
   tools: () => nodeTests(NODE_FOLDERS, '.tools.js'),
+  hosting: () => nodeTests(['tests/hosting'], '.hosting.js'),
   install: () => nodeTests(['tests/install'], '.install.js', '--test-concurrency=1'),
   phones: () => nodeTests(['tests/install'], '.phones.js', '--test-concurrency=1'),
 };
