@@ -38,7 +38,7 @@ test('a host who takes over a turnover gets its references, though a download fa
   const phone = await world.phoneOf(team.owner);
   assert.equal(await isReady(phone, turnover), false);
 
-  phone.transport.fault = onPath('/photos/', { reset: true }, 1);
+  phone.transport.fault = onPath('/photos/', { reset: true }, 2);
   await team.owner.perform('turnover.reassign', {
     id: turnover.id,
     cleanerId: team.owner.memberId,

@@ -3,14 +3,14 @@ import { NOTIFICATION_TYPES } from '@rental-checklist/core';
 
 /** Foreground, reconnect or a tap on Retry: revive what failed, and try everything now. */
 export const syncRequested = createAction('sync/requested');
+/** A pull has caught up after failures: revive what failed meanwhile. */
+export const serverReturned = createAction('sync/serverReturned');
 /** Ends the backoff of every queue. */
 export const queuesUrged = createAction('sync/queuesUrged');
 export const pullWanted = createAction('sync/pullWanted');
 export const pullStarted = createAction('sync/pullStarted');
 /** Its payload says whether the pull caught up. */
 export const pullEnded = createAction('sync/pullEnded');
-/** No photo is on its way any more. */
-export const uploadsEnded = createAction('sync/uploadsEnded');
 export const photosDelivered = createAction('sync/photosDelivered');
 /** Its payload names the tables that changed. */
 export const committed = createAction('sync/committed');
@@ -21,6 +21,9 @@ const NO_WORK = {
   pendingPhotos: 0,
   notSentCount: 0,
   needsNewerServer: false,
+  sendFailing: false,
+  pullFailing: false,
+  referencesFailing: false,
   historyLoaded: false,
 };
 
@@ -87,7 +90,12 @@ export const selectAccount = createSelector(
   },
 );
 
+export const selectOnline = (state) => state.sync.online;
+
 export const selectSyncStatus = createSelector(
   (state) => state.sync,
-  ({ connected, inFront, ...status }) => status,
+  ({ connected, inFront, pullFailing, referencesFailing, ...status }) => ({
+    ...status,
+    receiveFailing: pullFailing || referencesFailing,
+  }),
 );

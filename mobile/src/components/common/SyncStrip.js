@@ -7,26 +7,36 @@ import { useLingering } from '../../utils/useLingering';
 import Icon from './Icon';
 import Tappable from './Tappable';
 
-// A quick upload comes and goes without moving the page under the user's thumb.
-const QUIET_UPLOAD_MS = 4000;
+// Work that is sent quickly comes and goes without moving the page under the user's thumb.
+const QUIET_SENDING_MS = 4000;
 
-/** Says, above every page, when work is waiting or was not sent. It opens the list of that work. */
+const troubleOf = ({ online, needsNewerServer, sendFailing, receiveFailing }) => {
+  if (!online) return 'offline';
+  if (needsNewerServer) return 'serverTooOld';
+  if (sendFailing) return 'sendTrouble';
+  return receiveFailing ? 'receiveTrouble' : null;
+};
+
+/** Says, above every page, when work is waiting or sync is in trouble. It opens the details. */
 const SyncStrip = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { online, pendingOps, pendingPhotos, notSentCount, needsNewerServer } = useSyncStatus();
-  const slowUpload = useLingering(pendingPhotos > 0, QUIET_UPLOAD_MS);
-  if (online && notSentCount === 0 && !slowUpload && !needsNewerServer) return null;
+  const status = useSyncStatus();
+  const { online, pendingOps, pendingPhotos, notSentCount } = status;
+  const trouble = troubleOf(status);
+  const slowSending = useLingering(pendingOps + pendingPhotos > 0, QUIET_SENDING_MS);
+  if (!trouble && notSentCount === 0 && !slowSending) return null;
 
+  const showsOps = pendingOps > 0 && (pendingPhotos === 0 || trouble === 'sendTrouble');
   const parts = [
-    !online && t('outbox.offline'),
-    needsNewerServer && t('outbox.serverTooOld'),
+    trouble && t(`outbox.${trouble}`),
     pendingPhotos > 0 && t('outbox.photosWaiting', { count: pendingPhotos }),
-    pendingPhotos === 0 && pendingOps > 0 && t('outbox.changesWaiting', { count: pendingOps }),
+    showsOps && t('outbox.changesWaiting', { count: pendingOps }),
     notSentCount > 0 && t('outbox.notSentCount', { count: notSentCount }),
+    !trouble && pendingPhotos > 0 && t('outbox.keepOpen'),
   ];
   const { fill, border, text } =
-    bannerTones[notSentCount > 0 ? 'error' : online ? 'info' : 'warning'];
+    bannerTones[notSentCount > 0 ? 'error' : trouble ? 'warning' : 'info'];
   return (
     <Tappable
       onPress={() => navigation.navigate('Outbox')}

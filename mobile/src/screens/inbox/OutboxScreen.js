@@ -24,7 +24,7 @@ const WaitingSummary = ({ waiting }) => {
   const onlineReason = lastError ? describeErrorCode(lastError) : t('outbox.sending');
   return (
     <Banner
-      tone={online ? 'info' : 'warning'}
+      tone={online && !lastError ? 'info' : 'warning'}
       icon="cloud-upload"
       title={counts.filter(Boolean).join('\n')}
       message={`${online ? onlineReason : t('outbox.noConnection')} ${t('outbox.savedHere')}`}
@@ -35,14 +35,20 @@ const WaitingSummary = ({ waiting }) => {
 const OutboxScreen = () => {
   const { t } = useTranslation();
   const { waiting, notSent } = useOutbox();
+  const { online, receiveFailing } = useSyncStatus();
+  const downloadsStuck = online && receiveFailing;
   const stuck = [...notSent, ...waiting.filter(({ state }) => state === 'failed')];
   return (
     <Page
       scroll={false}
       showSync={false}
       footer={
-        waiting.length > 0 && (
-          <ActionButton icon="sync" title={t('outbox.sendNow')} onPress={syncNow} />
+        (waiting.length > 0 || downloadsStuck) && (
+          <ActionButton
+            icon="sync"
+            title={t(waiting.length > 0 ? 'outbox.sendNow' : 'common.retry')}
+            onPress={syncNow}
+          />
         )
       }
     >
@@ -54,6 +60,14 @@ const OutboxScreen = () => {
         ListHeaderComponent={
           <View style={layout.stack}>
             {waiting.length > 0 && <WaitingSummary waiting={waiting} />}
+            {downloadsStuck && (
+              <Banner
+                tone="warning"
+                icon="cloud-download"
+                title={t('outbox.receiveTrouble')}
+                message={t('outbox.receiveTroubleDetail')}
+              />
+            )}
             {stuck.length > 0 && <AppText variant="section">{t('outbox.needsYou')}</AppText>}
           </View>
         }

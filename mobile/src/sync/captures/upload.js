@@ -1,5 +1,5 @@
 import { codeOf } from '../../utils/syncError.js';
-import { IN_LIST, LIMIT } from '../database/connection.js';
+import { IN_LIST } from '../database/connection.js';
 import { readMeta } from '../database/meta.js';
 import { getRow } from '../database/rows.js';
 import { enqueue, opsIn } from '../outbox/enqueue.js';
@@ -9,17 +9,25 @@ import { countAttempt, getCapture, moveCaptures, selectCaptures } from './table.
 // What the server says of bytes that were cut short on the way, and of a damaged file alike.
 const BAD_BYTES = ['photo_mismatch', 'not_jpeg', 'invalid_input', 'malformed_request'];
 
-/** Photos whose bytes the server waits for, oldest first, leaving out those in `busyIds`. */
-export const readUploads = ({ db }, busyIds, limit) =>
+/**
+ * The next photo whose bytes the server waits for, leaving out those in `busyIds`. Among those that
+ * have had the fewest turns, an issue's go first, and then the oldest.
+ */
+export const readNextUpload = ({ db }, busyIds, turnsTaken) =>
   db.read(async (sql) => {
-    const due = `state = 'recorded' AND attempts < ${MAX_ATTEMPTS} AND id NOT ${IN_LIST}`;
-    const rows = await selectCaptures(sql, `${due} ORDER BY rowid ${LIMIT}`, busyIds, limit);
-    if (rows.length === 0) return [];
     const { restores, historyLoaded } = await readMeta(sql);
     // After a restore, the pull tells which photos the backup already had.
-    return rows
-      .filter((row) => historyLoaded || !row.sentBefore)
-      .map((row) => ({ ...row, restores }));
+    const [upload] = await selectCaptures(
+      sql,
+      `state = 'recorded' AND attempts < ${MAX_ATTEMPTS} AND id NOT ${IN_LIST}
+       AND (? OR NOT sentBefore)
+       ORDER BY (SELECT total(value) FROM json_each(?) WHERE key = captures.id),
+         purpose != 'issue', rowid LIMIT 1`,
+      busyIds,
+      Number(historyLoaded),
+      turnsTaken,
+    );
+    return upload && { ...upload, restores };
   });
 
 // An answer from before a restore says nothing about the server as it is now.

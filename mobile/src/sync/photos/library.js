@@ -1,21 +1,23 @@
-import pLimit from 'p-limit';
 import { IN_LIST } from '../database/connection.js';
 import { getRow } from '../database/rows.js';
 import { SyncError } from '../../utils/syncError.js';
+import { NoAnswer } from '../link/noAnswer.js';
 import { photoFileName } from './fileNames.js';
 import { HELD_FILES } from './heldFiles.js';
 import { readAssignedReferences } from './references.js';
 
-const DOWNLOADS_AT_ONCE = 4;
+// A photo's row does not tell its size.
+const USUAL_BYTES = { thumb: 30_000, full: 200_000 };
+
+export const isAboutOnePhoto = (error) => error.final || error.code === 'photo_damaged';
 
 const unlessAboutThisPhoto = (error) => {
-  if (!error.final && error.code !== 'photo_damaged') throw error;
+  if (!isAboutOnePhoto(error)) throw error;
 };
 
 /** Finds a photo's file: this device's own, a cached one, or a download. */
 export const createLibrary = (vault, api) => {
   const { db, files, platform } = vault;
-  const inTurn = pLimit(DOWNLOADS_AT_ONCE);
   const downloads = new Map();
 
   const locate = (photoId) =>
@@ -28,10 +30,25 @@ export const createLibrary = (vault, api) => {
       return { thumb, full: names.find((name) => name !== thumb) };
     });
 
+  const fetchInTurn = async (photoId, size, isRetry) => {
+    const { enter, enterAhead } = api.lanes.down;
+    const passage = await (isRetry ? enterAhead : enter)(USUAL_BYTES[size]);
+    try {
+      const bytes = await api.download(photoId, size);
+      passage.leave({ arrived: true });
+      return bytes;
+    } catch (error) {
+      passage.leave();
+      // Straight after a cut, a photo has the longest time until the next.
+      if (error instanceof NoAnswer && !isRetry) return fetchInTurn(photoId, size, true);
+      throw error;
+    }
+  };
+
   const fetchBytes = async (photoId, size) => {
     const photo = await db.read((sql) => getRow(sql, 'photos', photoId));
     if (!photo?.uploadedAt) throw new SyncError('photo_not_arrived', { final: true });
-    const bytes = await api.download(photoId, size);
+    const bytes = await fetchInTurn(photoId, size);
     if (size === 'full' && (await platform.sha256(bytes)) !== photo.sha256) {
       throw new SyncError('photo_damaged');
     }
@@ -51,21 +68,10 @@ export const createLibrary = (vault, api) => {
   const download = (photoId, size) => {
     const key = photoFileName(photoId, size);
     if (!downloads.has(key)) {
-      const done = inTurn(fetchIntoCache, photoId, size).finally(() => downloads.delete(key));
+      const done = fetchIntoCache(photoId, size).finally(() => downloads.delete(key));
       downloads.set(key, done);
     }
     return downloads.get(key);
-  };
-
-  const downloadReferences = async (turnoverIds) => {
-    const references = await db.read((sql) =>
-      readAssignedReferences(sql, vault.user.id, turnoverIds),
-    );
-    const missing = references.filter(({ held, uploaded }) => uploaded && !held);
-    const outcomes = await Promise.allSettled(missing.map(({ id }) => download(id, 'full')));
-    vault.photoChanges.emit(missing.map(({ id }) => id));
-    const failed = outcomes.find(({ status }) => status === 'rejected');
-    if (failed) throw failed.reason;
   };
 
   return {
@@ -103,14 +109,23 @@ export const createLibrary = (vault, api) => {
       }
     },
 
-    /** Downloads the reference photos of assigned turnovers, so that they can be run offline. */
-    async prefetchReferences() {
+    /** The references that the turnovers which have changed since the last call still lack. */
+    async takeMissingReferences() {
       const turnoverIds = vault.uncheckedTurnovers.take();
-      if (turnoverIds?.length === 0) return;
-      await downloadReferences(turnoverIds).catch((error) => {
-        vault.uncheckedTurnovers.addAll();
-        throw error;
-      });
+      if (turnoverIds?.length === 0) return [];
+      const references = await db
+        .read((sql) => readAssignedReferences(sql, vault.user.id, turnoverIds))
+        .catch((error) => {
+          vault.uncheckedTurnovers.addAll();
+          throw error;
+        });
+      return references.filter(({ held, uploaded }) => uploaded && !held).map(({ id }) => id);
+    },
+
+    async prefetchReference(photoId) {
+      // A screen may have fetched it meanwhile.
+      if (!(await locate(photoId)).full) await download(photoId, 'full');
+      vault.photoChanges.emit([photoId]);
     },
   };
 };

@@ -1,8 +1,8 @@
 import { buffers, CANCEL } from 'redux-saga';
 import { actionChannel, call, flush, race, take } from 'redux-saga/effects';
 import { isExpected } from '../../utils/syncError.js';
-import { backoffMs } from '../retry.js';
-import { committed, queuesUrged } from '../state.js';
+import { backoffMs, restAfter } from '../retry.js';
+import { committed, queuesUrged, syncChanged } from '../state.js';
 
 /** redux-saga's `delay`, on the platform's clock. */
 export const pause = ({ clock }, ms) =>
@@ -19,6 +19,8 @@ export const signal = (pattern) => actionChannel(pattern, buffers.sliding(1));
 
 export const commitTo = (tables) => (action) =>
   committed.match(action) && action.payload.some((table) => tables.includes(table));
+
+export const cameOnline = (action) => syncChanged.match(action) && action.payload.online;
 
 export const reportUnexpected = ({ crashReports }, error) => {
   if (!isExpected(error)) crashReports.reportError(error);
@@ -42,7 +44,8 @@ export function* keepDraining(platform, wakeOn, step) {
     } catch (error) {
       reportUnexpected(platform, error);
       failures += 1;
-      const [urged] = yield race([take(urges), pause(platform, backoffMs(failures))]);
+      const rest = pause(platform, restAfter(error, backoffMs(failures)));
+      const [urged] = yield race([take(urges), rest]);
       if (urged) failures = 0;
     }
   }

@@ -1,4 +1,4 @@
-import { all, call, put, select, take } from 'redux-saga/effects';
+import { all, call, put, take, takeEvery } from 'redux-saga/effects';
 import { MEMBERSHIP_TABLES } from '../vault.js';
 import { ENTRY_TABLES } from '../outbox/entries.js';
 import { pruneHistory } from '../outbox/history.js';
@@ -6,14 +6,22 @@ import { trimCache } from '../photos/cache.js';
 import { compressNextShot } from '../captures/compress.js';
 import { recoverFiles } from '../captures/recovery.js';
 import { reviveFailed } from '../retry.js';
-import { photosDelivered, pullEnded, pullStarted, queuesUrged, syncRequested } from '../state.js';
+import {
+  photosDelivered,
+  pullEnded,
+  pullStarted,
+  queuesUrged,
+  serverReturned,
+  syncRequested,
+} from '../state.js';
 import { commitTo, keepDraining, reportUnexpected, signal } from './effects.js';
 import { pullSaga } from './pullSaga.js';
 import { pushSaga } from './pushSaga.js';
+import { referenceSaga } from './referenceSaga.js';
 import { uploadSaga } from './uploadSaga.js';
 
 function* reviveSaga({ vault }) {
-  const requests = yield signal(syncRequested.type);
+  const requests = yield signal([syncRequested.type, serverReturned.type]);
   while (true) {
     try {
       yield call(reviveFailed, vault);
@@ -27,7 +35,7 @@ function* reviveSaga({ vault }) {
 
 /** Everything that runs while an account is signed in. */
 export function* sessionSaga(session) {
-  const { vault, library } = session;
+  const { vault, api } = session;
   const after = (wakeOn, job) =>
     call(keepDraining, vault.platform, wakeOn, function* step() {
       yield call(job);
@@ -48,10 +56,6 @@ export function* sessionSaga(session) {
     return trimCache(vault);
   };
 
-  function* prefetch() {
-    if (yield select((state) => state.sync.online)) yield call(library.prefetchReferences);
-  }
-
   yield all([
     after([commitTo(ENTRY_TABLES)], session.publishCounts),
     after([commitTo(MEMBERSHIP_TABLES)], session.publishMemberships),
@@ -59,10 +63,11 @@ export function* sessionSaga(session) {
     call(pushSaga, session),
     call(uploadSaga, session),
     call(keepDraining, vault.platform, [commitTo(['captures'])], () => compressNextShot(vault)),
-    after([commitTo(['meta', 'cache'])], prefetch),
+    call(referenceSaga, session),
     after([commitTo(['cache']), photosDelivered.type], tendCache),
     after([], tidyOnce),
     call(reviveSaga, session),
+    takeEvery(syncRequested.type, api.hurry),
   ]);
 }
 

@@ -1,145 +1,126 @@
 import { all, call, put, race, select, take, takeEvery } from 'redux-saga/effects';
 import { createAction } from '@reduxjs/toolkit';
-import { SECOND_MS } from '@rental-checklist/core';
 import {
   isOnServer,
   markFileGone,
   markDelivered,
   noteUploadFault,
-  readUploads,
+  readNextUpload,
 } from '../captures/upload.js';
-import { backoffMs, MAX_ATTEMPTS } from '../retry.js';
+import { createSetbacks } from '../link/setbacks.js';
+import { MAX_ATTEMPTS, usesARetry } from '../retry.js';
 import {
   connectionChanged,
   photosDelivered,
   queuesUrged,
+  selectOnline,
   syncChanged,
-  uploadsEnded,
 } from '../state.js';
-import { commitTo, keepDraining, pause, reportUnexpected } from './effects.js';
-
-// On a fast link the round trips are what takes time. On a slow one, many uploads would hold up the
-// ops and time each other out.
-export const UPLOADS_AT_ONCE = { slow: 4, fast: 48 };
-// Receipts share a transaction. One that a kill loses only has its photo sent again.
-const GATHER_RECEIPTS_MS = 250;
-
-/** As many as should end within a second, judging by how long the last one took. */
-const uploadsAtOnceAfter = (tookMs) => {
-  const { slow, fast } = UPLOADS_AT_ONCE;
-  return Math.min(Math.max(slow, Math.floor((slow * SECOND_MS) / tookMs)), fast);
-};
+import { cameOnline, commitTo, keepDraining, pause, reportUnexpected } from './effects.js';
 
 const started = createAction('sync/uploadStarted');
 const delivered = createAction('sync/uploadDelivered');
-const slotFreed = createAction('sync/uploadSlotFreed');
-const cameOnline = (action) => syncChanged.match(action) && action.payload.online;
+const dueAgain = createAction('sync/uploadDueAgain');
 
-/** One try. Resolves to whether the photo should rest before the next. */
-function* tryUpload({ vault, api, announceRefusals }, upload) {
-  const { id, capturedAt, sentBefore: resent, fileName } = upload;
+/** Counts a failed try, and resolves to whether the photo has another. */
+function* countFailure({ vault, announceRefusals }, upload, error) {
+  const { state, attempts, lastError } = (yield call(noteUploadFault, vault, upload, error)) ?? {};
+  if (attempts === MAX_ATTEMPTS) {
+    vault.platform.crashReports.reportFailedOp({ op: 'photo.upload', code: lastError, attempts });
+  }
+  if (state !== 'recorded') yield call(announceRefusals, [upload]);
+  return state === 'recorded' && attempts < MAX_ATTEMPTS;
+}
+
+/** One try. Resolves to how long the photo should rest before the next. */
+function* tryUpload(session, setbacks, { upload, passage }) {
+  const { vault, api } = session;
+  const { id, capturedAt, sentBefore: resent, fileName, bytes } = upload;
   const file = yield call(vault.files.formPart, fileName);
   if ((resent || !file) && (yield call(isOnServer, vault, upload))) {
     yield put(delivered(upload));
-    return false;
+    return 0;
   }
   if (!file) {
     yield call(markFileGone, vault, upload);
-    yield call(announceRefusals, [upload]);
-    return false;
+    yield call(session.announceRefusals, [upload]);
+    return 0;
   }
   try {
-    const { now } = vault.platform.clock;
-    const startedAt = now();
+    const patienceMs = setbacks.patienceMs(id, passage.expectedMs);
     const [receipt] = yield race([
-      call(api.upload, { id, capturedAt, resent, file }),
+      call(api.upload, { id, capturedAt, resent, file, bytes, patienceMs }),
       take(connectionChanged.type),
     ]);
-    if (receipt) yield put(delivered({ ...upload, tookMs: now() - startedAt }));
-    return false;
+    if (!receipt) return 0;
+    setbacks.noteDelivery(id);
+    passage.leave({ arrived: true });
+    // A pull may have timed out behind these very bytes.
+    yield put(syncChanged({ online: true }));
+    yield put(delivered(upload));
+    return 0;
   } catch (error) {
-    if (['offline', 'unauthorized', 'device_full'].includes(error.code)) return true;
-    const {
-      state,
-      attempts,
-      lastError: code,
-    } = (yield call(noteUploadFault, vault, upload, error)) ?? {};
-    if (attempts === MAX_ATTEMPTS) {
-      vault.platform.crashReports.reportFailedOp({ op: 'photo.upload', code, attempts });
-    }
-    if (state !== 'recorded') yield call(announceRefusals, [upload]);
-    return state === 'recorded' && attempts < MAX_ATTEMPTS;
+    const excused = setbacks.isExcused(id, error);
+    const counts = !excused && usesARetry(error);
+    if (counts && !(yield call(countFailure, session, upload, error))) return 0;
+    return setbacks.noteFailure(id, error, excused);
   }
 }
 
-/** Sends several photos at once. Each has its own backoff, so one that fails holds up no other. */
+/**
+ * Sends photos as the lane lets them start. Each has its own backoff, so one that fails holds up no
+ * other. No timer lies between one photo and the next, since Android runs none in a pocket.
+ */
 export function* uploadSaga(session) {
-  const { platform } = session.vault;
-  const sending = new Set();
-  const resting = new Set();
+  const { vault, api } = session;
+  const { platform } = vault;
+  const setbacks = createSetbacks();
+  const busy = new Set();
+  // Held until they are stored, so that a full disk has no photo sent twice.
   const receipts = new Map();
-  const failures = new Map();
-  let atOnce = UPLOADS_AT_ONCE.slow;
 
-  function* work(upload) {
-    const photoId = upload.id;
-    let shouldRest = true;
+  function* work({ payload }) {
+    const { id } = payload.upload;
+    let restMs;
     try {
-      shouldRest = yield call(tryUpload, session, upload);
+      restMs = yield call(tryUpload, session, setbacks, payload);
     } catch (error) {
       reportUnexpected(platform, error);
+      restMs = setbacks.noteFailure(id, error);
     }
-    sending.delete(photoId);
-    atOnce = uploadsAtOnceAfter(receipts.get(photoId)?.tookMs ?? Infinity);
-    if (shouldRest) {
-      failures.set(photoId, (failures.get(photoId) ?? 0) + 1);
-      resting.add(photoId);
-      yield put(slotFreed());
-      const rest = pause(platform, backoffMs(failures.get(photoId)));
-      const [urged] = yield race([take(queuesUrged.type), rest]);
-      if (urged) failures.delete(photoId);
-      resting.delete(photoId);
-    } else {
-      failures.delete(photoId);
-    }
-    yield put(slotFreed());
+    payload.passage.leave();
+    if (restMs > 0) yield race([take(queuesUrged.type), pause(platform, restMs)]);
+    busy.delete(id);
+    yield put(dueAgain());
   }
 
-  function* fillSlots() {
-    const free = atOnce - sending.size;
-    if (free > 0 && (yield select((state) => state.sync.online))) {
-      const busyIds = [...sending, ...resting, ...receipts.keys()];
-      for (const upload of yield call(readUploads, session.vault, busyIds, free)) {
-        sending.add(upload.id);
-        session.isUploading = true;
-        yield put(started(upload));
-      }
-    }
-    if (session.isUploading && sending.size === 0) {
-      session.isUploading = false;
-      atOnce = UPLOADS_AT_ONCE.slow;
-      yield put(uploadsEnded());
-    }
-    return false;
+  function* startNext() {
+    // The photo is chosen last, so that an issue's can still go ahead.
+    yield call(api.lanes.up.untilRoom);
+    if (!(yield select(selectOnline))) return false;
+    const busyIds = [...busy, ...receipts.keys()];
+    const upload = yield call(readNextUpload, vault, busyIds, setbacks.turnsTaken());
+    if (!upload) return false;
+    busy.add(upload.id);
+    yield put(started({ upload, passage: yield call(api.lanes.up.enter, upload.bytes) }));
+    return true;
   }
 
   function* storeReceipts() {
     if (receipts.size === 0) return false;
-    if (session.isUploading) {
-      yield race([take(uploadsEnded.type), pause(platform, GATHER_RECEIPTS_MS)]);
-    }
     const uploads = [...receipts.values()];
-    yield call(markDelivered, session.vault, uploads);
+    yield call(markDelivered, vault, uploads);
     for (const { id } of uploads) receipts.delete(id);
     yield put(photosDelivered());
     return true;
   }
 
-  yield takeEvery(started.type, ({ payload }) => work(payload));
+  yield takeEvery(started.type, work);
   yield takeEvery(delivered.type, ({ payload }) => receipts.set(payload.id, payload));
-  const wakeOn = [commitTo(['captures', 'meta']), slotFreed.type, photosDelivered.type, cameOnline];
+  yield takeEvery(queuesUrged.type, setbacks.restartBackoffs);
+  const wakeOn = [commitTo(['captures', 'meta']), dueAgain.type, photosDelivered.type, cameOnline];
   yield all([
-    call(keepDraining, platform, wakeOn, fillSlots),
+    call(keepDraining, platform, wakeOn, startNext),
     call(keepDraining, platform, [delivered.type], storeReceipts),
   ]);
 }
