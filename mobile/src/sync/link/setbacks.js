@@ -5,7 +5,7 @@ import { QUIET_MS } from './watchdog.js';
 // After so many tries that had the link in vain, a photo lets the others go first.
 const TRIES_PER_TURN = 3;
 // A probe can flatter a link that loses packets, so each stall in a row earns more patience.
-const PATIENCE_GROWTH = 1.1;
+const PATIENCE_GROWTH = 1.05;
 const PATIENCE_MARGIN = 1.25;
 
 const NONE = { failures: 0, wastedTries: 0, deliveriesBefore: 0 };
