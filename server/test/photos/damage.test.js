@@ -6,7 +6,13 @@ import { after, before, test } from 'node:test';
 import { readRows } from '../../db/rows.js';
 import { noticeMendedPhotos } from '../../photos/damage.js';
 import * as story from '../../../tests/support/index.js';
-import { damageStored, evidenceOf, storedPath, withFlippedBit } from '../evidence/support.js';
+import {
+  damageStored,
+  evidenceOf,
+  retake,
+  storedPath,
+  withFlippedBit,
+} from '../evidence/support.js';
 
 const DAMAGED = [500, 'photo_damaged'];
 
@@ -90,4 +96,38 @@ test('a photo that is copied back loses its mark without being asked for', async
   await noticeMendedPhotos(server.app);
   assert.deepEqual([await isMarked(mended), await isMarked(lost)], [false, true]);
   assert.deepEqual(await readRows(server.app.db, 'photos', 'id', [lost.id]), marked);
+});
+
+const approve = ({ id }, more) => owner.attempt('turnover.approve', { id, round: 1, ...more });
+
+test('an approval finds a damaged result or reference that nobody has looked at', async () => {
+  for (const pick of [({ photos }) => photos[0], ({ items }) => items[0].reference]) {
+    const turnover = await turnoverBy(story.submittedTurnover);
+    const photo = pick(turnover);
+    await remove(photo);
+    assert.equal(
+      await cleaner.attempt('turnover.approve', { id: turnover.id, round: 1 }),
+      'forbidden',
+    );
+    assert.equal(isLogged(photo), false);
+    assert.deepEqual([await approve(turnover), isLogged(photo)], ['photo_damaged', true]);
+
+    await copyBack(photo);
+    assert.equal(await approve(turnover), 'applied');
+    assert.equal((await evidenceOf(owner, turnover, 'verify')).intact, true);
+  }
+});
+
+test('a reviewer can ask again for a photo that is gone for good', async () => {
+  const turnover = await turnoverBy(story.submittedTurnover);
+  const { id, items, photos } = turnover;
+  await damageStored(server, photos[0]);
+  assert.equal(await approve(turnover), 'photo_damaged');
+
+  await owner.perform('turnover.requestFixes', { id, round: 1 });
+  await cleaner.perform('turnover.open', { id, round: 1 });
+  await retake(cleaner, items[0]);
+  await cleaner.perform('turnover.submit', { id, round: 2 });
+  assert.equal(await approve(turnover, { round: 2 }), 'applied');
+  assert.equal((await evidenceOf(owner, turnover, 'verify')).intact, true);
 });
