@@ -98,12 +98,13 @@ export const purgeExpired = async (app, readTime = app.now) => {
       const [current] = await readRows(trx, table, 'id', [row.id]);
       const time = await readTime(trx);
       if (!isDue(current, time)) return;
-      await PURGES[table].begin(trx, wake, current, new Date(time).toISOString());
-      await trx
+      const isNew = await trx
         .insertInto('purges')
         .values({ table, id: row.id, workspaceId: row.workspaceId })
         .onConflict((conflict) => conflict.doNothing())
-        .execute();
+        .returning('id')
+        .executeTakeFirst();
+      if (isNew) await PURGES[table].begin(trx, wake, current, new Date(time).toISOString());
     });
   }
   await eraseDoomedFiles(app);

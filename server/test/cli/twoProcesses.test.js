@@ -151,7 +151,7 @@ test('two processes that purge at the same moment do it once', options, async (t
     counters.find(({ workspaceId }) => workspaceId === leaving.workspaceId).seq;
   const before = await dumpDatabase(past);
 
-  // Both find the workspace due, and queue behind the lock held here.
+  // Both queue behind the lock held here, and so set out together.
   const pair = await writeLocked(db, [leaving.workspaceId], async () => {
     const servers = await startPair(t, past);
     const queued = sql`select 1 from pg_stat_activity
