@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
+import { LIMITS } from '#core';
 import {
   createChecklist,
   createTeam,
+  createWorkspace,
   invite,
   PASSWORD,
   scheduleTurnover,
+  signUp,
 } from '../tests/support/index.js';
 import {
   button,
@@ -19,13 +22,14 @@ import {
   tab,
   text,
 } from './hostSteps.js';
-import { checkScreen, startWorld } from './support/index.js';
+import { checkScreen, signIn, startWorld } from './support/index.js';
 
 let world;
 before(async () => (world = await startWorld()));
 after(() => world.close());
 
 const agree = (page, name) => button(page.getByRole('dialog'), name).click();
+const linkOf = ({ code }, { email }) => `/invite?${new URLSearchParams({ code, email })}`;
 const roleOf = (id) => (rows) => rows.members.find((member) => member.id === id).role;
 
 const inviteOnScreen = async (page, email) => {
@@ -84,9 +88,12 @@ test('acceptance check 9: a cleaner has no Team, Checklist Builder or unassigned
 });
 
 test('a host changes a role, revokes an invite, removes a member and hands over', async (t) => {
-  const { owner, cleaner, cohost } = await createTeam(world.server, {
-    roles: ['cleaner', 'cohost'],
-  });
+  const team = await createTeam(world.server, { roles: ['cleaner', 'cohost'] });
+  const { owner, cleaner, cohost } = team;
+  const checklist = await createChecklist(owner, { references: false });
+  for (const { memberId: cleanerId } of [cleaner, cleaner, cohost]) {
+    await scheduleTurnover(team, checklist, { cleanerId });
+  }
   await invite(owner, 'late@example.com', 'inspector');
   const { page: leaver } = await phoneOf(t, world, cleaner);
   const { page } = await phoneOf(t, world, owner);
@@ -96,14 +103,34 @@ test('a host changes a role, revokes an invite, removes a member and hands over'
   await button(page, 'Revoke invite').click();
   await agree(page, 'Revoke invite');
 
+  await card(page, 'Hugo').click();
+  await dropdown(page, 'Role').selectOption('cleaner');
+  assert.doesNotMatch(await page.getByRole('dialog').textContent(), /reassigning/);
+  await agree(page, 'Cancel');
+  assert.equal(await dropdown(page, 'Role').inputValue(), 'cohost');
+  await goBack(page);
+  assert.equal(await page.getByText(/Former member|late@example/).count(), 0);
+
+  const twoToReassign = page
+    .getByRole('dialog')
+    .getByText('2 open turnovers will need reassigning.');
   await card(page, 'Carla').click();
   await dropdown(page, 'Role').selectOption('inspector');
+  await twoToReassign.waitFor();
+  await checkScreen(page, 'member-role-question');
+  await agree(page, 'Change role');
   await onServer(owner, roleOf(cleaner.memberId), 'inspector');
   await checkScreen(page, 'member');
   await button(page, 'Remove from team').click();
+  await twoToReassign.waitFor();
   await agree(page, 'Remove from team');
   await text(page, 'Former member').first().waitFor();
+  const why = text(leaver, 'You are no longer a member of Seaside Stays');
   await button(leaver, 'Create workspace').waitFor();
+  await why.waitFor();
+  await checkScreen(leaver, 'workspaces-removed');
+  await button(leaver, 'Close').click();
+  await why.waitFor({ state: 'detached' });
 
   await card(page, 'Hugo').click();
   await button(page, 'Make owner').click();
@@ -137,4 +164,67 @@ test('a cleaner types a second host’s code, and a notification leads back to t
   await card(page, 'City Lofts').click();
   await tab(page, 'Settings').click();
   await card(page, 'City Lofts').waitFor();
+});
+
+test('among too many invites, one is declined and a hidden one is found by its code', async (t) => {
+  const invitee = await signUp(world.server, { email: 'sought@example.com' });
+  const sent = [];
+  while (sent.length < LIMITS.invitesShown + 5) {
+    const owner = await createWorkspace(await signUp(world.server), `Stays ${sent.length}`);
+    sent.push({ owner, ...(await invite(owner, invitee.email, 'cleaner')) });
+  }
+  const { page } = await phoneOf(t, world, invitee);
+  await button(page, 'Decline invite').first().click();
+  await agree(page, 'Decline invite');
+  await text(page, 'You are invited to Stays 0').waitFor({ state: 'detached' });
+  const { page: host } = await phoneOf(t, world, sent[0].owner);
+  await tab(host, 'Team').click();
+  await text(host, 'Declined').waitFor();
+  await checkScreen(host, 'team-declined');
+
+  await button(page, 'Find invite').waitFor();
+  await checkScreen(page, 'workspaces-many-invites');
+  const hidden = text(page, 'You are invited to Stays 12');
+  assert.equal(await hidden.count(), 0);
+  await field(page, 'Invite code').first().fill(sent[12].code);
+  await button(page, 'Find invite').click();
+  await hidden.waitFor();
+  await button(page, 'Accept invite').first().click();
+  await tab(page, 'Settings').click();
+  await card(page, 'Stays 12').waitFor();
+});
+
+test('no question, toast or invite link outlives its sign-in', async (t) => {
+  const { owner, cohost, cleaner } = await createTeam(world.server, {
+    roles: ['cohost', 'cleaner'],
+  });
+  const checklist = await createChecklist(owner, { references: false });
+  const other = await createTeam(world.server, { name: 'City Lofts', roles: [] });
+  const { page } = await phoneOf(t, world, cohost);
+  await page.goto(linkOf(await invite(other.owner, cohost.email, 'cleaner'), cohost));
+  await tab(page, 'Team').click();
+  await card(page, 'Carla').click();
+  await button(page, 'Remove from team').click();
+  await scheduleTurnover({ owner, cleaner: cohost }, checklist);
+  await text(page, 'Turnover assigned to you').waitFor();
+
+  await cohost.request('POST', '/auth/password', { password: PASSWORD, newPassword: PASSWORD });
+  await text(page, 'Your sign-in has ended').waitFor();
+  assert.equal(
+    await page.getByText(/Remove Carla|assigned to you|You have been invited/).count(),
+    0,
+  );
+  assert.equal(await field(page, 'E-mail').inputValue(), '');
+  await checkScreen(page, 'sign-in-ended');
+
+  // Signing out is the way to accept someone else's link, so that one stays.
+  await signIn(page, cohost);
+  await page.goto(linkOf(await invite(other.owner, cleaner.email, 'cleaner'), cleaner));
+  await tab(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await text(page, 'You have been invited').waitFor();
+  assert.equal(
+    (await cleaner.sync()).members.find(({ id }) => id === cleaner.memberId).state,
+    'active',
+  );
 });

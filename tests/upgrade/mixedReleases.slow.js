@@ -159,6 +159,20 @@ describe(`${COMMIT} beside today's release`, { skip, timeout: 3 * MINUTE_MS }, (
     assert.equal((await evidenceOf(team.owner, site.turnover, 'verify')).intact, true);
   });
 
+  test('its server is named as too old for a new name, and still revokes a sign-out', async (t) => {
+    const site = await startSite(t, released);
+    const phone = await site.phoneOf(site.team.cleaner, today);
+    await assert.rejects(phone.actions.renameAccount({ displayName: 'Carla Sá' }), {
+      code: 'server_outdated',
+    });
+    const { token } = phone.keychain;
+    await phone.actions.signOut();
+    await today.until(() => !phone.keychain);
+    await assert.rejects(today.createClient(site.team.owner.server, { token }).pull(), {
+      code: 'unauthorized',
+    });
+  });
+
   test('what its server does not know waits, holds up nothing else, and goes after the update', async (t) => {
     const site = await startSite(t, released);
     const { team, checklist, turnover } = site;

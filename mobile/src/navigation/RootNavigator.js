@@ -1,13 +1,18 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { store } from '../store';
 import { useAccount } from '../store/hooks';
 import { colors } from '../theme';
 import AwakeWhileSending from './AwakeWhileSending';
+import { clearLeftoversOf } from './leftovers';
 import { deepLinks } from './links';
 import NotificationOpener, { navigationRef } from './NotificationOpener';
 import { ACCOUNT_ROUTES, routesFor, SIGNED_OUT_ROUTES, WORKSPACE_ROUTES } from './routes';
 import TabNavigator from './TabNavigator';
+
+// At load, because a sign-in can end while no screen is mounted.
+clearLeftoversOf(store);
 
 const Stack = createNativeStackNavigator();
 

@@ -102,6 +102,9 @@ export const createApi = ({ transport, clock, serverUrl, ...session }) => {
     changePassword: (data) => post('/auth/password', data, noContent),
     signOut: () => post('/auth/signout', {}, noContent),
     deleteAccount: (data) => call({ method: 'DELETE', url: '/account', data }, noContent),
+    renameAccount: (data) =>
+      call({ method: 'PATCH', url: '/account', data }, parsedBy(replies.account)),
+    findInvite: (data) => post('/invites/find', data, parsedBy(replies.invite)),
 
     push: (data) => push(data, JSON.stringify(data).length),
 

@@ -1,9 +1,13 @@
 import pLimit from 'p-limit';
+import { NOTIFICATION_TYPES } from '@rental-checklist/core';
+import { revokeSaga } from './revocation.js';
 import { openVault, vaultNameOf } from './vault.js';
 import { sessionSaga } from './sagas/sessionSaga.js';
 import { createSession } from './session.js';
 import { accountChanged, committed, preferencesChanged, pullEnded, signedOut } from './state.js';
 import { SyncError } from '../utils/syncError.js';
+
+const NO_ENDING = { endedSignIn: null, signedOutOf: null };
 
 /** Signs accounts in and out of the device, one change at a time. */
 export const createGate = ({ platform, store, alerts, runSaga }) => {
@@ -12,6 +16,7 @@ export const createGate = ({ platform, store, alerts, runSaga }) => {
   let vault = null;
   let session = null;
   let stopRunning = null;
+  const revocations = [];
 
   const stop = () => {
     if (!session) return;
@@ -26,12 +31,41 @@ export const createGate = ({ platform, store, alerts, runSaga }) => {
     await closing?.close();
   };
 
-  const end = async (ending) => {
+  const dropToken = async ({ token }) => {
+    if ((await platform.tokens.read())?.token === token) await platform.tokens.clear();
+  };
+
+  /** A token that was signed out stays in the keychain until its server has revoked it. */
+  const disposeOfToken = async ({ signedOutOf }) => {
+    const saved = signedOutOf && (await platform.tokens.read());
+    if (!saved || saved.account !== signedOutOf.account) return platform.tokens.clear();
+    revocations.push(
+      runSaga(function* revokeAndDrop() {
+        yield* revokeSaga(platform, signedOutOf.serverUrl, saved.token);
+        // If the keychain is locked now, the next launch does this again.
+        inTurn(dropToken, saved).catch(() => {});
+      }),
+    );
+  };
+
+  const end = async (ending, how) => {
     if (ending !== session) return;
+    const { endedSignIn, signedOutOf } = { ...NO_ENDING, ...how };
+    const { notify } = store.getState().preferences;
     stop();
+    store.dispatch(accountChanged({ endedSignIn }));
     store.dispatch(signedOut());
-    await platform.settings.save({ user: null });
-    await platform.tokens.clear();
+    const silenced = {
+      ...(await platform.settings.load()).silenced,
+      [ending.vault.name]: NOTIFICATION_TYPES.filter((type) => !notify[type]),
+    };
+    await platform.settings.save({ user: null, silenced, endedSignIn, signedOutOf });
+    await disposeOfToken({ signedOutOf });
+  };
+
+  const expire = (ending) => {
+    const { pendingPhotos, pendingOps } = store.getState().sync;
+    return end(ending, { endedSignIn: { pendingPhotos, pendingOps } });
   };
 
   const switchTo = async (serverUrl, user) => {
@@ -43,7 +77,7 @@ export const createGate = ({ platform, store, alerts, runSaga }) => {
 
   const begin = async ({ serverUrl, user, token, workspaceId = null }) => {
     await switchTo(serverUrl, user);
-    const onExpired = () => inTurn(end, begun).catch(platform.crashReports.reportError);
+    const onExpired = () => inTurn(expire, begun).catch(platform.crashReports.reportError);
     const begun = createSession({ vault, serverUrl, token, store, alerts, onExpired });
     session = begun;
     await session.publishMemberships();
@@ -60,14 +94,15 @@ export const createGate = ({ platform, store, alerts, runSaga }) => {
   };
 
   const resume = async () => {
-    const { serverUrl, user, workspaceId, preferences = {} } = await platform.settings.load();
+    const settings = await platform.settings.load();
+    const { serverUrl, user, workspaceId, endedSignIn, preferences = {} } = settings;
     const chosenUrl = serverUrl ?? platform.defaultServerUrl;
     store.dispatch(preferencesChanged(preferences));
-    store.dispatch(accountChanged({ serverUrl: chosenUrl }));
+    store.dispatch(accountChanged({ serverUrl: chosenUrl, endedSignIn }));
     if (user) return begin({ serverUrl: chosenUrl, user, workspaceId });
     store.dispatch(signedOut());
     // The keychain outlives a reinstall. If it is locked now, the next sign-in overwrites it.
-    await platform.tokens.clear().catch(() => {});
+    await disposeOfToken(settings).catch(() => {});
   };
 
   const need = (value) => {
@@ -80,22 +115,46 @@ export const createGate = ({ platform, store, alerts, runSaga }) => {
     needSession: () => need(session),
     needVault: () => need(vault),
     resume: () => inTurn(resume),
-    end: (ending) => inTurn(end, ending),
+
+    /** Works offline too: the server's answer is not waited for. */
+    signOut(ending) {
+      const { serverUrl } = store.getState().account;
+      return inTurn(end, ending, { signedOutOf: { serverUrl, account: ending.vault.name } });
+    },
 
     signIn: ({ serverUrl, user, token }) =>
       inTurn(async () => {
         // First, so that an account whose storage cannot be opened is not remembered.
         await switchTo(serverUrl, user);
-        await platform.tokens.save({ account: vaultNameOf(serverUrl, user), token });
-        await platform.settings.save({ serverUrl, user });
-        const { workspaceId } = await platform.settings.load();
-        await begin({ serverUrl, user, token, workspaceId });
+        const settings = await platform.settings.load();
+        await disposeOfToken(settings).catch(() => {});
+        await platform.tokens.save({ account: vault.name, token });
+
+        const isOn = (type) => [type, !settings.silenced?.[vault.name]?.includes(type)];
+        store.dispatch(
+          preferencesChanged({ notify: Object.fromEntries(NOTIFICATION_TYPES.map(isOn)) }),
+        );
+        const { preferences } = store.getState();
+        await platform.settings.save({ serverUrl, user, preferences, ...NO_ENDING });
+        await begin({ serverUrl, user, token, workspaceId: settings.workspaceId });
+      }),
+
+    updateUser: (asking, { user }) =>
+      inTurn(async () => {
+        if (asking !== session) return;
+        store.dispatch(accountChanged({ user }));
+        await platform.settings.save({ user });
       }),
 
     /** Deletes all that the device holds for the account. */
     erase: (ending) =>
       inTurn(async () => {
         await end(ending);
+        // A waiting pull may have met its 401 first, and left its note.
+        store.dispatch(accountChanged({ endedSignIn: null }));
+        const { [ending.vault.name]: erased, ...silenced } = (await platform.settings.load())
+          .silenced;
+        await platform.settings.save({ silenced, workspaceId: null, ...NO_ENDING });
         await closeVault();
         await platform.database.remove(ending.vault.name);
         await ending.vault.files.removeAll();
@@ -103,6 +162,7 @@ export const createGate = ({ platform, store, alerts, runSaga }) => {
 
     async close() {
       stop();
+      for (const task of revocations.splice(0)) task.cancel();
       await closeVault();
     },
   };

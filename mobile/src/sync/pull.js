@@ -2,6 +2,7 @@ import { SECOND_MS, TABLE_NAMES } from '@rental-checklist/core';
 import { IN_LIST } from './database/connection.js';
 import { readMeta, writeMeta } from './database/meta.js';
 import { deleteRows, putRows } from './database/rows.js';
+import { watchDepartures } from './departures.js';
 import { opsKnownTo } from './outbox/olderServer.js';
 import { resendHistory, retryParked } from './outbox/history.js';
 
@@ -62,6 +63,7 @@ export const storePage = async (vault, page, { ackedIds, clockErrorMs }) => {
   const { overlay, platform } = vault;
   const arrivals = await vault.rewrite(async (sql) => {
     const meta = await readMeta(sql);
+    const noteDepartures = await watchDepartures(sql, vault.user, page, meta);
     if (page.restored) await resendHistory(sql);
     const settled =
       !page.more &&
@@ -78,6 +80,7 @@ export const storePage = async (vault, page, { ackedIds, clockErrorMs }) => {
     } else {
       await storeRows(sql, page);
     }
+    await noteDepartures();
     vault.uncheckedTurnovers.addPulled(page);
     await writeMeta(sql, nextMeta(meta, page, clockErrorMs));
     const notifications = await firstArrivals(sql, page.records.notifications);

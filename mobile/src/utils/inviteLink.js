@@ -22,19 +22,25 @@ const parseInviteLink = (link) => {
 let opened = null;
 const { subscribe, emit } = createEmitter();
 
-const setOpened = (invite) => {
+export const openInviteLink = (invite) => {
   opened = invite;
   emit();
 };
 
 export const watchInviteLinks = () => {
-  const take = (link) => setOpened(parseInviteLink(link) ?? opened);
+  const take = (link) => openInviteLink(parseInviteLink(link) ?? opened);
   Linking.getInitialURL().then(take);
   const subscription = Linking.addEventListener('url', ({ url }) => take(url));
   return () => subscription.remove();
 };
 
-export const forgetInviteLink = () => setOpened(null);
+export const forgetInviteLink = () => openInviteLink(null);
+
+export const isLinkFor = (link, { user, serverUrl }) =>
+  Boolean(link) && link.email === user?.email && (link.server ?? serverUrl) === serverUrl;
+
+/** A link for someone else stays, because signing out is the way to accept it. */
+export const forgetInviteLinkOf = (account) => isLinkFor(opened, account) && forgetInviteLink();
 
 /** `{code, email, server?}` from the invite link that opened the app, or null. */
 export const useInviteLink = () => useSyncExternalStore(subscribe, () => opened);

@@ -104,7 +104,8 @@ test("a stranger on the user's own network keeps them from nothing", async (t) =
     (await send('/auth/reset', HOME, { newPassword: PASSWORD, ...fields })).status;
   await guessFrom(() => HOME);
   await Promise.all(times(attemptsPerSecret, () => reset({ code: 'WRONG' })));
-  for (const address of [HOME]) await spendFailures(server, address, attemptsPerAddress);
+  for (const address of [HOME, '127.0.0.1'])
+    await spendFailures(server, address, attemptsPerAddress);
 
   assert.deepEqual([await signInFrom(HOME), await signInFrom(HOME, { deviceKey })], [429, 200]);
   const invitation = await invite(owner, client.email, 'cleaner');

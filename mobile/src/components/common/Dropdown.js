@@ -10,10 +10,41 @@ import Icon from './Icon';
 import Sheet from './Sheet';
 import Tappable from './Tappable';
 
-// iOS draws its picker as a tall wheel, so there it opens in a sheet.
-const WheelInSheet = ({ label, chosenLabel, children }) => {
+const Choices = ({ label, options, value, onChange, style }) => (
+  <Picker
+    aria-label={label}
+    selectedValue={value ?? ''}
+    onValueChange={(_, index) => onChange(options[index].value)}
+    style={style}
+  >
+    {options.map((option) => (
+      <Picker.Item key={option.value ?? ''} value={option.value ?? ''} label={option.label} />
+    ))}
+  </Picker>
+);
+
+// The wheel reports each value that it comes to rest on, so only Done chooses.
+const WheelSheet = ({ label, options, value, onChange, onClose }) => {
   const { t } = useTranslation();
+  const [turnedTo, turnTo] = useState();
+  const choose = () => {
+    onClose();
+    if (turnedTo !== undefined && turnedTo !== value) onChange(turnedTo);
+  };
+  const shown = turnedTo === undefined ? value : turnedTo;
+  return (
+    <Sheet title={label} onClose={onClose}>
+      <Choices label={label} options={options} value={shown} onChange={turnTo} />
+      <ActionButton title={t('common.done')} onPress={choose} />
+    </Sheet>
+  );
+};
+
+// iOS draws its picker as a tall wheel, so there it opens in a sheet.
+const WheelInSheet = (choice) => {
+  const { label, options, value = null } = choice;
   const [open, setOpen] = useState(false);
+  const chosenLabel = options.find((option) => option.value === value)?.label;
   return (
     <>
       <Tappable
@@ -25,40 +56,23 @@ const WheelInSheet = ({ label, chosenLabel, children }) => {
         <AppText style={styles.chosen}>{chosenLabel}</AppText>
         <Icon name="chevron-down" size={18} />
       </Tappable>
-      {open && (
-        <Sheet title={label} onClose={() => setOpen(false)}>
-          {children}
-          <ActionButton title={t('common.done')} onPress={() => setOpen(false)} />
-        </Sheet>
-      )}
+      {open && <WheelSheet {...choice} onClose={() => setOpen(false)} />}
     </>
   );
 };
 
 /** One choice among `{value, label}` options. A value may be null. */
-const Dropdown = ({ label, hint, error, options, value, onChange }) => {
-  const onIos = Platform.OS === 'ios';
-  const picker = (
-    <Picker
-      aria-label={label}
-      selectedValue={value ?? ''}
-      onValueChange={(_, index) => onChange(options[index].value)}
-      style={!onIos && styles.picker}
-    >
-      {options.map((option) => (
-        <Picker.Item key={option.value ?? ''} value={option.value ?? ''} label={option.label} />
-      ))}
-    </Picker>
-  );
-  const chosenLabel = options.find((option) => option.value === (value ?? null))?.label;
-  return (
-    <FieldFrame label={label} hint={hint} error={error}>
-      <View style={layout.field}>
-        {onIos ? <WheelInSheet {...{ label, chosenLabel }}>{picker}</WheelInSheet> : picker}
-      </View>
-    </FieldFrame>
-  );
-};
+const Dropdown = ({ hint, error, ...choice }) => (
+  <FieldFrame label={choice.label} hint={hint} error={error}>
+    <View style={layout.field}>
+      {Platform.OS === 'ios' ? (
+        <WheelInSheet {...choice} />
+      ) : (
+        <Choices {...choice} style={styles.picker} />
+      )}
+    </View>
+  </FieldFrame>
+);
 
 const styles = StyleSheet.create({
   picker: {

@@ -1,24 +1,30 @@
-import { createRef, useImperativeHandle, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createEmitter } from '../../utils/emitter';
 import ActionButton from './ActionButton';
 import AppText from './AppText';
 import Sheet from './Sheet';
 
-const host = createRef();
+let asked = null;
+const { subscribe, emit } = createEmitter();
+
+const settle = (agreed, next = null) => {
+  asked?.resolve(agreed);
+  asked = next;
+  emit();
+};
+
+const answer = (agreed) => () => settle(agreed);
 
 export const confirm = (question) =>
-  new Promise((resolve) => host.current({ ...question, resolve }));
+  new Promise((resolve) => settle(false, { ...question, resolve }));
+
+export const withdrawQuestions = answer(false);
 
 export const ConfirmHost = () => {
   const { t } = useTranslation();
-  const [question, setQuestion] = useState(null);
-  useImperativeHandle(host, () => setQuestion, []);
+  const question = useSyncExternalStore(subscribe, () => asked);
   if (!question) return null;
-
-  const answer = (agreed) => () => {
-    setQuestion(null);
-    question.resolve(agreed);
-  };
   return (
     <Sheet title={question.title} onClose={answer(false)}>
       {Boolean(question.message) && <AppText>{question.message}</AppText>}

@@ -2,6 +2,20 @@ import { LIMITS } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
 import TextField from './TextField';
 
+export const NameField = (props) => {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      name="displayName"
+      label={t('account.name')}
+      hint={t('account.nameHint')}
+      icon="person-outline"
+      autoComplete="name"
+      {...props}
+    />
+  );
+};
+
 export const EmailField = (props) => {
   const { t } = useTranslation();
   return (

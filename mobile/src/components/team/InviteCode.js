@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { hasInviteExpired } from '../../queries/team';
 import { perform } from '../../store/actions';
 import { useAccount } from '../../store/hooks';
 import { layout } from '../../theme';
@@ -18,7 +19,7 @@ const InviteCode = ({ invitee: { id, email, inviteCode: code, inviteExpiresAt } 
   if (!code) return <Banner icon="time" title={t('team.codePending')} />;
 
   const link = webInviteLink(serverUrl, { code, email });
-  const expired = Date.parse(inviteExpiresAt) < Date.now();
+  const expired = hasInviteExpired({ inviteExpiresAt });
   const share = () => shareText(`${t('team.invitedTo', { workspace: workspace.name })}\n${link}`);
   return (
     <Card>

@@ -4,6 +4,7 @@ import { useAccount } from '../../store/hooks';
 import { useInviteLink } from '../../utils/inviteLink';
 import Banner from '../common/Banner';
 import DeletedWorkspaceBanner from './DeletedWorkspaceBanner';
+import Departures from './Departures';
 import PendingInvites from './PendingInvites';
 import { useUnreadByMember } from './useUnreadByMember';
 
@@ -21,6 +22,7 @@ const WorkspaceNotices = () => {
   return (
     <>
       <DeletedWorkspaceBanner />
+      <Departures />
       {link && <PendingInvites />}
       {!link && invites.length > 0 && (
         <Banner

@@ -2,6 +2,7 @@ import { requests } from '@rental-checklist/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import EndedSignIn from '../../components/auth/EndedSignIn';
 import ServerChoice from '../../components/auth/ServerChoice';
 import ActionButton from '../../components/common/ActionButton';
 import AppText from '../../components/common/AppText';
@@ -43,6 +44,7 @@ const SignInScreen = ({ navigation }) => {
           </AppText>
           <AppText style={layout.centred}>{t('account.tagline')}</AppText>
         </View>
+        <EndedSignIn />
         <EmailField control={control} onSubmitEditing={() => form.setFocus('password')} />
         <PasswordField control={control} onSubmitEditing={submit} />
         <SubmitButton form={form} title={t('account.signIn')} />

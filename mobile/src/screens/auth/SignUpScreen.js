@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import ServerChoice from '../../components/auth/ServerChoice';
 import ActionButton from '../../components/common/ActionButton';
 import Banner from '../../components/common/Banner';
-import { EmailField, PasswordField } from '../../components/common/credentialFields';
+import { EmailField, NameField, PasswordField } from '../../components/common/credentialFields';
 import { useCheckedForm } from '../../components/common/forms';
 import Page from '../../components/common/Page';
 import SubmitButton from '../../components/common/SubmitButton';
-import TextField from '../../components/common/TextField';
 import { signUp } from '../../store/actions';
 import { useInviteLink } from '../../utils/inviteLink';
 
@@ -18,7 +17,7 @@ const SignUpScreen = ({ navigation }) => {
     schema: requests.signUp,
     defaultValues: { displayName: '', email: invite?.email ?? '', password: '' },
     onSubmit: signUp,
-    fieldOfRefusal: { email_taken: 'email' },
+    fieldOfRefusal: { email_taken: 'email', sign_up_closed: 'email' },
   });
   const { control, submit } = form;
   return (
@@ -30,14 +29,7 @@ const SignUpScreen = ({ navigation }) => {
           message={t('account.invitedDetail')}
         />
       )}
-      <TextField
-        control={control}
-        name="displayName"
-        label={t('account.name')}
-        hint={t('account.nameHint')}
-        icon="person-outline"
-        autoComplete="name"
-      />
+      <NameField control={control} />
       <EmailField control={control} />
       <PasswordField isNew control={control} onSubmitEditing={submit} />
       <SubmitButton form={form} title={t('account.signUp')} />

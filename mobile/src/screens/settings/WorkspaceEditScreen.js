@@ -12,12 +12,16 @@ import { perform } from '../../store/actions';
 import { useAccount } from '../../store/hooks';
 
 /** Both of this screen's ops take just a name. */
-const NameForm = ({ op, label, initialName = '', button, onDone }) => {
+const NameForm = ({ op, label, storedName = '', button, onDone }) => {
   const form = useCheckedForm({
     schema: OPS[op].payload,
-    defaultValues: { name: initialName },
+    defaultValues: { name: storedName },
     async onSubmit(payload) {
-      await perform(op, payload);
+      // An untouched name would undo another host's rename.
+      if (payload.name !== form.formState.defaultValues.name) {
+        await perform(op, payload);
+        form.reset(payload);
+      } else form.reset({ name: storedName });
       onDone?.();
     },
     fieldOfRefusal: { name_mismatch: 'name' },
@@ -42,7 +46,7 @@ const WorkspaceEditScreen = () => {
           <NameForm
             op="workspace.save"
             label={t('team.workspaceName')}
-            initialName={workspace.name}
+            storedName={workspace.name}
             button={{ title: t('common.save') }}
             onDone={() => showSuccess(t('settings.saved'))}
           />

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/common/ActionButton';
 import AppText from '../../components/common/AppText';
 import Banner from '../../components/common/Banner';
-import { confirm } from '../../components/common/confirm';
 import { showError } from '../../components/common/errorText';
 import Page from '../../components/common/Page';
 import QueryView from '../../components/common/QueryView';
 import InviteCode from '../../components/team/InviteCode';
+import { confirmMemberChange } from '../../components/team/memberQuestion';
+import RenewedCodes from '../../components/team/RenewedCodes';
 import RoleChoice from '../../components/team/RoleChoice';
 import { findTeamMember } from '../../queries/team';
 import { perform } from '../../store/actions';
@@ -16,26 +17,21 @@ import { memberName } from '../../utils/memberName';
 
 const MemberControls = ({ member, onRemoved }) => {
   const { t } = useTranslation();
-  const { member: me } = useAccount();
+  const { member: me, workspace } = useAccount();
   const { id } = member;
-  const name = memberName(member);
   const removal = member.state === 'invited' ? 'revoke' : 'remove';
+  const agreesTo = (step, changes) => confirmMemberChange({ member, workspace }, step, changes);
 
-  const agreesTo = (step) =>
-    confirm({
-      title: t(`team.${step}.question`, { name }),
-      message: t(`team.${step}.detail`),
-      confirmLabel: t(`team.${step}.action`),
-      danger: true,
-    });
   const changeRole = async (role) => {
-    if (id !== me.id || (await agreesTo('stepDown'))) await perform('member.setRole', { id, role });
+    const step = id === me.id ? 'stepDown' : 'changeRole';
+    if (await agreesTo(step, { role })) await perform('member.setRole', { id, role });
   };
   const handOver = async () => {
-    if (await agreesTo('handOver')) await perform('workspace.handOver', { memberId: id });
+    if (await agreesTo('handOver', { role: 'owner' }))
+      await perform('workspace.handOver', { memberId: id });
   };
   const remove = async () => {
-    if (!(await agreesTo(removal))) return;
+    if (!(await agreesTo(removal, { state: 'removed' }))) return;
     await perform('member.remove', { id });
     onRemoved();
   };
@@ -64,6 +60,7 @@ const MemberScreen = ({ navigation, route }) => {
         {(member) => (
           <>
             <AppText variant="title">{memberName(member)}</AppText>
+            <RenewedCodes members={[member]} />
             {member.state === 'invited' ? (
               <InviteCode invitee={member} />
             ) : (

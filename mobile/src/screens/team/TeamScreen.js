@@ -6,12 +6,13 @@ import LinkCard from '../../components/common/LinkCard';
 import Page from '../../components/common/Page';
 import Pill from '../../components/common/Pill';
 import QueryView from '../../components/common/QueryView';
+import RenewedCodes from '../../components/team/RenewedCodes';
 import { listTeam } from '../../queries/team';
 import { useAccount, useLocalQuery } from '../../store/hooks';
 import { layout } from '../../theme';
 import { memberName } from '../../utils/memberName';
 
-const STATE_TONES = { active: 'green', invited: 'yellow', removed: 'grey' };
+const STATE_TONES = { active: 'green', invited: 'yellow', declined: 'red', removed: 'grey' };
 
 const TeamScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -31,17 +32,21 @@ const TeamScreen = ({ navigation }) => {
       <QueryView query={team}>
         {(members) => (
           <>
+            <RenewedCodes members={members} />
             {members.map((member) => (
               <LinkCard
                 key={member.id}
-                icon={member.state === 'invited' ? 'mail-outline' : 'person-circle-outline'}
-                title={memberName(member)}
+                icon={member.userId ? 'person-circle-outline' : 'mail-outline'}
+                title={member.userId ? memberName(member) : member.email}
                 detail={member.state === 'active' && member.email}
                 onPress={opener(member)}
               >
                 <View style={layout.wrap}>
                   <Pill tone="blue" label={t(`common.role.${member.role}`)} />
-                  <Pill tone={STATE_TONES[member.state]} label={t(`team.state.${member.state}`)} />
+                  <Pill
+                    tone={STATE_TONES[member.shownState]}
+                    label={t(`team.state.${member.shownState}`)}
+                  />
                 </View>
               </LinkCard>
             ))}

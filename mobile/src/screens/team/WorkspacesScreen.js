@@ -10,6 +10,7 @@ import Page from '../../components/common/Page';
 import Pill from '../../components/common/Pill';
 import SubmitButton from '../../components/common/SubmitButton';
 import TextField from '../../components/common/TextField';
+import Departures from '../../components/team/Departures';
 import PendingInvites from '../../components/team/PendingInvites';
 import { useUnreadByMember } from '../../components/team/useUnreadByMember';
 import { chooseWorkspace, createWorkspace } from '../../store/actions';
@@ -32,7 +33,7 @@ const WorkspacesScreen = ({ navigation }) => {
 
   return (
     <Page>
-      <PendingInvites />
+      <Departures />
       {memberships.map(({ member, workspace }) => (
         <LinkCard
           key={member.id}
@@ -47,6 +48,7 @@ const WorkspacesScreen = ({ navigation }) => {
           )}
         </LinkCard>
       ))}
+      <PendingInvites />
       <Card>
         <AppText variant="section">{t('team.newWorkspace')}</AppText>
         <AppText>{t('team.newWorkspaceDetail')}</AppText>

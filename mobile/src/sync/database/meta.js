@@ -8,6 +8,8 @@ const DEFAULTS = {
   restores: 0,
   // The fields of each op that the server knew at the last pull.
   serverOps: null,
+  // The workspaces that the user has lost, until they have read why.
+  departures: [],
 };
 
 export const readMeta = async (sql) => {
