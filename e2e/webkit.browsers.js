@@ -22,20 +22,26 @@ test('WebKit: a run carries on after the page was put away', async (t) => {
   await t.test(
     'fault 32: another address starts, and so does the frozen page after Back',
     async () => {
+      await phone.tap('Take photos');
       await phone.run(() => {
         addEventListener('pagehide', ({ persisted }) =>
           sessionStorage.setItem('frozen', persisted),
         );
+        // The worst moment to leave: in the middle of a photo's write.
+        IDBObjectStore.prototype.put = function () {
+          const keepOpen = () => (this.count().onsuccess = keepOpen);
+          keepOpen();
+          if (!sessionStorage.getItem('frozen')) location.assign('/settings');
+        };
       });
-      await phone.visit(`${server.url}/settings`);
+      await phone.tap('Take photo');
       await phone.until(() => sessionStorage.getItem('frozen') === 'true');
       await phone.sees('Sign out');
 
       await phone.run(() => history.back());
       await phone.until(() => performance.getEntriesByType('navigation')[0].type !== 'navigate');
-      await phone.tap('Take photos');
       await phone.tap('Take photo');
-      await phone.sees('1/2');
+      await onServer(owner, sizesOfResults, ['1600×1200']);
     },
   );
 

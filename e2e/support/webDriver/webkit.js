@@ -28,7 +28,12 @@ export const launch = async (profile) => {
   const [number] = await once(screen.stdout, 'data');
   const service = new DriverService.Builder(driverPath)
     .setLoopback(true)
-    .setEnvironment({ ...process.env, DISPLAY: `:${parseInt(number)}`, GDK_BACKEND: 'x11' })
+    .setEnvironment({
+      ...process.env,
+      DISPLAY: `:${parseInt(number)}`,
+      GDK_BACKEND: 'x11',
+      DBUS_SESSION_BUS_ADDRESS: 'disabled:',
+    })
     .build();
   return WebDriver.createSession(
     new Executor(service.start().then((url) => new HttpClient(url))),

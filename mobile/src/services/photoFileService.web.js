@@ -6,14 +6,32 @@ const connect = async (name) => {
   return promisifyRequest(request);
 };
 
-// idb-keyval's own store lets the browser report a write before it is on disk.
+const transact = async (database, mode, work) => {
+  // idb-keyval's own store lets the browser report a write before it is on disk.
+  const transaction = database.transaction('files', mode, { durability: 'strict' });
+  // Left open in a page that WebKit freezes, it would hold up the next page for good. A commit
+  // would not get through in time.
+  const end = () => {
+    try {
+      transaction.abort();
+    } catch {
+      // It has just ended by itself.
+    }
+  };
+  window.addEventListener('pagehide', end);
+  try {
+    return await work(transaction.objectStore('files'));
+  } finally {
+    window.removeEventListener('pagehide', end);
+  }
+};
+
 const openDurableStore = (name) => {
   let connection = null;
   const attempt = async (mode, work) => {
     const used = (connection ??= connect(name));
     try {
-      const transaction = (await used).transaction('files', mode, { durability: 'strict' });
-      return await work(transaction.objectStore('files'));
+      return await transact(await used, mode, work);
     } catch (error) {
       if (connection === used) connection = null;
       throw error;
