@@ -9,6 +9,7 @@ import checklist from './checklist.json';
 import common from './common.json';
 import errors from './errors.json';
 import evidence from './evidence.json';
+import forms from './forms.json';
 import inbox from './inbox.json';
 import issues from './issues.json';
 import outbox from './outbox.json';
@@ -25,6 +26,7 @@ export const AREAS = {
   common,
   errors,
   evidence,
+  forms,
   inbox,
   issues,
   outbox,

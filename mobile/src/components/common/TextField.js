@@ -3,6 +3,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, layout, space } from '../../theme';
+import { joinEdits } from '../../utils/typedText';
+import FieldClash from './FieldClash';
 import FieldFrame from './FieldFrame';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -54,6 +56,11 @@ const TextField = ({ control, name, label, hint, icon, secret, multiline, ...pro
           />
         )}
       </View>
+      <FieldClash
+        control={control}
+        name={name}
+        join={(clash) => joinEdits(clash, multiline ? '\n' : ' / ')}
+      />
     </FieldFrame>
   );
 };

@@ -5,20 +5,49 @@ import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { confirm } from './confirm';
 import { codeToShow, showError } from './errorText';
+import { useHeldSubject } from './FormSubject';
+import { useStoredValues } from './useStoredValues';
+
+const fieldsOf = (schema, row) =>
+  Object.fromEntries(Object.keys(schema.shape).map((name) => [name, row[name]]));
 
 /**
- * A form checked by a zod schema made of core's `fields`. `submit` passes the clean values to
- * `onSubmit`. A refusal shows at the field that `fieldOfRefusal` names for its code, or else in
- * `<FormProblem>`; what was typed stays either way.
+ * A form checked by a zod schema made of core's `fields`. It edits the live row `stored`, or without
+ * one starts from `defaultValues`. `submit` calls `onSubmit(values, changes)` with the clean values
+ * and those of them that the user changed, which for a new row is all.
+ *
+ * A refusal shows at the field that `fieldOfRefusal` names for its code, or else in `<FormProblem>`;
+ * what was typed stays either way. It also stays when the form's subject is `gone`, which the
+ * `FormSubject` around it tells if the caller does not. Unless it `savesWhenGone`, the form is then
+ * `stranded`: its text can only be copied.
  */
-export const useCheckedForm = ({ schema, defaultValues, onSubmit, fieldOfRefusal = {} }) => {
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+export const useCheckedForm = ({
+  schema,
+  stored,
+  defaultValues,
+  onSubmit,
+  fieldOfRefusal = {},
+  gone: knownGone = false,
+  savesWhenGone = false,
+}) => {
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: stored ? fieldsOf(schema, stored) : defaultValues,
+  });
+  const { clashing, takeChanges } = useStoredValues(form, schema, stored);
+  const gone = useHeldSubject(form.formState.isDirty) || knownGone;
+  const stranded = gone && !savesWhenGone;
+
+  const save = async (values) => {
+    if (clashing.length > 0) form.setFocus(clashing[0]);
+    else await onSubmit(values, takeChanges(values));
+  };
   const submitting = useRef(false);
   const submit = async () => {
-    if (submitting.current) return;
+    if (submitting.current || stranded) return;
     submitting.current = true;
     try {
-      await form.handleSubmit(onSubmit)();
+      await form.handleSubmit(save)();
     } catch (error) {
       const code = codeToShow(error);
       form.setError(fieldOfRefusal[code] ?? 'root', { type: 'refusal', message: code });
@@ -26,7 +55,7 @@ export const useCheckedForm = ({ schema, defaultValues, onSubmit, fieldOfRefusal
       submitting.current = false;
     }
   };
-  return { ...form, submit };
+  return { ...form, submit, clashing, gone, stranded };
 };
 
 /** The values that the user changed, which is all that a `save` on an existing row may carry. */
