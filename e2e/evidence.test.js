@@ -114,10 +114,15 @@ test('every photo is there, with later ones apart and a former member unnamed', 
     ['turnoverItem.complete', { id: items[0].id, photoId: retake.id }],
     ['issue.save', { id: issueId, propertyId, turnoverId: id, title: 'Cracked mirror' }],
   ]);
-  await shoot(cleaner, { issueId });
+  const attach = async (client) => {
+    const photoIds = [(await shoot(client, { issueId })).id];
+    await client.perform('issue.save', { id: issueId, photoIds });
+  };
+  await attach(cleaner);
   await cleaner.perform('turnover.submit', { id, round: 1 });
   await owner.perform('turnover.approve', { id, round: 1 });
-  await shoot(owner, { issueId });
+  await attach(owner);
+  await owner.perform('issue.save', { id: issueId, title: 'Mirror is fine', note: 'Closet code' });
   await owner.perform('member.remove', { id: cleaner.memberId });
 
   const { page } = await openAs(t, world, owner, `/evidence/${id}`);
@@ -130,6 +135,7 @@ test('every photo is there, with later ones apart and a former member unnamed', 
   assert.doesNotMatch(await issuePhotos.first().innerText(), /Not sealed/);
   assert.match(await issuePhotos.last().innerText(), /Not sealed.*Olivia/s);
   await showsImages(issuePhotos.last(), 1);
+  assert.equal(await page.getByText(/Mirror is fine|Closet code/).count(), 0);
   await checkScreen(page, 'evidence-later');
 
   await page.getByRole('radio', { name: 'Timeline' }).click();
@@ -137,6 +143,39 @@ test('every photo is there, with later ones apart and a former member unnamed', 
   await page.getByText('Olivia approved the turnover').scrollIntoViewIfNeeded();
   assert.equal(await page.getByText('Carla').filter({ visible: true }).count(), 0);
   await checkScreen(page, 'evidence-timeline');
+});
+
+test('found stands beside cleaned, and one tap shows how the item was last approved', async (t) => {
+  const { team, checklist } = await setUpProperty(world, {
+    timezone: 'Asia/Tokyo',
+    rooms: { Bedroom: ['Bed made'] },
+  });
+  const earlier = await approvedTurnover(team, checklist, { photoFor: roomPhoto });
+  clock.advance(HOUR_MS);
+  const { id, items } = await submittedTurnover(team, checklist, { photoFor: roomPhoto });
+  const place = { turnoverItemId: items[0].id, purpose: 'found' };
+  await addPhoto(team.cleaner, place, { bytes: await roomPhoto() });
+  await team.owner.perform('turnover.approve', { id, round: 1 });
+  clock.advance(HOUR_MS);
+  await approvedTurnover(team, checklist);
+
+  const { page } = await openAs(t, world, team.owner, `/evidence/${id}`);
+  const sides = ['As found', 'As cleaned'].map((name) =>
+    button(page, `Enlarge: ${name}: Bed made`),
+  );
+  await scrollTo(page, button(page, 'Compare with last approved'));
+  await showsImages(card(page, 'Bed made'), 3);
+  const [left, right] = await Promise.all(sides.map((side) => side.boundingBox()));
+  assert.ok(left.y === right.y && left.x < right.x);
+  await checkScreen(page, 'evidence-found');
+
+  await button(page, 'Compare with last approved').click();
+  await sees(card(page, 'Last approved'), inTokyo(earlier.photos[0].capturedAt));
+  await showsImages(page.getByRole('dialog'), 2);
+  await checkScreen(page, 'evidence-compare');
+  await button(page, 'Enlarge: Last approved: Bed made').click();
+  await page.getByRole('radio', { name: 'As found' }).click();
+  await page.getByRole('dialog', { name: 'As found: Bed made' }).waitFor();
 });
 
 test('Verify names a stored file that was changed or removed', async (t) => {
@@ -163,6 +202,12 @@ test('Verify names a stored file that was changed or removed', async (t) => {
   await sees(card(page, 'Turnover photo: Towels folded'), 'Changed');
   await sees(card(page, 'Reference: Towels folded'), 'Intact');
   await sees(card(page, 'Turnover photo: Sink clean'), 'Missing');
+
+  await page.reload();
+  await sees(page, 'Does not match its seal');
+  await button(page, 'Share').click();
+  await sees(sheet, /damaged on the server will be left out/);
+  await checkScreen(page, 'evidence-share-damaged');
 });
 
 test('a cancelled turnover keeps its photos, unsealed, for its cleaner too', async (t) => {

@@ -14,16 +14,21 @@ const namePart = (text) => {
 
 const joinParts = (parts, extension) => `${parts.filter(Boolean).join('_')}.${extension}`;
 
-/** Such as `Casa-Azul_Towels-folded_2027-01-06_14-03-22_UTC+0100.jpg`. */
-export const sharedPhotoFileName = ({ propertyName, title, capturedAt, timezone }) => {
-  const { day, clock, offset } = zonedTime(capturedAt, timezone);
-  const time = [day, clock.replace(/:/g, '-'), `UTC${offset.replace(':', '')}`];
-  return joinParts([namePart(propertyName), namePart(title), ...time], 'jpg');
+const timeParts = (iso, timezone) => {
+  const { day, clock, offset } = zonedTime(iso, timezone);
+  return [day, clock.replace(/:/g, '-'), `UTC${offset.replace(':', '')}`];
 };
 
-/** The name of a record's PDF or ZIP, such as `Casa-Azul_2027-01-06_evidence.pdf`. */
-export const evidenceFileName = ({ sealed, turnover }, extension) => {
-  const { day } = zonedTime(turnover.startedAt ?? turnover.dueAt, turnover.timezone);
-  const parts = [namePart(turnover.propertyName), day, 'evidence', !sealed && 'UNSEALED'];
+/** Such as `Casa-Azul_Towels-folded_2027-01-06_14-03-22_UTC+0100.jpg`. */
+export const sharedPhotoFileName = ({ propertyName, title, capturedAt, timezone }) => {
+  const when = capturedAt ? timeParts(capturedAt, timezone) : ['gallery'];
+  return joinParts([namePart(propertyName), namePart(title), ...when], 'jpg');
+};
+
+/** The name of a turnover's PDF or ZIP, such as `Casa-Azul_2027-01-06_evidence.pdf`. */
+export const evidenceFileName = (turnover, extension) => {
+  const { propertyNameSnapshot, timezoneSnapshot, startedAt, dueAt, sealedAt } = turnover;
+  const { day } = zonedTime(startedAt ?? dueAt, timezoneSnapshot);
+  const parts = [namePart(propertyNameSnapshot), day, 'evidence', !sealedAt && 'UNSEALED'];
   return joinParts(parts, extension);
 };

@@ -3,15 +3,7 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { URL } from 'node:url';
-import {
-  buildEvidence,
-  condenseTimeline,
-  countEvidence,
-  formatOf,
-  newRow,
-  SEAL_FORMATS,
-  sealStateOf,
-} from '../index.js';
+import { buildEvidence, formatOf, newRow, SEAL_FORMATS } from '../index.js';
 
 const at = (hour) => `2027-01-06T${hour}:00:00.000Z`;
 const photo = (id, hour, fields) =>
@@ -61,75 +53,64 @@ test('every photo is listed in checklist order, with what became of it', () => {
       ['crack', 'issue', null, false, false],
     ],
   );
-  assert.deepEqual(countEvidence(record), {
-    items: 2,
-    withPhoto: 1,
-    notApplicable: 1,
-    flagged: 0,
-    photos: 3,
-    replaced: 2,
-    neverArrived: 1,
-    capturedOffline: 0,
+});
+
+const ISSUE = newRow('issues', { id: 'tile', title: 'Cracked tile', photoIds: ['crack'] });
+const SEALS = [
+  APPROVED,
+  {
+    ...APPROVED,
+    sealFormat: 2,
+    issuesAtSeal: [ISSUE],
+    missingAtSeal: ['first', 'model', 'stuck'],
+    damagedAtSeal: ['first'],
+  },
+];
+const DIGESTS = ['8ac4c56b4bf0e7bc', 'a1f9e59b8bedeff6'];
+
+for (const [index, seal] of SEALS.entries()) {
+  test(`nothing that can happen after the seal changes a record of format ${index + 1}`, () => {
+    const [then, rows] = [rowsOf(seal), rowsOf(seal)];
+    const row = (id, { photos } = rows) => photos.find((each) => each.id === id);
+    row('first', then).damagedAt = at(20);
+    // The server's clock may have been set back, so a late arrival can bear any time.
+    const file = { fileWidth: 4, fileHeight: 3, undecodable: true, resentAfterRestore: true };
+    Object.assign(row('stuck'), { uploadedAt: at(19), ...file });
+    Object.assign(row('model'), { lostAt: at(22) });
+    Object.assign(row('redo'), { damagedAt: at(22) });
+    rows.turnover.sealBrokenAt = at(22);
+    rows.photos.push(
+      photo('complaint', 23, { issueId: 'guest', afterSeal: true, recordedAt: at(23) }),
+    );
+    rows.photos.reverse();
+    rows.events.reverse();
+    const [before, after] = [then, { ...rows, issues: [] }].map(buildEvidence);
+
+    assert.deepEqual(after.record, before.record);
+    assert.deepEqual(before.laterPhotos, []);
+    assert.deepEqual(
+      after.laterPhotos.map(({ id }) => id),
+      ['stuck', 'complaint', ...rows.turnover.damagedAtSeal],
+    );
   });
-});
 
-test('nothing that can happen after the seal changes the record', () => {
-  const before = buildEvidence(rowsOf(APPROVED));
-  const rows = rowsOf(APPROVED);
-  const row = (id) => rows.photos.find((each) => each.id === id);
-  Object.assign(row('stuck'), { uploadedAt: '2027-02-01T00:00:00.000Z', resentAfterRestore: true });
-  Object.assign(row('model'), { lostAt: at(22) });
-  rows.photos.push(photo('complaint', 23, { issueId: 'guest', afterSeal: true }));
-  rows.photos.reverse();
-  rows.events.reverse();
-  const after = buildEvidence({ ...rows, issues: [] });
+  test(`format ${index + 1} keeps its record, because stored seals are compared with it`, () => {
+    const text = JSON.stringify(buildEvidence(rowsOf(seal)).record);
+    assert.equal(createHash('sha256').update(text).digest('hex').slice(0, 16), DIGESTS[index]);
+  });
+}
 
-  assert.deepEqual(after.record, before.record);
-  assert.deepEqual(before.later.photos, []);
+test("format 2's manifest has every field of format 1's", () => {
+  const [first, second] = SEALS.map((seal) => {
+    const rows = rowsOf(seal);
+    const manifest = JSON.parse(formatOf(rows.turnover).writeManifest(buildEvidence(rows).record));
+    const { turnover, items, photos, timeline } = manifest;
+    return [manifest, turnover, items[0], photos[0], timeline[0]];
+  });
   assert.deepEqual(
-    after.later.photos.map(({ id, capturedOffline }) => [id, capturedOffline]),
-    [
-      ['stuck', true],
-      ['complaint', false],
-    ],
+    first.flatMap((part, index) => Object.keys(part).filter((field) => !(field in second[index]))),
+    [],
   );
-});
-
-test('an approval is not a seal until the server has made one', () => {
-  const stateOf = (turnover) => sealStateOf(buildEvidence(rowsOf(turnover)).record);
-  assert.deepEqual([{}, { state: 'approved' }, APPROVED].map(stateOf), [
-    'unsealed',
-    'pending',
-    'sealed',
-  ]);
-});
-
-test('a reviewer who did any of the cleaning is disclosed', () => {
-  const selfReviewed = (reviewerId) => buildEvidence(rowsOf({ reviewerId })).record.selfReviewed;
-  assert.deepEqual([null, 'olivia', 'carla', 'bo'].map(selfReviewed), [false, false, true, true]);
-});
-
-test('the timeline folds routine steps, but never a note or a change of person', () => {
-  const steps = [
-    ['photo', 'a'],
-    ['photo', 'a'],
-    ['photo', 'b'],
-    ['ok', 'c'],
-    ['ok', 'c', 'Well done'],
-    ['flagged', 'c'],
-    ['flagged', 'c'],
-  ].map(([type, actorId, note], position) => ({ type, actorId, note, position, round: 1 }));
-  const entries = condenseTimeline(steps);
-  assert.deepEqual(
-    entries.map(({ total }) => total),
-    [2, 1, 1, 1, 1, 1],
-  );
-  assert.equal(entries[0].last, steps[1]);
-});
-
-test('format 1 keeps its record, because stored seals are compared with it', () => {
-  const text = JSON.stringify(buildEvidence(rowsOf(APPROVED)).record);
-  assert.equal(createHash('sha256').update(text).digest('hex').slice(0, 16), '8ac4c56b4bf0e7bc');
 });
 
 test('a turnover is read in the format of its seal, and otherwise in the newest', () => {

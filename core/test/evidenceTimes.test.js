@@ -120,6 +120,10 @@ describe('file names', () => {
     assert.equal(nameOf('???', null), '2027-01-06_15-30-00_UTC+0530.jpg');
   });
 
+  test('claim no time for a photo from the gallery', () => {
+    assert.equal(sharedPhotoFileName({ title: 'Lamp', capturedAt: null }), 'Lamp_gallery.jpg');
+  });
+
   test('are safe on every file system', () => {
     const texts = fc.oneof(fc.string({ unit: 'binary' }), fc.constant('𠮷'.repeat(80)));
     const isSafe = (property, title) => {
@@ -131,8 +135,10 @@ describe('file names', () => {
   });
 
   test('say when an export is unsealed', () => {
-    const turnover = { propertyName: 'Casa Azul', dueAt: CAPTURE, timezone: 'UTC' };
-    const names = [true, false].map((sealed) => evidenceFileName({ sealed, turnover }, 'zip'));
+    const turnover = { propertyNameSnapshot: 'Casa Azul', dueAt: CAPTURE, timezoneSnapshot: 'UTC' };
+    const names = [CAPTURE, null].map((sealedAt) =>
+      evidenceFileName({ ...turnover, sealedAt }, 'zip'),
+    );
     assert.deepEqual(names, [
       'Casa-Azul_2027-01-06_evidence.zip',
       'Casa-Azul_2027-01-06_evidence_UNSEALED.zip',

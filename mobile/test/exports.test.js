@@ -53,13 +53,15 @@ const replyTo = async (cause) => {
 
 const turnover = {
   id: 'one',
-  propertyName: 'Casa',
+  propertyNameSnapshot: 'Casa',
   dueAt: '2027-01-06T12:00:00Z',
-  timezone: 'UTC',
+  timezoneSnapshot: 'UTC',
+  sealedAt: '2027-01-06T15:00:00Z',
 };
+const evidence = { sealed: true, seal: { state: 'sealed' }, photos: [] };
 const tapReport = () =>
   replyTo(() => {
-    const sheet = <ShareSheet record={{ turnover, sealed: true }} />;
+    const sheet = <ShareSheet {...{ turnover, evidence }} />;
     render(<Provider store={store}>{sheet}</Provider>);
     fireEvent.press(screen.getByRole('button', { name: 'PDF report' }));
   });

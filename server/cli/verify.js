@@ -20,7 +20,12 @@ const describeSeal = ({ manifest: { turnover, photos }, afterSeal, earlierFinger
   `Sealed:    ${turnover.sealedAt}`,
   ...(earlierFingerprint ? [`           with the earlier key ${earlierFingerprint}`] : []),
   `Photos:    ${photos.filter(({ file }) => file).length} intact`,
-  ...photos.filter(({ file }) => !file).map(({ id }) => `           ${id} never arrived`),
+  ...photos
+    .filter(({ file }) => !file)
+    .map(
+      ({ id, damagedAtSeal }) =>
+        `           ${id} ${damagedAtSeal ? 'was damaged at the approval' : 'never arrived'}`,
+    ),
   ...afterSeal.map((file) => `           ${file} came after the seal and is not part of it`),
 ];
 

@@ -6,6 +6,7 @@ import { sha256, writeSums } from '../checksums.js';
 import { FILES } from './format.js';
 import { writeReadme } from './readme.js';
 import { streamReport } from './report/stream.js';
+import { wordingFor } from './wording.js';
 
 const withHash = async function* (stream, onHash) {
   const hash = createHash('sha256');
@@ -31,46 +32,52 @@ const lazyZip = (mtime) => {
         source = open().on('error', abort);
         provide(null, source);
       }),
-    finish() {
-      zip.end();
-      return output;
-    },
+    end: () => zip.end(),
+    abort,
+    output,
   };
 };
 
 const streamOf = (source) => Readable.from(source, { objectMode: false });
 
-/**
- * The evidence ZIP. The report and README are made now, so the seal cannot cover them; instead
- * SHA256SUMS, which lists them, is signed too.
- */
-export const streamArchive = (dossier, wording, signingKey) => {
-  const { record, later, manifest, signature, earlierKeyPem, checkedAt } = dossier;
-  const zip = lazyZip(new Date(checkedAt));
-  const sums = new Map();
+const addTheRest = (zip, sums, dossier, { language, signingKey }) => {
+  const { files, pathOf, manifest, signature, earlierKeyPem } = dossier;
   const addListed = (file, content) => {
     sums.set(file, sha256(content));
     zip.add(file, () => streamOf(content));
   };
 
-  addListed(FILES.readme, writeReadme(dossier, wording));
+  addListed(FILES.readme, writeReadme(dossier, wordingFor(dossier, language)));
   addListed(FILES.manifest, manifest);
   if (signature) addListed(FILES.manifestSignature, signature);
   addListed(FILES.publicKey, signingKey.publicPem);
   if (earlierKeyPem) addListed(FILES.sealKey, earlierKeyPem);
-  zip.add(FILES.report, () =>
-    streamOf(withHash(streamReport(dossier, wording), (hash) => sums.set(FILES.report, hash))),
-  );
 
-  for (const photo of [...record.photos, ...later.photos].filter(({ file }) => file)) {
+  for (const photo of files) {
     // A damaged photo is listed but left out, so that every checker names it.
     sums.set(photo.file, photo.sha256);
-    if (photo.status === 'intact') zip.add(photo.file, () => createReadStream(photo.path));
+    if (photo.intact) zip.add(photo.file, () => createReadStream(pathOf(photo)));
   }
 
   zip.add(FILES.sums, () => streamOf(writeSums(sums)));
   zip.add(FILES.sumsSignature, () =>
     streamOf(sign(null, Buffer.from(writeSums(sums)), signingKey.privateKey)),
   );
-  return zip.finish();
+};
+
+/**
+ * The evidence ZIP. The report and README are made now, so the seal cannot cover them; instead
+ * SHA256SUMS, which lists them, is signed too.
+ */
+export const streamArchive = (opening, language, { signingKey, now }) => {
+  const zip = lazyZip(new Date(now()));
+  const sums = new Map();
+  // First, since it keeps the download alive until the dossier is open.
+  zip.add(FILES.report, () =>
+    streamOf(withHash(streamReport(opening, language), (hash) => sums.set(FILES.report, hash))),
+  );
+  opening
+    .then((dossier) => addTheRest(zip, sums, dossier, { language, signingKey }))
+    .then(zip.end, zip.abort);
+  return zip.output;
 };

@@ -1,6 +1,5 @@
-import { isDamaged } from './dossier.js';
+import { sealWords } from '#core';
 import { AFTER_SEAL_FOLDER, FILES, PHOTO_FOLDER } from './format.js';
-import { describeSeal } from './wording.js';
 
 const opensslCheck = (file, signature, key) =>
   `openssl pkeyutl -verify -rawin -pubin -inkey ${key} -in ${file} -sigfile ${signature}`;
@@ -13,19 +12,20 @@ const indented = (lines) =>
 
 /** The ZIP's README, for someone who has never seen the app. */
 export const writeReadme = (dossier, wording) => {
-  const { record, later, signature, earlierKeyPem } = dossier;
+  const { evidence, files, signature, earlierKeyPem } = dossier;
   const sealKey = earlierKeyPem ? FILES.sealKey : FILES.publicKey;
   const { t } = wording;
-  const seal = describeSeal(dossier, wording);
-  const leftOut = [...record.photos, ...later.photos].filter(isDamaged);
+  const seal = sealWords(evidence, wording);
+  const leftOut = files.filter(({ intact }) => !intact);
   const listing = (name, key) => `${name.padEnd(15)} ${t(key)}`;
   const paragraphs = [
-    `${t('title')}: ${record.turnover.propertyName}`,
+    `${t('title')}: ${evidence.turnover.propertyName}`,
     `${seal.title.toUpperCase()}. ${seal.body}`,
     indented([
       listing(FILES.report, 'readme.report'),
       listing(`${PHOTO_FOLDER}/`, 'readme.photos'),
-      later.photos.length > 0 && listing(`${AFTER_SEAL_FOLDER}/`, 'trail.later.body'),
+      files.some(({ afterSeal }) => afterSeal) &&
+        listing(`${AFTER_SEAL_FOLDER}/`, 'trail.later.body'),
       listing(FILES.manifest, 'readme.manifest'),
       signature && listing(FILES.manifestSignature, 'readme.seal'),
       earlierKeyPem && listing(FILES.sealKey, 'readme.sealKey'),

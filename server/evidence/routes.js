@@ -7,9 +7,9 @@ import { readRows } from '../db/rows.js';
 import { holdTurn } from '../http/holdTurn.js';
 import { turns } from '../turns.js';
 import { streamArchive } from './archive.js';
+import { checkEvidence } from './check.js';
 import { openDossier } from './dossier.js';
-import { streamReport } from './report/stream.js';
-import { wordingFor } from './wording.js';
+import { streamReport, unlessSlow } from './report/stream.js';
 
 const EXPORTS = {
   pdf: { type: 'application/pdf', stream: streamReport, summary: 'The evidence report' },
@@ -22,24 +22,6 @@ const querystring = z.object({ lang: fields.language.optional() });
 const languageOf = (request) =>
   request.query.lang ?? new Negotiator(request).language(LANGUAGES) ?? 'en';
 
-const verdictOf = (dossier) => {
-  const { record, later, intact, signatureValid, recordMatches, keyFingerprint } = dossier;
-  const results = (photos, afterSeal) =>
-    photos
-      .filter(({ status }) => status)
-      .map(({ id, status }) => ({ id, intact: status === 'intact', status, afterSeal }));
-  return {
-    intact,
-    sealed: dossier.sealState !== 'unsealed',
-    sealedAt: record.turnover.sealedAt,
-    signatureValid,
-    recordMatches,
-    keyFingerprint,
-    checkedAt: dossier.checkedAt,
-    photos: [...results(record.photos, false), ...results(later.photos, true)],
-  };
-};
-
 // Old clients read only the ASCII name; the library's own stand-in for it holds question marks.
 const attachment = (name) => contentDisposition(name, { fallback: name.replace(/[^ -~]/g, '_') });
 
@@ -51,19 +33,17 @@ const needTurnover = async (db, { user, params }) => {
 };
 
 const evidenceRoutes = async (app) => {
-  const serveDossier = (path, schema, answer, lane) =>
+  const serveTurnover = (path, schema, answer) =>
     app.get(
       `/turnovers/:id/${path}`,
       { onRequest: app.authenticate, exposeHeadRoute: false, schema: { params, ...schema } },
       async (request, reply) => {
         const turnover = await needTurnover(app.db, request);
         const parties = [request.user.id, turnover.workspaceId];
-        if (lane) await holdTurn(lane, parties, reply);
         // The wait may have been long, so the turnover and the right to see it are read again.
-        const dossier = await turns.checks(parties, async () =>
-          openDossier(app, await needTurnover(app.db, request)),
-        );
-        return answer(dossier, request, reply);
+        const inTurn = (open) =>
+          turns.checks(parties, async () => open(app, await needTurnover(app.db, request)));
+        return answer({ turnover, parties, inTurn }, request, reply);
       },
     );
 
@@ -73,15 +53,23 @@ const evidenceRoutes = async (app) => {
       .send(app.signingKey.published.map((key) => key.publicPem).join('')),
   );
 
-  serveDossier('verify', { summary: 'Check the stored evidence against its seal' }, verdictOf);
+  serveTurnover(
+    'verify',
+    { summary: 'Check the stored evidence against its seal' },
+    async ({ inTurn }) => (await inTurn(checkEvidence)).verdict,
+  );
 
   for (const [extension, { type, stream, summary }] of Object.entries(EXPORTS)) {
-    const send = (dossier, request, reply) =>
-      reply
+    const send = async ({ turnover, parties, inTurn }, request, reply) => {
+      const opening = holdTurn(turns.exports, parties, reply).then(() => inTurn(openDossier));
+      // A failure by then gets its own status. A later one cuts the download short.
+      await unlessSlow(opening);
+      return reply
         .type(type)
-        .header('content-disposition', attachment(evidenceFileName(dossier.record, extension)))
-        .send(stream(dossier, wordingFor(dossier, languageOf(request)), app.signingKey));
-    serveDossier(`evidence.${extension}`, { summary, querystring }, send, turns.exports);
+        .header('content-disposition', attachment(evidenceFileName(turnover, extension)))
+        .send(stream(opening, languageOf(request), app));
+    };
+    serveTurnover(`evidence.${extension}`, { summary, querystring }, send);
   }
 };
 

@@ -14,25 +14,15 @@ await i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** A dossier's sentences, times and names in one language. */
-export const wordingFor = ({ record, members }, language) => {
+/** A dossier's sentences, times and names in one language, as core's words take them. */
+export const wordingFor = ({ evidence, members }, language) => {
   const t = i18n.getFixedT(language);
+  // A report is laid out several times, and a time is slow to write.
+  const times = {};
   return {
-    language,
     t,
-    time: (iso) => formatEvidenceTime(iso, record.turnover.timezone, language),
+    timeOf: (iso) => (times[iso] ??= formatEvidenceTime(iso, evidence.turnover.timezone, language)),
     nameOf: (id) => evidenceName(members.get(id), t),
+    language,
   };
-};
-
-/** The state of the seal as a title and sentences, with the reasons if it is broken. */
-export const describeSeal = ({ sealState, record, signatureValid, recordMatches }, { t, time }) => {
-  const sealedAt = sealState === 'sealed' && time(record.turnover.sealedAt);
-  const sentences = [
-    t(`trail.seal.${sealState}.body`, { time: sealedAt }),
-    sealedAt && t('allIntact'),
-    signatureValid === false && t('trail.check.badSignature'),
-    recordMatches === false && t('trail.check.recordChanged'),
-  ];
-  return { title: t(`trail.seal.${sealState}.title`), body: sentences.filter(Boolean).join(' ') };
 };

@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { before, describe, test } from 'node:test';
-import { MINUTE_MS } from '#core';
+import { describeEvidence, MINUTE_MS } from '#core';
 import { makeFolder } from '../../server/test/cli/command.js';
 import { evidenceOf } from '../../server/test/evidence/support.js';
 import * as support from '../support/index.js';
@@ -150,6 +150,15 @@ describe(`${COMMIT} beside today's release`, { skip, timeout: 3 * MINUTE_MS }, (
     const host = await site.phoneOf(team.owner, today);
     await cleanAndApprove(cleaner, host, site.turnover);
     assertKept(await host.rows(), await freshPull(team.owner, released));
+    const evidenceOnPhone = async () => {
+      const rows = await host.rows();
+      return describeEvidence({ ...rows, turnover: rows.turnovers[0] });
+    };
+    const shown = await evidenceOnPhone();
+    assert.deepEqual(
+      [shown.seal.state, shown.summary.people.cleaner, shown.summary.figures.photos],
+      ['sealed', [team.cleaner.memberId], 3],
+    );
 
     await site.update();
     for (const [role, phone] of Object.entries({ cleaner, owner: host })) {
@@ -157,6 +166,7 @@ describe(`${COMMIT} beside today's release`, { skip, timeout: 3 * MINUTE_MS }, (
       assert.deepEqual(await phone.rows(), await freshPull(team[role], today));
     }
     assert.equal((await evidenceOf(team.owner, site.turnover, 'verify')).intact, true);
+    assert.deepEqual(await evidenceOnPhone(), shown);
   });
 
   test('its server is named as too old for a new name, and still revokes a sign-out', async (t) => {

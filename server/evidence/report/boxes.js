@@ -5,6 +5,7 @@ import { breakLines, drawable, widthOf } from './type.js';
 // The report is laid out in boxes before anything is drawn, so that it can be fitted to its limits.
 
 const LINE_HEIGHT = 1.27;
+const ROOM_FOR_HEADING = 60;
 
 export const space = (height) => ({ height, marks: [] });
 
@@ -105,6 +106,12 @@ export const section = function* (title, intro, ...parts) {
       heading = null;
     }
   }
+};
+
+/** The boxes as one, so that they share a page, unless no page could hold them all. */
+export const together = (boxes) => {
+  const whole = stack(boxes);
+  return whole.height <= BODY.height - ROOM_FOR_HEADING ? [whole] : boxes.filter(Boolean);
 };
 
 /** Like `map`, but each box is made only when it is asked for. */

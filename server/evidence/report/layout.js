@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { appendix } from './appendix.js';
+import { appendix, howToCheck } from './appendix.js';
 import { layered, moved, rectangle, stack, text } from './boxes.js';
 import { pairs } from './pairs.js';
 import { BODY, muted, PAGE, SEAL_TONES, TEXT, tinted } from './style.js';
@@ -7,8 +7,8 @@ import { summary } from './summary.js';
 import { STAND_IN } from './type.js';
 
 /** Card disputes take 19 pages and 4.5 MB. A checklist of over 40 items gets more in proportion. */
-export const limitsFor = (record) => {
-  const scale = Math.max(1, record.items.length / 40);
+export const limitsFor = ({ summary }) => {
+  const scale = Math.max(1, summary.figures.items / 40);
   return { pages: 19 * scale, bytes: 4_500_000 * scale };
 };
 
@@ -45,36 +45,33 @@ const collect = async (parts) => {
   return boxes;
 };
 
+const lacksGlyph = (box) => box.marks.some((mark) => mark.text?.includes(STAND_IN));
+
 const arrange = async (context, density) => {
-  const body = paginate(await collect([pairs(context, density), ...appendix(context, density)]));
-  const undrawable = [...body.flat(), text(context.record.turnover.propertyName, TEXT.title)].some(
-    (box) => box.marks.some((mark) => mark.text?.includes(STAND_IN)),
-  );
+  const boxes = await collect([pairs(context, density), ...appendix(context, density)]);
+  const undrawable = [...summary(context, []), ...boxes].some(lacksGlyph);
+  const body = paginate([...boxes, ...howToCheck(context, undrawable)]);
   const openingOf = (length) => {
     const bookmarks = body.flatMap((page, index) =>
       titlesOn(page).map((title) => ({ title, page: length + index + 1 })),
     );
-    return paginate(summary(context, { bookmarks, undrawable }));
+    return paginate(summary(context, bookmarks));
   };
   // The summary cites page numbers, which depend on its own length.
   return [...openingOf(openingOf(1).length), ...body];
 };
 
 // Pages get separated, so each one says whose it is and whether it is sealed.
-const frame = ({ record, sealState, t }, page, pages) => {
-  const tone = SEAL_TONES[sealState];
-  const state = t(`trail.seal.${sealState}.title`);
-  const whose = text(
-    `${state} · ${record.turnover.propertyName}`,
-    muted(TEXT.small),
-    BODY.width - 90,
-  );
+const frame = ({ evidence: { turnover, seal }, t }, page, pages) => {
+  const tone = SEAL_TONES[seal.state];
+  const state = t(`trail.seal.${seal.state}.title`);
+  const whose = text(`${state} · ${turnover.propertyName}`, muted(TEXT.small), BODY.width - 90);
   const footer = layered(
     { ...whose, marks: whose.marks.slice(0, 1) },
     text(t('page', { page, pages }), muted(TEXT.small), BODY.width, 1),
   );
   const placedFooter = moved(footer, PAGE.margin, PAGE.height - PAGE.bottom + 8);
-  if (sealState === 'sealed') return placedFooter;
+  if (seal.state === 'sealed') return placedFooter;
   const warning = text(state.toUpperCase(), tinted(TEXT.item, tone.ink), PAGE.width, 0.5);
   return layered(rectangle(PAGE.width, 30, tone.fill), moved(warning, 0, 12), placedFooter);
 };
@@ -85,7 +82,7 @@ export const layOutReport = async (dossier, wording) => {
   let pages;
   for (const density of DENSITIES) {
     pages = await arrange(context, density);
-    if (pages.length <= limitsFor(dossier.record).pages) break;
+    if (pages.length <= limitsFor(dossier.evidence).pages) break;
   }
   return pages.map((boxes, index) => ({
     bookmarks: titlesOn(boxes),

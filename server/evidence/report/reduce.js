@@ -36,7 +36,7 @@ const squeeze = async ({ data, info }, maxBytes) => {
 
 /** A photo mark's JPEG in at most `maxBytes`, or null if its file cannot be decoded. */
 export const reducePhoto = (mark, maxBytes) =>
-  decodeInTurn(mark.photo.path, async (path) => {
+  decodeInTurn(mark.path, async (path) => {
     const { id, sha256: expected } = mark.photo;
     const bytes = await readFile(path);
     // The summary has already called this photo intact; better no report than a false one.

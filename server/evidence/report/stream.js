@@ -1,6 +1,8 @@
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
+import { SECOND_MS } from '#core';
+import { wordingFor } from '../wording.js';
 import { moved } from './boxes.js';
 import { layOutReport, limitsFor } from './layout.js';
 import { pixelsOf, reducePhoto } from './reduce.js';
@@ -9,6 +11,12 @@ import { drawLine, FONT_FILES } from './type.js';
 
 // The rest is for fonts and text.
 const PHOTO_SHARE = 0.93;
+
+const MAX_SILENCE_MS = 2 * SECOND_MS;
+
+/** Resolves as `work` does, or to null once a downloader needs a sign of life. */
+export const unlessSlow = (work) =>
+  Promise.race([work, sleep(MAX_SILENCE_MS, null, { ref: false })]);
 
 const PAINTERS = {
   line: drawLine,
@@ -24,7 +32,7 @@ const paint = (doc, marks) => marks.forEach((mark) => PAINTERS[mark.kind](doc, m
 
 const isPhoto = (mark) => mark.kind === 'photo';
 
-const newDocument = ({ record, checkedAt }, { t, language }) => {
+const newDocument = (language) => {
   const doc = new PDFDocument({
     autoFirstPage: false,
     size: [PAGE.width, PAGE.height],
@@ -32,20 +40,29 @@ const newDocument = ({ record, checkedAt }, { t, language }) => {
     font: FONT_FILES.regular,
     lang: language,
     displayTitle: true,
-    info: {
-      Title: `${t('title')}: ${record.turnover.propertyName}`,
-      CreationDate: new Date(checkedAt),
-    },
   });
   Object.entries(FONT_FILES).forEach(([name, file]) => doc.registerFont(name, file));
   return doc;
 };
 
-const reportChunks = async function* (dossier, wording) {
-  const pages = await layOutReport(dossier, wording);
+const unsent = function* (doc) {
+  for (let chunk = doc.read(); chunk; chunk = doc.read()) yield chunk;
+};
+
+const pdfChunks = async function* (plan, language) {
+  const doc = newDocument(language);
+  const planning = plan();
+  // Empty objects, which readers pass over, keep the download alive meanwhile.
+  while (!(await unlessSlow(planning))) {
+    doc.ref({}).end();
+    yield* unsent(doc);
+  }
+  const { pages, maxBytes, info } = await planning;
+  Object.assign(doc.info, info);
+
   const photos = pages.flatMap((page) => page.marks.filter(isPhoto));
   const pixels = photos.reduce((sum, mark) => sum + pixelsOf(mark), 0);
-  const bytesPerPixel = (limitsFor(dossier.record).bytes * PHOTO_SHARE) / pixels;
+  const bytesPerPixel = (maxBytes * PHOTO_SHARE) / pixels;
   const withJpeg = async (mark) =>
     isPhoto(mark)
       ? { ...mark, jpeg: await reducePhoto(mark, pixelsOf(mark) * bytesPerPixel) }
@@ -58,7 +75,6 @@ const reportChunks = async function* (dossier, wording) {
   };
 
   const ahead = [prepare(pages[0]), prepare(pages[1])];
-  const doc = newDocument(dossier, wording);
   for (const [index, { bookmarks }] of pages.entries()) {
     ahead.push(prepare(pages[index + 2]));
     const marks = await ahead.shift();
@@ -66,12 +82,28 @@ const reportChunks = async function* (dossier, wording) {
     await setImmediate();
     paint(doc.addPage(), marks);
     bookmarks.forEach((title) => doc.outline.addItem(title));
-    for (let chunk = doc.read(); chunk; chunk = doc.read()) yield chunk;
+    yield* unsent(doc);
   }
   doc.end();
   yield* doc;
 };
 
-/** The PDF, drawn a page at a time as the reader takes it. */
-export const streamReport = (dossier, wording) =>
-  Readable.from(reportChunks(dossier, wording), { objectMode: false });
+/** A PDF, drawn a page at a time as it is read. `plan()` resolves to `{pages, maxBytes, info}`. */
+export const streamPdf = (plan, language) =>
+  Readable.from(pdfChunks(plan, language), { objectMode: false });
+
+/** The full report of the dossier that `opening` resolves to. */
+export const streamReport = (opening, language) =>
+  streamPdf(async () => {
+    const dossier = await opening;
+    const { evidence, verdict } = dossier;
+    const wording = wordingFor(dossier, language);
+    return {
+      pages: await layOutReport(dossier, wording),
+      maxBytes: limitsFor(evidence).bytes,
+      info: {
+        Title: `${wording.t('title')}: ${evidence.turnover.propertyName}`,
+        CreationDate: new Date(verdict.checkedAt),
+      },
+    };
+  }, language);

@@ -11,22 +11,27 @@ export const FONT_FILES = {
   mono: fontFile('DejaVuSansMono'),
 };
 
+// Coarse and large, so it is opened only for a character that the others lack.
+const FALLBACK_FILE = resolve('@fontsource/unifont/files/unifont-latin-400-normal.woff');
+
 export const STAND_IN = '□';
 
 const faces = {};
-const faceOf = (font) => (faces[font] ??= openSync(FONT_FILES[font]));
+const faceOf = (font) => (faces[font] ??= openSync(FONT_FILES[font] ?? FALLBACK_FILE));
 
-const advances = { regular: new Map(), bold: new Map(), mono: new Map() };
+const glyphs = { regular: new Map(), bold: new Map(), mono: new Map() };
 
-/** A character's width at size 1, or null if the font lacks it. */
-const advanceOf = (character, font) => {
-  const known = advances[font];
+/** A character's `{width, isFallback}` at size 1, or null if no font has it. */
+const glyphOf = (character, font) => {
+  const known = glyphs[font];
   if (!known.has(character)) {
-    const face = faceOf(font);
-    const glyph = face.glyphForCodePoint(character.codePointAt(0));
-    // Only hits are kept, so that users' text cannot grow the map past the font's size.
-    if (!glyph?.id) return null;
-    known.set(character, glyph.advanceWidth / face.unitsPerEm);
+    const codePoint = character.codePointAt(0);
+    const name = [font, 'fallback'].find((each) => faceOf(each).hasGlyphForCodePoint(codePoint));
+    // Only hits are kept, so that users' text cannot grow the map past the fonts' size.
+    if (!name || /\p{C}/u.test(character)) return null;
+    const face = faceOf(name);
+    const width = face.glyphForCodePoint(codePoint).advanceWidth / face.unitsPerEm;
+    known.set(character, { width, isFallback: name !== font });
   }
   return known.get(character);
 };
@@ -34,27 +39,32 @@ const advanceOf = (character, font) => {
 // Includes the direction overrides with which one text could disguise its neighbour.
 const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\p{Emoji_Modifier}]/gu;
 
-/** One line of text, with a stand-in for each character that the font cannot draw. */
+/** One line of text, with a stand-in for each character that no font can draw. */
 export const drawable = (text, { font }) =>
   text
     .replace(INVISIBLE, '')
     .replace(/[^\S\u00a0]+/g, ' ')
-    .replace(/[^ -~]/gu, (character) =>
-      advanceOf(character, font) === null ? STAND_IN : character,
-    );
+    .replace(/[^ -~]/gu, (character) => (glyphOf(character, font) ? character : STAND_IN));
 
 /** Kerning is left out: it is slow to work out, and only narrows a line. */
 export const widthOf = (text, { font, size }) => {
   let width = 0;
-  for (const character of text) width += advanceOf(character, font);
+  for (const character of text) width += glyphOf(character, font).width;
   return width * size;
 };
 
-/** Breaks drawable text at spaces, and within a word that is wider than a line. */
+const SEGMENTERS = ['word', 'grapheme'].map(
+  (granularity) => new Intl.Segmenter('en', { granularity }),
+);
+
+/** Breaks drawable text at spaces; failing that between words, as in Thai; failing that in a word. */
 export const breakLines = (text, style, width) => {
-  const pieces = text
-    .split(/(?<= )/)
-    .flatMap((word) => (widthOf(word.trimEnd(), style) > width ? [...word] : word));
+  const toFit = (piece, [segmenter, ...finer]) => {
+    if (widthOf(piece.trimEnd(), style) <= width) return piece;
+    if (!segmenter) return [...piece];
+    return Array.from(segmenter.segment(piece), ({ segment }) => toFit(segment, finer)).flat();
+  };
+  const pieces = text.split(/(?<= )/).flatMap((piece) => toFit(piece, SEGMENTERS));
   const lines = [''];
   let used = 0;
   for (const piece of pieces) {
@@ -90,17 +100,35 @@ const directionRuns = (line) => {
   });
 };
 
-export const drawLine = (doc, { text, style, x, y }) => {
-  doc.font(style.font).fontSize(style.size).fillColor(style.color);
-  if (!RIGHT_TO_LEFT.test(text)) {
-    doc.text(text, x, y, { lineBreak: false });
-    return;
+const fontRuns = (text, font) => {
+  const runs = [];
+  for (const character of text) {
+    const { isFallback } = glyphOf(character, font) ?? {};
+    if (!runs.length || runs.at(-1).isFallback !== isFallback) runs.push({ text: '', isFallback });
+    runs.at(-1).text += character;
   }
+  return RIGHT_TO_LEFT.test(text) ? runs.reverse() : runs;
+};
+
+export const drawLine = (doc, { text, style: { font, size, color }, x, y }) => {
+  const isMixed = RIGHT_TO_LEFT.test(text);
+  const runs = (isMixed ? directionRuns(text) : [text]).flatMap((run) => fontRuns(run, font));
   // With `features`, PDFKit shapes a run as a whole instead of word by word.
-  const options = { lineBreak: false, features: [] };
+  const options = { lineBreak: false, baseline: 'alphabetic', ...(isMixed && { features: [] }) };
+  const baseline = y + (size * faceOf(font).ascent) / faceOf(font).unitsPerEm;
+  doc.fontSize(size).fillColor(color);
   let left = x;
-  for (const run of directionRuns(text)) {
-    doc.text(run, left, y, options);
-    left += doc.widthOfString(run, options);
+  for (const run of runs) {
+    // The fallback has no bold, so its outline is thickened.
+    const stroke = run.isFallback && font === 'bold';
+    if (stroke)
+      doc
+        .strokeColor(color)
+        .lineWidth(size / 30)
+        .lineJoin('round');
+    // The opened fallback is shared, since unpacking it takes a third of a second.
+    doc.font(run.isFallback ? faceOf('fallback') : font);
+    doc.text(run.text, left, baseline, { ...options, fill: true, stroke });
+    left += doc.widthOfString(run.text, options);
   }
 };

@@ -1,47 +1,13 @@
 export default {
   title: 'Nachweis der Reinigung',
   page: 'Seite {{page}} von {{pages}}',
-  due: 'Fällig',
-  started: 'Begonnen',
-  firstPhoto: 'Erstes Foto',
-  lastPhoto: 'Letztes Foto',
-  finished: 'Abgeschlossen',
-  approved: 'Freigegeben',
-  cancelled: 'Abgesagt',
   allIntact:
-    'Beim Erstellen dieses Berichts war die Signatur gültig, und jedes Foto stimmte mit dem Siegel überein.',
-  damaged: {
-    changed: 'Die gespeicherte Datei wurde seit dem Upload verändert und wird daher nicht gezeigt.',
-    missing: 'Die gespeicherte Datei fehlt auf dem Server.',
-  },
-  undecodable:
-    'Diese Datei ist unverändert, ließ sich aber nicht darstellen. Sie liegt im Nachweis-ZIP.',
-  remarks: {
-    title: 'Gut zu wissen',
-    changed: 'Gespeicherte Fotos, die verändert wurden und nicht gezeigt werden: {{total}}',
-    missing: 'Gespeicherte Fotos, die fehlen: {{total}}',
-    rounds: 'Es wurden Nachbesserungen angefordert; die Arbeit umfasste {{total}} Runden.',
-    pending: 'Nicht erledigte Punkte: {{total}}',
-    replaced: 'Ersetzte Fotos, nach der Checkliste gezeigt: {{total}}',
-    neverArrived: 'Aufgenommene Fotos, die nie angekommen sind: {{total}}',
-    capturedOffline:
-      'Offline aufgenommene, also mehr als 24 Stunden später hochgeladene Fotos: {{total}}',
-    noted: 'Fotos mit einem Hinweis zu Zeit oder Datei: {{total}}',
-    issues: 'Probleme zu dieser Reinigung: {{total}}',
-    later: 'Nach dem Siegel eingegangene Fotos, gesondert gezeigt: {{total}}',
-  },
+    'Beim Erstellen dieses Berichts war die Signatur gültig und jede versiegelte Datei unverändert.',
   contents: {
     title: 'Inhalt',
     page: 'Seite {{page}}',
   },
-  replacedPhotos: 'Ersetzte Fotos und frühere Runden',
-  issues: {
-    title: 'Probleme',
-    body: 'Titel, Notizen und Status zeigen den heutigen Stand. Das Siegel umfasst nur die Fotos.',
-    open: 'Offen',
-    in_progress: 'In Arbeit',
-    resolved: 'Erledigt',
-  },
+  replacedPhotos: 'Ersetzte und nicht verwendete Fotos',
   check: {
     title: 'So lesen und prüfen Sie diesen Bericht',
     pairs:

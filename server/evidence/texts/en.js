@@ -1,45 +1,12 @@
 export default {
   title: 'Turnover evidence report',
   page: 'Page {{page}} of {{pages}}',
-  due: 'Due',
-  started: 'Started',
-  firstPhoto: 'First photo',
-  lastPhoto: 'Last photo',
-  finished: 'Finished',
-  approved: 'Approved',
-  cancelled: 'Cancelled',
-  allIntact: 'When this report was made, the signature was valid and every photo matched the seal.',
-  damaged: {
-    changed: 'The stored file has changed since it was uploaded, so it is not shown.',
-    missing: 'The stored file is missing from the server.',
-  },
-  undecodable: 'This file is intact but could not be drawn. It is in the evidence ZIP.',
-  remarks: {
-    title: 'Worth knowing',
-    changed: 'Stored photos that have changed, and are not shown: {{total}}',
-    missing: 'Stored photos that are missing: {{total}}',
-    rounds: 'Fixes were requested, so the work took {{total}} rounds.',
-    pending: 'Items not done: {{total}}',
-    replaced: 'Photos that were replaced, shown after the checklist: {{total}}',
-    neverArrived: 'Photos that were taken but never arrived: {{total}}',
-    capturedOffline:
-      'Photos captured offline, that is, uploaded more than 24 hours after they were taken: {{total}}',
-    noted: 'Photos with a note about their time or file: {{total}}',
-    issues: 'Issues linked to this turnover: {{total}}',
-    later: 'Photos that came after the seal, shown apart: {{total}}',
-  },
+  allIntact: 'When this report was made, the signature was valid and every sealed file was intact.',
   contents: {
     title: 'Contents',
     page: 'page {{page}}',
   },
-  replacedPhotos: 'Replaced photos and earlier rounds',
-  issues: {
-    title: 'Issues',
-    body: 'Titles, notes and states are as they stand today. The seal covers only the photos.',
-    open: 'Open',
-    in_progress: 'In progress',
-    resolved: 'Resolved',
-  },
+  replacedPhotos: 'Replaced and unused photos',
   check: {
     title: 'How to read and check this report',
     pairs:

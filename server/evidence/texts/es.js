@@ -1,46 +1,13 @@
 export default {
   title: 'Informe de pruebas de la limpieza',
   page: 'Página {{page}} de {{pages}}',
-  due: 'Hora límite',
-  started: 'Inicio',
-  firstPhoto: 'Primera foto',
-  lastPhoto: 'Última foto',
-  finished: 'Fin',
-  approved: 'Aprobada',
-  cancelled: 'Cancelada',
   allIntact:
-    'Al crear este informe, la firma era válida y todas las fotos coincidían con el sello.',
-  damaged: {
-    changed: 'El archivo guardado ha cambiado desde que se subió, por lo que no se muestra.',
-    missing: 'El archivo guardado falta en el servidor.',
-  },
-  undecodable: 'Este archivo está intacto, pero no se pudo dibujar. Está en el ZIP de pruebas.',
-  remarks: {
-    title: 'Conviene saber',
-    changed: 'Fotos guardadas que han cambiado y no se muestran: {{total}}',
-    missing: 'Fotos guardadas que faltan: {{total}}',
-    rounds: 'Se pidieron correcciones, así que el trabajo llevó {{total}} rondas.',
-    pending: 'Elementos sin hacer: {{total}}',
-    replaced: 'Fotos sustituidas, mostradas tras la lista: {{total}}',
-    neverArrived: 'Fotos tomadas que nunca llegaron: {{total}}',
-    capturedOffline:
-      'Fotos tomadas sin conexión, es decir, subidas más de 24 horas después: {{total}}',
-    noted: 'Fotos con una nota sobre su hora o su archivo: {{total}}',
-    issues: 'Incidencias vinculadas a esta limpieza: {{total}}',
-    later: 'Fotos llegadas después del sello, mostradas aparte: {{total}}',
-  },
+    'Al crear este informe, la firma era válida y todos los archivos sellados estaban intactos.',
   contents: {
     title: 'Contenido',
     page: 'pág. {{page}}',
   },
-  replacedPhotos: 'Fotos sustituidas y rondas anteriores',
-  issues: {
-    title: 'Incidencias',
-    body: 'Los títulos, notas y estados son los de hoy. El sello solo cubre las fotos.',
-    open: 'Abierta',
-    in_progress: 'En curso',
-    resolved: 'Resuelta',
-  },
+  replacedPhotos: 'Fotos sustituidas o no usadas',
   check: {
     title: 'Cómo leer y comprobar este informe',
     pairs:

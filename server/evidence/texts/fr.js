@@ -1,47 +1,13 @@
 export default {
   title: 'Rapport de preuves du ménage',
   page: 'Page {{page}} sur {{pages}}',
-  due: 'Échéance',
-  started: 'Début',
-  firstPhoto: 'Première photo',
-  lastPhoto: 'Dernière photo',
-  finished: 'Fin',
-  approved: 'Approuvé',
-  cancelled: 'Annulé',
   allIntact:
-    'À la création de ce rapport, la signature était valide et chaque photo correspondait au sceau.',
-  damaged: {
-    changed: 'Le fichier conservé a changé depuis son envoi ; il n’est donc pas affiché.',
-    missing: 'Le fichier est introuvable sur le serveur.',
-  },
-  undecodable:
-    'Ce fichier est intact mais n’a pas pu être affiché. Il figure dans le ZIP de preuves.',
-  remarks: {
-    title: 'À savoir',
-    changed: 'Photos conservées qui ont changé et ne sont pas affichées : {{total}}',
-    missing: 'Photos conservées qui manquent : {{total}}',
-    rounds: 'Des corrections ont été demandées ; le travail a pris {{total}} passages.',
-    pending: 'Éléments non faits : {{total}}',
-    replaced: 'Photos remplacées, présentées après la liste : {{total}}',
-    neverArrived: 'Photos prises mais jamais reçues : {{total}}',
-    capturedOffline:
-      'Photos prises hors ligne, c’est-à-dire envoyées plus de 24 heures après : {{total}}',
-    noted: 'Photos accompagnées d’une note sur leur heure ou leur fichier : {{total}}',
-    issues: 'Problèmes liés à ce ménage : {{total}}',
-    later: 'Photos reçues après le sceau, présentées à part : {{total}}',
-  },
+    'À la création de ce rapport, la signature était valide et chaque fichier scellé était intact.',
   contents: {
     title: 'Sommaire',
     page: 'page {{page}}',
   },
-  replacedPhotos: 'Photos remplacées et passages précédents',
-  issues: {
-    title: 'Problèmes',
-    body: 'Les titres, notes et états sont ceux d’aujourd’hui. Le sceau ne couvre que les photos.',
-    open: 'Ouvert',
-    in_progress: 'En cours',
-    resolved: 'Résolu',
-  },
+  replacedPhotos: 'Photos remplacées ou non retenues',
   check: {
     title: 'Comment lire et vérifier ce rapport',
     pairs:

@@ -1,46 +1,13 @@
 export default {
   title: 'Rapporto di prova della pulizia',
   page: 'Pagina {{page}} di {{pages}}',
-  due: 'Scadenza',
-  started: 'Inizio',
-  firstPhoto: 'Prima foto',
-  lastPhoto: 'Ultima foto',
-  finished: 'Fine',
-  approved: 'Approvata',
-  cancelled: 'Annullata',
   allIntact:
-    'Alla creazione di questo rapporto la firma era valida e ogni foto corrispondeva al sigillo.',
-  damaged: {
-    changed: 'Il file conservato è cambiato dopo il caricamento, quindi non viene mostrato.',
-    missing: 'Il file non si trova più sul server.',
-  },
-  undecodable:
-    'Questo file è integro ma non è stato possibile mostrarlo. Si trova nello ZIP delle prove.',
-  remarks: {
-    title: 'Da sapere',
-    changed: 'Foto conservate che sono cambiate e non vengono mostrate: {{total}}',
-    missing: 'Foto conservate che mancano: {{total}}',
-    rounds: 'Sono state chieste correzioni, quindi il lavoro ha richiesto {{total}} giri.',
-    pending: 'Voci non fatte: {{total}}',
-    replaced: 'Foto sostituite, mostrate dopo la lista: {{total}}',
-    neverArrived: 'Foto scattate ma mai arrivate: {{total}}',
-    capturedOffline: 'Foto scattate offline, cioè caricate più di 24 ore dopo: {{total}}',
-    noted: 'Foto con una nota sull’orario o sul file: {{total}}',
-    issues: 'Problemi collegati a questa pulizia: {{total}}',
-    later: 'Foto arrivate dopo il sigillo, mostrate a parte: {{total}}',
-  },
+    'Alla creazione di questo rapporto la firma era valida e ogni file sigillato era integro.',
   contents: {
     title: 'Indice',
     page: 'pag. {{page}}',
   },
-  replacedPhotos: 'Foto sostituite e giri precedenti',
-  issues: {
-    title: 'Problemi',
-    body: 'Titoli, note e stati sono quelli di oggi. Il sigillo copre solo le foto.',
-    open: 'Aperto',
-    in_progress: 'In corso',
-    resolved: 'Risolto',
-  },
+  replacedPhotos: 'Foto sostituite o non usate',
   check: {
     title: 'Come leggere e verificare questo rapporto',
     pairs:

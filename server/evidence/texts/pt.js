@@ -1,45 +1,13 @@
 export default {
   title: 'Relatório de provas da limpeza',
   page: 'Página {{page}} de {{pages}}',
-  due: 'Prazo',
-  started: 'Início',
-  firstPhoto: 'Primeira foto',
-  lastPhoto: 'Última foto',
-  finished: 'Fim',
-  approved: 'Aprovada',
-  cancelled: 'Cancelada',
   allIntact:
-    'Quando este relatório foi criado, a assinatura era válida e todas as fotos correspondiam ao selo.',
-  damaged: {
-    changed: 'O arquivo guardado mudou desde o envio, por isso não é mostrado.',
-    missing: 'O arquivo guardado não está no servidor.',
-  },
-  undecodable: 'Este arquivo está intacto, mas não pôde ser exibido. Ele está no ZIP de provas.',
-  remarks: {
-    title: 'Vale saber',
-    changed: 'Fotos guardadas que mudaram e não são mostradas: {{total}}',
-    missing: 'Fotos guardadas que estão ausentes: {{total}}',
-    rounds: 'Foram pedidas correções, por isso o trabalho levou {{total}} rodadas.',
-    pending: 'Itens não feitos: {{total}}',
-    replaced: 'Fotos substituídas, mostradas após a lista: {{total}}',
-    neverArrived: 'Fotos tiradas que nunca chegaram: {{total}}',
-    capturedOffline: 'Fotos tiradas offline, ou seja, enviadas mais de 24 horas depois: {{total}}',
-    noted: 'Fotos com uma nota sobre o horário ou o arquivo: {{total}}',
-    issues: 'Problemas ligados a esta limpeza: {{total}}',
-    later: 'Fotos que chegaram depois do selo, mostradas à parte: {{total}}',
-  },
+    'Quando este relatório foi criado, a assinatura era válida e todos os arquivos selados estavam intactos.',
   contents: {
     title: 'Conteúdo',
     page: 'pág. {{page}}',
   },
-  replacedPhotos: 'Fotos substituídas e rodadas anteriores',
-  issues: {
-    title: 'Problemas',
-    body: 'Títulos, notas e estados são os de hoje. O selo cobre apenas as fotos.',
-    open: 'Aberto',
-    in_progress: 'Em andamento',
-    resolved: 'Resolvido',
-  },
+  replacedPhotos: 'Fotos substituídas ou não usadas',
   check: {
     title: 'Como ler e verificar este relatório',
     pairs:

@@ -16,7 +16,6 @@ import { streamArchive } from '../../evidence/archive.js';
 import { openDossier } from '../../evidence/dossier.js';
 import { PAGE } from '../../evidence/report/style.js';
 import { widthOf } from '../../evidence/report/type.js';
-import { wordingFor } from '../../evidence/wording.js';
 import {
   approvedTurnover,
   createChecklist,
@@ -124,10 +123,16 @@ test('the longest and least drawable text stays on the page', async () => {
     name: '‱'.repeat(80),
     rooms: { ['Ж'.repeat(80)]: titles },
   });
-  const turnover = await submittedTurnover(team, checklist);
-  const verdicts = ['‱'.repeat(2000), 'line\n'.repeat(400)].map((note, index) => [
+  const turnover = await submittedTurnover(team, checklist, { submit: false });
+  const note = '‱'.repeat(2000);
+  await raiseIssue(team.cleaner, turnover, { note });
+  await team.cleaner.performAll([
+    ['turnoverItem.annotate', { id: turnover.items[0].id, note }],
+    ['turnover.submit', { id: turnover.id, round: 1 }],
+  ]);
+  const verdicts = [note, 'line\n'.repeat(400)].map((text, index) => [
     'turnoverItem.review',
-    { id: turnover.items[index].id, verdict: 'flagged', note },
+    { id: turnover.items[index].id, verdict: 'flagged', note: text },
   ]);
   await team.owner.performAll([...verdicts, ['turnover.approve', { id: turnover.id, round: 1 }]]);
 
@@ -156,8 +161,7 @@ test('a photo damaged during an export fails it, rather than passing as intact',
   const turnover = await approvedTurnover(team, await createChecklist(team.owner));
   const [row] = await readRows(server.app.db, 'turnovers', 'id', [turnover.id]);
   const dossier = await openDossier(server.app, row);
-  const archive = () =>
-    buffer(streamArchive(dossier, wordingFor(dossier, 'en'), server.app.signingKey));
+  const archive = () => buffer(streamArchive(Promise.resolve(dossier), 'en', server.app));
   await damageStored(server, turnover.photos[0]);
   await assert.rejects(archive(), /changed while it was being read/);
   await rm(storedPath(server, turnover.photos[0]));

@@ -186,6 +186,14 @@ describe('damage on the server', () => {
     const text = (await reportPages(server, turnover)).map((page) => page.text).join();
     assert.match(text, /records differ from the sealed ones/);
     assert.doesNotMatch(text, /, 2001,/);
+
+    const isMarked = async () =>
+      Boolean((await owner.sync()).turnovers.find(({ id }) => id === turnover.id).sealBrokenAt);
+    assert.equal(await isMarked(), true);
+    const { id, capturedAt } = turnover.photos[0];
+    await server.app.db.updateTable('photos').set({ capturedAt }).where('id', '=', id).execute();
+    assert.equal((await evidenceOf(owner, turnover, 'verify')).intact, true);
+    assert.equal(await isMarked(), false);
   });
 
   test("an edited manifest, or another turnover's seal, is noticed", async () => {

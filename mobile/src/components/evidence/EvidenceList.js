@@ -1,31 +1,27 @@
-import { condenseTimeline } from '@rental-checklist/core';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../../theme';
 import ChipRow from '../common/ChipRow';
 import RoomList from '../turnovers/RoomList';
-import EvidenceCard from './EvidenceCard';
+import { useTrail } from '../turnovers/TrailContext';
+import { photoSections, timelineSections } from './evidenceSections';
 import EvidenceSummary from './EvidenceSummary';
+import IssueEvidence from './IssueEvidence';
+import ItemEvidence from './ItemEvidence';
 import TimelineEntry from './TimelineEntry';
 
-const timelineSection = ({ timeline }) => ({
-  key: 'timeline',
-  data: condenseTimeline(timeline).map((event) => ({ id: String(event.position), event })),
-});
+const SECTIONS = { photos: photoSections, timeline: timelineSections };
 
-/** `verified` is the reply to Verify, once there is one. */
-const EvidenceList = ({ rows, record, sections, verified }) => {
-  const { t } = useTranslation();
+const EvidenceList = ({ rows, evidence }) => {
+  const trail = useTrail();
+  const { t } = trail;
+  const { turnover } = evidence;
   const [part, setPart] = useState('photos');
-  const checks = useMemo(
-    () => verified && new Map(verified.photos.map(({ id, status }) => [id, status])),
-    [verified],
-  );
+  const sections = useMemo(() => SECTIONS[part](evidence, trail), [part, evidence, trail]);
 
   const header = (
     <View style={[layout.stack, part === 'timeline' && styles.aboveTimeline]}>
-      <EvidenceSummary {...{ rows, record }} broken={verified?.sealed && !verified.intact} />
+      <EvidenceSummary {...{ rows, evidence }} />
       <ChipRow
         label={t('evidence.part')}
         options={[
@@ -37,19 +33,11 @@ const EvidenceList = ({ rows, record, sections, verified }) => {
       />
     </View>
   );
-  return (
-    <RoomList
-      header={header}
-      sections={part === 'photos' ? sections : [timelineSection(record)]}
-      renderEntry={({ event, ...entry }) =>
-        event ? (
-          <TimelineEntry event={event} items={record.items} />
-        ) : (
-          <EvidenceCard {...entry} turnover={record.turnover} checks={checks} />
-        )
-      }
-    />
-  );
+  const renderEntry = ({ item, issue, event }) => {
+    if (item) return <ItemEvidence {...{ item, turnover }} />;
+    return issue ? <IssueEvidence {...{ issue, turnover }} /> : <TimelineEntry event={event} />;
+  };
+  return <RoomList {...{ header, sections, renderEntry }} />;
 };
 
 const styles = StyleSheet.create({ aboveTimeline: { paddingBottom: space.gap } });

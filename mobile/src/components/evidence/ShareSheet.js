@@ -1,4 +1,4 @@
-import { evidenceFileName } from '@rental-checklist/core';
+import { evidenceFileName, isDamaged } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
 import { useOutbox } from '../../store/hooks';
 import ActionButton from '../common/ActionButton';
@@ -13,10 +13,18 @@ const FORMATS = [
   { format: 'zip', icon: 'archive-outline', variant: 'outline' },
 ];
 
-const ShareSheet = ({ record, onClose }) => {
+const DamageWarning = ({ evidence: { seal, photos } }) => {
+  const { t } = useTranslation();
+  const leftOut = photos.some(isDamaged) && t('evidence.share.damaged');
+  if (seal.state !== 'broken') return leftOut && <Banner tone="warning" title={leftOut} />;
+  const message = [t('evidence.share.broken'), leftOut].filter(Boolean).join(' ');
+  return <Banner tone="error" title={t('trail.seal.broken.title')} message={message} />;
+};
+
+const ShareSheet = ({ turnover, evidence, onClose }) => {
   const { t, i18n } = useTranslation();
   const [shareExport, status] = useExport();
-  const turnoverId = record.turnover.id;
+  const turnoverId = turnover.id;
   const unsent = useOutbox().waiting.some((entry) => entry.turnoverId === turnoverId);
 
   const share = (format) =>
@@ -24,12 +32,12 @@ const ShareSheet = ({ record, onClose }) => {
       path: `/turnovers/${turnoverId}/evidence.${format}`,
       query: { lang: i18n.language },
       format,
-      fileName: evidenceFileName(record, format),
+      fileName: evidenceFileName(turnover, format),
     });
 
   return (
     <Sheet title={t('evidence.share.title')} onClose={onClose}>
-      {!record.sealed && (
+      {!evidence.sealed && (
         <Banner
           tone="warning"
           icon="lock-open-outline"
@@ -37,6 +45,7 @@ const ShareSheet = ({ record, onClose }) => {
           message={t('evidence.share.unsealed')}
         />
       )}
+      <DamageWarning evidence={evidence} />
       {unsent && <Banner icon="cloud-upload-outline" title={t('evidence.share.unsent')} />}
       <ExportStatus {...status} />
       {FORMATS.flatMap(({ format, ...look }) => [

@@ -1,5 +1,4 @@
-import { describeEvent } from '@rental-checklist/core';
-import { useTranslation } from 'react-i18next';
+import { eventWords } from '@rental-checklist/core';
 import { StyleSheet, View } from 'react-native';
 import { layout, pillTones, radius, space } from '../../theme';
 import AppText from '../common/AppText';
@@ -11,12 +10,17 @@ import ValueList from './ValueList';
 const MARKS = {
   created: ['calendar-outline', 'grey'],
   reassigned: ['people-outline', 'grey'],
+  moved: ['time-outline', 'grey'],
   cancelled: ['close', 'red'],
   opened: ['play', 'blue'],
   photo: ['camera', 'blue'],
+  picked: ['image-outline', 'blue'],
   photo_lost: ['cloud-offline-outline', 'yellow'],
   done: ['checkmark', 'blue'],
   na: ['remove', 'yellow'],
+  undone: ['arrow-undo', 'yellow'],
+  noted: ['chatbubble-outline', 'blue'],
+  note_removed: ['chatbubble-outline', 'grey'],
   submitted: ['send', 'blue'],
   ok: ['checkmark', 'green'],
   flagged: ['flag', 'red'],
@@ -24,16 +28,14 @@ const MARKS = {
   approved: ['lock-closed', 'green'],
 };
 
-/** One entry of core's `condenseTimeline`. */
-const TimelineEntry = ({ event, items }) => {
-  const { t } = useTranslation();
-  const { nameOf, timeOf } = useTrail();
+const TimelineEntry = ({ event }) => {
+  const trail = useTrail();
+  const { t } = trail;
   const [icon, tone] = MARKS[event.type] ?? MARKS.created;
-  const { deviceAt, note, last, total } = event;
+  const { sentence, remarks, deviceTimes, serverTimes } = eventWords(event, trail);
   const times = [
-    [t('trail.deviceTime'), timeOf(deviceAt)],
-    total > 1 && [t('evidence.lastOfRun'), timeOf(last.deviceAt)],
-    [t('trail.serverTime'), last.serverAt ? timeOf(last.serverAt) : t('evidence.notSentYet')],
+    [t('trail.deviceTime'), deviceTimes.join(' –\n')],
+    [t('trail.serverTime'), serverTimes.join(' –\n')],
   ];
   return (
     <Card style={styles.entry}>
@@ -42,10 +44,14 @@ const TimelineEntry = ({ event, items }) => {
           <Icon name={icon} size={16} color={pillTones[tone].text} />
         </View>
         <AppText variant="cardTitle" style={layout.fill}>
-          {describeEvent(event, { items, nameOf, t })}
+          {sentence}
         </AppText>
       </View>
-      {note && <AppText selectable>{t('trail.quoted', { text: note })}</AppText>}
+      {remarks.map((remark) => (
+        <AppText key={remark} selectable>
+          {remark}
+        </AppText>
+      ))}
       <ValueList rows={times} labelWidth={116} />
     </Card>
   );

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { photoWords } from '@rental-checklist/core';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, space } from '../../theme';
 import AppText from '../common/AppText';
@@ -6,34 +6,31 @@ import Banner from '../common/Banner';
 import Sheet from '../common/Sheet';
 import { useTrail } from '../turnovers/TrailContext';
 import CheckPill from './CheckPill';
-import { describeKind } from './EvidencePhoto';
 import ValueList from './ValueList';
 
 const STATUSES = ['intact', 'changed', 'missing'];
 
-const describeFaults = (result, sections, t) => {
-  const shown = sections.flatMap(({ name: place, data }) =>
-    data.flatMap(({ title, photos }) => photos.map((photo) => ({ photo, title, place }))),
-  );
-  return result.photos
+const describeFaults = (result, { photos }, trail) =>
+  result.photos
     .filter(({ intact }) => !intact)
     .map(({ id, status }) => {
-      const { photo, title = id, place } = shown.find((entry) => entry.photo.id === id) ?? {};
-      return { id, status, title, detail: photo && `${place} · ${describeKind(photo, t)}` };
+      const photo = photos.find((each) => each.id === id);
+      if (!photo) return { id, status, title: id };
+      const { title, name, tags } = photoWords(photo, trail);
+      const detail = [photo.roomName, name, ...tags].filter(Boolean).join(' · ');
+      return { id, status, title, detail };
     });
-};
 
 /** The server's answer to Verify, naming each photo that failed. */
-const VerifySheet = ({ result, sections, onClose }) => {
-  const { t } = useTranslation();
-  const { timeOf } = useTrail();
-  const faults = describeFaults(result, sections, t);
+const VerifySheet = ({ result, evidence, onClose }) => {
+  const trail = useTrail();
+  const { t, timeOf } = trail;
+  const faults = describeFaults(result, evidence, trail);
   const passed = result.intact && faults.length === 0;
   const findings = [
     passed && t(result.sealed ? 'evidence.verify.sealHolds' : 'evidence.verify.unsealed'),
     faults.length > 0 && t('evidence.verify.faults', { count: faults.length }),
-    result.signatureValid === false && t('trail.check.badSignature'),
-    result.recordMatches === false && t('trail.check.recordChanged'),
+    ...evidence.seal.faults.map((test) => t(`trail.seal.failed.${test}`)),
     !passed && t('evidence.verify.remedy'),
   ];
   const counts = STATUSES.map((status) => [

@@ -1,3 +1,4 @@
+import { shapeOf } from '@rental-checklist/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
@@ -61,13 +62,17 @@ const PhotoViewer = ({ photos, firstId, onClose }) => {
         <ZoomStage
           gestures={gestures}
           label={label}
-          shape={row ? row.width / row.height : 4 / 3}
+          shape={row ? shapeOf(row) : 4 / 3}
           onLoad={(uri, width) => setWidths((known) => ({ ...known, [uri]: width }))}
           sources={{ [`${photoId} preview`]: preview.source, [photoId]: full.source }}
         />
         <View style={[styles.bar, styles.foot]}>
           <AppText variant="meta" role="status" style={[styles.text, layout.centred]}>
-            {describeShortfall(full.status, widths[full.source?.uri] < row?.width, t)}
+            {describeShortfall(
+              full.status,
+              widths[full.source?.uri] < (row?.fileWidth ?? row?.width),
+              t,
+            )}
           </AppText>
           {photos.length > 1 && (
             <View role="radiogroup" aria-label={t('review.viewer.compare')} style={layout.wrap}>

@@ -1,3 +1,4 @@
+import { shapeOf } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../store/hooks';
 import Photo from './Photo';
@@ -10,7 +11,7 @@ const TALLEST = 520;
 export const frameOf = (photo) => ({
   width: '100%',
   maxHeight: TALLEST,
-  aspectRatio: photo ? Math.min(Math.max(photo.width / photo.height, 3 / 4), 16 / 9) : 4 / 3,
+  aspectRatio: photo ? Math.min(Math.max(shapeOf(photo), 3 / 4), 16 / 9) : 4 / 3,
 });
 
 /** Until a photo is uploaded, only the person who took it can have its file. */
@@ -19,16 +20,30 @@ export const useHasFile = (photo, neverArrived) => {
   return !neverArrived && Boolean(photo.uploadedAt || photo.takenBy === member?.id);
 };
 
-/** The picture of a photo row, or why there is none. Other props are `ZoomablePhoto`'s. */
-const RecordedPhoto = ({ photo, neverArrived, style = frameOf(photo), ...props }) => {
+const ABSENCE_ICONS = {
+  waiting: 'cloud-upload-outline',
+  neverArrived: 'cloud-offline-outline',
+  undecodable: 'alert-circle-outline',
+};
+
+/** The picture of a photo, or why there is none. Other props are `ZoomablePhoto`'s. */
+const RecordedPhoto = ({
+  photo,
+  neverArrived = photo.neverArrived,
+  style = frameOf(photo),
+  ...props
+}) => {
   const { t } = useTranslation();
-  if (useHasFile(photo, neverArrived)) {
+  const hasFile = useHasFile(photo, neverArrived);
+  if (hasFile && !photo.undecodable) {
     return <ZoomablePhoto photoId={photo.id} fit="contain" style={style} {...props} />;
   }
+  const noFile = neverArrived ? 'neverArrived' : 'waiting';
+  const absence = hasFile ? 'undecodable' : noFile;
   return (
     <Photo
-      emptyIcon={neverArrived ? 'cloud-offline-outline' : 'cloud-upload-outline'}
-      emptyText={t(neverArrived ? 'trail.neverArrived' : 'trail.waiting')}
+      emptyIcon={ABSENCE_ICONS[absence]}
+      emptyText={t(`trail.absence.${absence}`)}
       style={style}
     />
   );

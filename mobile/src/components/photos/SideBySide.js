@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../../theme';
 import AppText from '../common/AppText';
 
-/** The reference beside the result, each under its caption. */
-const SideBySide = ({ reference, result }) => {
+/** The reference beside the result, each under its caption, unless `captions` gives two others. */
+const SideBySide = ({ reference, result, captions }) => {
   const { t } = useTranslation();
   return (
     <View style={styles.pair}>
-      {Object.entries({ reference, result }).map(([side, content]) => (
+      {Object.entries({ reference, result }).map(([side, content], index) => (
         <View key={side} style={[layout.fill, styles.side]}>
-          <AppText variant="meta">{t(`common.${side}`)}</AppText>
+          <AppText variant="meta">{captions?.[index] ?? t(`common.${side}`)}</AppText>
           {content}
         </View>
       ))}

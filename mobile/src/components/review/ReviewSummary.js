@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import {
+  describeEvidence,
   displayState,
   flagIssueIdFor,
   isOpenWork,
@@ -67,7 +68,7 @@ const ReviewSummary = ({ rows }) => {
           <AppText>{t('review.inspector', { name: nameOf(turnover.inspectorId) })}</AppText>
         )}
       </TurnoverHeading>
-      {!open && <SealBanner turnover={turnover} />}
+      {!open && <SealBanner evidence={describeEvidence(rows)} />}
       {open && !finished && <WorkBanner {...{ turnover, turnoverItems }} />}
       {!finished && <PlanButton turnover={turnover} variant="outline" />}
       {reported.map((issue) => (

@@ -1,5 +1,4 @@
-import { sealStateOf } from '@rental-checklist/core';
-import { useTranslation } from 'react-i18next';
+import { sealWords } from '@rental-checklist/core';
 import Banner from '../common/Banner';
 import { useTrail } from './TrailContext';
 
@@ -10,11 +9,11 @@ const LOOKS = {
   broken: { tone: 'error' },
 };
 
-/** `broken` is for a sealed turnover that has failed Verify. */
-const SealBanner = ({ turnover, broken }) => {
-  const { t } = useTranslation();
-  const { timeOf } = useTrail();
-  const { sealedAt, cancelledAt } = turnover;
+/** `evidence` is from core's `describeEvidence`. */
+const SealBanner = ({ evidence }) => {
+  const trail = useTrail();
+  const { t, timeOf } = trail;
+  const { cancelledAt } = evidence.turnover;
   if (cancelledAt) {
     return (
       <Banner
@@ -24,13 +23,9 @@ const SealBanner = ({ turnover, broken }) => {
       />
     );
   }
-  const state = broken ? 'broken' : sealStateOf({ sealed: Boolean(sealedAt), turnover });
+  const { title, body, damage } = sealWords(evidence, trail);
   return (
-    <Banner
-      {...LOOKS[state]}
-      title={t(`trail.seal.${state}.title`)}
-      message={t(`trail.seal.${state}.body`, { time: sealedAt && timeOf(sealedAt) })}
-    />
+    <Banner {...LOOKS[evidence.seal.state]} title={title} message={[body, ...damage].join('\n')} />
   );
 };
 

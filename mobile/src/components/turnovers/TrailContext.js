@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 const TrailContext = createContext(null);
 
-/** How one turnover's people and times are written: `{nameOf, timeOf}`. */
+/** How one turnover's people and times are written: `{t, nameOf, timeOf}`, as core's words take it. */
 export const useTrail = () => useContext(TrailContext);
 
 export const TrailProvider = ({ rows, children }) => {
@@ -16,6 +16,7 @@ export const TrailProvider = ({ rows, children }) => {
   const trail = useMemo(() => {
     const nameById = new Map(JSON.parse(names));
     return {
+      t,
       nameOf: (memberId) => nameById.get(memberId) ?? evidenceName(null, t),
       timeOf: (iso) => formatEvidenceTime(iso, timezone, i18n.language),
     };

@@ -1,10 +1,10 @@
+import { describeEvidence } from '@rental-checklist/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ButtonPair from '../../components/common/ButtonPair';
 import Page from '../../components/common/Page';
 import QueryView from '../../components/common/QueryView';
 import EvidenceList from '../../components/evidence/EvidenceList';
-import { arrangeEvidence } from '../../components/evidence/evidenceSections';
 import ShareSheet from '../../components/evidence/ShareSheet';
 import VerifySheet from '../../components/evidence/VerifySheet';
 import { TrailProvider } from '../../components/turnovers/TrailContext';
@@ -15,14 +15,14 @@ const EvidencePage = ({ turnoverId }) => {
   const { t } = useTranslation();
   const query = useTurnoverInFull(turnoverId);
   const rows = query.data;
-  const evidence = useMemo(() => rows && arrangeEvidence(rows, t), [rows, t]);
   const [sheet, setSheet] = useState(null);
-  const [verified, setVerified] = useState(null);
+  const [verified, setVerified] = useState();
+  const evidence = useMemo(() => rows && describeEvidence(rows, verified), [rows, verified]);
   const closeSheet = () => setSheet(null);
 
   const verify = async () => {
     // An earlier finding must not pass for the answer to a check that failed.
-    setVerified(null);
+    setVerified(undefined);
     setVerified(await verifyTurnover(turnoverId));
     setSheet('verify');
   };
@@ -47,10 +47,12 @@ const EvidencePage = ({ turnoverId }) => {
         <QueryView query={query}>
           {() => (
             <>
-              <EvidenceList {...evidence} {...{ rows, verified }} />
-              {sheet === 'share' && <ShareSheet record={evidence.record} onClose={closeSheet} />}
+              <EvidenceList {...{ rows, evidence }} />
+              {sheet === 'share' && (
+                <ShareSheet turnover={rows.turnover} evidence={evidence} onClose={closeSheet} />
+              )}
               {sheet === 'verify' && (
-                <VerifySheet result={verified} sections={evidence.sections} onClose={closeSheet} />
+                <VerifySheet result={verified} evidence={evidence} onClose={closeSheet} />
               )}
             </>
           )}
