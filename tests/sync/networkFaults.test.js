@@ -237,6 +237,17 @@ test('ops fail while pulls work: the app says so until they have gone', async (t
   assert.equal(phone.status().sendFailing, false);
 });
 
+test('the server is back: photos that wait for their turn are not in trouble', async (t) => {
+  const { world, phone } = await cleanerAtWork(t);
+  phone.transport.fault = onPath('/photos', { answer: htmlPage(502) });
+  await world.photograph(phone);
+  await world.pass(MINUTE_MS);
+  phone.transport.fault = onPath('/photos', { delayMs: 10 * SECOND_MS });
+  phone.setInFront(true);
+  await world.pass(SECOND_MS);
+  assert.deepEqual([phone.status().pendingPhotos, phone.status().sendFailing], [2, false]);
+});
+
 test('the server fails every pull: the app says so until one works', async (t) => {
   const { world, phone } = await cleanerAtWork(t);
   phone.transport.fault = onPath('/sync/pull', { answer: refusal(500, 'server_error') });

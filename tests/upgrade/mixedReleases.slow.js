@@ -2,6 +2,7 @@
 // history, and the two talk over real HTTP on the real clock.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { before, describe, test } from 'node:test';
 import { describeEvidence, MINUTE_MS } from '#core';
 import { makeFolder } from '../../server/test/cli/command.js';
@@ -181,6 +182,27 @@ describe(`${COMMIT} beside today's release`, { skip, timeout: 3 * MINUTE_MS }, (
     await assert.rejects(today.createClient(site.team.owner.server, { token }).pull(), {
       code: 'unauthorized',
     });
+  });
+
+  test("its server answers the probe by which today's app finds that an upload hangs", async (t) => {
+    const site = await startSite(t, released);
+    const phone = await site.phoneOf(site.team.cleaner, today);
+    const { transport } = phone;
+    const hang = async ({ signal }) => {
+      phone.transport = transport;
+      phone.setInFront(true);
+      await once(signal, 'abort');
+      throw signal.reason;
+    };
+    phone.transport = {
+      send: (request) => (request.url === '/photos' ? hang : transport.send)(request),
+    };
+    const { id, items } = site.turnover;
+    const bytes = await today.drawPhoto('hung', 640);
+    await phone.actions.perform('turnover.open', { id, round: 1 });
+    const photoId = await phone.shoot(items[0].id, bytes);
+    await settle(phone);
+    assert.deepEqual((await site.team.owner.download(photoId)).body, bytes);
   });
 
   test('what its server does not know waits, holds up nothing else, and goes after the update', async (t) => {

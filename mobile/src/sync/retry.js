@@ -15,7 +15,8 @@ export const restAfter = ({ tookMs = 0 }, backoff) => Math.max(0, backoff - took
 export const usesARetry = ({ code }) => !['offline', 'unauthorized'].includes(code);
 
 export const forgetPushAttempts = (sql) =>
-  sql.run(`UPDATE outbox SET state = 'waiting', attempts = 0 WHERE ${UNSENT} AND attempts > 0`);
+  sql.run(`UPDATE outbox SET state = 'waiting', attempts = 0, lastError = NULL
+    WHERE ${UNSENT} AND attempts > 0`);
 
 /** The count restarts with the backoff, or a flapping network would use it up in seconds. */
 export const reviveFailed = ({ db }) =>

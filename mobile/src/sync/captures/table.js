@@ -60,7 +60,8 @@ export const countAttempt = (sql, { id, state }, code, tries = 1) =>
   );
 
 export const forgetUploadAttempts = (sql) =>
-  sql.run(`UPDATE captures SET attempts = 0 WHERE state = 'recorded' AND attempts > 0`);
+  sql.run(`UPDATE captures SET attempts = 0, lastError = NULL
+    WHERE state = 'recorded' AND attempts > 0`);
 
 /** A photo with no file needs its row only while the Outbox could send it again. */
 export const pruneCaptures = (sql) =>
