@@ -9,6 +9,7 @@ import { takePhoto, perform, signIn, syncNow } from '../src/store/actions';
 import { signInCleaner } from './cleaner';
 import { disk, nativeFileSystem } from './device/disk';
 import { setOnline } from './device/http';
+import './steps';
 
 const host = signInCleaner();
 
