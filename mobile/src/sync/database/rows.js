@@ -13,8 +13,9 @@ const column = (table, field) => {
   throw new Error(`${table} has no field named ${field}.`);
 };
 
-/** `[test, ...params]` for a value, a list of values, null, or `{not}` any of these. */
+/** `[test, ...params]` for a value, a list of values, null, `{not}` any of these, or `{between}`. */
 const condition = (wanted) => {
+  if (wanted?.between) return ['BETWEEN ? AND ?', ...wanted.between];
   const not = wanted?.not === undefined ? '' : 'NOT';
   const value = not ? wanted.not : wanted;
   if (value === null) return [`IS ${not} NULL`];
