@@ -239,8 +239,6 @@ export const withDefaults = (table, row) => ({
   ...row,
 });
 
-export const newRow = (table, values) => ({
-  ...TABLES[table],
-  ...(MERGED_TABLES.includes(table) && { fieldClocks: {} }),
-  ...values,
-});
+// Spreading these into a literal is ten times slower, and one op may make 500 rows.
+export const newRow = (table, ...values) =>
+  Object.assign({}, TABLES[table], MERGED_TABLES.includes(table) && { fieldClocks: {} }, ...values);

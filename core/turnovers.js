@@ -60,7 +60,8 @@ export const isOnServer = (photo) => Boolean(photo.uploadedAt) && !photo.damaged
 
 /** The photos that hold up an approval. A reviewer may expressly do without the `optional` ones. */
 export const photosBlockingApproval = (turnover, items, photos) => {
-  const isResult = (photo) => items.some((item) => item.photoId === photo.id);
+  const resultIds = new Set(items.map((item) => item.photoId));
+  const isResult = (photo) => resultIds.has(photo.id);
   const matters = (photo) => isResult(photo) || (photo.round ?? turnover.round) === turnover.round;
   const missing = [
     ...awaitedPhotos(turnover, photos),

@@ -1,5 +1,5 @@
-// In the time that it takes to store one row.
-const EFFORT = { query: 1, read: 1 / 10, look: 1 / 100 };
+// In the time that it takes to store one row. A search may pass over much history.
+const EFFORT = { lookUp: 1, search: 8, read: 1 / 10, filter: 1 / 100 };
 
 export const hasValues = (row, values) =>
   Object.keys(values).every((field) => row[field] === values[field]);
@@ -18,9 +18,9 @@ export const createWorkingSet = (read, admit) => {
   let undoLog = new Map();
   let readingEffort = 0;
 
-  const readRows = async (...query) => {
-    const rows = await read(...query);
-    readingEffort += EFFORT.query + rows.length * EFFORT.read;
+  const readRows = async (table, field, ...rest) => {
+    const rows = await read(table, field, ...rest);
+    readingEffort += (field === 'id' ? EFFORT.lookUp : EFFORT.search) + rows.length * EFFORT.read;
     return rows;
   };
 
@@ -91,7 +91,7 @@ export const createWorkingSet = (read, admit) => {
     async where(name, field, value, only = {}) {
       const ids = [...((await loadMatches(name, field, [value], only)).get(value) ?? [])];
       const table = tableOf(name);
-      readingEffort += ids.length * EFFORT.look;
+      readingEffort += ids.length * EFFORT.filter;
       return ids
         .map((id) => current(table, id))
         .filter((row) => row?.[field] === value && hasValues(row, only));

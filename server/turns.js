@@ -83,7 +83,7 @@ export const turns = {
   largeImages: createLane({ atOnce: 1 }),
   // These hold memory for as long as the peer takes: see http/holdTurn.js.
   exports: createLane({ atOnce: 6, each: 2 }),
-  largePages: createLane({ atOnce: 12, each: 4 }),
+  largePages: createLane({ atOnce: 9, each: 3 }),
   largeBodies: createLane({ each: 2 }),
   uploads: createLane({ each: 16 }),
 };

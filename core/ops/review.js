@@ -155,10 +155,8 @@ export const reviewOps = {
       const { turnover, items, photos, decision } = await beginDecision(scope, payload, 'approved');
       const all = [...photos, ...(await referencePhotosOf(scope, items))];
       const { needed, optional } = photosBlockingApproval(turnover, items, all);
-      const [missing] = [
-        ...needed,
-        ...optional.filter(({ id }) => !payload.withoutPhotoIds?.includes(id)),
-      ];
+      const waived = new Set(payload.withoutPhotoIds);
+      const [missing] = [...needed, ...optional.filter(({ id }) => !waived.has(id))];
       ensure(!missing, missing?.damagedAt ? 'photo_damaged' : 'photos_waiting');
       await ensureFlagsWereSeen(scope, turnover, items, payload.seenFlags);
       for (const item of items.filter(

@@ -36,7 +36,7 @@ export const createScope = (rows, facts) => {
 
     async insert(table, values) {
       ensure(!(await rows.get(table, values.id)), 'id_taken');
-      return rows.put(table, newRow(table, { ...values, workspaceId }));
+      return rows.put(table, newRow(table, values, { workspaceId }));
     },
 
     update: (table, row, changes) => rows.put(table, { ...row, ...changes }),
