@@ -7,6 +7,7 @@ import { navigationRef } from '../src/navigation/NotificationOpener';
 import { engine } from '../src/store';
 import * as actions from '../src/store/actions';
 import { findRows } from '../src/sync/database/rows';
+import { tray } from './device/notifications';
 import { startHost } from './host';
 import { button, press } from './steps';
 
@@ -39,7 +40,7 @@ const turnPickerTo = (label) =>
 const readInvite = async () =>
   (await engine.session().vault.db.read((sql) => findRows(sql, 'members', { id })))[0];
 
-test('a role is asked about once, and a dialog from an ended sign-in does nothing', async () => {
+test('a role is asked about once, and no dialog or notification outlasts the sign-in', async () => {
   const { calls: dialogs } = jest.spyOn(Alert, 'alert').mockImplementation(() => {}).mock;
   const agree = () => act(async () => dialogs.at(-1)[2][1].onPress());
   render(<App />);
@@ -61,8 +62,10 @@ test('a role is asked about once, and a dialog from an ended sign-in does nothin
   await waitFor(async () => expect((await readInvite()).role).toBe('inspector'));
 
   await press('Revoke invite');
+  tray.shown.push({ content: { title: 'Turnover finished' } });
   await actions.signOut();
   await button('Sign in');
+  expect(tray.shown).toEqual([]);
   await actions.signIn(ACCOUNT);
   await button('Get started');
   await agree();

@@ -61,6 +61,15 @@ test('that token goes only to its own server, and the next sign-in keeps its own
   assert.ok(withToken.every(({ baseURL }) => baseURL === SERVER_URL));
 });
 
+test('a sign-out that the device cannot record still revokes the token', async (t) => {
+  const { world, phone } = await cleanerAtWork(t);
+  const { token } = phone.keychain;
+  Object.defineProperty(phone, 'settings', { writable: false });
+  await assert.rejects(phone.actions.signOut());
+  await world.pass(SECOND_MS);
+  assert.equal(await works(world, token), false);
+});
+
 test('after 90 days in a drawer, a phone says what waits, and sends it after the sign-in', async (t) => {
   const { world, phone, cleaner } = await cleanerAtWork(t);
   goOffline(phone);

@@ -1,5 +1,7 @@
 import Toast from 'react-native-toast-message';
 import { withdrawQuestions } from '../components/common/confirm';
+import crashReportService from '../services/crashReportService';
+import localAlertService from '../services/localAlertService';
 import { selectAccount } from '../sync/state';
 import { forgetInviteLinkOf } from '../utils/inviteLink';
 
@@ -13,6 +15,7 @@ export const clearLeftoversOf = (store) => {
     if (signInEnded || before.member?.id !== now.member?.id) withdrawQuestions();
     if (!signInEnded) return;
     Toast.hide();
+    localAlertService.dismissAll().catch(crashReportService.reportError);
     forgetInviteLinkOf(before);
   });
 };

@@ -41,6 +41,8 @@ const localAlertService = {
     });
   },
 
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+
   onOpened(listener) {
     const open = (response) => {
       const notification = response?.notification.request.content.data?.notification;

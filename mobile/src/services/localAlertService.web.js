@@ -25,6 +25,12 @@ const localAlertService = {
     });
   },
 
+  async dismissAll() {
+    if ((await permission()) !== 'granted') return;
+    for (const shown of await (await navigator.serviceWorker.ready).getNotifications())
+      shown.close();
+  },
+
   onOpened(listener) {
     const { serviceWorker } = navigator;
     serviceWorker?.addEventListener('message', ({ data }) => {

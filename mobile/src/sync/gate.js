@@ -59,8 +59,10 @@ export const createGate = ({ platform, store, alerts, runSaga }) => {
       ...(await platform.settings.load()).silenced,
       [ending.vault.name]: NOTIFICATION_TYPES.filter((type) => !notify[type]),
     };
-    await platform.settings.save({ user: null, silenced, endedSignIn, signedOutOf });
-    await disposeOfToken({ signedOutOf });
+    // The token goes even if a full disk keeps the settings from being saved.
+    await platform.settings
+      .save({ user: null, silenced, endedSignIn, signedOutOf })
+      .finally(() => disposeOfToken({ signedOutOf }));
   };
 
   const expire = (ending) => {

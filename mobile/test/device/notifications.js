@@ -46,6 +46,8 @@ export const scheduleNotificationAsync = async ({ content, trigger }) => {
   tray.shown.push({ content, channel, audible: onAndroid || Boolean(content.sound) });
 };
 
+export const dismissAllNotificationsAsync = async () => void (tray.shown = []);
+
 export const getLastNotificationResponse = () => lastTap;
 export const clearLastNotificationResponse = () => void (lastTap = null);
 export const addNotificationResponseReceivedListener = (listener) => listeners.push(listener);
