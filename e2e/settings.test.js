@@ -102,3 +102,26 @@ test('the owner deletes the workspace by typing its name, and restores it', asyn
   await button(page, 'Restore').click();
   await onServer(owner, isDeleted, false);
 });
+
+test('a name is corrected, and saving an untouched workspace name undoes nothing', async (t) => {
+  const { owner, cohost } = await createTeam(world.server, { roles: ['cohost'] });
+  const { page } = await phoneOf(t, world, cohost);
+  await tab(page, 'Settings').click();
+  await card(page, 'Edit workspace').click();
+  await field(page, 'Workspace name').waitFor();
+  await owner.perform('workspace.save', { name: 'Harbour Stays' });
+  await page.getByText('Harbour Stays ·').waitFor({ state: 'attached' });
+  await button(page, 'Save').click();
+  await text(page, 'Saved').click();
+  await goBack(page);
+
+  await card(page, 'Change name').click();
+  await field(page, 'Your name').fill('Hugo Brandão');
+  await checkScreen(page, 'settings-name');
+  await button(page, 'Save').click();
+  await card(page, 'Hugo Brandão').waitFor();
+  await text(page, 'Everything is sent').waitFor();
+  const { workspaces, members } = await owner.sync();
+  assert.equal(workspaces[0].name, 'Harbour Stays');
+  assert.ok(members.some(({ displayName }) => displayName === 'Hugo Brandão'));
+});

@@ -166,6 +166,33 @@ test('a cleaner types a second host’s code, and a notification leads back to t
   await card(page, 'City Lofts').waitFor();
 });
 
+test('a co-host leaves: Team and the invitee learn of the new code, whose link is pasted', async (t) => {
+  const { owner, cohost } = await createTeam(world.server, { roles: ['cohost'] });
+  const invitee = await signUp(world.server, { email: 'noa@example.com' });
+  const invitation = await invite(owner, invitee.email, 'cleaner');
+  const { page: host } = await phoneOf(t, world, owner);
+  const { page: leaver } = await phoneOf(t, world, cohost);
+  const { page } = await phoneOf(t, world, invitee);
+  await page.goto(linkOf(invitation, invitee));
+  assert.equal(await field(page, 'Invite code').inputValue(), invitation.code);
+
+  await tab(leaver, 'Settings').click();
+  await card(leaver, 'Leave workspace').click();
+  await agree(leaver, 'Leave workspace');
+  await button(leaver, 'Create workspace').waitFor();
+  await text(page, 'This invite link no longer works').waitFor();
+  await checkScreen(page, 'workspaces-dead-link');
+
+  await tab(host, 'Team').click();
+  await host.getByText('Send a new link to: noa@example.com').waitFor();
+  await checkScreen(host, 'team-renewed');
+  await card(host, invitee.email).click();
+  await field(page, 'Invite code').fill(await host.getByText(/\/invite\?/).textContent());
+  await button(page, 'Accept invite').click();
+  await tab(page, 'Properties').waitFor();
+  await text(host, 'Pending invites have new codes').waitFor({ state: 'detached' });
+});
+
 test('among too many invites, one is declined and a hidden one is found by its code', async (t) => {
   const invitee = await signUp(world.server, { email: 'sought@example.com' });
   const sent = [];

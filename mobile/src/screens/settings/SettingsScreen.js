@@ -1,5 +1,6 @@
-import { isHost, NOTIFICATION_TYPES } from '@rental-checklist/core';
+import { can, isHost, NOTIFICATION_TYPES } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
+import ProfileCard from '../../components/auth/ProfileCard';
 import ActionButton from '../../components/common/ActionButton';
 import AppText from '../../components/common/AppText';
 import Card from '../../components/common/Card';
@@ -10,6 +11,7 @@ import LinkCard from '../../components/common/LinkCard';
 import NotificationOffer from '../../components/common/NotificationOffer';
 import Page from '../../components/common/Page';
 import ToggleRow from '../../components/common/ToggleRow';
+import LeaveWorkspace from '../../components/team/LeaveWorkspace';
 import { perform, setPreferences, signOut } from '../../store/actions';
 import { useAccount, useHasUnsentWork, usePreferences } from '../../store/hooks';
 
@@ -25,7 +27,7 @@ const LANGUAGE_OPTIONS = [
 
 const SettingsScreen = ({ navigation }) => {
   const { t, i18n } = useTranslation();
-  const { user, member, workspace } = useAccount();
+  const { member, workspace } = useAccount();
   const { notify } = usePreferences();
   const hasUnsentWork = useHasUnsentWork();
 
@@ -54,7 +56,7 @@ const SettingsScreen = ({ navigation }) => {
 
   return (
     <Page>
-      <LinkCard icon="person-circle-outline" title={user?.displayName} detail={user?.email} />
+      <ProfileCard />
       {member &&
         linkTo(
           'Workspaces',
@@ -90,6 +92,7 @@ const SettingsScreen = ({ navigation }) => {
         t(hasUnsentWork ? 'outbox.someUnsent' : 'outbox.allSent'),
       )}
       {isHost(member) && linkTo('WorkspaceEdit', 'business-outline')}
+      {member && !can(member, 'own') && <LeaveWorkspace member={member} workspace={workspace} />}
       {linkTo('PasswordChange', 'lock-closed-outline')}
       {linkTo('AccountDelete', 'trash-outline')}
       <ActionButton

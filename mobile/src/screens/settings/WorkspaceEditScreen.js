@@ -12,16 +12,13 @@ import { perform } from '../../store/actions';
 import { useAccount } from '../../store/hooks';
 
 /** Both of this screen's ops take just a name. */
-const NameForm = ({ op, label, storedName = '', button, onDone }) => {
+const NameForm = ({ op, label, stored, button, onDone }) => {
   const form = useCheckedForm({
     schema: OPS[op].payload,
-    defaultValues: { name: storedName },
-    async onSubmit(payload) {
-      // An untouched name would undo another host's rename.
-      if (payload.name !== form.formState.defaultValues.name) {
-        await perform(op, payload);
-        form.reset(payload);
-      } else form.reset({ name: storedName });
+    stored,
+    defaultValues: { name: '' },
+    async onSubmit(_, changes) {
+      if (changes.name) await perform(op, changes);
       onDone?.();
     },
     fieldOfRefusal: { name_mismatch: 'name' },
@@ -46,7 +43,7 @@ const WorkspaceEditScreen = () => {
           <NameForm
             op="workspace.save"
             label={t('team.workspaceName')}
-            storedName={workspace.name}
+            stored={workspace}
             button={{ title: t('common.save') }}
             onDone={() => showSuccess(t('settings.saved'))}
           />
