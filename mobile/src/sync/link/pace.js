@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@rental-checklist/core';
 
-// Covers a round trip, during which the link would otherwise stand idle.
-const OVERLAP_MS = SECOND_MS / 2;
+// Covers a round trip and a slow phone's own work, during which the link would otherwise stand idle.
+const OVERLAP_MS = SECOND_MS;
 const OVERDUE_MS = SECOND_MS;
 const BREAK_MS = SECOND_MS;
 // React Native's timers are no finer than a frame.

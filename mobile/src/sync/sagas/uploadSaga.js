@@ -1,4 +1,4 @@
-import { all, call, put, race, select, take, takeEvery } from 'redux-saga/effects';
+import { all, call, flush, put, race, select, take, takeEvery } from 'redux-saga/effects';
 import { createAction } from '@reduxjs/toolkit';
 import {
   isOnServer,
@@ -12,11 +12,12 @@ import { MAX_ATTEMPTS, usesARetry } from '../retry.js';
 import {
   connectionChanged,
   photosDelivered,
+  pullWanted,
   queuesUrged,
   selectOnline,
   syncChanged,
 } from '../state.js';
-import { cameOnline, commitTo, keepDraining, pause, reportUnexpected } from './effects.js';
+import { cameOnline, commitTo, keepDraining, pause, reportUnexpected, signal } from './effects.js';
 
 const started = createAction('sync/uploadStarted');
 const delivered = createAction('sync/uploadDelivered');
@@ -78,6 +79,8 @@ export function* uploadSaga(session) {
   const busy = new Set();
   // Held until they are stored, so that a full disk has no photo sent twice.
   const receipts = new Map();
+  // A push may have recorded an issue's photo.
+  const reorderings = yield signal([pullWanted.type, dueAgain.type]);
 
   function* work({ payload }) {
     const { id } = payload.upload;
@@ -91,16 +94,18 @@ export function* uploadSaga(session) {
     payload.passage.leave();
     if (restMs > 0) yield race([take(queuesUrged.type), pause(platform, restMs)]);
     busy.delete(id);
-    yield put(dueAgain());
+    if (!receipts.has(id)) yield put(dueAgain());
   }
 
   function* startNext() {
-    // The photo is chosen last, so that an issue's can still go ahead.
-    yield call(api.lanes.up.untilRoom);
-    if (!(yield select(selectOnline))) return false;
+    // Chosen ahead, so that the link does not wait for a busy database.
+    yield flush(reorderings);
     const busyIds = [...busy, ...receipts.keys()];
     const upload = yield call(readNextUpload, vault, busyIds, setbacks.turnsTaken());
     if (!upload) return false;
+    const [reordered] = yield race([take(reorderings), call(api.lanes.up.untilRoom)]);
+    if (reordered) return true;
+    if (!(yield select(selectOnline))) return false;
     busy.add(upload.id);
     yield put(started({ upload, passage: yield call(api.lanes.up.enter, upload.bytes) }));
     return true;
