@@ -4,13 +4,30 @@ import { LIMITS } from '#core';
 import { turns } from '../turns.js';
 
 const END_MARKER = Buffer.from([0xff, 0xd9]);
+const SCAN_MARKER = 0xffda;
+const START_BYTES = 4096;
+const HEADERS_KEPT = 1000;
 
-const hasEndMarker = async (path) => {
+// All of a device's photos of one size share a header.
+const soundHeaders = new Set();
+
+/** The segments before the first pixel, if they fit `start`. Each is a marker and a length. */
+const headerIn = (start) => {
+  for (let at = 2; at + 4 <= start.length;) {
+    const marker = start.readUInt16BE(at);
+    at += 2 + start.readUInt16BE(at + 2);
+    if (marker === SCAN_MARKER) return start.toString('latin1', 0, at);
+  }
+  return null;
+};
+
+const readEnds = async (path) => {
   const file = await open(path);
   try {
-    const end = Buffer.alloc(END_MARKER.length);
+    const [start, end] = [Buffer.alloc(START_BYTES), Buffer.alloc(END_MARKER.length)];
+    await file.read(start, { position: 0 });
     await file.read(end, { position: Math.max(0, (await file.stat()).size - end.length) });
-    return end.equals(END_MARKER);
+    return { header: headerIn(start), isWhole: end.equals(END_MARKER) };
   } finally {
     await file.close();
   }
@@ -23,21 +40,29 @@ const decodesDownTo = (path, row) =>
     .toBuffer()
     .then(Boolean, () => false);
 
+const isSound = async (header, path) => {
+  if (soundHeaders.has(header)) return true;
+  const decodes = await decodesDownTo(path, 0);
+  if (soundHeaders.size >= HEADERS_KEPT) soundHeaders.clear();
+  if (decodes && header) soundHeaders.add(header);
+  return decodes;
+};
+
 /**
  * A JPEG's `{fileWidth, fileHeight, undecodable}`, upright, or null for any other file.
  *
- * A decoder gives up either on the tables, before the first row, or where the file is cut short. So
- * the first row is enough for a file that has its end, at a sixth of the cost of a shrunk decode.
+ * Even a shrunk decode would add over half to an upload's cost. A decoder gives up only on the header's
+ * tables or where the file is cut short, so for a file that has its end, the header decides.
  */
 export const measurePhoto = async (path, workspaceId) => {
-  const header = sharp(path, { limitInputPixels: false, failOn: 'none' }).metadata();
-  const [{ format, height, isProgressive, autoOrient }, isWhole] = await Promise.all([
-    header.catch(() => ({})),
-    hasEndMarker(path),
+  const metadata = sharp(path, { limitInputPixels: false, failOn: 'none' }).metadata();
+  const [{ format, height, isProgressive, autoOrient }, { header, isWhole }] = await Promise.all([
+    metadata.catch(() => ({})),
+    readEnds(path),
   ]);
   if (format !== 'jpeg') return null;
   const decodes = await (isWhole && !isProgressive
-    ? decodesDownTo(path, 0)
+    ? isSound(header, path)
     : turns.largeImages([workspaceId], () => decodesDownTo(path, height - 1)));
   return { fileWidth: autoOrient.width, fileHeight: autoOrient.height, undecodable: !decodes };
 };

@@ -207,7 +207,10 @@ test('an upload records the size of its file, upright, and whether it decodes', 
     [whole.subarray(0, -100), 400, 300, true],
     [progressive.subarray(0, -100), 400, 300, true],
     [Buffer.concat([whole.subarray(0, 5000)], whole.length), 400, 300, true],
+    // Each twice, since a header is remembered.
     [noTables, 400, 300, true],
+    [noTables, 400, 300, true],
+    [whole, 400, 300, false],
   ]) {
     const photo = await record(bytes);
     assert.equal((await cleaner.upload(photo)).status, 200);
