@@ -2,7 +2,17 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { createChecklist, createTeam } from '../tests/support/index.js';
-import { button, card, field, onServer, phoneOf, showsPicture, text } from './hostSteps.js';
+import {
+  button,
+  card,
+  eventually,
+  field,
+  goBack,
+  onServer,
+  phoneOf,
+  showsPicture,
+  text,
+} from './hostSteps.js';
 import { itemCard, shutter, startRun } from './runSteps.js';
 import { checkScreen, startWorld } from './support/index.js';
 
@@ -52,7 +62,7 @@ const expectNothingKept = async (page) => {
 
 test('a reloaded item form still shows its photo', async (t) => {
   const story = await shootInNewItem(t);
-  await story.page.waitForURL(/unsavedId=/);
+  await story.page.waitForURL(/unsavedIds=/);
   await story.page.reload();
   await saveAndExpectPhoto(story);
   await expectNothingKept(story.page);
@@ -65,7 +75,7 @@ test('after a kill, an unsaved reference photo is offered on the first screen', 
   await page.goto('/');
   await notSentStrip(page).click();
   await text(page, 'Its form closed before it was saved.').waitFor();
-  await showsPicture(page.locator('body'));
+  await showsPicture(button(page, 'Enlarge: Hall'));
   await checkScreen(page, 'not-sent-unsaved');
   await button(page, 'Continue').click();
   await showsPicture(formPhoto(page));
@@ -75,7 +85,7 @@ test('after a kill, an unsaved reference photo is offered on the first screen', 
 
 test('a retake replaces the photo, and leaving deletes it only after asking', async (t) => {
   const { page } = await shootInNewItem(t);
-  await page.waitForURL(/unsavedId=/);
+  await page.waitForURL(/unsavedIds=/);
   const firstAddress = page.url();
   await takePhoto(page);
   await page.waitForURL((url) => url.href !== firstAddress);
@@ -97,6 +107,58 @@ test('a photo whose room is deleted under the form waits in "Not sent"', async (
   await button(page.getByRole('dialog'), 'Discard').click();
   await text(page, 'Everything is sent').waitFor();
   await expectNothingKept(page);
+});
+
+const reported = ({ issues, photos }) =>
+  issues.map(({ title, turnoverItemId, photoIds }) => [
+    title,
+    turnoverItemId,
+    photos.filter(({ id, uploadedAt }) => uploadedAt && photoIds.includes(id)).length,
+  ]);
+
+const shootInNewIssue = async (t) => {
+  const story = await startRun(t, world, { rooms: { Hall: ['Mirror clean'] } });
+  await button(itemCard(story.page, 'Mirror clean'), 'Report issue').click();
+  for (const number of [1, 2]) {
+    await takePhoto(story.page);
+    await button(story.page, `Remove: Photo ${number}`).waitFor();
+  }
+  return story;
+};
+
+test('a discarded report leaves nothing, on the device or with the host', async (t) => {
+  const { owner, page } = await shootInNewIssue(t);
+  await button(page, 'Remove: Photo 1').click();
+  await goBack(page);
+  await text(page, 'The new photo is deleted too.').waitFor();
+  await button(page, 'Discard').click();
+  await itemCard(page, 'Mirror clean').waitFor();
+  await expectNothingKept(page);
+  const { issues, photos } = await owner.sync();
+  assert.deepEqual([issues, photos.filter(({ issueId }) => issueId)], [[], []]);
+});
+
+test('a report outlasts the loss of its turnover, a reload and a kill, with every photo', async (t) => {
+  const { owner, page, turnover } = await shootInNewIssue(t);
+  await field(page, 'Title').fill('Mirror cracked');
+  await owner.perform('turnover.reassign', { id: turnover.id, cleanerId: owner.memberId });
+  await page.getByText('You can still save').waitFor();
+  assert.equal(await field(page, 'Title').inputValue(), 'Mirror cracked');
+  await takePhoto(page);
+  await page.waitForURL((url) => url.searchParams.getAll('unsavedIds').length === 3);
+  await page.reload();
+  await showsPicture(button(page, 'Enlarge: Photo 3'));
+
+  await page.goto('/');
+  await card(page, '3 not sent').click();
+  await eventually(() => text(page, 'Hall · Mirror clean').count(), 3);
+  await button(page, 'Continue').click();
+  await showsPicture(button(page, 'Enlarge: Photo 3'));
+  await checkScreen(page, 'issue-turnover-gone');
+  await page.keyboard.type('Cracked');
+  await button(page, 'Save').click();
+  await text(page, 'Everything is sent').waitFor();
+  await onServer(owner, reported, [['Cracked', turnover.items[0].id, 3]]);
 });
 
 test('an issue’s photo that was killed before it had a row is reported after all', async (t) => {
@@ -124,11 +186,6 @@ test('an issue’s photo that was killed before it had a row is reported after a
   await button(page, 'Continue').click();
   await showsPicture(button(page, 'Enlarge: Photo 1'));
   await checkScreen(page, 'issue-continued');
-  const reported = ({ issues, photos }) =>
-    issues.map(({ title, turnoverItemId, photoIds }) => [
-      title,
-      turnoverItemId,
-      photos.filter(({ id, uploadedAt }) => uploadedAt && photoIds.includes(id)).length,
-    ]);
+  await button(page, 'Save').click();
   await onServer(owner, reported, [['Mirror clean', turnover.items[0].id, 1]]);
 });

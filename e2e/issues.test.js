@@ -15,6 +15,7 @@ import {
   dropdown,
   eventually,
   field,
+  goBack,
   onServer,
   phoneOf,
   pickFromGallery,
@@ -99,7 +100,7 @@ test('a cleaner reports an issue with photos from a run item while offline', asy
     await page.getByRole('button', { name: /^Take photo/ }).click();
     await button(page, `Remove: Photo ${number}`).waitFor();
   }
-  await dropdown(page, 'Priority').selectOption('High');
+  await page.getByRole('radio', { name: 'High' }).click();
   await field(page, 'Note').fill('x'.repeat(2001));
   await button(page, 'Save').click();
   await page.getByRole('alert').getByText('2000').waitFor();
@@ -158,6 +159,62 @@ test('an edit sends only what changed, so it merges with a co-host’s', async (
   assert.deepEqual([photoIds.length, photoIds[0], photoIds.includes(removed)], [2, kept, false]);
 });
 
+test('two hosts add to one note, and Discard then touches no old photo', async (t) => {
+  const { owner, cohost } = await createTeam(world.server, { roles: ['cohost'] });
+  const azul = await createChecklist(owner, { references: false });
+  const id = await raise(owner, azul, 'Leak', { note: 'Under the sink.' });
+  const photoId = await attachPhoto(owner, id, 0);
+  const { page } = await phoneOf(t, world, owner);
+  await tab(page, 'Issues').click();
+  await card(page, 'Leak').click();
+  await field(page, 'Note').fill('Under the sink. Guest told.');
+  await cohost.perform('issue.save', {
+    id,
+    title: 'Leak in the kitchen',
+    note: 'Under the sink. Plumber called.',
+  });
+  await button(page, 'Keep both').scrollIntoViewIfNeeded();
+  assert.equal(await field(page, 'Title').inputValue(), 'Leak in the kitchen');
+  await button(page, 'Save').click();
+  await page.getByText('Choose what to keep').waitFor();
+  await checkScreen(page, 'issue-clash');
+  await button(page, 'Keep both').click();
+  await button(page, 'Save').click();
+
+  await card(page, 'Leak').click();
+  await button(page, 'Remove: Photo 1').click();
+  await pickFromGallery(page, await roomPhoto(1));
+  await button(page, 'Remove: Photo 1').waitFor();
+  await goBack(page);
+  await button(page, 'Discard').click();
+  await tab(page, 'Settings').click();
+  await text(page, 'Everything is sent').waitFor();
+  await onServer(
+    owner,
+    ({ issues: [issue], photos }) => [issue.note, issue.photoIds, photos.length],
+    ['Under the sink. Plumber called.\nGuest told.', [photoId], 1],
+  );
+});
+
+test('what an assignee has typed stays when the issue is taken from them', async (t) => {
+  const { owner, cleaner } = await createTeam(world.server);
+  const azul = await createChecklist(owner, { references: false });
+  const id = await raise(owner, azul, 'Leak', { assigneeId: cleaner.memberId });
+  const { page, context } = await phoneOf(t, world, cleaner);
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await tab(page, 'Issues').click();
+  await card(page, 'Leak').click();
+  await field(page, 'Note').fill('The washer is worn.');
+  await owner.perform('issue.save', { id, assigneeId: null });
+  await text(page, 'This can no longer be saved').waitFor();
+  await checkScreen(page, 'issue-stranded');
+  await button(page, 'Copy my text').click();
+  await eventually(
+    () => page.evaluate(() => navigator.clipboard.readText()),
+    'Leak\nThe washer is worn.',
+  );
+});
+
 test('a new issue needs a property and a title, and takes five photos', async (t) => {
   const { owner } = await createTeam(world.server, { roles: [] });
   await createChecklist(owner, { references: false });
@@ -165,7 +222,6 @@ test('a new issue needs a property and a title, and takes five photos', async (t
   const { page } = await phoneOf(t, world, owner, { viewport: { width: 320, height: 640 } });
   await tab(page, 'Issues').click();
   await button(page, 'Report issue').click();
-  await page.getByText('Choose the property first.').waitFor();
   await button(page, 'Save').click();
   await eventually(() => page.getByRole('alert').count(), 2);
   await checkScreen(page, 'issue-errors-320');
@@ -222,7 +278,10 @@ test('an issue’s photo survives the app being killed before Save', async (t) =
   await button(page, 'Report issue').click();
   await pickFromGallery(page, await roomPhoto(0));
   await button(page, 'Remove: Photo 1').waitFor();
+  await page.waitForURL(/unsavedIds=/);
   await page.reload();
+  await field(page, 'Title').fill('Stain');
+  await button(page, 'Save').click();
 
   const arrived = ({ issues, photos }) =>
     photos.filter(({ id, uploadedAt }) => uploadedAt && issues[0].photoIds.includes(id)).length;

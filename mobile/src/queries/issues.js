@@ -1,4 +1,6 @@
 import { canEditIssue, ISSUE_STATUSES, PRIORITIES } from '@rental-checklist/core';
+import { getCapture } from '../sync/captures/table.js';
+import { readAbout } from '../sync/outbox/about.js';
 import { getInWorkspace } from './getInWorkspace.js';
 import { readProperties } from './propertyList.js';
 
@@ -48,24 +50,43 @@ export const issueListQuery = async (db, { workspaceId, propertyId, limit, ...fi
 export const propertyChoicesQuery = async (db, { workspaceId }) =>
   (await readProperties(db, workspaceId)).live;
 
-/** An issue with what it is about, or what a new one would be about. */
-export const issueQuery = async (db, { member, issueId, ...about }) => {
+const aboutOfPhoto = (db, id, workspaceId) =>
+  db.direct(['captures'], async (sql) => {
+    const capture = id && (await getCapture(sql, id));
+    return capture?.workspaceId === workspaceId ? capture.about : {};
+  });
+
+/**
+ * An issue with what it is `about`, or what a new one would be about. If a new one's place has left
+ * the device (`placeGone`), its unsaved photos still know it.
+ */
+export const issueQuery = async (db, { member, issueId, unsavedIds = [], ...place }) => {
   const { workspaceId } = member;
   const get = (table, id) => getInWorkspace(db, table, id, workspaceId);
   const issue = await get('issues', issueId);
   if (issueId && !issue) return null;
 
-  const { propertyId, turnoverId, turnoverItemId } = issue ?? about;
+  const { propertyId, turnoverId, turnoverItemId } = issue ?? place;
   const item = await get('turnoverItems', turnoverItemId);
   const turnover = await get('turnovers', item?.turnoverId ?? turnoverId);
   const property = await get('properties', turnover?.propertyId ?? propertyId);
+  const placeGone =
+    !issue &&
+    Boolean((turnoverItemId && !item) || (turnoverId && !turnover) || (propertyId && !property));
+  const known = placeGone
+    ? await aboutOfPhoto(db, unsavedIds[0], workspaceId)
+    : { ...(property && { property: property.name }) };
+  if (placeGone && !known.propertyId) return null;
+
+  const about = await readAbout(get, { issueId, propertyId, turnoverId, turnoverItemId }, known);
   return {
     issue,
     item,
     turnover,
-    property,
+    about,
+    placeGone,
     editable: !issue || canEditIssue(member, issue, turnover),
     members: await db.find('members', { where: { workspaceId } }),
-    propertyChoices: issue || property ? [] : await propertyChoicesQuery(db, member),
+    propertyChoices: about.propertyId ? [] : await propertyChoicesQuery(db, member),
   };
 };

@@ -51,9 +51,10 @@ const pickFromGallery = async () => {
 
 /**
  * Gets one reference or issue photo, stores it as unsaved in the form at `place`, and calls
- * `onPhoto(photoId)`. `onBusy(busy)` lets the form hold Save for that moment.
+ * `onPhoto(photoId)`. `onBusy(busy)` lets the form hold Save for that moment. `about` names the
+ * place, in case it has left the device.
  */
-const PhotoSourceButtons = ({ purpose, place, onPhoto, onBusy, gallery = true }) => {
+const PhotoSourceButtons = ({ purpose, place, about, onPhoto, onBusy, gallery = true }) => {
   const { t } = useTranslation();
   const [problem, setProblem] = useState(null);
   const [cameraOpen, setCameraOpen] = useState(false);
@@ -65,7 +66,7 @@ const PhotoSourceButtons = ({ purpose, place, onPhoto, onBusy, gallery = true })
       if (!picture) return;
       onBusy(true);
       const uri = await picture.uri;
-      const photoId = await takePhoto({ ...picture, uri, purpose, place, inForm: true });
+      const photoId = await takePhoto({ ...picture, uri, purpose, place, about, inForm: true });
       shutterService.release(uri);
       await onPhoto(photoId);
     } catch (error) {

@@ -9,7 +9,7 @@ import { newId, saveForm } from '../../store/actions';
 import PhotoSourceButtons from '../camera/PhotoSourceButtons';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
-import { showError, showSuccess } from '../common/errorText';
+import { showSuccess } from '../common/errorText';
 import Fact from '../common/Fact';
 import FieldFrame from '../common/FieldFrame';
 import FormProblem from '../common/FormProblem';
@@ -66,10 +66,10 @@ const ItemForm = ({ room, item, sortOrder }) => {
   };
   const form = useCheckedForm({ schema, defaultValues: original, onSubmit: save });
   const photoChanged = photo.photoId !== photo.linkedPhotoId;
-  const allowLeaving = useDiscardGuard(form.formState.isDirty || photoChanged || storing, {
-    message: photo.unsavedId ? t('checklist.photoGoesToo') : undefined,
-    onDiscard: photo.remove,
-  });
+  const allowLeaving = useDiscardGuard(
+    form.formState.isDirty || photoChanged || storing,
+    photo.onLeaving(form),
+  );
   const submit = (another) => () => {
     addingAnother.current = another;
     return form.submit();
@@ -128,7 +128,7 @@ const ItemForm = ({ room, item, sortOrder }) => {
           <FormPhoto
             photoId={photo.photoId}
             label={t('checklist.reference')}
-            onRemove={() => photo.remove().catch(showError)}
+            onRemove={photo.remove}
             style={styles.photo}
           />
         )}

@@ -2,8 +2,8 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colors, layout, radius, space } from '../../theme';
 import Tappable from './Tappable';
 
-/** One choice among a few `{value, label}` options. */
-const ChipRow = ({ label, options, value, onChange }) => (
+/** One choice among a few `{value, label}` options. With `fill` they share the whole width. */
+const ChipRow = ({ label, options, value, onChange, fill }) => (
   <View role="radiogroup" aria-label={label} style={layout.wrap}>
     {options.map((option) => {
       const chosen = option.value === value;
@@ -13,7 +13,7 @@ const ChipRow = ({ label, options, value, onChange }) => (
           role="radio"
           aria-checked={chosen}
           onPress={() => onChange(option.value)}
-          style={[styles.chip, chosen && styles.chosen]}
+          style={[styles.chip, fill && styles.filling, chosen && styles.chosen]}
         >
           <Text style={[styles.label, chosen && styles.chosenLabel]}>{option.label}</Text>
         </Tappable>
@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     borderColor: colors.chipBorder,
     backgroundColor: colors.card,
   },
+  filling: { flexGrow: 1, paddingHorizontal: space.xs },
   chosen: { borderColor: colors.accentBorder, backgroundColor: colors.accentSoft },
   label: { fontSize: 14, fontWeight: '600', color: colors.body },
   chosenLabel: { color: colors.accentStrong },

@@ -3,8 +3,9 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { confirm } from './confirm';
-import { codeToShow, showError } from './errorText';
+import { codeToShow } from './errorText';
 import { useHeldSubject } from './FormSubject';
 import { useStoredValues } from './useStoredValues';
 
@@ -39,7 +40,8 @@ export const useCheckedForm = ({
   const stranded = gone && !savesWhenGone;
 
   const save = async (values) => {
-    if (clashing.length > 0) form.setFocus(clashing[0]);
+    // The keyboard would cover the choice, which stands under its field.
+    if (clashing.length > 0) Keyboard.dismiss();
     else await onSubmit(values, takeChanges(values));
   };
   const submitting = useRef(false);
@@ -82,7 +84,7 @@ export const useDiscardGuard = (unsaved, { message, onDiscard } = {}) => {
   usePreventRemove(unsaved, async ({ data }) => {
     if (!saved.current) {
       if (!(await confirmDiscard(message))) return;
-      await onDiscard?.().catch(showError);
+      await onDiscard?.();
     }
     navigation.dispatch(data.action);
   });

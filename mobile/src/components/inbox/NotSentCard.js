@@ -35,7 +35,7 @@ const ContinueButton = ({ entry: { workspaceId, photoId, purpose, place } }) => 
       small
       title={t('outbox.continue')}
       onPress={() =>
-        navigation.replace(forItem ? 'ItemEdit' : 'IssueEdit', { ...place, unsavedId: photoId })
+        navigation.replace(forItem ? 'ItemEdit' : 'IssueEdit', { ...place, unsavedIds: [photoId] })
       }
     />
   );

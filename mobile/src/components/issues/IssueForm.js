@@ -1,26 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { can, fields, isActive, LIMITS } from '@rental-checklist/core';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { leaveUnsaved, newId } from '../../store/actions';
 import { useAccount } from '../../store/hooks';
 import { memberOptions } from '../../utils/memberName';
 import PhotoSourceButtons from '../camera/PhotoSourceButtons';
-import { useUnsavedPhoto } from '../camera/useUnsavedPhoto';
-import ActionButton from '../common/ActionButton';
+import { useUnsavedPhotos } from '../camera/useUnsavedPhotos';
 import DropdownField from '../common/DropdownField';
 import { showSuccess } from '../common/errorText';
 import FieldFrame from '../common/FieldFrame';
-import FormProblem from '../common/FormProblem';
-import { changedValues, useCheckedForm, useDiscardGuard } from '../common/forms';
+import { useCheckedForm, useDiscardGuard } from '../common/forms';
+import { useHeldSubject } from '../common/FormSubject';
 import Page from '../common/Page';
+import SubmitButton from '../common/SubmitButton';
 import TextField from '../common/TextField';
-import { priorityOptions, propertyOptions, statusOptions } from './choices';
-import FieldPair from './FieldPair';
+import { propertyOptions, statusOptions } from './choices';
 import IssueOrigin from './IssueOrigin';
 import IssuePhotos from './IssuePhotos';
-import { saveIssue } from './saveIssue';
+import PriorityField from './PriorityField';
+import { reportIssue, updateIssue } from './saveIssue';
 
 const schema = z.object({
   propertyId: fields.id,
@@ -31,89 +30,73 @@ const schema = z.object({
   assigneeId: fields.id.nullable(),
 });
 
-const blankIssue = ({ property, item, propertyChoices }) => ({
-  propertyId: property?.id ?? (propertyChoices.length === 1 ? propertyChoices[0].id : null),
-  title: item?.titleSnapshot ?? '',
+const blankIssue = ({ about, propertyChoices }) => ({
+  propertyId: about.propertyId ?? (propertyChoices.length === 1 ? propertyChoices[0].id : null),
+  title: about.item ?? '',
   note: '',
   priority: 'medium',
   status: 'open',
   assigneeId: null,
 });
 
-// What has been typed so far, as far as it is valid. Nobody is assigned before Save.
-const provisionalIssue = (typed, fallbackTitle) => ({
-  ...typed,
-  title: fields.name.safeParse(typed.title).data ?? fallbackTitle,
-  note: fields.note.safeParse(typed.note).data ?? '',
-  assigneeId: null,
-});
-
-// The narrowest of its ids is enough to open the same form again.
-const placeOfNewIssue = ({ item, turnover }, propertyId) => {
-  if (item) return { turnoverItemId: item.id };
-  return turnover ? { turnoverId: turnover.id } : { propertyId };
+// Enough to open the same form again, and to send it. A photo's file name has room for two ids.
+const placeOf = ({ issueId, propertyId, turnoverId, turnoverItemId }) => {
+  if (issueId) return { issueId };
+  if (turnoverItemId) return { propertyId, turnoverItemId };
+  return { ...(propertyId && { propertyId }), ...(turnoverId && { turnoverId }) };
 };
 
 const IssueForm = (found) => {
-  const { issue, property, turnover, item, members, propertyChoices } = found;
+  const { issue, about, members, propertyChoices } = found;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { member } = useAccount();
-  // Changes are measured from what the form first showed, so that others' later edits survive.
-  const [original] = useState(() => (issue ? schema.parse(issue) : blankIssue(found)));
-  const [id] = useState(() => issue?.id ?? newId());
-  const lastSaved = useRef(issue ? original : null);
-  const [addedIds, setAddedIds] = useState([]);
+  const added = useUnsavedPhotos();
   const [storing, setStoring] = useState(false);
   const [removedIds, setRemovedIds] = useState([]);
 
-  const store = async (values, unsavedId) => {
-    const isNew = !lastSaved.current;
-    const changes = isNew
-      ? { ...values, turnoverId: turnover?.id, turnoverItemId: item?.id }
-      : changedValues(values, lastSaved.current);
-    await saveIssue({ id, isNew, changes, unsavedId, removedIds });
-    lastSaved.current = values;
-  };
-  const save = async (values) => {
-    await store(values);
-    if (!issue) showSuccess(t('issues.reported'));
-    allowLeaving();
-    navigation.goBack();
-  };
   const form = useCheckedForm({
     schema,
-    defaultValues: original,
-    onSubmit: save,
+    stored: issue,
+    defaultValues: blankIssue(found),
+    gone: found.placeGone,
+    savesWhenGone: !issue,
     fieldOfRefusal: { invalid_assignee: 'assigneeId' },
+    async onSubmit(values, changes) {
+      const unsavedIds = added.ids;
+      if (issue) await updateIssue({ id: issue.id, changes, unsavedIds, removedIds });
+      else {
+        await reportIssue({ values, about, unsavedIds, placeGone: form.gone });
+        showSuccess(t('issues.reported'));
+      }
+      allowLeaving();
+      navigation.goBack();
+    },
   });
   const { control, formState } = form;
-  const allowLeaving = useDiscardGuard(formState.isDirty || storing || removedIds.length > 0);
-  const propertyId = form.watch('propertyId');
+  const photosChanged = storing || added.ids.length + removedIds.length > 0;
+  const allowLeaving = useDiscardGuard(formState.isDirty || photosChanged, added.onLeaving(form));
+  // A report is worth sending from the moment that it is begun.
+  useHeldSubject(!issue);
 
-  const photoIds = [...new Set([...(issue?.photoIds ?? []), ...addedIds])].filter(
-    (photoId) => !removedIds.includes(photoId),
+  const photoIds = [...new Set([...(issue?.photoIds ?? []), ...added.ids])].filter(
+    (id) => !removedIds.includes(id),
   );
-  // A photo cannot be taken again, so it does not wait for Save. A new issue is made to hold it.
-  const addPhoto = async (unsavedId) => {
-    const values = lastSaved.current ?? provisionalIssue(form.getValues(), t('issues.new'));
-    // If this fails, the photo waits in "Not sent".
-    await store(values, unsavedId).finally(() => leaveUnsaved(unsavedId));
-    setAddedIds((earlier) => [...earlier, unsavedId]);
-  };
-  const removePhoto = (photoId) => setRemovedIds([...removedIds, photoId]);
-  useUnsavedPhoto(addPhoto);
+  const removePhoto = (id) =>
+    added.ids.includes(id) ? added.discard([id]) : setRemovedIds([...removedIds, id]);
 
   const assignable = (other) => (can(member, 'review') ? isActive(other) : other.id === member.id);
+  // A report is made with one thumb, so its priority stays beside Save, above the keyboard.
+  const priority = <PriorityField control={control} />;
   const footer = (
     <>
-      <FormProblem form={form} />
-      <ActionButton title={t('common.save')} disabled={storing} onPress={form.submit} />
+      {!issue && priority}
+      <SubmitButton form={form} title={t('common.save')} disabled={storing} />
     </>
   );
   return (
     <Page footer={footer}>
-      {issue || property ? (
+      {about.propertyId ? (
         <IssueOrigin {...found} />
       ) : (
         <DropdownField
@@ -123,50 +106,47 @@ const IssueForm = (found) => {
           options={[
             { value: null, label: t('properties.choose') },
             ...propertyOptions(propertyChoices),
-          ]
-            // A saved issue stays with its property.
-            .filter(({ value }) => addedIds.length === 0 || value === propertyId)}
+          ]}
         />
       )}
-      <TextField control={control} name="title" label={t('issues.title')} />
-      <TextField control={control} name="note" label={t('issues.note')} multiline />
-      <FieldPair>
-        <DropdownField
-          control={control}
-          name="priority"
-          label={t('issues.priority')}
-          options={priorityOptions()}
-        />
-        <DropdownField
-          control={control}
-          name="status"
-          label={t('issues.status')}
-          options={statusOptions()}
-        />
-      </FieldPair>
-      <FieldFrame
-        label={t('issues.photos', { ...LIMITS, taken: photoIds.length })}
-        hint={t(propertyId ? 'issues.photoSaves' : 'issues.propertyFirst')}
-      >
+      <TextField
+        control={control}
+        name="title"
+        label={t('issues.title')}
+        autoFocus={!issue && added.ids.length > 0}
+        // The item's title is only a suggestion, which typing replaces.
+        selectTextOnFocus={!issue && !formState.dirtyFields.title}
+        returnKeyType="done"
+      />
+      {issue && priority}
+      <FieldFrame label={t('issues.photos', { ...LIMITS, taken: photoIds.length })}>
         <IssuePhotos photoIds={photoIds} onRemove={removePhoto} />
-        {propertyId && photoIds.length < LIMITS.issuePhotos && (
+        {photoIds.length < LIMITS.issuePhotos && !form.stranded && (
           // Photos of a turnover's issue become its evidence, which only the camera may supply.
           <PhotoSourceButtons
             purpose="issue"
-            gallery={!issue?.turnoverId && !turnover}
-            place={lastSaved.current ? { issueId: id } : placeOfNewIssue(found, propertyId)}
+            gallery={!about.turnoverId}
+            place={placeOf(about)}
+            about={about}
             onBusy={setStoring}
-            onPhoto={addPhoto}
+            onPhoto={added.add}
           />
         )}
       </FieldFrame>
+      <TextField control={control} name="note" label={t('issues.note')} multiline />
+      <DropdownField
+        control={control}
+        name="status"
+        label={t('issues.status')}
+        options={statusOptions()}
+      />
       <DropdownField
         control={control}
         name="assigneeId"
         label={t('issues.assignee')}
         options={[
           { value: null, label: t('properties.nobody') },
-          ...memberOptions(members, assignable, original.assigneeId),
+          ...memberOptions(members, assignable, issue?.assigneeId),
         ]}
       />
     </Page>

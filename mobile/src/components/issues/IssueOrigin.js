@@ -13,7 +13,7 @@ import ZoomablePhoto from '../photos/ZoomablePhoto';
 import { turnoverRoute } from '../turnovers/turnoverRoute';
 
 /** Where an issue comes from: its property, its turnover and item, and who reported it. */
-const IssueOrigin = ({ issue, property, turnover, item, members }) => {
+const IssueOrigin = ({ issue, about, turnover, item, members }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { member } = useAccount();
@@ -22,10 +22,8 @@ const IssueOrigin = ({ issue, property, turnover, item, members }) => {
     <Card>
       <View style={layout.row}>
         <View style={[layout.fill, styles.text]}>
-          <AppText variant="cardTitle">{property?.name ?? issue.propertyNameSnapshot}</AppText>
-          {item && (
-            <Fact icon="checkbox-outline">{`${item.roomNameSnapshot} · ${item.titleSnapshot}`}</Fact>
-          )}
+          <AppText variant="cardTitle">{about.property}</AppText>
+          {about.item && <Fact icon="checkbox-outline">{`${about.room} · ${about.item}`}</Fact>}
           {issue && (
             <Fact icon="person-outline">
               {t('issues.reportedBy', { name: memberName(reporter) })}

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { unsavedIdsOf } from '../../components/camera/useUnsavedPhotos';
+import FormSubject from '../../components/common/FormSubject';
 import IssueDetails from '../../components/issues/IssueDetails';
 import IssueForm from '../../components/issues/IssueForm';
 import QueryPage from '../../components/common/QueryPage';
@@ -6,21 +8,23 @@ import { useHeaderTitle } from '../../components/common/useHeaderTitle';
 import { issueQuery } from '../../queries/issues';
 import { useAccount, useLocalQuery } from '../../store/hooks';
 
+/**
+ * Opens `issueId`, or a new issue at `propertyId`, `turnoverId` or `turnoverItemId`, with the photos
+ * of `unsavedIds`. Save and Discard both return to the screen that opened it.
+ */
 const IssueEditScreen = ({ route }) => {
   const { t } = useTranslation();
   const { member } = useAccount();
-  const query = useLocalQuery(issueQuery, { ...route.params, member });
+  const unsavedIds = unsavedIdsOf(route);
+  const query = useLocalQuery(issueQuery, { ...route.params, unsavedIds, member });
   useHeaderTitle(route.params?.issueId ? t('common.screen.IssueEdit') : t('issues.new'));
   return (
-    <QueryPage query={query}>
-      {(found) =>
-        found.editable ? (
-          <IssueForm key={found.issue?.id} {...found} />
-        ) : (
-          <IssueDetails {...found} />
-        )
-      }
-    </QueryPage>
+    <FormSubject
+      subject={query.data?.editable && query.data}
+      otherwise={<QueryPage query={query}>{(found) => <IssueDetails {...found} />}</QueryPage>}
+    >
+      {(found) => <IssueForm key={found.issue?.id} {...found} />}
+    </FormSubject>
   );
 };
 

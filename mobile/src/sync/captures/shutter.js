@@ -56,7 +56,7 @@ export const recordShot = (vault, shot, linked) =>
   vault.db.write(async (sql) => {
     const capture = { ...shot, clockErrorMs: (await readMeta(sql)).clockErrorMs };
     if (shot.state === 'unsaved') {
-      const about = await readAbout((table, id) => getRow(sql, table, id), shot.place);
+      const about = await readAbout((table, id) => getRow(sql, table, id), shot.place, shot.about);
       return addCapture(sql, { ...capture, about });
     }
     await addCapture(sql, capture);
@@ -68,19 +68,23 @@ export const recordShot = (vault, shot, linked) =>
  * The shutter's path: one file move and one transaction. `place` names the photo's parent or, for a
  * shot `inForm`, holds the ids that open that form again.
  */
-export const takePhoto = (vault, { uri, inForm, ...given }) =>
+export const takePhoto = (vault, { uri, inForm, about = {}, ...given }) =>
   vault.inUserOrder(async () => {
     const shot = { ...parseInput(shotSchema, given), state: inForm ? 'unsaved' : 'raw' };
     const fileName = rawNameOf(shot);
     await withRoom(vault, () => vault.files.adopt(fileName, uri));
-    await withRoom(vault, () => recordShot(vault, { ...shot, fileName }));
+    await withRoom(vault, () => recordShot(vault, { ...shot, fileName, about }));
   });
 
 /**
  * A form's Save: gives its photos their `place`, in one transaction with the ops `before` and
- * `after` them. If an op is refused, they stay unsaved.
+ * `after` them. If an op is refused, they stay unsaved. Other options are `enqueue`'s.
  */
-export const saveForm = (vault, workspaceId, { photoIds = [], place, before = [], after = [] }) => {
+export const saveForm = (
+  vault,
+  workspaceId,
+  { photoIds = [], place, before = [], after = [], ...options },
+) => {
   const save = async (sql) => {
     const ops = opsIn(workspaceId, before);
     for (const id of photoIds) {
@@ -88,7 +92,7 @@ export const saveForm = (vault, workspaceId, { photoIds = [], place, before = []
       if (capture?.state !== 'unsaved') throw new SyncError('file_gone');
       ops.push(...opsOf(capture, place));
     }
-    await enqueue(vault, sql, [...ops, ...opsIn(workspaceId, after)]);
+    await enqueue(vault, sql, [...ops, ...opsIn(workspaceId, after)], options);
     await moveCaptures(sql, photoIds, 'raw', { place });
   };
   return vault.inUserOrder(() => withRoom(vault, () => vault.db.write(save)));

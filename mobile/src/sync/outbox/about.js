@@ -23,12 +23,11 @@ export const idsIn = (table, row) => (LEVELS[table] ? { [LEVELS[table][0]]: row.
 
 /**
  * The ids and names of what some work is about. They are stored with it, so that "Not sent" can name
- * it after the rows have left the device. `get(table, id)` reads a row.
+ * it after the rows have left the device. `get(table, id)` reads a row, and `known` is an earlier answer.
  */
-export const readAbout = async (get, ids) => {
-  let about = Object.fromEntries(
-    Object.values(LEVELS).map(([key]) => [key, ids[key] ?? undefined]),
-  );
+export const readAbout = async (get, ids, known) => {
+  let about = { ...known };
+  for (const [key] of Object.values(LEVELS)) about[key] ??= ids[key] ?? undefined;
   for (const [table, [key, namesOf]] of Object.entries(LEVELS)) {
     const row =
       about[key] && !(table === 'properties' && about.property) && (await get(table, about[key]));

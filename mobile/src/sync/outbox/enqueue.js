@@ -9,9 +9,9 @@ const subjectOf = (rows, { op, payload }) =>
 /**
  * Applies `given` ops (`{op, payload, workspaceId, at?, photoId?}`) to the local rows and adds them to
  * the Outbox, within the caller's transaction. A local refusal throws, unless `regardless` leaves
- * the decision to the server.
+ * the decision to the server. `about` names what the ops are about, where the rows no longer can.
  */
-export const enqueue = (vault, sql, given, { regardless = false } = {}) =>
+export const enqueue = (vault, sql, given, { regardless = false, about: known } = {}) =>
   vault.overlay.extend(sql, async (run, rows) => {
     const ops = [];
     // One time for all, so that they win or lose against another device's together.
@@ -26,7 +26,7 @@ export const enqueue = (vault, sql, given, { regardless = false } = {}) =>
       const row = { ...parsed.payload, ...(await subjectOf(rows, parsed)) };
       const about = op.about ?? {
         creates: !before,
-        ...(await readAbout(rows.get, idsIn(OPS[op.op].subject, row))),
+        ...(await readAbout(rows.get, idsIn(OPS[op.op].subject, row), known)),
       };
       ops.push({
         turnoverId: about.turnoverId,
