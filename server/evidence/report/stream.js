@@ -51,6 +51,7 @@ const unsent = function* (doc) {
 
 const pdfChunks = async function* (plan, language) {
   const doc = newDocument(language);
+  yield* unsent(doc);
   const planning = plan();
   // Empty objects, which readers pass over, keep the download alive meanwhile.
   while (!(await unlessSlow(planning))) {

@@ -127,7 +127,7 @@ test('a download is kept alive while its photos are being checked', async () => 
   const archive = streamArchive(new Promise((resolve) => (open = resolve)), 'en', server.app);
   const chunks = [];
   archive.on('data', (chunk) => chunks.push(chunk));
-  while (!Buffer.concat(chunks).includes('endobj')) await once(archive, 'data');
+  while (!Buffer.concat(chunks).includes('<<\n>>\nendobj')) await once(archive, 'data');
 
   open(openDossier(server.app, (await readRows(server.app.db, 'turnovers', 'id', [id]))[0]));
   await once(archive, 'end');
