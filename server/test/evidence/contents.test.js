@@ -9,7 +9,9 @@ import { readRows } from '../../db/rows.js';
 import { streamArchive } from '../../evidence/archive.js';
 import { checkArchive } from '../../evidence/checkArchive.js';
 import { openDossier } from '../../evidence/dossier.js';
+import { turns } from '../../turns.js';
 import {
+  addMember,
   addPhoto,
   approvedTurnover,
   createChecklist,
@@ -134,6 +136,25 @@ test('a download is kept alive while its photos are being checked', async () => 
   const path = await pack(server, []);
   await writeFile(path, chunks);
   assert.deepEqual((await checkArchive(path)).failures, []);
+});
+
+test('a failure after the reply has begun cuts the download short', async () => {
+  const { id } = await approvedTurnover(team, checklist);
+  const cohost = await addMember(owner, 'cohost');
+  let giveWay;
+  turns.checks(
+    [owner.user.id, team.workspaceId],
+    () => new Promise((resolve) => (giveWay = resolve)),
+  );
+  const headers = { authorization: `Bearer ${cohost.token}` };
+  const replies = await Promise.all(
+    ['pdf', 'zip'].map((format) =>
+      fetch(`${server.url}/turnovers/${id}/evidence.${format}`, { headers }),
+    ),
+  );
+  await owner.perform('member.remove', { id: cohost.memberId });
+  giveWay();
+  for (const reply of replies) await assert.rejects(reply.arrayBuffer(), /terminated/);
 });
 
 // As if the first release had taken the uploads.
