@@ -14,8 +14,7 @@ export const hasValues = (row, values) =>
  */
 export const createWorkingSet = (read, admit) => {
   const tables = new Map();
-  // By table and id, what had been written to a row before the current attempt, if anything.
-  let undoLog = new Map();
+  let attempted = [];
   let readingEffort = 0;
 
   const readRows = async (table, field, ...rest) => {
@@ -44,12 +43,12 @@ export const createWorkingSet = (read, admit) => {
 
   const loadMatches = async (name, field, values, only = {}) => {
     const { stored, written, indexes } = tableOf(name);
-    const key = JSON.stringify([field, only]);
+    const key = Object.keys(only).reduce((text, each) => `${text} ${each}=${only[each]}`, field);
     if (!indexes.has(key)) indexes.set(key, { field, index: new Map() });
     const { index } = indexes.get(key);
-    const unread = [...new Set(values)].filter((value) => value && !index.has(value));
+    const unread = values.filter((value) => value && !index.has(value));
     if (unread.length === 0) return index;
-    const rows = await readRows(name, field, unread, only);
+    const rows = await readRows(name, field, [...new Set(unread)], only);
     for (const value of unread) index.set(value, new Set());
     for (const row of rows) stored.set(row.id, row);
     for (const row of [...rows, ...written.values()]) index.get(row[field])?.add(row.id);
@@ -58,26 +57,6 @@ export const createWorkingSet = (read, admit) => {
 
   const load = (name, field, values, only) =>
     field === 'id' ? loadIds(name, values) : loadMatches(name, field, values, only);
-
-  const attemptedChanges = () =>
-    [...undoLog].flatMap(([table, earlier]) => {
-      const { stored, written } = tableOf(table);
-      return [...earlier].map(([id, row = stored.get(id)]) => ({
-        table,
-        before: row ?? null,
-        after: written.get(id),
-      }));
-    });
-
-  const undo = () => {
-    for (const [name, earlier] of undoLog) {
-      const { written } = tableOf(name);
-      for (const [id, row] of earlier) {
-        if (row) written.set(id, row);
-        else written.delete(id);
-      }
-    }
-  };
 
   return {
     load,
@@ -89,7 +68,8 @@ export const createWorkingSet = (read, admit) => {
     },
 
     async where(name, field, value, only = {}) {
-      const ids = [...((await loadMatches(name, field, [value], only)).get(value) ?? [])];
+      const index = await loadMatches(name, field, [value], only);
+      const ids = [...(index.get(value) ?? [])];
       const table = tableOf(name);
       readingEffort += ids.length * EFFORT.filter;
       return ids
@@ -98,9 +78,10 @@ export const createWorkingSet = (read, admit) => {
     },
 
     put(name, row) {
-      const { written, indexes } = tableOf(name);
-      if (!undoLog.has(name)) undoLog.set(name, new Map());
-      if (!undoLog.get(name).has(row.id)) undoLog.get(name).set(row.id, written.get(row.id));
+      const table = tableOf(name);
+      const { written, indexes } = table;
+      const isFirst = !written.has(row.id);
+      attempted.push({ table: name, before: current(table, row.id), after: row, isFirst });
       written.set(row.id, row);
       for (const { field, index } of indexes.values()) index.get(row[field])?.add(row.id);
       return row;
@@ -108,12 +89,15 @@ export const createWorkingSet = (read, admit) => {
 
     /** Runs `work`, and takes back its writes if it throws. */
     async attempt(work) {
-      undoLog = new Map();
+      attempted = [];
       try {
         await work();
-        await admit?.(attemptedChanges());
+        await admit?.(attempted);
       } catch (error) {
-        undo();
+        for (const { table, before, after, isFirst } of attempted.reverse()) {
+          if (isFirst) tableOf(table).written.delete(after.id);
+          else tableOf(table).written.set(after.id, before);
+        }
         throw error;
       }
     },

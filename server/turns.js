@@ -2,7 +2,6 @@ import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { SECOND_MS } from '#core';
 
-const EVERYONE = Symbol('everyone');
 const LONG_TURN_MS = 25;
 
 // The latest request of the last two senders: enough to tell whether any one of them is alone.
@@ -26,25 +25,24 @@ const isAlone = (parties) =>
  * event loop would not do: an upload needs about twenty.
  */
 export const createLane = ({ atOnce = Infinity, each = 1, rests = false, alike = false }) => {
+  const everyone = pLimit(atOnce);
   const queues = new Map();
 
-  const keysOf = (parties) => [
-    ...parties.map((party, place) => (alike ? party : `${place} ${party}`)),
-    EVERYONE,
-  ];
+  const keysOf = (parties) =>
+    alike ? parties : parties.map((party, place) => `${place} ${party}`);
 
-  const inQueues = async ([party, ...others], work) => {
-    const limitOf = () => pLimit(party === EVERYONE ? atOnce : each);
-    const queue = queues.get(party) ?? { limit: limitOf(), size: 0 };
-    queues.set(party, queue);
+  const inQueues = async ([key, ...others], work) => {
+    if (key === undefined) return everyone(work);
+    const queue = queues.get(key) ?? { limit: pLimit(each), size: 0 };
+    queues.set(key, queue);
     queue.size += 1;
-    await queue.limit(() => (others.length > 0 ? inQueues(others, work) : work()));
+    await queue.limit(inQueues, others, work);
     queue.size -= 1;
-    if (queue.size === 0) queues.delete(party);
+    if (queue.size === 0) queues.delete(key);
   };
 
   const isWanted = (parties) =>
-    keysOf(parties).some((party) => queues.get(party)?.limit.pendingCount > 0);
+    everyone.pendingCount > 0 || keysOf(parties).some((key) => queues.get(key)?.size > each);
 
   const giveWay = async (parties, busyMs) => {
     await setImmediate();

@@ -22,11 +22,10 @@ const asRefusal = (error) => {
   throw error;
 };
 
-const anyObject = z.looseObject({});
-
 // A newer app's field must never be dropped from an op that then counts as applied.
 const parsePayload = (schema, payload) => {
-  const given = Object.keys(parseInput(anyObject, payload));
+  const given =
+    payload && typeof payload === 'object' && !Array.isArray(payload) ? Object.keys(payload) : [];
   const field = given.find((name) => !Object.hasOwn(schema.shape, name));
   if (field === undefined) return parseInput(schema, payload);
   throw new Refusal('unknown_field', `The server does not know the field "${field.slice(0, 80)}".`);

@@ -71,7 +71,7 @@ export const photoOps = {
         (payload) => parentsOf(payload).length === 1,
         'Give exactly one of turnoverItemId, itemId and issueId.',
       )
-      .refine(({ purpose, ...payload }) => !purpose || payload[PHOTO_PARENTS[purpose]], {
+      .refine((payload) => !payload.purpose || payload[PHOTO_PARENTS[payload.purpose]], {
         path: ['purpose'],
         message: 'This does not suit what the photo is of.',
       }),
@@ -83,7 +83,6 @@ export const photoOps = {
       const purpose = payload.purpose ?? usualPurposeOf(payload);
       const { setAside, ...place } = await PLACERS[PHOTO_PARENTS[purpose]](scope, payload);
       const photo = await scope.insert('photos', {
-        ...place,
         id,
         purpose,
         capturedAt,
@@ -97,6 +96,7 @@ export const photoOps = {
         clockErrorAtSendMs: scope.onServer ? scope.clockErrorMs : null,
         reused: await appearedInAnotherTurnover(scope, sha256, place.turnoverId),
         resentAfterRestore: scope.resent,
+        ...place,
       });
       await logPhotoEvent(scope, 'photo', photo, setAside);
     },

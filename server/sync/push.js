@@ -12,13 +12,14 @@ const PARSING = { ops: 10, ms: 15 };
 
 // A push goes on after its sender has given up. The retry waits here, and then finds its results.
 const inOrderSent = createLane({});
+const parsing = createLane({ rests: true });
 
-const laneAfter = (done) => (done.length === 0 ? turns.writes : turns.longWork);
+const laneAfter = (done, firstLane) => (done.length === 0 ? firstLane : turns.longWork);
 
 const parseOps = async (user, sent) => {
   const ops = [];
   while (ops.length < sent.length) {
-    await laneAfter(ops)([user.id], () => {
+    await laneAfter(ops, parsing)([user.id], () => {
       const end = performance.now() + PARSING.ms;
       do ops.push(...sent.slice(ops.length, ops.length + PARSING.ops).map(parseOp));
       while (ops.length < sent.length && performance.now() < end);
@@ -46,12 +47,12 @@ const applyOps = async (app, tokenHash, ops, context) => {
     const [{ op, workspaceId }] = run;
     const parties = [user.id, workspaceId];
     if (OPS[op].seals) await turns.checks(parties, () => checkBeforeSeal(app, user, run[0]));
-    const sliceErrors = await laneAfter(errors)(parties, () =>
+    const sliceErrors = await laneAfter(errors, turns.writes)(parties, () =>
       transact(app, [user.email, workspaceId], async (trx, wake) => {
         // The account may have been deleted since the push arrived.
         await needTokenUser(trx, tokenHash);
         const now = new Date(app.now()).toISOString();
-        return applySlice(app, trx, wake, run, { ...context, now });
+        return applySlice(app, trx, wake, run, { now, ...context });
       }),
     );
     errors.push(...sliceErrors);

@@ -8,12 +8,12 @@ const ROWS_COUNTED = 50;
 
 /** The counts that a row belongs to, as `[key, max]`. */
 const countsOf = ({ per, by, max }, row) => {
-  const key = String(per.map((column) => row[column]));
-  return [[key, max], ...(by ? [[`${key} by ${row[by]}`, max / 2]] : [])];
+  const all = [per.reduce((key, column) => key + row[column], ''), max];
+  return by ? [all, [`${all[0]} by ${row[by]}`, max / 2]] : [all];
 };
 
-const amountOf = ({ per, only = {}, lengthOf }, row) => {
-  if (!row || !per.every((column) => row[column]) || !hasValues(row, only)) return 0;
+const amountOf = ({ per, only, lengthOf }, row) => {
+  if (!row || !per.every((column) => row[column]) || (only && !hasValues(row, only))) return 0;
   return lengthOf ? [...(row[lengthOf] ?? '')].length : 1;
 };
 
@@ -58,14 +58,13 @@ export const createTally = (trx) => {
 
     /** Counts one op's changes, or refuses them. */
     async admit(changes) {
-      const entries = changes
-        .flatMap(({ table, before, after }) =>
-          (QUOTAS[table] ?? []).map((quota) => {
-            const rise = amountOf(quota, after) - amountOf(quota, before);
-            return { table, quota, rise, row: rise > 0 ? after : before };
-          }),
-        )
-        .filter(({ rise }) => rise !== 0);
+      const entries = [];
+      for (const { table, before, after } of changes) {
+        for (const quota of QUOTAS[table] ?? []) {
+          const rise = amountOf(quota, after) - amountOf(quota, before);
+          if (rise !== 0) entries.push({ table, quota, rise, row: rise > 0 ? after : before });
+        }
+      }
       for (const { quota, row, rise } of entries) add(quota, row, rise);
       try {
         for (const { table, quota, row, rise } of entries) {
