@@ -40,12 +40,14 @@ export const readBodiesInTurn = (app) => {
     request.arrivedAt = app.now();
     noteVisit(senderOf(request));
     if (!mayBeLarge(headers)) return;
-    const isUpload = routeOptions.config.form && /^multipart\//i.test(headers['content-type']);
-    // A sender who leaves at once must not get to pile up bodies.
-    const alsoUntil = new Promise((resolve) => (request.onAnswer = resolve));
-    await holdTurn(isUpload ? turns.uploads : turns.largeBodies, [senderOf(request)], reply, {
-      alsoUntil,
-    });
+    const parties = [senderOf(request)];
+    if (routeOptions.config.form && /^multipart\//i.test(headers['content-type'])) {
+      await holdTurn(turns.uploads, parties, reply);
+    } else {
+      // The body stays in memory until it is answered, even if its sender has left.
+      const alsoUntil = new Promise((resolve) => (request.onAnswer = resolve));
+      await holdTurn(turns.largeBodies, parties, reply, { alsoUntil });
+    }
   });
   app.addHook('onSend', (request, _reply, _payload, done) => {
     request.onAnswer?.();

@@ -91,3 +91,16 @@ test('large pushes that hang hold up no small one, and give way to their retry',
   await until(() => timeOut(first));
   assert.equal(await retry, 'applied');
 });
+
+test('a large body gives its turn back however it is refused', async () => {
+  const json = { 'content-type': 'application/json' };
+  const refusals = [
+    [404, '/nowhere', { text: ' '.repeat(100_000) }],
+    [400, '/sync/push', '?'.repeat(100_000), json],
+    [400, '/sync/push', ' '.repeat(100_000), { 'content-type': 'text/xml' }],
+    [413, '/sync/push', { text: ' '.repeat(LIMITS.pushBytes) }],
+  ];
+  for (const [status, ...sent] of [...refusals, ...refusals, ...refusals]) {
+    assert.equal((await team.owner.request('POST', ...sent)).status, status);
+  }
+});
