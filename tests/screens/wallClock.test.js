@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { fields } from '#core';
-import { fromWallClock, toWallClock } from '../../mobile/src/components/properties/wallClock.js';
+import { fromWallClock, toWallClock } from '../../mobile/src/utils/wallClock.js';
 
 const ZONES = createRequire(import.meta.url)('@vvo/tzdb/time-zones-names.json');
 

@@ -1,24 +1,34 @@
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { colors, layout, radius } from '../../theme';
-import { fromWallClock, toWallClock } from './wallClock';
+import { fromWallClock, toWallClock } from '../../utils/wallClock';
+
+const instantIn = (input, timeZone) =>
+  input.validity.valid ? fromWallClock(input.value, timeZone) : null;
 
 /** While the date is half typed, the value is null. */
-const DateTimeInput = ({ label, value, timeZone, onChange }) => (
-  <View style={layout.field}>
-    <input
-      type="datetime-local"
-      aria-label={label}
-      required
-      min="2000-01-01T00:00"
-      max="2999-12-31T23:59"
-      defaultValue={value ? toWallClock(value, timeZone) : ''}
-      onChange={({ target }) =>
-        onChange(target.validity.valid ? fromWallClock(target.value, timeZone) : null)
-      }
-      style={inputStyle}
-    />
-  </View>
-);
+const DateTimeInput = ({ label, value, timeZone, onChange }) => {
+  const input = useRef(null);
+  // Only a value that came from elsewhere is written, so that typing is never disturbed.
+  useEffect(() => {
+    if (value && value !== instantIn(input.current, timeZone))
+      input.current.value = toWallClock(value, timeZone);
+  }, [value, timeZone]);
+  return (
+    <View style={layout.field}>
+      <input
+        ref={input}
+        type="datetime-local"
+        aria-label={label}
+        required
+        min="2000-01-01T00:00"
+        max="2999-12-31T23:59"
+        onChange={({ target }) => onChange(instantIn(target, timeZone))}
+        style={inputStyle}
+      />
+    </View>
+  );
+};
 
 const inputStyle = {
   height: 46,

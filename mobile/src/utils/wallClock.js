@@ -1,0 +1,38 @@
+import { DAY_MS, zonedTime } from '@rental-checklist/core';
+
+/** What the clocks of `timeZone` show at an instant, as `2027-03-28T11:00`. */
+export const toWallClock = (iso, timeZone) => {
+  const { day, clock } = zonedTime(iso, timeZone);
+  return `${day}T${clock.slice(0, 5)}`;
+};
+
+/**
+ * The instant at which the clocks of `timeZone` show `wallClock`. A time that happens twice is the
+ * first, and one that daylight saving skips moves on by the length of the skip.
+ */
+export const fromWallClock = (wallClock, timeZone) => {
+  const shown = Date.parse(`${wallClock}Z`);
+  const candidates = [shown - DAY_MS, shown + DAY_MS].map((nearby) =>
+    new Date(wallClock + zonedTime(nearby, timeZone).offset).toISOString(),
+  );
+  return candidates.find((iso) => toWallClock(iso, timeZone) === wallClock) ?? candidates[0];
+};
+
+// A day is written `2027-03-28`.
+
+export const dayOf = (iso, timeZone) => zonedTime(iso, timeZone).day;
+
+export const addDays = (day, count) =>
+  new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
+
+export const daysBetween = (day, laterDay) => (Date.parse(laterDay) - Date.parse(day)) / DAY_MS;
+
+/** The first and the last instant of the day that it is in `timeZone` at `iso`. */
+export const spanOfDay = (iso, timeZone) => {
+  const start = (days) => fromWallClock(`${addDays(dayOf(iso, timeZone), days)}T00:00`, timeZone);
+  return [start(0), new Date(Date.parse(start(1)) - 1).toISOString()];
+};
+
+/** The instant on `day` at which the clocks of `timeZone` show the same time as at `iso`. */
+export const moveToDay = (iso, day, timeZone) =>
+  fromWallClock(day + toWallClock(iso, timeZone).slice(day.length), timeZone);
