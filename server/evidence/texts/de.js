@@ -3,6 +3,11 @@ export default {
   page: 'Seite {{page}} von {{pages}}',
   allIntact:
     'Beim Erstellen dieses Berichts war die Signatur gültig und jede versiegelte Datei unverändert.',
+  issuer: {
+    by: 'Ausgestellt von',
+    name: '{{workspace}}, mit {{product}}',
+    key: 'Öffentlicher Schlüssel',
+  },
   contents: {
     title: 'Inhalt',
     page: 'Seite {{page}}',

@@ -2,6 +2,11 @@ export default {
   title: 'Turnover evidence report',
   page: 'Page {{page}} of {{pages}}',
   allIntact: 'When this report was made, the signature was valid and every sealed file was intact.',
+  issuer: {
+    by: 'Issued by',
+    name: '{{workspace}}, with {{product}}',
+    key: 'Public key',
+  },
   contents: {
     title: 'Contents',
     page: 'page {{page}}',

@@ -3,6 +3,11 @@ export default {
   page: 'Página {{page}} de {{pages}}',
   allIntact:
     'Al crear este informe, la firma era válida y todos los archivos sellados estaban intactos.',
+  issuer: {
+    by: 'Emitido por',
+    name: '{{workspace}}, con {{product}}',
+    key: 'Clave pública',
+  },
   contents: {
     title: 'Contenido',
     page: 'pág. {{page}}',

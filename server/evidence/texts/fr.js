@@ -3,6 +3,11 @@ export default {
   page: 'Page {{page}} sur {{pages}}',
   allIntact:
     'À la création de ce rapport, la signature était valide et chaque fichier scellé était intact.',
+  issuer: {
+    by: 'Émis par',
+    name: '{{workspace}}, avec {{product}}',
+    key: 'Clé publique',
+  },
   contents: {
     title: 'Sommaire',
     page: 'page {{page}}',

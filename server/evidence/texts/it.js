@@ -3,6 +3,11 @@ export default {
   page: 'Pagina {{page}} di {{pages}}',
   allIntact:
     'Alla creazione di questo rapporto la firma era valida e ogni file sigillato era integro.',
+  issuer: {
+    by: 'Emesso da',
+    name: '{{workspace}}, con {{product}}',
+    key: 'Chiave pubblica',
+  },
   contents: {
     title: 'Indice',
     page: 'pag. {{page}}',

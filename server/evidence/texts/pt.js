@@ -3,6 +3,11 @@ export default {
   page: 'Página {{page}} de {{pages}}',
   allIntact:
     'Quando este relatório foi criado, a assinatura era válida e todos os arquivos selados estavam intactos.',
+  issuer: {
+    by: 'Emitido por',
+    name: '{{workspace}}, com {{product}}',
+    key: 'Chave pública',
+  },
   contents: {
     title: 'Conteúdo',
     page: 'pág. {{page}}',
