@@ -24,9 +24,10 @@ const schema = z.object({
   title: fields.name,
   instruction: fields.instruction,
   photoRequired: z.boolean(),
+  photoOnArrival: z.boolean(),
 });
 
-const BLANK = { title: '', instruction: null, photoRequired: true };
+const BLANK = { title: '', instruction: null, photoRequired: true, photoOnArrival: false };
 
 const saveItem = (id, changes, { photoId, unsavedId, linkedPhotoId }) => {
   const removal = linkedPhotoId && !photoId && { referencePhotoId: null };
@@ -115,6 +116,18 @@ const ItemForm = ({ room, item, sortOrder }) => {
           <ToggleRow
             label={t('checklist.photoRequired')}
             hint={t('checklist.photoRequiredHint')}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={form.control}
+        name="photoOnArrival"
+        render={({ field }) => (
+          <ToggleRow
+            label={t('checklist.photoOnArrival')}
+            hint={t('checklist.photoOnArrivalHint')}
             value={field.value}
             onChange={field.onChange}
           />
