@@ -39,6 +39,7 @@ export const ERRORS = {
   superseded: [409, 'Another reviewer made a later decision on this item.'],
   turnover_cancelled: [409, 'This turnover has been cancelled.'],
   turnover_sealed: [409, 'This turnover is approved and can no longer change.'],
+  turnover_not_approved: [409, 'This turnover has not been approved.'],
   items_pending: [409, 'Some required items still need a photo or N/A.'],
   photo_required: [409, 'This item needs a photo.'],
   photos_waiting: [409, 'Some photos are still waiting to upload.'],
@@ -83,6 +84,10 @@ export const ERRORS = {
   notes_full: [
     409,
     `A turnover's notes hold ${LIMITS.turnoverNoteCharacters} characters, at most half from one person.`,
+  ],
+  too_many_links: [
+    409,
+    `A turnover ever has at most ${LIMITS.turnoverLinks} links, and a workspace ${LIMITS.linksEver}.`,
   ],
   photo_unknown: [404, 'The server has no record of this photo. Send its photo.add first.'],
   photo_mismatch: [409, 'The file or its capture time differs from the record of this photo.'],

@@ -187,6 +187,18 @@ export const TABLES = {
     createdAt: null,
     readAt: null,
   },
+  links: {
+    propertyId: null,
+    turnoverId: null,
+    // Made by the server, and forgotten at the revocation.
+    token: null,
+    createdBy: null,
+    createdAt: null,
+    expiresAt: null,
+    revokedAt: null,
+    // `host_left` or `restore`, if it was revoked though no host had asked.
+    revokedFor: null,
+  },
 };
 
 export const TABLE_NAMES = Object.keys(TABLES);

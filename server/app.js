@@ -14,6 +14,7 @@ import { withoutSecrets } from './http/logging.js';
 import { describeApi } from './http/openApi.js';
 import { sendRefusal } from './http/refusals.js';
 import { drainOnClose } from './http/shutdown.js';
+import linkRoutes from './links/routes.js';
 import { openPhotoStore } from './photos/photoStore.js';
 import { createPreviews } from './photos/previews.js';
 import photoRoutes from './photos/routes.js';
@@ -30,7 +31,8 @@ const apiRoutes = async (api) => {
     await sql`select 1`.execute(api.db);
     return { status: 'ok' };
   });
-  for (const routes of [authRoutes, syncRoutes, photoRoutes, evidenceRoutes]) api.register(routes);
+  for (const routes of [authRoutes, syncRoutes, photoRoutes, evidenceRoutes, linkRoutes])
+    api.register(routes);
 };
 
 const openServices = async (app, { dataDir, databaseUrl, inMemory }) => {

@@ -66,6 +66,8 @@ export const createLane = ({ atOnce = Infinity, each = 1, rests = false, alike =
 export const turns = {
   // A token's requests start a few at a time, which paces all the queries that follow.
   tokens: createLane({ each: 2 }),
+  // The same for those who come by a shared link, by their network.
+  visitors: createLane({ atOnce: 1, rests: true }),
   // Together with `longReads` and `longWork`, these leave some of PostgreSQL's pool free.
   writes: createLane({ atOnce: 4, rests: true }),
   reads: createLane({ atOnce: 4, rests: true }),

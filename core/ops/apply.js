@@ -64,7 +64,7 @@ export const preloadOps = async (rows, ops, { user, onServer }) => {
 };
 
 const runOp = async (rows, { id, op, workspaceId, at, payload, resent }, context) => {
-  const { user, now, deviceId, clockErrorMs = 0, onServer = false, newInviteCode } = context;
+  const { user, now, deviceId, clockErrorMs = 0, onServer = false } = context;
   const definition = OPS[op];
   const workspace = await rows.get('workspaces', workspaceId);
   const own = { userId: user.id, state: 'active' };
@@ -89,7 +89,8 @@ const runOp = async (rows, { id, op, workspaceId, at, payload, resent }, context
     clockErrorMs,
     resent,
     onServer,
-    newInviteCode,
+    newInviteCode: context.newInviteCode,
+    newLinkToken: context.newLinkToken,
   });
   await definition.run(scope, payload);
 };
@@ -99,7 +100,7 @@ const runOp = async (rows, { id, op, workspaceId, at, payload, resent }, context
  * the server for the truth.
  *
  * `context` is `{user: {id, email, displayName}, now, deviceId, clockErrorMs?}`, and on the server
- * also `{onServer: true, newInviteCode}`.
+ * also `{onServer: true, newInviteCode, newLinkToken}`.
  */
 export const applyOp = async (rows, op, context) => {
   try {

@@ -1,5 +1,6 @@
 import { checklistOps } from './checklist.js';
 import { issueOps } from './issue.js';
+import { linkOps } from './link.js';
 import { memberOps } from './member.js';
 import { notificationOps } from './notification.js';
 import { photoOps } from './photo.js';
@@ -39,4 +40,5 @@ export const OPS = {
   ...photoOps,
   ...issueOps,
   ...notificationOps,
+  ...linkOps,
 };

@@ -3,6 +3,7 @@ import { ensure } from '../errors.js';
 import { fields } from '../fields.js';
 import { DAY_MS, LIMITS } from '../limits.js';
 import { isHost } from '../roles.js';
+import { revokeLinksOf } from './link.js';
 
 const NO_INVITE = { inviteCode: null, inviteExpiresAt: null, inviteRenewedFor: null };
 
@@ -28,9 +29,10 @@ const freshInvite = (scope) => ({
   inviteExpiresAt: new Date(Date.parse(scope.now) + LIMITS.inviteDays * DAY_MS).toISOString(),
 });
 
-// A host sees every code, and could come back through any of them.
-const renewCodesIfHostLeft = async (scope, before, after) => {
+const endSecretsIfHostLeft = async (scope, before, after) => {
   if (!isHost(before) || isHost(after)) return;
+  await revokeLinksOf(scope, before);
+  // A host sees every code, and could come back through any of them.
   const invites = await scope.where('members', 'workspaceId', scope.workspaceId, {
     state: 'invited',
   });
@@ -38,7 +40,7 @@ const renewCodesIfHostLeft = async (scope, before, after) => {
 };
 
 const endMembership = (scope, member) =>
-  renewCodesIfHostLeft(scope, member, scope.update('members', member, FORMER_MEMBER));
+  endSecretsIfHostLeft(scope, member, scope.update('members', member, FORMER_MEMBER));
 
 const needOwnInvite = async (scope, id) => {
   const member = await scope.need('members', id);
@@ -115,7 +117,7 @@ export const memberOps = {
     payload: z.object({ id: fields.id, role: fields.role }),
     async run(scope, { id, role }) {
       const member = await needChangeableMember(scope, id);
-      await renewCodesIfHostLeft(scope, member, scope.merge('members', member, { role }));
+      await endSecretsIfHostLeft(scope, member, scope.merge('members', member, { role }));
     },
   },
 

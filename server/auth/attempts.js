@@ -18,6 +18,9 @@ export const secretLimit = (secret, guesser) => limit(secret, guesser, LIMITS.at
 export const inviteLimit = (id) => secretLimit('invite', id);
 export const addressLimit = (ip) => limit('address', networkOf(ip), LIMITS.attemptsPerAddress);
 export const signUpLimit = (ip) => limit('sign-up', networkOf(ip), LIMITS.signUpsPerAddress);
+export const wrongLinkLimit = (ip) => limit('link', networkOf(ip), LIMITS.attemptsPerAddress);
+/** Counts every request, not only those that fail. */
+export const linkUseLimit = (use, ip, max) => limit(use, networkOf(ip), max);
 
 export const subjectsOf = (limits) => limits.map(({ subject }) => subject);
 

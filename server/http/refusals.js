@@ -11,8 +11,8 @@ const asRefusal = (error) => {
   return new Refusal(error.statusCode < 500 ? 'malformed_request' : 'server_error');
 };
 
-/** The one error handler: every failure leaves as `{error: {code, message}}`. */
-export const sendRefusal = (error, request, reply) => {
+/** Gives the reply all of a failure but its body, and returns the failure as a Refusal. */
+export const prepareRefusal = (error, request, reply) => {
   const refusal = asRefusal(error);
   if (refusal.status >= 500) request.log.error({ req: request, err: error }, 'request failed');
   if (refusal.code === 'too_many_attempts') {
@@ -20,9 +20,12 @@ export const sendRefusal = (error, request, reply) => {
   }
   // Whatever is left of the body is thrown away, or the client could not finish sending it.
   request.raw.unpipe().resume();
-  return reply
-    .code(refusal.status)
-    .header('cache-control', 'no-store')
-    .type('application/json')
-    .send({ error: refusal.toJSON() });
+  reply.code(refusal.status).header('cache-control', 'no-store');
+  return refusal;
+};
+
+/** The API's error handler: every failure leaves as `{error: {code, message}}`. */
+export const sendRefusal = (error, request, reply) => {
+  const refusal = prepareRefusal(error, request, reply);
+  return reply.type('application/json').send({ error: refusal.toJSON() });
 };

@@ -1,4 +1,3 @@
-import { open } from 'node:fs/promises';
 import multipart from '@fastify/multipart';
 import * as z from 'zod';
 import { ensure, fields, replies, requests } from '#core';
@@ -7,19 +6,10 @@ import { turns } from '../turns.js';
 import { canSeePhoto } from './access.js';
 import { checkPhoto } from './damage.js';
 import { FORM_LIMITS } from './form.js';
+import { sendPhotoFile } from './send.js';
 import { createUploadHandler } from './upload.js';
 
 const FOR_A_YEAR = 'private, max-age=31536000, immutable';
-
-const openOriginal = async (app, { storagePath }) => {
-  const handle = await open(app.photoStore.pathOf(storagePath));
-  return { length: (await handle.stat()).size, body: handle.createReadStream() };
-};
-
-const openPreview = async (app, { storagePath }) => {
-  const body = await app.previews.read(storagePath);
-  return { length: body.length, body };
-};
 
 const sendPhoto = async (app, { user, params, query: { size }, headers }, reply) => {
   const [photo] = await readRows(app.db, 'photos', 'id', [params.id]);
@@ -32,11 +22,7 @@ const sendPhoto = async (app, { user, params, query: { size }, headers }, reply)
   if (headers['if-none-match'] === etag) return reply.code(304).headers(caching).send();
   const status = await turns.downloads([user.id, photo.workspaceId], () => checkPhoto(app, photo));
   ensure(status === 'intact', 'photo_damaged');
-  const { length, body } = await (size === 'thumb' ? openPreview : openOriginal)(app, photo);
-  return reply
-    .headers({ ...caching, 'content-length': length })
-    .type('image/jpeg')
-    .send(body);
+  return sendPhotoFile(app, photo, size, reply, caching);
 };
 
 const photoRoutes = async (app) => {

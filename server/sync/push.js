@@ -1,5 +1,5 @@
 import { ensure, LIMITS, OPS, parseOp } from '#core';
-import { newInviteCode } from '../auth/secrets.js';
+import { newInviteCode, newLinkToken } from '../auth/secrets.js';
 import { needTokenUser } from '../auth/tokens.js';
 import { checkBeforeSeal } from '../evidence/seal.js';
 import { createLane, turns } from '../turns.js';
@@ -91,6 +91,7 @@ export const answerPush = async (app, { user, tokenHash, arrivedAt, body }) => {
       clockErrorMs: Date.parse(body.sentAt) - arrivedAt,
       onServer: true,
       newInviteCode,
+      newLinkToken,
     });
     await followChecklists(app, user, wellFormed);
     const results = ops.map((op, index) => {

@@ -77,4 +77,8 @@ export const QUOTAS = {
     },
     { code: 'notes_full', max: turnoverNoteCharacters, lengthOf: 'note' },
   ].map((quota) => ({ per: ['turnoverId'], by: 'actorId', ...quota })),
+  links: [
+    { code: 'too_many_links', max: LIMITS.turnoverLinks, per: ['turnoverId'] },
+    { code: 'too_many_links', max: LIMITS.linksEver, per: ['workspaceId'] },
+  ],
 };

@@ -50,6 +50,7 @@ const PARTS_OF_PROPERTY = [
   ],
   ['items', 25, { photos: 'itemId' }],
   ['rooms', ROWS_AT_ONCE, {}],
+  ['links', ROWS_AT_ONCE, {}],
 ];
 
 export const eraseSomeOfProperty = async (trx, id) => {

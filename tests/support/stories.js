@@ -158,3 +158,11 @@ export const approvedTurnover = async (team, checklist, options) => {
   await team.owner.perform('turnover.approve', { id: turnover.id, round: turnover.round });
   return turnover;
 };
+
+/** The row of a new link to an approved turnover, with the `path` of its page. */
+export const makeLink = async (host, turnover) => {
+  const id = randomUUID();
+  await host.perform('link.create', { id, turnoverId: turnover.id });
+  const link = (await host.sync()).links.find((row) => row.id === id);
+  return { ...link, path: `/shared/${link.token}` };
+};

@@ -1,4 +1,33 @@
 export default {
+  link: {
+    title: 'Nachweis der Reinigung',
+    intact:
+      'Beim Öffnen dieser Seite geprüft: Die Signatur ist gültig, und jede versiegelte Datei ist unversehrt.',
+    details: 'Alle Zeiten und Zahlen',
+    download: 'Original herunterladen',
+    about: 'Über diese Seite',
+    leftOut:
+      'Sie zeigt, wie eine Unterkunft zwischen zwei Aufenthalten gereinigt wurde. Notizen, Anweisungen, Mängel, Vorlagen und ersetzte Fotos sind nicht enthalten. Der Absender kann den vollständigen Bericht bereitstellen.',
+    times: 'Die Aufnahmezeit stammt vom aufnehmenden Gerät, die Upload-Zeit vom Server.',
+    originals:
+      'Jeder Download ist die Originaldatei, und der Code unter einem Foto ist ihr SHA-256-Fingerabdruck.',
+    seal: 'Das Siegel und diese Prüfung stammen vom Server des Ausstellers und betreffen Änderungen seit der Freigabe. Für eine unabhängige Prüfung bitten Sie den Absender um die ZIP-Datei mit dem Nachweis.',
+    checkedAt: 'Geprüft',
+    endsAt: 'Link endet',
+    ended: {
+      title: 'Dieser Link funktioniert nicht',
+      body: 'Er ist nicht mehr gültig oder wurde nicht ganz kopiert. Bitten Sie den Absender um einen neuen.',
+    },
+    busy: {
+      title: 'Zu viele Anfragen',
+      body: 'Versuchen Sie es in {{attemptWindowMinutes}} Minuten erneut.',
+    },
+    failed: {
+      title: 'Anzeige nicht möglich',
+      body: 'Öffnen Sie den Link erneut so, wie Sie ihn erhalten haben. Hilft das nicht, sagen Sie es dem Absender.',
+    },
+  },
+  captioned: 'Kopie mit Bildunterschrift. Der SHA-256 ist der des Originals.',
   title: 'Nachweis der Reinigung',
   page: 'Seite {{page}} von {{pages}}',
   allIntact:

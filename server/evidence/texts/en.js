@@ -1,4 +1,34 @@
 export default {
+  link: {
+    title: 'Turnover evidence',
+    intact:
+      'Checked as this page was opened: the signature is valid and every sealed file is intact.',
+    details: 'All times and counts',
+    download: 'Download original',
+    about: 'About this page',
+    leftOut:
+      'It shows how a rental was cleaned between two stays. Written notes, instructions, issues, and reference and replaced photos are left out. The sender can provide the full report.',
+    times:
+      'Capture times come from the device that took the photo, and upload times from the server.',
+    originals:
+      'Each download is the original file, and the code under a photo is its SHA-256 fingerprint.',
+    seal: 'The seal and this check are made by the issuer’s server, and cover changes since the approval. To check them independently, ask the sender for the evidence ZIP.',
+    checkedAt: 'Checked',
+    endsAt: 'Link ends',
+    ended: {
+      title: 'This link does not work',
+      body: 'It has ended, or it was not copied in full. Ask the sender for a new one.',
+    },
+    busy: {
+      title: 'Too many requests',
+      body: 'Try again in {{attemptWindowMinutes}} minutes.',
+    },
+    failed: {
+      title: 'This cannot be shown',
+      body: 'Open the link again as you received it. If that does not help, tell the sender.',
+    },
+  },
+  captioned: 'Copy with a caption. The SHA-256 is that of the original.',
   title: 'Turnover evidence report',
   page: 'Page {{page}} of {{pages}}',
   allIntact: 'When this report was made, the signature was valid and every sealed file was intact.',

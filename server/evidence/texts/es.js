@@ -1,4 +1,34 @@
 export default {
+  link: {
+    title: 'Pruebas de la limpieza',
+    intact:
+      'Comprobado al abrir esta página: la firma es válida y todos los archivos sellados están intactos.',
+    details: 'Todas las horas y cifras',
+    download: 'Descargar original',
+    about: 'Acerca de esta página',
+    leftOut:
+      'Muestra cómo se limpió un alojamiento entre dos estancias. No incluye notas escritas, instrucciones, incidencias ni fotos de referencia o sustituidas. Quien envió el enlace puede facilitar el informe completo.',
+    times:
+      'La hora de captura procede del dispositivo que hizo la foto, y la de subida, del servidor.',
+    originals:
+      'Cada descarga es el archivo original, y el código bajo cada foto es su huella SHA-256.',
+    seal: 'El sello y esta comprobación los hace el servidor del emisor, y cubren los cambios posteriores a la aprobación. Para comprobarlos de forma independiente, pide el ZIP de pruebas a quien envió el enlace.',
+    checkedAt: 'Comprobado',
+    endsAt: 'El enlace caduca',
+    ended: {
+      title: 'Este enlace no funciona',
+      body: 'Ya no está activo o no se copió entero. Pide uno nuevo a quien lo envió.',
+    },
+    busy: {
+      title: 'Demasiadas solicitudes',
+      body: 'Vuelve a intentarlo en {{attemptWindowMinutes}} minutos.',
+    },
+    failed: {
+      title: 'No se puede mostrar',
+      body: 'Vuelve a abrir el enlace tal como lo recibiste. Si no sirve, avisa a quien lo envió.',
+    },
+  },
+  captioned: 'Copia con pie de foto. El SHA-256 es el del original.',
   title: 'Informe de pruebas de la limpieza',
   page: 'Página {{page}} de {{pages}}',
   allIntact:

@@ -1,4 +1,34 @@
 export default {
+  link: {
+    title: 'Preuves du ménage',
+    intact:
+      'Vérifié à l’ouverture de cette page : la signature est valide et tous les fichiers scellés sont intacts.',
+    details: 'Toutes les heures et les chiffres',
+    download: 'Télécharger l’original',
+    about: 'À propos de cette page',
+    leftOut:
+      'Elle montre comment un logement a été nettoyé entre deux séjours. Les notes écrites, les consignes, les problèmes et les photos de référence ou remplacées n’y figurent pas. L’expéditeur peut fournir le rapport complet.',
+    times:
+      'L’heure de prise vient de l’appareil qui a pris la photo, et l’heure d’envoi du serveur.',
+    originals:
+      'Chaque téléchargement est le fichier original, et le code sous une photo est son empreinte SHA-256.',
+    seal: 'Le sceau et cette vérification viennent du serveur de l’émetteur et portent sur les changements depuis l’approbation. Pour les vérifier vous-même, demandez le ZIP de preuves à l’expéditeur.',
+    checkedAt: 'Vérifié',
+    endsAt: 'Fin du lien',
+    ended: {
+      title: 'Ce lien ne fonctionne pas',
+      body: 'Il a pris fin ou n’a pas été copié en entier. Demandez-en un nouveau à l’expéditeur.',
+    },
+    busy: {
+      title: 'Trop de demandes',
+      body: 'Réessayez dans {{attemptWindowMinutes}} minutes.',
+    },
+    failed: {
+      title: 'Affichage impossible',
+      body: 'Rouvrez le lien tel que vous l’avez reçu. Si cela ne suffit pas, prévenez l’expéditeur.',
+    },
+  },
+  captioned: 'Copie légendée. Le SHA-256 est celui de l’original.',
   title: 'Rapport de preuves du ménage',
   page: 'Page {{page}} sur {{pages}}',
   allIntact:

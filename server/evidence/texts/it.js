@@ -1,4 +1,34 @@
 export default {
+  link: {
+    title: 'Prove della pulizia',
+    intact:
+      'Verificato all’apertura di questa pagina: la firma è valida e tutti i file sigillati sono integri.',
+    details: 'Tutti gli orari e i conteggi',
+    download: 'Scarica l’originale',
+    about: 'Informazioni su questa pagina',
+    leftOut:
+      'Mostra come è stato pulito un alloggio tra due soggiorni. Non contiene note scritte, istruzioni, problemi né foto di riferimento o sostituite. Il mittente può fornire il rapporto completo.',
+    times:
+      'L’ora dello scatto viene dal dispositivo che ha fatto la foto, quella di caricamento dal server.',
+    originals:
+      'Ogni download è il file originale e il codice sotto la foto è la sua impronta SHA-256.',
+    seal: 'Il sigillo e questa verifica sono del server dell’emittente e riguardano le modifiche successive all’approvazione. Per una verifica indipendente, chiedi al mittente lo ZIP delle prove.',
+    checkedAt: 'Verificato',
+    endsAt: 'Il link scade',
+    ended: {
+      title: 'Questo link non funziona',
+      body: 'Non è più attivo o non è stato copiato per intero. Chiedine uno nuovo al mittente.',
+    },
+    busy: {
+      title: 'Troppe richieste',
+      body: 'Riprova tra {{attemptWindowMinutes}} minuti.',
+    },
+    failed: {
+      title: 'Impossibile mostrare',
+      body: 'Riapri il link così come l’hai ricevuto. Se non basta, avvisa il mittente.',
+    },
+  },
+  captioned: 'Copia con didascalia. Lo SHA-256 è quello dell’originale.',
   title: 'Rapporto di prova della pulizia',
   page: 'Pagina {{page}} di {{pages}}',
   allIntact:

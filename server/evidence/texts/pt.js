@@ -1,4 +1,33 @@
 export default {
+  link: {
+    title: 'Provas da limpeza',
+    intact:
+      'Verificado ao abrir esta página: a assinatura é válida e todos os arquivos selados estão intactos.',
+    details: 'Todos os horários e números',
+    download: 'Baixar original',
+    about: 'Sobre esta página',
+    leftOut:
+      'Ela mostra como um imóvel foi limpo entre duas estadias. Não inclui notas escritas, instruções, problemas nem fotos de referência ou substituídas. Quem enviou o link pode fornecer o relatório completo.',
+    times: 'O horário da foto vem do aparelho que a tirou; o de envio vem do servidor.',
+    originals:
+      'Cada download é o arquivo original, e o código sob a foto é a sua impressão digital SHA-256.',
+    seal: 'O selo e esta verificação são feitos pelo servidor do emissor e cobrem alterações desde a aprovação. Para verificá-los de forma independente, peça o ZIP de provas a quem enviou o link.',
+    checkedAt: 'Verificado',
+    endsAt: 'O link expira',
+    ended: {
+      title: 'Este link não funciona',
+      body: 'Ele foi encerrado ou não foi copiado por inteiro. Peça um novo a quem o enviou.',
+    },
+    busy: {
+      title: 'Muitas solicitações',
+      body: 'Tente de novo em {{attemptWindowMinutes}} minutos.',
+    },
+    failed: {
+      title: 'Não é possível mostrar',
+      body: 'Abra o link de novo, como o recebeu. Se não resolver, avise quem o enviou.',
+    },
+  },
+  captioned: 'Cópia com legenda. O SHA-256 é o do original.',
   title: 'Relatório de provas da limpeza',
   page: 'Página {{page}} de {{pages}}',
   allIntact:

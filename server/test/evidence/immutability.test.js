@@ -56,6 +56,7 @@ const attemptsOn = async (client, { team, checklist, turnover, issue }) => {
   const [{ id: itemId, roomId, reference }] = checklist.items;
   const step = [1, 2, 3].map((round) => ({ id, round }));
   const shot = async (target) => (await preparePhoto(client, target)).payload;
+  const linkId = randomUUID();
   const cleanerId = team.cleaner.memberId;
   return {
     'turnover.create': [{ id, propertyId, cleanerId, dueAt: client.time() }],
@@ -94,6 +95,8 @@ const attemptsOn = async (client, { team, checklist, turnover, issue }) => {
     'property.save': [{ id: propertyId, name: 'Renamed', timezone: 'Asia/Tokyo' }],
     'property.delete': [{ id: propertyId }],
     'property.restore': [{ id: propertyId }],
+    'link.create': [{ id: linkId, turnoverId: id }],
+    'link.revoke': [{ id: linkId }],
     'notification.read': [{ id }],
     'member.savePreferences': [{ language: 'de' }],
     'member.invite': [{ id: cleanerId, email: 'new@example.com', role: 'cleaner' }],

@@ -5,6 +5,7 @@ import {
   addPhoto,
   approvedTurnover,
   createClient,
+  makeLink,
   PASSWORD,
   runTurnover,
   scheduleTurnover,
@@ -30,6 +31,7 @@ let server, home, away;
 const addWork = async (team) => {
   const { owner, removed, otherCleaner, checklist } = team;
   team.turnover = await approvedTurnover(team, checklist);
+  team.link = await makeLink(owner, team.turnover);
   const issueId = await raiseIssue(owner, checklist, { assigneeId: otherCleaner.memberId });
   team.issuePhoto = await addPhoto(owner, { issueId });
   team.unusedReference = await addPhoto(owner, { itemId: checklist.items[0].id });
@@ -109,6 +111,18 @@ const TABLE = [
     evidence(path, 'approved', (team) => team.turnover, ASSIGNED),
     evidence(path, "the removed member's", (team) => team.leftBehind, only(HOSTS)),
   ]),
+
+  {
+    route: 'GET /shared/:token',
+    call: (client) => client.request('GET', home.link.path),
+    outcomes: OPEN,
+  },
+  named(
+    'GET /shared/:token/photos/:id',
+    'a result',
+    (client, team) => client.request('GET', `${home.link.path}/photos/${resultPhoto(team).id}`),
+    OPEN,
+  ),
 
   plain('POST /auth/signup', OPEN, () => ({
     email: newAddress(),

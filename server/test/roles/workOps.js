@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { addPhoto, approvedTurnover, preparePhoto } from '../../../tests/support/index.js';
+import {
+  addPhoto,
+  approvedTurnover,
+  makeLink,
+  preparePhoto,
+} from '../../../tests/support/index.js';
 import {
   awaitedPhoto,
   finished,
@@ -140,6 +145,24 @@ export const WORK_OPS = [
     of: "the cleaner's",
     payload: async (team) => ({ id: (await awaitedPhoto(team)).id }),
     outcomes: outcomes(['cleaner'], 'forbidden'),
+    foreign,
+  },
+
+  {
+    op: 'link.create',
+    payload: async (team) => ({
+      id: randomUUID(),
+      turnoverId: (await approvedTurnover(team, team.checklist)).id,
+    }),
+    outcomes: HOSTS_ONLY,
+    foreign: { id: 'id_taken', turnoverId: 'not_found' },
+  },
+  {
+    op: 'link.revoke',
+    payload: async (team) => ({
+      id: (await makeLink(team.owner, await approvedTurnover(team, team.checklist))).id,
+    }),
+    outcomes: HOSTS_ONLY,
     foreign,
   },
 

@@ -5,4 +5,5 @@ import { showSuccess } from './errorText';
 export const shareText = async (message) => {
   await navigator.clipboard.writeText(message);
   showSuccess(t('common.copied'));
+  return { action: 'copied' };
 };

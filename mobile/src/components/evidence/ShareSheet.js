@@ -7,6 +7,7 @@ import Banner from '../common/Banner';
 import ExportStatus from '../common/ExportStatus';
 import Sheet from '../common/Sheet';
 import { useExport } from '../common/useExport';
+import LinkSection from './LinkSection';
 
 const FORMATS = [
   { format: 'pdf', icon: 'document-text-outline', variant: 'filled' },
@@ -59,6 +60,7 @@ const ShareSheet = ({ turnover, evidence, onClose }) => {
           {t(`evidence.share.${format}Hint`)}
         </AppText>,
       ])}
+      <LinkSection turnover={turnover} />
       <AppText variant="meta">{t('evidence.share.onePhoto')}</AppText>
     </Sheet>
   );

@@ -120,6 +120,8 @@ export const MIGRATIONS = [
   -- From here on, only downloads.
   DELETE FROM cache WHERE fileName IN (SELECT fileName FROM captures WHERE state = 'delivered');
   CREATE INDEX cache_photoId ON cache (photoId);
+
+  ${rowTable('links', ['turnoverId'])}
   `,
 ];
 
