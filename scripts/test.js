@@ -7,7 +7,7 @@ import { runNode } from './lib/run.js';
 
 const NODE_FOLDERS = ['core/test', 'server/test', 'tests'];
 
-const nodeTests = (folders, suffix, ...flags) => {
+const nodeTests = (folders, suffix) => {
   const files = folders
     .filter((folder) => existsSync(inRoot(folder)))
     .flatMap((folder) =>
@@ -15,21 +15,20 @@ const nodeTests = (folders, suffix, ...flags) => {
     )
     .filter((file) => file.endsWith(suffix));
   if (files.length === 0) throw new Error(`No *${suffix} files in ${folders.join(', ')}.`);
-  return runNode(['--test', '--test-reporter=spec', ...flags, ...files.sort()]);
+  return runNode(['--test', '--test-reporter=spec', '--test-concurrency=2', ...files.sort()]);
 };
 
 const SUITES = {
-  node: () => nodeTests(NODE_FOLDERS, '.test.js', '--test-concurrency=2'),
+  node: () => nodeTests(NODE_FOLDERS, '.test.js'),
   jest: () => runNode([resolveInMobile('jest/bin/jest')], { cwd: inRoot('mobile') }),
-  server: () =>
-    nodeTests(['server/test', 'tests/server', 'tests/upgrade'], '.test.js', '--test-concurrency=2'),
+  server: () => nodeTests(['server/test', 'tests/server', 'tests/upgrade'], '.test.js'),
   e2e: () => nodeTests(['e2e'], '.test.js'),
   browsers: () => nodeTests(['e2e'], '.browsers.js'),
   slow: () => nodeTests(NODE_FOLDERS, '.slow.js'),
   tools: () => nodeTests(NODE_FOLDERS, '.tools.js'),
   hosting: () => nodeTests(['tests/hosting'], '.hosting.js'),
-  install: () => nodeTests(['tests/install'], '.install.js', '--test-concurrency=1'),
-  phones: () => nodeTests(['tests/install'], '.phones.js', '--test-concurrency=1'),
+  install: () => nodeTests(['tests/install'], '.install.js'),
+  phones: () => nodeTests(['tests/install'], '.phones.js'),
 };
 
 for (const name of process.argv.slice(2)) {

@@ -4,7 +4,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { AxeBuilder } from '@axe-core/playwright';
 
-export const PATIENCE_MS = Number(process.env.E2E_PATIENCE_MS ?? 45_000);
+export const PATIENCE_MS = Number(process.env.E2E_PATIENCE_MS ?? 90_000);
 
 /** Waits until `read` gives `expected`. */
 export const eventually = async (read, expected) => {

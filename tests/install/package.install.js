@@ -12,8 +12,11 @@ import { inRoot, ROOT } from '../../scripts/lib/paths.js';
 import { commandLine, makeFolder } from '../../server/test/cli/command.js';
 import * as story from '../support/index.js';
 
+// Where npm cannot download SQLite's binary it compiles one, which takes minutes if optimised.
+const env = { ...process.env, CFLAGS: '-O0', CXXFLAGS: '-O0' };
+
 const exec = async (cwd, program, ...args) =>
-  (await promisify(execFile)(program, args, { cwd, maxBuffer: Infinity })).stdout;
+  (await promisify(execFile)(program, args, { cwd, env, maxBuffer: Infinity })).stdout;
 
 const commitWorkTree = async () => {
   const repository = makeFolder();
