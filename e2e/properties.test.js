@@ -3,11 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import { DAY_MS } from '#core';
 import {
+  addMember,
   approvedTurnover,
   createChecklist,
   createClock,
   createTeam,
   PASSWORD,
+  runTurnover,
   scheduleTurnover,
   submittedTurnover,
 } from '../tests/support/index.js';
@@ -26,7 +28,7 @@ import {
   tab,
   text,
 } from './hostSteps.js';
-import { checkScreen, startWorld } from './support/index.js';
+import { checkScreen, signIn, startWorld } from './support/index.js';
 
 const clock = createClock();
 let world;
@@ -70,16 +72,37 @@ test('a refused name keeps what was typed, and the timezone starts as the device
   await goBack(page);
   await button(page.getByRole('dialog'), 'Cancel').click();
   await field(page, 'Name').fill('  <b>Casa</b> Azul ');
-  await dropdown(page, 'Timezone').selectOption('America/New York');
+  await field(page, 'Street address').fill('12 Ocean Drive, Miami');
+  await button(page, 'Search timezones').click();
+  await page.getByRole('searchbox').fill('new');
+  await checkScreen(page, 'timezone-search');
+  await page.getByRole('searchbox').fill('philadelphia');
+  await card(page, 'America/New York').click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await checkScreen(page, 'property-edit');
   await button(page, 'Save').click();
   await page.getByRole('heading', { name: '<b>Casa</b> Azul' }).waitFor();
   await text(page, 'No rooms yet').waitFor();
   await checkScreen(page, 'property-new');
-  await onServer(
-    owner,
-    ({ properties }) => properties.map((one) => [one.name, one.addressNote, one.timezone]),
-    [['<b>Casa</b> Azul', 'Key box: 4711', 'America/New_York']],
-  );
+  const saved = ({ properties: [one] }) => [
+    one?.name,
+    one?.address,
+    one?.addressNote,
+    one?.timezone,
+  ];
+  const address = '12 Ocean Drive, Miami';
+  await onServer(owner, saved, ['<b>Casa</b> Azul', address, 'Key box: 4711', 'America/New_York']);
+
+  // Another host edits it while the form is open.
+  const [{ id }] = (await owner.sync()).properties;
+  await button(page, 'Edit property').click();
+  await field(page, 'Name').fill('Casa Mía');
+  await owner.perform('property.save', { id, name: 'Casa Suya', addressNote: 'Key box: 0815' });
+  await eventually(() => field(page, 'Address note').inputValue(), 'Key box: 0815');
+  await page.getByRole('alert').getByText('Casa Suya').waitFor();
+  await button(page, 'Keep mine').click();
+  await button(page, 'Save').click();
+  await onServer(owner, saved, ['Casa Mía', address, 'Key box: 0815', 'America/New_York']);
 });
 
 test('home shows each role its properties, under what waits for it', async (t) => {
@@ -115,9 +138,9 @@ test('home shows each role its properties, under what waits for it', async (t) =
   await showsPicture(card(page, '2 open issues'));
   await checkScreen(page, 'properties-laptop');
 
-  const toClean = cleanerPhone.getByRole('group', { name: 'To clean' }).getByRole('button');
+  const toClean = cleanerPhone.getByRole('group', { name: 'Later' }).getByRole('button');
   await toClean.nth(1).getByText('Ready offline').waitFor();
-  assert.match(await toClean.first().innerText(), /Due May 1, 2031, 11:00/);
+  assert.match(await toClean.first().innerText(), /May 1, 2031, 11:00/);
   await showsPicture(card(cleanerPhone, /Harbour Loft.*No open issues/));
   assert.equal(await card(cleanerPhone, 'Pine Cabin').count(), 0);
   assert.equal(await button(cleanerPhone, 'Add property').count(), 0);
@@ -135,7 +158,65 @@ test('home shows each role its properties, under what waits for it', async (t) =
   await inspectorPhone.waitForURL(/\/review\//);
 });
 
-test('a long list is in natural order, and scrolls to its end', async (t) => {
+test('home lists the day’s trouble worst first, stays true offline, and reassigns from a row', async (t) => {
+  const team = await createTeam(world.server);
+  const { owner, cleaner } = team;
+  const leaver = await addMember(owner, 'cleaner', { displayName: 'Lena' });
+  const flat = (name, index) => createChecklist(owner, { name, photoFor: () => roomPhoto(index) });
+  const names = ['Casa Azul', 'Harbour Loft', 'Pine Cabin', 'Dune House'];
+  const [azul, loft, cabin, dune] = await Promise.all(names.map(flat));
+  // Lisbon's winter clocks show UTC. The 6th is a Monday.
+  const at = (day, hour) => ({ dueAt: `2031-01-${day}T${hour}:00:00Z` });
+  const morningOf = async (client) => {
+    const phone = await world.newPhone();
+    t.after(() => phone.context.close());
+    await phone.page.clock.install({ time: '2031-01-06T09:00:00Z' });
+    await signIn(phone.page, client);
+    return phone;
+  };
+  await scheduleTurnover(team, azul, at('05', 11));
+  await scheduleTurnover(team, azul, at(11, 11));
+  await runTurnover(cleaner, await scheduleTurnover(team, dune, at('05', 15)));
+  const begun = await scheduleTurnover(team, loft, at('06', 11));
+  await runTurnover(cleaner, { ...begun, items: begun.items.slice(1) }, { submit: false });
+  const left = await scheduleTurnover({ owner, cleaner: leaver }, cabin, at('07', 15));
+  const gas = { id: randomUUID(), propertyId: dune.propertyId, title: 'Gas smell' };
+  await owner.performAll([
+    ['member.remove', { id: leaver.memberId }],
+    ['issue.save', { ...gas, priority: 'urgent' }],
+  ]);
+  const headingsOf = (page) => () => page.getByRole('group').getByRole('heading').allInnerTexts();
+  const row = (page, name, words) => card(page.getByRole('group', { name, exact: true }), words);
+
+  const cleanerPhone = (await morningOf(cleaner)).page;
+  await eventually(headingsOf(cleanerPhone), ['Overdue', 'Today', 'Saturday']);
+  await row(cleanerPhone, 'Saturday', 'Ready offline').waitFor();
+  await checkScreen(cleanerPhone, 'home-cleaner');
+
+  const { page, context } = await morningOf(owner);
+  const first = ['Overdue', 'High and urgent issues'];
+  await eventually(headingsOf(page), [...first, 'To reassign', 'To review', 'Today']);
+  await row(page, 'Today', /Harbour Loft.*Today, 11:00\sAM · Carla · 1 of 2 done/).waitFor();
+  await card(page, /Casa Azul.*Yesterday.*Overdue.*No open issues/).waitFor();
+  await checkScreen(page, 'home-host');
+
+  await context.setOffline(true);
+  await page.clock.fastForward('16:00:00');
+  await row(page, 'Overdue', /Harbour Loft.*Yesterday/).waitFor();
+  await button(page, 'Reassign: Pine Cabin').click();
+  await page.getByText('This person has left the team').waitFor();
+  await dropdown(page, 'Cleaner').selectOption(cleaner.memberId);
+  await button(page, 'Save').click();
+  await eventually(headingsOf(page), [...first, 'To review', 'Today']);
+  await row(page, 'Today', 'Pine Cabin').waitFor();
+  await row(page, 'High and urgent issues', /Gas smell.*Urgent.*Dune House/).click();
+  await page.waitForURL(new RegExp(gas.id));
+  await context.setOffline(false);
+  const cleanerOf = ({ turnovers }) => turnovers.find(({ id }) => id === left.id).cleanerId;
+  await onServer(owner, cleanerOf, cleaner.memberId);
+});
+
+test('a long list is in natural order, can be searched, and scrolls to its end', async (t) => {
   const { owner } = await createTeam(world.server, { roles: [] });
   const names = Array.from({ length: 30 }, (_, index) => `Flat ${index + 1}`);
   await owner.performAll(
@@ -143,6 +224,14 @@ test('a long list is in natural order, and scrolls to its end', async (t) => {
   );
   const { page } = await phoneOf(t, world, owner);
   const shown = page.getByText(/^Flat \d+$/);
+  await text(page, 'Nothing needs you right now.').waitFor();
+  await checkScreen(page, 'home-calm');
+  const search = page.getByRole('searchbox', { name: 'Search properties' });
+  await search.fill('flat 3');
+  await eventually(() => shown.allInnerTexts(), ['Flat 3', 'Flat 30']);
+  await search.fill('castle');
+  await text(page, 'No property has that name or address').waitFor();
+  await button(page, 'Clear search').click();
   await shown.first().hover();
   await eventually(async () => {
     await page.mouse.wheel(0, 600);
@@ -150,24 +239,25 @@ test('a long list is in natural order, and scrolls to its end', async (t) => {
   }, names.slice(-22));
 });
 
-test('deleting waits for the turnover in progress, asks first, and can be undone', async (t) => {
+test('deleting waits for a turnover under review, asks first, and can be undone', async (t) => {
   const team = await createTeam(world.server);
-  const { owner, cleaner } = team;
+  const { owner } = team;
   const checklist = await createChecklist(owner, { photoFor });
   const approved = await approvedTurnover(team, checklist);
-  const { id } = await scheduleTurnover(team, checklist);
-  await cleaner.perform('turnover.open', { id, round: 1 });
+  const { id } = await submittedTurnover(team, checklist);
+  await scheduleTurnover(team, checklist);
   const isDeleted = ({ properties }) => Boolean(properties[0].deletedAt);
 
   const { page } = await phoneOf(t, world, owner);
-  await card(page, 'Casa Azul').click();
+  await card(page, 'No open issues').click();
   await button(page, 'Edit property').click();
-  await page.getByText('A turnover is in progress').waitFor();
+  await page.getByText('is still open (Submitted). Approve or cancel it').waitFor();
   assert.ok(await button(page, 'Delete property').isDisabled());
   await checkScreen(page, 'property-delete-blocked');
 
   await owner.perform('turnover.cancel', { id });
   await button(page, 'Delete property').click();
+  await page.getByRole('dialog').getByText('scheduled turnovers are withdrawn').waitFor();
   await button(page.getByRole('dialog'), 'Delete').click();
   await text(page, 'Add your first property').waitFor();
   await onServer(owner, isDeleted, true);
@@ -177,6 +267,7 @@ test('deleting waits for the turnover in progress, asks first, and can be undone
   await checkScreen(page, 'properties-deleted');
   await button(page, 'View turnovers').click();
   await card(page, 'Approved').waitFor();
+  await card(page, 'Withdrawn').waitFor();
   assert.equal(await button(page, 'Start turnover').count(), 0);
   await checkScreen(page, 'property-deleted');
   await card(page, 'Approved').click();

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { DAY_MS } from '#core';
 import {
+  addMember,
   approvedTurnover,
   createChecklist,
   createTeam,
@@ -41,7 +43,7 @@ test('a host in another timezone starts, reassigns and cancels a turnover', asyn
   await page.getByText(/Where you are, that is Mar 30, 2031, 5:00\sAM/).waitFor();
   await checkScreen(page, 'plan');
   await button(page, 'Start turnover').click();
-  await card(page, /Mar 30, 2031, 11:00\sAM.*Scheduled.*Carla/).waitFor();
+  await card(page, /Mar 30, 2031, 11:00\sAM \(Madrid\).*Scheduled.*Carla/).waitFor();
   const plan = {
     cleanerId: cleaner.memberId,
     inspectorId: inspector.memberId,
@@ -54,6 +56,11 @@ test('a host in another timezone starts, reassigns and cancels a turnover', asyn
   assert.equal(await page.getByLabel('Due time').inputValue(), '2031-03-30T11:00');
   await dropdown(page, 'Cleaner').selectOption(owner.memberId);
   await dropdown(page, 'Inspector').selectOption('Nobody');
+  // Another host moves it while the form is open.
+  const [{ id }] = (await owner.sync()).turnovers;
+  plan.dueAt = '2031-04-01T10:00:00.000Z';
+  await owner.perform('turnover.reassign', { id, dueAt: plan.dueAt });
+  await eventually(() => page.getByLabel('Due time').inputValue(), '2031-04-01T12:00');
   await checkScreen(page, 'plan-edit');
   await button(page, 'Save').click();
   await card(page, /Scheduled.*Olivia/).waitFor();
@@ -66,6 +73,47 @@ test('a host in another timezone starts, reassigns and cancels a turnover', asyn
   await card(page, 'Cancelled').waitFor();
   assert.equal(await button(page, 'Reassign or cancel').count(), 0);
   await onServer(owner, plans, [{ ...reassigned, cancelled: true }]);
+});
+
+test('the next turnover takes four taps, and a past or second one is questioned', async (t) => {
+  const team = await createTeam(world.server, { roles: ['cleaner', 'inspector'] });
+  const { owner, cleaner, inspector } = team;
+  await addMember(owner, 'cleaner');
+  const checklist = await createChecklist(owner, { timezone: 'UTC', references: false });
+  const dayIn = (days) => new Date(Date.now() + days * DAY_MS).toISOString().slice(0, 10);
+  await scheduleTurnover(team, checklist, { dueAt: `${dayIn(-3)}T10:30:00Z` });
+  const { page } = await phoneOf(t, world, owner);
+  const nextWeek = page.getByRole('radiogroup', { name: 'Day' }).getByRole('radio').last();
+
+  const taps = [
+    card(page, 'No open issues'),
+    button(page, 'Start turnover'),
+    nextWeek,
+    button(page, 'Start turnover'),
+  ];
+  for (const target of taps) await target.click();
+  const dueTimes = (rows) => plans(rows).sort((a, b) => a.dueAt.localeCompare(b.dueAt));
+  const onDays = (...days) =>
+    days.map((day) => ({
+      cleanerId: cleaner.memberId,
+      inspectorId: inspector.memberId,
+      dueAt: `${dayIn(day)}T10:30:00.000Z`,
+      cancelled: false,
+    }));
+  await onServer(owner, dueTimes, onDays(-3, 7));
+
+  const question = page.getByRole('dialog');
+  await button(page, 'Start turnover').click();
+  await nextWeek.click();
+  await button(page, 'Start turnover').click();
+  await question.getByText('already has a turnover that day').waitFor();
+  await checkScreen(page, 'plan-duplicate');
+  await button(question, 'Cancel').click();
+  await page.getByLabel('Due time').fill(`${dayIn(-1)}T10:30`);
+  await button(page, 'Start turnover').click();
+  await question.getByText('has already passed').waitFor();
+  await button(question, 'Keep it').click();
+  await onServer(owner, dueTimes, onDays(-3, -1, 7));
 });
 
 test('an empty checklist and a team without a cleaner are explained', async (t) => {

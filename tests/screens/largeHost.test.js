@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import Database from 'better-sqlite3';
-import { DAY_MS, newRow, PRIORITIES } from '#core';
+import { DAY_MS, PRIORITIES } from '#core';
 import * as checklist from '../../mobile/src/queries/checklist.js';
 import * as inbox from '../../mobile/src/queries/inbox.js';
 import * as issues from '../../mobile/src/queries/issues.js';
@@ -10,11 +9,8 @@ import * as review from '../../mobile/src/queries/review.js';
 import * as run from '../../mobile/src/queries/run.js';
 import * as team from '../../mobile/src/queries/team.js';
 import * as turnovers from '../../mobile/src/queries/turnovers.js';
-import { createConnection } from '../../mobile/src/sync/database/connection.js';
-import { watchQuery } from '../../mobile/src/sync/database/liveQuery.js';
-import { migrate } from '../../mobile/src/sync/database/migrations.js';
-import { putRows } from '../../mobile/src/sync/database/rows.js';
 import { times } from '../support/times.js';
+import { deviceHolding, workspaceId } from './deviceHolding.js';
 
 const QUERIES = {
   ...checklist,
@@ -28,13 +24,34 @@ const QUERIES = {
 };
 const { historyQuery, homeQuery, issueListQuery } = QUERIES;
 
-const workspaceId = 'workspace';
 const member = { id: 'owner', workspaceId, role: 'owner', state: 'active' };
 
 const day = (index) => new Date(Date.UTC(2030, 0, 1) + index * DAY_MS).toISOString();
 
+// Every section of home has more than it shows, with history and cancelled work to pass over.
+const NOW = day(49);
+const OPEN_WORK = [
+  { dueAt: day(0), state: 'scheduled', cancelledAt: day(0) },
+  { dueAt: day(48), state: 'scheduled' },
+  { dueAt: day(49.5), state: 'in_progress' },
+  { dueAt: day(49.6), state: 'scheduled' },
+  { dueAt: day(48), state: 'submitted' },
+  { dueAt: day(48), state: 'needs_fixes' },
+  { dueAt: day(56), state: 'scheduled' },
+  { dueAt: day(63), state: 'scheduled', cleanerId: 'gone' },
+];
+const members = [
+  member,
+  { id: 'cleaner', role: 'cleaner', state: 'active' },
+  { id: 'gone', role: 'cleaner', state: 'removed' },
+];
+
 const portfolio = (size) => {
-  const properties = times(size, (index) => ({ id: `p${index}`, name: `Flat ${index}` }));
+  const properties = times(size, (index) => ({
+    id: `p${index}`,
+    name: `Flat ${index}`,
+    timezone: 'UTC',
+  }));
   const ofEach = (parents, count, make) =>
     parents.flatMap((parent) =>
       times(count, (index) => ({ id: `${parent.id}-${index}`, ...make(parent, index) })),
@@ -43,8 +60,11 @@ const portfolio = (size) => {
   const items = ofEach(rooms, 10, ({ id, propertyId }) => ({ propertyId, roomId: id }));
   const turnovers = ofEach(properties, 50, ({ id }, index) => ({
     propertyId: id,
+    timezoneSnapshot: 'UTC',
+    cleanerId: 'cleaner',
     dueAt: day(index),
-    state: index === 49 ? 'submitted' : 'approved',
+    state: 'approved',
+    ...(index >= 26 && OPEN_WORK[index % OPEN_WORK.length]),
   }));
   const turnoverItems = ofEach(turnovers, 1, ({ id }) => ({ turnoverId: id }));
   const photos = ofEach(turnovers, 2, ({ id }) => ({ turnoverId: id, uploadedAt: day(0) }));
@@ -54,45 +74,7 @@ const portfolio = (size) => {
     priority: PRIORITIES[index % PRIORITIES.length],
     status: index < 80 ? 'resolved' : 'open',
   }));
-  return { properties, rooms, items, turnovers, turnoverItems, photos, issues };
-};
-
-/**
- * Gives `(query, params) → {data, work, plan}`. The work is how often SQLite looked inside a row,
- * and the plan holds the steps of all its statements.
- */
-const deviceHolding = async (tables) => {
-  const sqlite = new Database(':memory:');
-  let plan = [];
-  const db = createConnection({
-    execAsync: async (text) => sqlite.exec(text),
-    runAsync: async (text, params) => sqlite.prepare(text).run(params),
-    getAllAsync: async (text, params) => {
-      const steps = sqlite.prepare(`EXPLAIN QUERY PLAN ${text}`).all(params);
-      plan.push(...steps.map(({ detail }) => detail));
-      return sqlite.prepare(text).all(params);
-    },
-  });
-  await migrate(db);
-  for (const [table, rows] of Object.entries(tables)) {
-    const whole = rows.map((row) => newRow(table, { ...row, workspaceId }));
-    await db.write((sql) => putRows(sql, table, whole));
-  }
-
-  let work;
-  sqlite.function('->>', { deterministic: true }, (text, field) => {
-    work += 1;
-    const value = JSON.parse(text)[field] ?? null;
-    return typeof value === 'boolean' ? Number(value) : value;
-  });
-  return (query, params) =>
-    new Promise((resolve, reject) => {
-      [work, plan] = [0, []];
-      const read = (reader) => query(reader, params);
-      watchQuery(db, read, ({ data, error }) =>
-        error ? reject(error) : resolve({ data, work, plan }),
-      );
-    });
+  return { members, properties, rooms, items, turnovers, turnoverItems, photos, issues };
 };
 
 const usual = await deviceHolding(portfolio(5));
@@ -103,7 +85,9 @@ const issuesWith = (filter) => [
   { workspaceId, status: 'unresolved', limit: 15, ...filter },
 ];
 const FIRST_PAGES = {
-  home: [homeQuery, { member, agendaLimit: 4, limit: 5 }],
+  home: [homeQuery, { member, now: NOW, limit: 5 }],
+  'a cleaner’s home': [homeQuery, { member: { ...members[1], workspaceId }, now: NOW, limit: 5 }],
+  'a search': [homeQuery, { member, search: 'flat', limit: 5 }],
   history: [historyQuery, { workspaceId, propertyId: 'p1', limit: 20 }],
   'approved history': [
     historyQuery,
@@ -135,14 +119,15 @@ const ABOUT = {
   turnoverItemId: 'p1-49-0',
   issueId: 'p1-0',
   status: 'all',
-  agendaLimit: 4,
+  now: NOW,
+  dueAt: NOW,
   limit: 15,
 };
 const cleaner = { ...member, role: 'cleaner' };
 const SCREEN_QUERIES = [
   ...`checklistQuery itemQuery listNotifications countUnread notificationTarget outboxSubject
     issueListQuery propertyChoicesQuery issueQuery homeQuery propertyQuery deletedPropertiesQuery
-    turnoverInFull runQuery listTeam findTeamMember historyQuery planQuery`
+    turnoverInFull runQuery listTeam findTeamMember historyQuery planQuery sameDayQuery`
     .split(/\s+/)
     .map((name) => [QUERIES[name], ABOUT]),
   [homeQuery, { ...ABOUT, member: cleaner }],

@@ -1,6 +1,16 @@
-import { can, displayState, isHost } from '@rental-checklist/core';
+import { displayState, partsToReassign } from '@rental-checklist/core';
+import { spanOfDay } from '../utils/wallClock.js';
 import { readRooms } from './checklist.js';
 import { getInWorkspace } from './getInWorkspace.js';
+
+/** The states of a turnover that its cleaner has yet to hand in. */
+export const TO_CLEAN = ['scheduled', 'in_progress'];
+export const BEGUN = ['in_progress', 'submitted', 'needs_fixes'];
+/** A filter for the turnovers that have not been called off. */
+export const STANDING = { cancelledAt: null, withdrawnAt: null };
+
+export const isOverdue = ({ state, dueAt, cancelledAt, withdrawnAt }, now) =>
+  TO_CLEAN.includes(state) && !cancelledAt && !withdrawnAt && dueAt <= now;
 
 /** Adds `shownState`. Only a submitted turnover's depends on photos, so only those are read. */
 export const withShownState = async (db, turnovers) => {
@@ -18,6 +28,23 @@ export const withShownState = async (db, turnovers) => {
   }));
 };
 
+/** Also adds the `cleaner`, and the parts that are `vacant`. Submitted work needs no cleaner. */
+export const describeTurnovers = async (db, turnovers, members) =>
+  (await withShownState(db, turnovers)).map((turnover) => ({
+    ...turnover,
+    cleaner: members.find(({ id }) => id === turnover.cleanerId),
+    vacant: partsToReassign(turnover, members).filter(
+      (part) => part !== 'cleanerId' || turnover.state !== 'submitted',
+    ),
+  }));
+
+/** A property's earliest turnover in one of these states. */
+export const readFirstTurnover = async (db, propertyId, state) => {
+  const where = { propertyId, state, ...STANDING };
+  const [first = null] = await db.find('turnovers', { where, orderBy: 'dueAt', limit: 1 });
+  return first;
+};
+
 export const readLastTurnover = async (db, propertyId) => {
   const where = { propertyId, cancelledAt: null };
   const [last = null] = await db.find('turnovers', { where, orderBy: 'dueAt desc', limit: 1 });
@@ -33,39 +60,15 @@ export const historyQuery = async (db, { workspaceId, propertyId, state, limit }
   const where = { propertyId, ...stateFilter(state) };
   const turnovers = await db.find('turnovers', { where, orderBy: 'dueAt desc', limit });
   const members = await db.find('members', { where: { workspaceId } });
-  const rows = (await withShownState(db, turnovers)).map((turnover) => ({
-    ...turnover,
-    cleaner: members.find(({ id }) => id === turnover.cleanerId),
-  }));
-  return { rows };
+  return { rows: await describeTurnovers(db, turnovers, members) };
 };
 
-const readToClean = async (db, { id, workspaceId }, deletedIds) => {
-  const state = ['scheduled', 'in_progress', 'needs_fixes'];
-  const where = { workspaceId, state, cleanerId: id, cancelledAt: null };
+/** Another turnover at the property on the day of `dueAt`, or null. */
+export const sameDayQuery = async (db, { propertyId, turnoverId, dueAt, timeZone }) => {
+  const where = { propertyId, dueAt: { between: spanOfDay(dueAt, timeZone) }, cancelledAt: null };
   const turnovers = await db.find('turnovers', { where, orderBy: 'dueAt' });
-  // Work begun at a property that was then deleted can still be finished.
-  return turnovers.filter(
-    (turnover) => turnover.state !== 'scheduled' || !deletedIds.includes(turnover.propertyId),
-  );
+  return turnovers.find(({ id }) => id !== turnoverId) ?? null;
 };
-
-const readToReview = (db, member, limit) => {
-  if (!can(member, 'review')) return [];
-  const where = {
-    workspaceId: member.workspaceId,
-    state: 'submitted',
-    cancelledAt: null,
-    ...(!isHost(member) && { inspectorId: member.id }),
-  };
-  return db.find('turnovers', { where, orderBy: 'dueAt', limit });
-};
-
-/** The turnovers that wait for this member, soonest first, at most `limit` of each kind. */
-export const readAgenda = async (db, member, deletedIds, limit) => ({
-  toClean: await withShownState(db, (await readToClean(db, member, deletedIds)).slice(0, limit)),
-  toReview: await withShownState(db, await readToReview(db, member, limit)),
-});
 
 /** What it takes to start a turnover at `propertyId`, or to reassign `turnoverId`. */
 export const planQuery = async (db, { workspaceId, propertyId, turnoverId }) => {
@@ -78,6 +81,9 @@ export const planQuery = async (db, { workspaceId, propertyId, turnoverId }) => 
     turnover,
     members: await db.find('members', { where: { workspaceId } }),
     previous: await readLastTurnover(db, id),
+    scheduled: await db.find('turnovers', {
+      where: { propertyId: id, state: 'scheduled', ...STANDING },
+    }),
     itemCount: (await readRooms(db, id)).flatMap((room) => room.items).length,
   };
 };

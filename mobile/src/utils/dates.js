@@ -33,7 +33,7 @@ const writeInZone = (style, iso, timeZone) => {
   const known = knownZone(timeZone);
   if (!timeZone || (known && time.offset === zonedTime(iso).offset)) return shown;
   const city = known && /^(?!Etc\/).+\/(.+)$/.exec(timeZone)?.[1];
-  return city ? `${shown} (${city.replaceAll('_', ' ')})` : `${shown} UTC${time.offset}`;
+  return city ? `${shown} (${zoneLabel(city)})` : `${shown} UTC${time.offset}`;
 };
 
 /**
@@ -51,13 +51,22 @@ export const formatDay = (day, today, style = 'shortDay') => {
   return near ? t(`properties.days.${near}`) : write(style, { day });
 };
 
-/** `formatDateTime`, but "Today, 11:00" or "Saturday, 11:00" from yesterday to a week ahead. */
-export const formatNearTime = (iso, timeZone, now) => {
+/** The name of the day of `iso`, such as "Today" or "Saturday". Null unless it is within a week. */
+export const nameNearDay = (iso, timeZone, now) => {
   const [day, today] = [dayOf(iso, timeZone), dayOf(now, timeZone)];
   const daysAhead = daysBetween(today, day);
-  if (daysAhead < -1 || daysAhead >= DAYS_PER_WEEK) return formatDateTime(iso, timeZone);
-  return `${formatDay(day, today, 'weekday')}, ${formatTime(iso, timeZone)}`;
+  if (daysAhead < -1 || daysAhead >= DAYS_PER_WEEK) return null;
+  const name = formatDay(day, today, 'weekday');
+  return name[0].toUpperCase() + name.slice(1);
+};
+
+/** `formatDateTime`, but "Today, 11:00" or "Saturday, 11:00" from yesterday to a week ahead. */
+export const formatNearTime = (iso, timeZone, now) => {
+  const day = nameNearDay(iso, timeZone, now);
+  return day ? `${day}, ${formatTime(iso, timeZone)}` : formatDateTime(iso, timeZone);
 };
 
 /** Until when something that was deleted can be restored. */
 export const formatEndOfGrace = (row) => formatDateTime(endOfGrace(row));
+
+export const zoneLabel = (zone) => zone.replaceAll('_', ' ');

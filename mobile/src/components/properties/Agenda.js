@@ -1,62 +1,71 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useAccount, useReadyOffline } from '../../store/hooks';
-import { layout } from '../../theme';
-import { formatDateTime } from '../../utils/dates';
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../../theme';
+import { nameNearDay } from '../../utils/dates';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
-import LinkCard from '../common/LinkCard';
-import Pill from '../common/Pill';
-import StatePill from '../turnovers/StatePill';
-import { turnoverRoute } from '../turnovers/turnoverRoute';
+import Card from '../common/Card';
+import Remark from '../common/Remark';
+import AgendaIssue from './AgendaIssue';
+import AgendaTurnover from './AgendaTurnover';
 
-const ReadyOffline = ({ turnoverId }) => {
-  const { t } = useTranslation();
-  return useReadyOffline(turnoverId) && <Pill tone="green" label={t('properties.readyOffline')} />;
+const ALARMING = ['overdue', 'issues'];
+
+/** `[title, rows]` for each heading of a section. Work on later days goes under its weekday. */
+const groupsOf = (t, { id, rows }, now) => {
+  const groups = new Map();
+  for (const row of rows) {
+    const day = id === 'later' && nameNearDay(row.dueAt, row.timezoneSnapshot, now);
+    const title = day || t(`properties.agenda.${id}`);
+    groups.set(title, [...(groups.get(title) ?? []), row]);
+  }
+  return [...groups];
 };
 
-const Task = ({ turnover, icon }) => {
+const Section = ({ section, now, onShowMore }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { member } = useAccount();
-  const { id: turnoverId, dueAt, timezoneSnapshot } = turnover;
-  return (
-    <LinkCard
-      highlighted
-      icon={icon}
-      title={turnover.propertyNameSnapshot}
-      detail={t('properties.dueAt', { time: formatDateTime(dueAt, timezoneSnapshot) })}
-      onPress={() => navigation.navigate(turnoverRoute(member, turnover), { turnoverId })}
-    >
-      <View style={layout.wrap}>
-        <StatePill state={turnover.shownState} />
-        {turnover.state !== 'submitted' && <ReadyOffline turnoverId={turnoverId} />}
-      </View>
-    </LinkCard>
-  );
-};
-
-/** What needs this member now. Each kind shows its first `shown`, and offers the rest. */
-const Agenda = ({ agenda: { toClean, toReview }, shown, onShowMore }) => {
-  const { t } = useTranslation();
-  const groups = [
-    { title: t('properties.toClean'), icon: 'camera-outline', turnovers: toClean },
-    { title: t('properties.toReview'), icon: 'eye-outline', turnovers: toReview },
-  ];
-  return groups
-    .filter(({ turnovers }) => turnovers.length > 0)
-    .map(({ title, icon, turnovers }) => (
-      <View key={icon} role="group" aria-label={title} style={layout.stack}>
-        <AppText variant="section">{title}</AppText>
-        {turnovers.slice(0, shown).map((turnover) => (
-          <Task key={turnover.id} turnover={turnover} icon={icon} />
-        ))}
-        {turnovers.length > shown && (
-          <ActionButton small variant="text" title={t('properties.more')} onPress={onShowMore} />
+  const renderRow = (row) =>
+    section.id === 'issues' ? (
+      <AgendaIssue key={row.id} issue={row} />
+    ) : (
+      <AgendaTurnover key={row.id} turnover={row} now={now} />
+    );
+  return groupsOf(t, section, now).map(([title, rows], index, groups) => (
+    <View key={title} role="group" aria-label={title} style={styles.group}>
+      <AppText variant="section" style={ALARMING.includes(section.id) && styles.alarming}>
+        {title}
+      </AppText>
+      <Card style={styles.rows}>
+        {rows.map(renderRow)}
+        {section.hasMore && index === groups.length - 1 && (
+          <View style={styles.more}>
+            <ActionButton
+              small
+              variant="text"
+              title={t('properties.more')}
+              onPress={() => onShowMore(section)}
+            />
+          </View>
         )}
-      </View>
-    ));
+      </Card>
+    </View>
+  ));
 };
+
+/** What needs this member, from `readAgenda`. */
+const Agenda = ({ sections, ...props }) => {
+  const { t } = useTranslation();
+  if (sections.length === 0)
+    return <Remark tone="success" icon="checkmark-circle" text={t('properties.agenda.calm')} />;
+  return sections.map((section) => <Section key={section.id} section={section} {...props} />);
+};
+
+const styles = StyleSheet.create({
+  group: { gap: space.sm },
+  alarming: { color: colors.dangerStrong },
+  // The card shows through between its rows, as their dividers.
+  rows: { gap: 1, padding: 0, overflow: 'hidden', backgroundColor: colors.border },
+  more: { backgroundColor: colors.card },
+});
 
 export default Agenda;

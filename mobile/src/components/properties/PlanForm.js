@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { can, fields, HOUR_MS, isActive } from '@rental-checklist/core';
+import { fields, isOpenWork, partsToReassign } from '@rental-checklist/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -9,13 +9,13 @@ import ActionButton from '../common/ActionButton';
 import Banner from '../common/Banner';
 import { confirm } from '../common/confirm';
 import DropdownField from '../common/DropdownField';
-import { changedValues, useCheckedForm } from '../common/forms';
+import { useCheckedForm } from '../common/forms';
 import LinkCard from '../common/LinkCard';
 import Page from '../common/Page';
 import SubmitButton from '../common/SubmitButton';
+import { confirmDueTime } from './confirmDueTime';
 import DueTimeField from './DueTimeField';
-
-const HOURS_TO_CLEAN = 4;
+import { canClean, canInspect, isCleaner, suggestPlan } from './suggestPlan';
 
 const schema = z.object({
   cleanerId: fields.id,
@@ -23,43 +23,39 @@ const schema = z.object({
   dueAt: fields.time,
 });
 
-const canClean = (member) => can(member, 'clean');
-const canInspect = (member) => can(member, 'review');
-const isCleaner = (member) => isActive(member) && member.role === 'cleaner';
-
-// The same people as last time, or the only cleaner there is.
-const suggestPlan = (members, previous) => {
-  const again = (id, eligible) => members.find((member) => member.id === id && eligible(member));
-  const cleaners = members.filter(isCleaner);
-  const cleaner = again(previous?.cleanerId, canClean) ?? (cleaners.length === 1 && cleaners[0]);
-  return {
-    cleanerId: cleaner ? cleaner.id : null,
-    inspectorId: again(previous?.inspectorId, canInspect)?.id ?? null,
-    dueAt: new Date((Math.round(Date.now() / HOUR_MS) + HOURS_TO_CLEAN) * HOUR_MS).toISOString(),
-  };
-};
-
 /** Starts a turnover, or reassigns or cancels `turnover`. */
-const PlanForm = ({ property, turnover, members, previous, itemCount }) => {
+const PlanForm = ({ property, turnover, members, previous, scheduled, itemCount }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [original] = useState(() =>
-    turnover ? schema.parse(turnover) : suggestPlan(members, previous),
+  const propertyId = property.id;
+  const timeZone = turnover?.timezoneSnapshot ?? property.timezone;
+  const [suggested] = useState(() =>
+    suggestPlan({ members, previous, scheduled, timeZone, now: new Date().toISOString() }),
   );
 
-  const start = async (values) => {
-    await perform('turnover.create', { id: newId(), propertyId: property.id, ...values });
-    navigation.popTo('Property', { propertyId: property.id, screen: 'PropertyTurnovers' });
-  };
-  const reassign = async (values) => {
-    await perform('turnover.reassign', { id: turnover.id, ...changedValues(values, original) });
-    navigation.goBack();
+  const save = async (_, changes) => {
+    const { dueAt } = changes;
+    const due = { propertyId, turnoverId: turnover?.id, dueAt, timeZone };
+    if (dueAt && !(await confirmDueTime(due))) return;
+    if (turnover) {
+      await perform('turnover.reassign', { id: turnover.id, ...changes });
+      navigation.goBack();
+    } else {
+      await perform('turnover.create', { id: newId(), propertyId, ...changes });
+      navigation.popTo('Property', { propertyId, screen: 'PropertyTurnovers' });
+    }
   };
   const form = useCheckedForm({
     schema,
-    defaultValues: original,
-    onSubmit: turnover ? reassign : start,
+    stored: turnover,
+    defaultValues: suggested,
+    onSubmit: save,
   });
+
+  const vacant = turnover ? partsToReassign({ ...turnover, ...form.watch() }, members) : [];
+  const hintFor = (part, usual) => (vacant.includes(part) ? t('properties.vacantHint') : usual);
+  const optionsFor = (part, eligible) =>
+    memberOptions(members, eligible, (turnover ?? suggested)[part]);
 
   const cancel = async () => {
     const agreed = await confirm({
@@ -73,14 +69,16 @@ const PlanForm = ({ property, turnover, members, previous, itemCount }) => {
     navigation.goBack();
   };
 
+  const closed = Boolean(turnover) && !isOpenWork(turnover);
   const action = turnover ? t('common.save') : t('common.screen.TurnoverPlan');
   return (
-    <Page footer={<SubmitButton form={form} title={action} />}>
+    <Page footer={<SubmitButton form={form} title={action} disabled={closed} />}>
       <LinkCard
         icon="home-outline"
         title={property.name}
         detail={!turnover && t('checklist.itemCount', { count: itemCount })}
       />
+      {closed && <Banner tone="warning" title={t('properties.planClosed')} />}
       {!members.some(isCleaner) && (
         <Banner
           title={t('properties.noCleaner')}
@@ -93,28 +91,24 @@ const PlanForm = ({ property, turnover, members, previous, itemCount }) => {
         control={form.control}
         name="cleanerId"
         label={t('common.role.cleaner')}
-        hint={turnover?.state === 'in_progress' && t('properties.begunHint')}
+        hint={hintFor('cleanerId', turnover?.state === 'in_progress' && t('properties.begunHint'))}
         options={[
           { value: null, label: t('properties.choose') },
-          ...memberOptions(members, canClean, original.cleanerId),
+          ...optionsFor('cleanerId', canClean),
         ]}
       />
       <DropdownField
         control={form.control}
         name="inspectorId"
         label={t('common.role.inspector')}
-        hint={t('properties.inspectorHint')}
+        hint={hintFor('inspectorId', t('properties.inspectorHint'))}
         options={[
           { value: null, label: t('properties.nobody') },
-          ...memberOptions(members, canInspect, original.inspectorId),
+          ...optionsFor('inspectorId', canInspect),
         ]}
       />
-      <DueTimeField
-        control={form.control}
-        name="dueAt"
-        timeZone={turnover?.timezoneSnapshot ?? property.timezone}
-      />
-      {turnover && (
+      <DueTimeField control={form.control} name="dueAt" timeZone={timeZone} />
+      {turnover && !closed && (
         <ActionButton
           variant="dangerText"
           icon="close-circle-outline"

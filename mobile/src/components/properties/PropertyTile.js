@@ -3,30 +3,35 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, layout, radius, space } from '../../theme';
-import { formatDateTime } from '../../utils/dates';
+import { formatNearTime } from '../../utils/dates';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Fact from '../common/Fact';
+import Icon from '../common/Icon';
 import Photo from '../photos/Photo';
-import StatePill from '../turnovers/StatePill';
+import TurnoverPills from './TurnoverPills';
 
-const PropertyTile = ({ property: { id, name, coverId, lastTurnover, openIssues } }) => {
+const PropertyTile = ({ property: { id, name, coverId, turnover, openIssues }, now }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Card style={styles.tile} onPress={() => navigation.navigate('Property', { propertyId: id })}>
-      {coverId && <Photo photoId={coverId} label="" style={styles.cover} />}
-      <View style={styles.text}>
-        <AppText variant="cardTitle" style={styles.name}>
-          {name}
-        </AppText>
-        <View style={[layout.wrap, styles.spread]}>
-          <Fact icon="time-outline">
-            {lastTurnover
-              ? formatDateTime(lastTurnover.dueAt, lastTurnover.timezoneSnapshot)
+      {coverId ? (
+        <Photo photoId={coverId} label="" style={styles.cover} />
+      ) : (
+        <View style={[styles.cover, styles.blank]}>
+          <Icon name="home-outline" size={26} />
+        </View>
+      )}
+      <View style={[layout.fill, styles.text]}>
+        <AppText variant="cardTitle">{name}</AppText>
+        <View style={[layout.wrap, styles.status]}>
+          <AppText variant="meta" style={layout.shrink}>
+            {turnover
+              ? formatNearTime(turnover.dueAt, turnover.timezoneSnapshot, now)
               : t('properties.noTurnovers')}
-          </Fact>
-          {lastTurnover && <StatePill state={lastTurnover.shownState} />}
+          </AppText>
+          {turnover && <TurnoverPills turnover={turnover} now={now} />}
         </View>
         {openIssues > 0 ? (
           <Fact icon="alert-circle" color={colors.dangerStrong}>
@@ -41,11 +46,11 @@ const PropertyTile = ({ property: { id, name, coverId, lastTurnover, openIssues 
 };
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: 0, padding: 0, borderRadius: radius.photo, overflow: 'hidden' },
-  cover: { aspectRatio: 9 / 4, borderRadius: 0 },
-  text: { gap: space.xs, padding: 14 },
-  name: { fontSize: 17, marginBottom: 2 },
-  spread: { justifyContent: 'space-between' },
+  tile: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: 10 },
+  cover: { width: 68, aspectRatio: 1, borderRadius: radius.control },
+  blank: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.well },
+  text: { gap: 3 },
+  status: { rowGap: 3, columnGap: 6 },
 });
 
 export default memo(PropertyTile);

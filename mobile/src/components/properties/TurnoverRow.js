@@ -12,10 +12,10 @@ import Card from '../common/Card';
 import Fact from '../common/Fact';
 import IconButton from '../common/IconButton';
 import Tappable from '../common/Tappable';
-import StatePill from '../turnovers/StatePill';
 import { turnoverRoute } from '../turnovers/turnoverRoute';
+import TurnoverPills from './TurnoverPills';
 
-const TurnoverRow = ({ turnover }) => {
+const TurnoverRow = ({ turnover, now }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { member } = useAccount();
@@ -26,7 +26,7 @@ const TurnoverRow = ({ turnover }) => {
       <Tappable onPress={open(turnoverRoute(member, turnover))} style={styles.summary}>
         <AppText variant="cardTitle">{time}</AppText>
         <View style={layout.wrap}>
-          <StatePill state={turnover.shownState} />
+          <TurnoverPills turnover={turnover} now={now} />
           <Fact icon="person-outline">{memberName(turnover.cleaner)}</Fact>
         </View>
       </Tappable>

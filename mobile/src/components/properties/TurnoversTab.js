@@ -17,10 +17,9 @@ import PagedList from '../common/PagedList';
 import StartTurnoverButton from '../turnovers/StartTurnoverButton';
 import { describeDeletion, restoreProperty } from './deletion';
 import TurnoverRow from './TurnoverRow';
+import { useNow } from './useNow';
 
 const PAGE_SIZE = 20;
-
-const renderTurnover = ({ item }) => <TurnoverRow turnover={item} />;
 
 const HistoryPending = () => {
   const { t } = useTranslation();
@@ -35,9 +34,10 @@ const HistoryPending = () => {
 const TurnoversTab = ({ property }) => {
   const { t } = useTranslation();
   const host = isHost(useAccount().member);
-  const { id: propertyId, workspaceId, addressNote, deletedAt, purgedAt } = property;
+  const { id: propertyId, workspaceId, address, addressNote, deletedAt, purgedAt } = property;
   const [state, setState] = useState(null);
   const query = usePagedQuery(historyQuery, { workspaceId, propertyId, state }, PAGE_SIZE);
+  const now = useNow();
   const canStart = host && !deletedAt;
 
   const states = [...TURNOVER_STATES, 'cancelled'].map((value) => ({
@@ -56,7 +56,8 @@ const TurnoversTab = ({ property }) => {
         />
       )}
       {host && query.data?.rows.some(isOpenWork) && <NotificationOffer />}
-      {addressNote && <Fact icon="location-outline">{addressNote}</Fact>}
+      {address && <Fact icon="location-outline">{address}</Fact>}
+      {addressNote && <Fact icon="information-circle-outline">{addressNote}</Fact>}
       <Dropdown
         label={t('properties.state')}
         options={[{ value: null, label: t('common.all') }, ...states]}
@@ -77,7 +78,7 @@ const TurnoversTab = ({ property }) => {
     <Page scroll={false} footer={canStart && <StartTurnoverButton propertyId={propertyId} />}>
       <PagedList
         {...{ query, header, empty }}
-        renderItem={renderTurnover}
+        renderItem={({ item }) => <TurnoverRow turnover={item} now={now} />}
         ListFooterComponent={HistoryPending}
       />
     </Page>

@@ -12,50 +12,58 @@ import PagedList from '../../components/common/PagedList';
 import { useHeaderButton } from '../../components/common/useHeaderButton';
 import Agenda from '../../components/properties/Agenda';
 import PropertyTile from '../../components/properties/PropertyTile';
+import SearchBox from '../../components/properties/SearchBox';
+import { useNow } from '../../components/properties/useNow';
 import WorkspaceNotices from '../../components/team/WorkspaceNotices';
 import { homeQuery } from '../../queries/properties';
 import { useAccount } from '../../store/hooks';
 import { usePagedQuery } from '../../store/usePagedQuery';
 import { layout, PAGE_WIDTH, space } from '../../theme';
 
-const PAGE_SIZE = 6;
-const FIRST_TASKS = 3;
-const MORE_TASKS = 10;
-
-const renderTile = ({ item }) => <PropertyTile property={item} />;
-const renderHalfTile = (row) => <View style={styles.half}>{renderTile(row)}</View>;
+const PAGE_SIZE = 8;
+const SEARCH_FROM = 7;
+const MORE_ROWS = 20;
 
 const PropertiesScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { member } = useAccount();
   const host = isHost(member);
   const wide = useWindowDimensions().width >= PAGE_WIDTH;
-  const [tasksShown, setTasksShown] = useState(FIRST_TASKS);
+  const now = useNow();
+  const [typed, setTyped] = useState('');
+  const [lengths, setLengths] = useState({});
   // Not the whole row, or a new push token would send the list back to its first page.
   const { id, workspaceId, role, state } = member;
-  const params = { member: { id, workspaceId, role, state }, agendaLimit: tasksShown + 1 };
-  const query = usePagedQuery(homeQuery, params, PAGE_SIZE);
-  const { rows, agenda, deletedCount } = query.data ?? {};
+  const params = { member: { id, workspaceId, role, state }, search: typed.trim() };
+  const query = usePagedQuery(homeQuery, params, PAGE_SIZE, { now, lengths });
+  const { agenda, liveCount, deletedCount } = query.data ?? {};
   useHeaderButton({ icon: 'add', label: t('properties.add'), route: 'PropertyEdit', shown: host });
 
-  const hasTasks = agenda?.toClean.length > 0 || agenda?.toReview.length > 0;
+  const showMore = (section) =>
+    setLengths({ ...lengths, [section.id]: section.rows.length + MORE_ROWS });
   const header = (
     <View style={styles.header}>
       <UpdateBanner />
       <WorkspaceNotices />
       <InstallOffer />
-      {hasTasks && (
-        <Agenda
-          agenda={agenda}
-          shown={tasksShown}
-          onShowMore={() => setTasksShown(tasksShown + MORE_TASKS)}
-        />
+      {(liveCount >= SEARCH_FROM || typed !== '') && (
+        <SearchBox label={t('properties.search')} value={typed} onChange={setTyped} />
       )}
-      {hasTasks && rows.length > 0 && <AppText variant="section">{t('properties.all')}</AppText>}
+      {agenda && (agenda.length > 0 || liveCount > 0) && (
+        <Agenda sections={agenda} now={now} onShowMore={showMore} />
+      )}
+      {agenda && liveCount > 0 && <AppText variant="section">{t('properties.all')}</AppText>}
     </View>
   );
 
-  const empty = host ? (
+  const renderTile = ({ item }) => (
+    <View style={wide && styles.half}>
+      <PropertyTile property={item} now={now} />
+    </View>
+  );
+
+  const noMatch = <EmptyState icon="search-outline" title={t('properties.noMatch')} />;
+  const noProperty = host ? (
     <EmptyState
       icon="home-outline"
       title={t('properties.empty')}
@@ -89,10 +97,12 @@ const PropertiesScreen = ({ navigation }) => {
       <PagedList
         // A list cannot change its number of columns.
         key={wide}
-        {...{ query, header, empty }}
+        {...{ query, header }}
+        empty={agenda ? noProperty : noMatch}
+        keyboardShouldPersistTaps="handled"
         numColumns={wide ? 2 : 1}
         columnWrapperStyle={wide ? styles.pair : undefined}
-        renderItem={wide ? renderHalfTile : renderTile}
+        renderItem={renderTile}
         contentContainerStyle={[layout.column, styles.list]}
         ListFooterComponent={deletedLink || null}
       />
