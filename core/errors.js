@@ -53,6 +53,7 @@ export const ERRORS = {
   ],
   nothing_to_fix: [409, 'Flag at least one item first.'],
   too_many_photos: [409, `An issue holds at most ${LIMITS.issuePhotos} photos.`],
+  issue_without_photo: [409, 'A damage report needs an issue with a photo.'],
   too_many_workspaces: [
     409,
     `An account belongs to at most ${LIMITS.workspacesPerAccount} workspaces.`,

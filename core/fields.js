@@ -87,6 +87,8 @@ export const fields = {
   instruction: emptyAsNull(sized(tidyText, 0, LIMITS.instructionMax, 'instruction_length')),
   note: sized(tidyText, 0, LIMITS.noteMax, 'note_length'),
   itemNote: emptyAsNull(sized(tidyText, 0, LIMITS.noteMax, 'note_length')),
+  // What the sender types into a report, such as a reservation or a cost.
+  statement: emptyAsNull(sized(tidyLine, 0, LIMITS.nameMax, 'name_length')),
   naReason: sized(tidyText, LIMITS.naReasonMin, LIMITS.naReasonMax, 'reason_length'),
   email: measured(tidyEmail, LIMITS.emailMax, 'email_format', 'email_length')
     .max(LIMITS.emailMax, { error: 'email_length', abort: true })

@@ -1,4 +1,4 @@
-import { fileNotes, withConclusions } from './formats/format2.js';
+import { fileNotes, photoNotes, withConclusions } from './formats/format2.js';
 import { buildEvidence } from './record.js';
 import { summarise } from './summary.js';
 import { describeTimeline } from './timeline.js';
@@ -46,6 +46,20 @@ const describePhoto = (entry, { turnover, subjects, findings }) => {
     ],
     absence: absenceOf(photo),
   };
+};
+
+/** `{photos}`: photo rows that no turnover holds, as `describeEvidence` would show them. */
+export const describeLoosePhotos = (photos, verdict = {}) => {
+  const context = { turnover: {}, subjects: new Map(), findings: findingsOf({ photos }, verdict) };
+  const entryOf = (row) => ({
+    ...row,
+    kind: row.purpose,
+    capturedAt: row.fromGallery ? null : row.capturedAt,
+    pickedAt: row.fromGallery ? row.capturedAt : null,
+    neverArrived: Boolean(row.lostAt) && !row.uploadedAt,
+    notes: photoNotes(row, {}),
+  });
+  return { photos: photos.map((row) => describePhoto(entryOf(row), context)) };
 };
 
 const groupBy = (things, field) => {

@@ -26,9 +26,17 @@ export const sharedPhotoFileName = ({ propertyName, title, capturedAt, timezone 
 };
 
 /** The name of a turnover's PDF or ZIP, such as `Casa-Azul_2027-01-06_evidence.pdf`. */
-export const evidenceFileName = (turnover, extension) => {
+export const evidenceFileName = (turnover, extension, kind = 'evidence') => {
   const { propertyNameSnapshot, timezoneSnapshot, startedAt, dueAt, sealedAt } = turnover;
   const { day } = zonedTime(startedAt ?? dueAt, timezoneSnapshot);
-  const parts = [namePart(propertyNameSnapshot), day, 'evidence', !sealedAt && 'UNSEALED'];
+  const parts = [namePart(propertyNameSnapshot), day, kind, !sealedAt && 'UNSEALED'];
   return joinParts(parts, extension);
+};
+
+export const shortReportFileName = (turnover) => evidenceFileName(turnover, 'pdf', 'short-report');
+
+/** Such as `Casa-Azul_Cracked-tile_2027-01-06_damage-report.pdf`. */
+export const damageReportFileName = ({ propertyName, title, createdAt, timezone }) => {
+  const { day } = zonedTime(createdAt, timezone);
+  return joinParts([namePart(propertyName), namePart(title), day, 'damage-report'], 'pdf');
 };

@@ -1,4 +1,6 @@
+export * from './damage.js';
 export * from './description.js';
+export * from './excerpt.js';
 export * from './fileNames.js';
 export * from './formats/index.js';
 export * from './lastApproved.js';

@@ -7,7 +7,7 @@ import { notableClockError } from './formats/format1.js';
 export const evidenceName = (member, t) =>
   isActive(member) ? member.displayName : t('trail.formerMember');
 
-const describeSpan = (ms, t) => {
+export const describeSpan = (ms, t) => {
   const minutes = Math.round(Math.abs(ms) / MINUTE_MS);
   const hours = Math.floor(minutes / 60);
   if (hours >= 48) return t('trail.span.days', { days: Math.round(hours / 24) });

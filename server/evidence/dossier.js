@@ -27,8 +27,11 @@ export const openDossier = async (app, turnover) => {
   };
   const files = await pMap(entries, examine, { concurrency: MEASURED_AT_ONCE });
 
+  const evidence = describeEvidence(rows, { ...verdict, photos: files }, checked);
   return {
-    evidence: describeEvidence(rows, { ...verdict, photos: files }, checked),
+    evidence,
+    home: evidence.turnover,
+    madeAt: verdict.checkedAt,
     verdict,
     files,
     pathOf,

@@ -1,5 +1,6 @@
 import { sealWords } from '#core';
 import { AFTER_SEAL_FOLDER, FILES, PHOTO_FOLDER } from './format.js';
+import { issuerFacts } from './issuer.js';
 
 const opensslCheck = (file, signature, key) =>
   `openssl pkeyutl -verify -rawin -pubin -inkey ${key} -in ${file} -sigfile ${signature}`;
@@ -12,7 +13,7 @@ const indented = (lines) =>
 
 /** The ZIP's README, for someone who has never seen the app. */
 export const writeReadme = (dossier, wording) => {
-  const { evidence, files, signature, earlierKeyPem } = dossier;
+  const { evidence, issuer, files, signature, earlierKeyPem } = dossier;
   const sealKey = earlierKeyPem ? FILES.sealKey : FILES.publicKey;
   const { t } = wording;
   const seal = sealWords(evidence, wording);
@@ -20,6 +21,9 @@ export const writeReadme = (dossier, wording) => {
   const listing = (name, key) => `${name.padEnd(15)} ${t(key)}`;
   const paragraphs = [
     `${t('title')}: ${evidence.turnover.propertyName}`,
+    issuerFacts(issuer, wording)
+      .map((fact) => fact.join(': '))
+      .join('\n'),
     `${seal.title.toUpperCase()}. ${seal.body}`,
     indented([
       listing(FILES.report, 'readme.report'),
@@ -39,7 +43,7 @@ export const writeReadme = (dossier, wording) => {
       opensslCheck(FILES.sums, FILES.sumsSignature, FILES.publicKey),
       `sha256sum -c ${FILES.sums}`,
     ]),
-    t('readme.key'),
+    t('readme.key', issuer),
     signature && t('check.limits'),
   ];
   return `${paragraphs.filter(Boolean).join('\n\n')}\n`;

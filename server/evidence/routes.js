@@ -1,76 +1,85 @@
-import contentDisposition from 'content-disposition';
-import Negotiator from 'negotiator';
 import * as z from 'zod';
-import { canSeeTurnover, ensure, evidenceFileName, fields, LANGUAGES } from '#core';
-import { findMember } from '../auth/membership.js';
+import { damageReportFileName, evidenceFileName, fields, shortReportFileName } from '#core';
 import { readRows } from '../db/rows.js';
-import { holdTurn } from '../http/holdTurn.js';
-import { turns } from '../turns.js';
 import { streamArchive } from './archive.js';
 import { checkEvidence } from './check.js';
+import { openDamageDossier } from './damageDossier.js';
 import { openDossier } from './dossier.js';
-import { streamReport, unlessSlow } from './report/stream.js';
+import { serveChecked, serveExport } from './exportRoute.js';
+import { streamDamageReport, streamReport, streamShortReport } from './report/stream.js';
+import { openShortDossier } from './shortDossier.js';
 
-const EXPORTS = {
-  pdf: { type: 'application/pdf', stream: streamReport, summary: 'The evidence report' },
-  zip: { type: 'application/zip', stream: streamArchive, summary: 'The evidence with originals' },
-};
+const PDF = 'application/pdf';
 
-const params = z.object({ id: fields.id });
-const querystring = z.object({ lang: fields.language.optional() });
+// A form sends the fields that were left empty, too.
+const optional = (schema) => z.preprocess((value) => value || undefined, schema.optional());
 
-const languageOf = (request) =>
-  request.query.lang ?? new Negotiator(request).language(LANGUAGES) ?? 'en';
-
-// Old clients read only the ASCII name; the library's own stand-in for it holds question marks.
-const attachment = (name) => contentDisposition(name, { fallback: name.replace(/[^ -~]/g, '_') });
-
-const needTurnover = async (db, { user, params }) => {
-  const [turnover] = await readRows(db, 'turnovers', 'id', [params.id]);
-  const member = turnover && (await findMember(db, user.id, turnover.workspaceId));
-  ensure(member && canSeeTurnover(member, turnover), 'not_found');
-  return turnover;
-};
+const idList = z.preprocess((ids) => String(ids).split(','), z.array(fields.id));
 
 const evidenceRoutes = async (app) => {
-  const serveTurnover = (path, schema, answer) =>
-    app.get(
-      `/turnovers/:id/${path}`,
-      { onRequest: app.authenticate, exposeHeadRoute: false, schema: { params, ...schema } },
-      async (request, reply) => {
-        const turnover = await needTurnover(app.db, request);
-        const parties = [request.user.id, turnover.workspaceId];
-        // The wait may have been long, so the turnover and the right to see it are read again.
-        const inTurn = (open) =>
-          turns.checks(parties, async () => open(app, await needTurnover(app.db, request)));
-        return answer({ turnover, parties, inTurn }, request, reply);
-      },
-    );
-
   app.get('/evidence-key', { schema: { summary: 'The public keys of the seals' } }, (_, reply) =>
     reply
       .type('application/x-pem-file')
       .send(app.signingKey.published.map((key) => key.publicPem).join('')),
   );
 
-  serveTurnover(
-    'verify',
-    { summary: 'Check the stored evidence against its seal' },
-    async ({ inTurn }) => (await inTurn(checkEvidence)).verdict,
+  serveChecked(
+    app,
+    { table: 'turnovers', path: 'verify', summary: 'Check the stored evidence against its seal' },
+    async ({ inTurn }) => (await inTurn((turnover) => checkEvidence(app, turnover))).verdict,
   );
 
-  for (const [extension, { type, stream, summary }] of Object.entries(EXPORTS)) {
-    const send = async ({ turnover, parties, inTurn }, request, reply) => {
-      const opening = holdTurn(turns.exports, parties, reply).then(() => inTurn(openDossier));
-      // A failure by then gets its own status. A later one cuts the download short.
-      await unlessSlow(opening);
-      return reply
-        .type(type)
-        .header('content-disposition', attachment(evidenceFileName(turnover, extension)))
-        .send(stream(opening, languageOf(request), app));
-    };
-    serveTurnover(`evidence.${extension}`, { summary, querystring }, send);
-  }
+  const wholeEvidence = (extension) => ({
+    table: 'turnovers',
+    path: `evidence.${extension}`,
+    nameOf: (turnover) => evidenceFileName(turnover, extension),
+    open: openDossier,
+  });
+  serveExport(app, {
+    ...wholeEvidence('pdf'),
+    summary: 'The evidence report',
+    type: PDF,
+    stream: streamReport,
+  });
+  serveExport(app, {
+    ...wholeEvidence('zip'),
+    summary: 'The evidence with originals',
+    type: 'application/zip',
+    stream: streamArchive,
+  });
+
+  serveExport(app, {
+    table: 'turnovers',
+    path: 'claim.pdf',
+    summary: 'The short report',
+    query: {
+      reservation: optional(fields.statement),
+      checkIn: optional(fields.time),
+      rooms: optional(idList),
+    },
+    type: PDF,
+    nameOf: shortReportFileName,
+    open: openShortDossier,
+    stream: streamShortReport,
+  });
+
+  serveExport(app, {
+    table: 'issues',
+    path: 'claim.pdf',
+    summary: 'The damage report',
+    query: {
+      before: optional(fields.id),
+      cost: optional(fields.statement),
+      reservation: optional(fields.statement),
+    },
+    type: PDF,
+    async nameOf(issue) {
+      const [{ name, timezone }] = await readRows(app.db, 'properties', 'id', [issue.propertyId]);
+      return damageReportFileName({ ...issue, propertyName: name, timezone });
+    },
+    open: openDamageDossier,
+    stream: streamDamageReport,
+  });
 };
 
 export default evidenceRoutes;

@@ -15,13 +15,13 @@ await i18n.init({
 });
 
 /** A dossier's sentences, times and names in one language, as core's words take them. */
-export const wordingFor = ({ evidence, members }, language) => {
+export const wordingFor = ({ evidence, home = evidence.turnover, members }, language) => {
   const t = i18n.getFixedT(language);
   // A report is laid out several times, and a time is slow to write.
   const times = {};
   return {
     t,
-    timeOf: (iso) => (times[iso] ??= formatEvidenceTime(iso, evidence.turnover.timezone, language)),
+    timeOf: (iso) => (times[iso] ??= formatEvidenceTime(iso, home.timezone, language)),
     nameOf: (id) => evidenceName(members.get(id), t),
     language,
   };

@@ -5,7 +5,7 @@ export const WEB_ROOT = fileURLToPath(new URL('../../dist', import.meta.url));
 
 /** Paths that neither the server nor the service worker answers with the app's page. */
 export const API_PATH =
-  /^\/(auth|account|invites|sync|photos|turnovers|shared|health|evidence-key|openapi\.json)([/?]|$)/;
+  /^\/(auth|account|invites|sync|photos|turnovers|issues\/[^/]+\/claim\.pdf|shared|health|evidence-key|openapi\.json)([/?]|$)/;
 
 /** Folders whose file names hold a hash of their content. */
 export const HASHED_FILE = /^\/?(_expo\/static|assets)\//;

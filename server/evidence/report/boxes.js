@@ -54,6 +54,13 @@ export const text = (content, style, width = BODY.width, align = 0) => {
   };
 };
 
+/** A text as a box for each line, so that a page may end anywhere in it. */
+export const flowing = (content, style) =>
+  text(content, style).marks.map((mark) => ({
+    height: style.size * LINE_HEIGHT,
+    marks: [{ ...mark, y: 0 }],
+  }));
+
 export const rectangle = (width, height, fill, radius = 0) => ({
   height,
   marks: [{ kind: 'rectangle', x: 0, y: 0, width, height, fill, radius }],

@@ -1,7 +1,7 @@
 import { itemWords, shapeOf } from '#core';
 import { labelled, layered, moved, notice, rule, space, stack, text, together } from './boxes.js';
 import { gallery, photoFacts, photoLabel, photoRow, picture } from './photo.js';
-import { BODY, COLORS, muted, TEXT, tinted, TONES } from './style.js';
+import { BODY, COLORS, muted, STATUS_TONES, TEXT, tinted, TONES } from './style.js';
 
 const GAP = 10;
 const MIN_PHOTO_HEIGHT = 105;
@@ -9,14 +9,6 @@ const MIN_FACTS_WIDTH = 165;
 const MIN_HEIGHT_FOR_FACTS_BELOW = 190;
 const LABEL_HEIGHT = 11;
 const MARGIN_BELOW = 7;
-
-const STATUS_TONES = {
-  pending: TONES.warning,
-  done: TONES.plain,
-  na: TONES.warning,
-  ok: TONES.good,
-  flagged: TONES.bad,
-};
 
 const heading = (item, context) => {
   const { status, remarks } = itemWords(item, context);

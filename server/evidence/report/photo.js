@@ -12,16 +12,18 @@ import {
 } from './boxes.js';
 import { BODY, COLORS, TEXT, tinted, TONES } from './style.js';
 
+/** The size at which a photo fills `width` or `height`. */
+export const fitted = (photo, width, height) => ({
+  width: Math.max(1, Math.min(width, height * shapeOf(photo))),
+  height: Math.max(1, Math.min(height, width / shapeOf(photo))),
+});
+
 /** The whole photo, never cropped, within `width` by `height`; or the reason that it is absent. */
 export const picture = (photo, width, height, { t, pathOf }) => {
   const tone = isDamaged(photo) ? TONES.bad : TONES.warning;
   const instead = notice(t(`trail.absence.${photo.absence ?? 'undecodable'}`), tone, width, height);
   if (photo.absence) return instead;
-  const shape = shapeOf(photo);
-  const size = {
-    width: Math.max(1, Math.min(width, height * shape)),
-    height: Math.max(1, Math.min(height, width / shape)),
-  };
+  const size = fitted(photo, width, height);
   const path = pathOf(photo);
   return { height, marks: [{ kind: 'photo', photo, path, x: 0, y: 0, ...size, instead }] };
 };

@@ -4,8 +4,8 @@ import { LIMITS } from '#core';
 import { sha256 } from '../../checksums.js';
 import { decodeInTurn } from '../../photos/decodeInTurn.js';
 
-// About 200 dpi. The reference is only there to compare with, so it gets fewer of the bytes.
-const pixelsPerPoint = (photo) => (photo.kind === 'reference' ? 2.1 : 2.8);
+// Just under 200 dpi. The reference is only there to compare with, so it gets fewer of the bytes.
+const pixelsPerPoint = (photo) => (photo.kind === 'reference' ? 2.1 : 2.75);
 const QUALITY = { usual: 72, tight: 50 };
 const MIN_EDGE = 16;
 

@@ -4,13 +4,16 @@ import PDFDocument from 'pdfkit';
 import { SECOND_MS } from '#core';
 import { wordingFor } from '../wording.js';
 import { moved } from './boxes.js';
+import { DAMAGE_LIMITS, layOutDamageReport } from './damage.js';
 import { layOutReport, limitsFor } from './layout.js';
 import { pixelsOf, reducePhoto } from './reduce.js';
+import { layOutShortReport, shortLimitsFor } from './short.js';
 import { PAGE } from './style.js';
 import { drawLine, FONT_FILES } from './type.js';
 
-// The rest is for fonts and text.
-const PHOTO_SHARE = 0.93;
+// Upper bounds of what all else adds to the file. Each glyph that is used is embedded once.
+const BYTES_PER = { file: 12_000, page: 600, mark: 40, photo: 300, character: 1, glyph: 200 };
+const MIN_PHOTO_SHARE = 0.5;
 
 const MAX_SILENCE_MS = 2 * SECOND_MS;
 
@@ -31,6 +34,22 @@ const PAINTERS = {
 const paint = (doc, marks) => marks.forEach((mark) => PAINTERS[mark.kind](doc, mark));
 
 const isPhoto = (mark) => mark.kind === 'photo';
+
+const bytesBesidePhotos = (pages) => {
+  const marks = pages.flatMap((page) => page.marks);
+  const lines = marks.filter((mark) => mark.text);
+  const glyphs = new Set();
+  for (const { text, style } of lines) for (const sign of text) glyphs.add(style.font + sign);
+  const totals = {
+    file: 1,
+    page: pages.length,
+    mark: marks.length,
+    photo: marks.filter(isPhoto).length,
+    character: lines.reduce((sum, { text }) => sum + text.length, 0),
+    glyph: glyphs.size,
+  };
+  return Object.keys(totals).reduce((sum, name) => sum + totals[name] * BYTES_PER[name], 0);
+};
 
 const newDocument = (language) => {
   const doc = new PDFDocument({
@@ -63,7 +82,8 @@ const pdfChunks = async function* (plan, language) {
 
   const photos = pages.flatMap((page) => page.marks.filter(isPhoto));
   const pixels = photos.reduce((sum, mark) => sum + pixelsOf(mark), 0);
-  const bytesPerPixel = (maxBytes * PHOTO_SHARE) / pixels;
+  const photoBytes = Math.max(maxBytes - bytesBesidePhotos(pages), maxBytes * MIN_PHOTO_SHARE);
+  const bytesPerPixel = photoBytes / pixels;
   const withJpeg = async (mark) =>
     isPhoto(mark)
       ? { ...mark, jpeg: await reducePhoto(mark, pixelsOf(mark) * bytesPerPixel) }
@@ -93,18 +113,38 @@ const pdfChunks = async function* (plan, language) {
 export const streamPdf = (plan, language) =>
   Readable.from(pdfChunks(plan, language), { objectMode: false });
 
-/** The full report of the dossier that `opening` resolves to. */
-export const streamReport = (opening, language) =>
+/** Gives `stream(opening, language)` for one kind of report, of what `opening` resolves to. */
+const streamOf = (layOut, maxBytesOf, titleKey) => (opening, language) =>
   streamPdf(async () => {
     const dossier = await opening;
-    const { evidence, verdict } = dossier;
+    const { home, issuer, madeAt } = dossier;
     const wording = wordingFor(dossier, language);
     return {
-      pages: await layOutReport(dossier, wording),
-      maxBytes: limitsFor(evidence).bytes,
+      pages: await layOut(dossier, wording),
+      maxBytes: maxBytesOf(dossier),
       info: {
-        Title: `${wording.t('title')}: ${evidence.turnover.propertyName}`,
-        CreationDate: new Date(verdict.checkedAt),
+        Title: `${wording.t(titleKey)}: ${home.propertyName}`,
+        Author: issuer.workspace,
+        Creator: issuer.product,
+        CreationDate: new Date(madeAt),
       },
     };
   }, language);
+
+export const streamReport = streamOf(
+  layOutReport,
+  ({ evidence }) => limitsFor(evidence).bytes,
+  'title',
+);
+
+export const streamShortReport = streamOf(
+  layOutShortReport,
+  ({ excerpt }) => shortLimitsFor(excerpt).bytes,
+  'short.title',
+);
+
+export const streamDamageReport = streamOf(
+  layOutDamageReport,
+  () => DAMAGE_LIMITS.bytes,
+  'damage.title',
+);

@@ -20,7 +20,20 @@ export const TONES = {
   plain: { fill: COLORS.shade, ink: '#334155' },
 };
 
-export const SEAL_TONES = { sealed: TONES.good, unsealed: TONES.warning, broken: TONES.bad };
+export const SEAL_TONES = {
+  sealed: TONES.good,
+  partly: TONES.plain,
+  unsealed: TONES.warning,
+  broken: TONES.bad,
+};
+
+export const STATUS_TONES = {
+  pending: TONES.warning,
+  done: TONES.plain,
+  na: TONES.warning,
+  ok: TONES.good,
+  flagged: TONES.bad,
+};
 
 const style = (font, size, color = COLORS.ink) => ({ font, size, color });
 
@@ -28,6 +41,7 @@ export const TEXT = {
   title: style('bold', 22),
   figure: style('bold', 20),
   heading: style('bold', 13),
+  lead: style('regular', 11.5),
   item: style('bold', 10),
   body: style('regular', 9.5),
   note: style('regular', 8.5),

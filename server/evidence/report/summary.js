@@ -1,5 +1,6 @@
 import { sealWords, summaryWords } from '#core';
 import { sha256 } from '../../checksums.js';
+import { issuerFacts } from '../issuer.js';
 import {
   columns,
   columnWidth,
@@ -13,12 +14,13 @@ import {
   stack,
   text,
 } from './boxes.js';
-import { BODY, COLORS, muted, SEAL_TONES, TEXT, tinted, TONES } from './style.js';
+import { letterhead } from './letterhead.js';
+import { BODY, muted, SEAL_TONES, TEXT, tinted, TONES } from './style.js';
 
 const GAP = 10;
-const spaced = (box) => stack([box, space(14)]);
+export const spaced = (box) => stack([box, space(12)]);
 
-const sealBanner = (context) => {
+export const sealBanner = (context) => {
   const { evidence, t } = context;
   const tone = SEAL_TONES[evidence.seal.state];
   const { title, body, damage } = sealWords(evidence, context);
@@ -69,9 +71,10 @@ const contents = (bookmarks, t) => {
   return [stack([text(t('contents.title'), TEXT.item), space(3)]), ...rows, space(11)];
 };
 
-const identifiers = ({ evidence, verdict, manifest, t, timeOf }) => {
+export const identifiers = ({ evidence, verdict, manifest, issuer, t, timeOf }) => {
   const { signatureValid, keyFingerprint, checkedAt } = verdict;
   const rows = [
+    ...issuerFacts(issuer, { t }),
     [t('check.made'), timeOf(checkedAt)],
     [t('check.turnover'), evidence.turnover.id, TEXT.hash],
     signatureValid && [t('check.manifest'), sha256(manifest), TEXT.hash],
@@ -83,15 +86,9 @@ const identifiers = ({ evidence, verdict, manifest, t, timeOf }) => {
 /** The opening page: what a reader with one minute needs. */
 export const summary = (context, bookmarks) => {
   const { evidence, t } = context;
-  const { propertyName, address } = evidence.turnover;
   const words = summaryWords(evidence.summary, context);
-  const title = stack([
-    text(t('title'), tinted(TEXT.item, COLORS.accent)),
-    text(propertyName, TEXT.title),
-    address && text(address, TEXT.body),
-  ]);
   const parts = [
-    title,
+    letterhead(t('title'), context),
     sealBanner(context),
     whoAndWhen(words, context),
     tiles(words.figures),

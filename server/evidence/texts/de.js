@@ -49,13 +49,68 @@ export default {
     times: 'Die Aufnahmezeit stammt vom aufnehmenden Gerät, die Upload-Zeit vom Server.',
     originals:
       'Die Fotos hier sind verkleinerte Kopien. Der Code bei jedem ist der SHA-256-Fingerabdruck des Originals. Bitten Sie den Absender um das Nachweis-ZIP: Es enthält die Originale und erklärt die Prüfung mit gängigen Programmen.',
+    about: 'Zu diesem Bericht',
+    copies: 'Die Bilder sind verkleinerte Kopien; der Absender kann die Originale liefern.',
     limits:
-      'Ein Siegel zeigt, dass sich seit der Freigabe nichts geändert hat. Es zeigt nicht, dass eine Szene nicht gestellt war oder dass der Inhaber des Serverschlüssels ehrlich ist.',
+      'Ein Siegel ist die Signatur des Servers des Ausstellers, ohne Dritte. Es zeigt, dass Fotos und Zeiten seit der Freigabe unverändert sind. Es gilt für die Dateien, nicht für die Umstände der Aufnahme.',
     undrawable: '□ steht für ein Zeichen, das die Schrift dieses Berichts nicht darstellen kann.',
     made: 'Bericht erstellt',
     turnover: 'ID der Reinigung',
     manifest: 'Versiegelte Daten (SHA-256)',
     key: 'Serverschlüssel (SHA-256)',
+  },
+  statement: {
+    host: 'Angaben des Gastgebers, nicht Teil des Nachweises',
+    member: 'Angaben von {{name}}, nicht Teil des Nachweises',
+    address: '{{address}} (Angabe des Gastgebers: heutige Adresse)',
+    reservation: 'Buchung',
+    checkIn: 'Check-in',
+    cost: 'Kosten',
+  },
+  short: {
+    title: 'Reinigungsbericht',
+    cleaned: 'Diese Unterkunft wurde von {{names}} gereinigt.',
+    finished: 'Die Arbeit endete am {{time}}.',
+    started: 'Die Reinigung durch {{names}} begann am {{time}} und ist nicht abgeschlossen.',
+    notStarted: 'Die Reinigung hat nicht begonnen.',
+    beforeCheckIn: 'Abstand zum angegebenen Check-in: {{span}} vorher.',
+    afterCheckIn: 'Abstand zum angegebenen Check-in: {{span}} danach.',
+    approved: '{{name}} hat sie am {{time}} freigegeben.',
+    fixesRequested: '{{name}} hat am {{time}} Nachbesserungen angefordert.',
+    cancelled: 'Sie wurde am {{time}} abgesagt.',
+    someRooms: 'Dieser Bericht zeigt {{shown}} von {{total}} Räumen.',
+    otherRooms: 'Ausgelassen: {{names}}.',
+    otherFlags: 'Punkte dort mit Beanstandung oder Mangel: {{total}}.',
+    results:
+      'Es folgen die Fotos der Reinigung. Alle Zeiten in Ortszeit ({{timezone}}, {{offset}}).',
+    note: 'Hinweis {{number}}',
+    flaggedIn: 'In Runde {{round}} beanstandet',
+    withoutPhoto: 'Punkte ohne Foto',
+    leftOut:
+      'Dieser Kurzbericht lässt die Vorlagen und den Verlauf aus. Der vollständige Bericht enthält sie.',
+    otherPhotos:
+      'Weitere ausgelassene Fotos (andere Räume, Ankunftszustand, zusätzliche, ersetzte oder zu Mängeln): {{total}}.',
+  },
+  damage: {
+    title: 'Schadensbericht',
+    reported: '{{name}} hat dies am {{time}} gemeldet.',
+    earlier: 'Das Vorher-Foto entstand {{span}} früher.',
+    approved: '{{name}} hat jene Reinigung am {{time}} freigegeben.',
+    before: 'Vorher',
+    after: 'Nachher',
+    chosen: 'Vom Gastgeber gewählt',
+    noBefore: 'Dieser Bericht enthält kein früheres Foto.',
+    words: 'Notiz zum Mangel, gemeldet von {{name}}',
+    itemNote: 'Notiz der Reinigungskraft zu diesem Punkt',
+    partly: 'Teilweise versiegelt',
+    seals:
+      'Bei jedem Foto steht, ob es versiegelt ist. Fotos und Zeiten einer Reinigung werden bei der Freigabe versiegelt; jede spätere Änderung ist erkennbar.',
+    textAtSeal:
+      'Titel und Notiz des Mangels entsprechen dem Stand der Freigabe und sind Teil des Siegels.',
+    textToday:
+      'Titel und Notiz des Mangels sind nicht versiegelt: Das Team kann sie ändern, und sie zeigen den heutigen Stand.',
+    hashes: 'Der Code unter jedem Bild ist der SHA-256-Fingerabdruck des Originals.',
+    removed: 'Vom Mangel entfernte und hier ausgelassene Fotos: {{total}}.',
   },
   readme: {
     report: 'Bitte zuerst lesen: Übersicht, Fotos mit Zeiten und Verlauf.',
@@ -68,6 +123,6 @@ export default {
       'Diese Fotos sind auf dem Server verändert oder fehlen. Sie sind nicht enthalten, die Prüfung wird sie daher nennen:',
     commands:
       'Führen Sie zur Prüfung diese Befehle in diesem Ordner aus. Jeder muss gelingen; eine Datei, die SHA256SUMS nicht nennt, gehört nicht zum Nachweis.',
-    key: 'Ein Schlüssel in einem ZIP zeigt nicht, wer signiert hat. Vergleichen Sie public-key.pem mit dem Schlüssel, den der Server unter /evidence-key veröffentlicht.',
+    key: 'Um zu bestätigen, wer signiert hat, vergleichen Sie public-key.pem mit dem Schlüssel unter {{keyUrl}}',
   },
 };

@@ -51,13 +51,68 @@ export default {
       'La hora de captura procede del dispositivo que tomó la foto; la de subida, del servidor.',
     originals:
       'Las fotos de este informe son copias reducidas. El código de cada una es la huella SHA-256 del original. Pide al remitente el ZIP de pruebas: contiene los originales y explica cómo comprobarlos con herramientas comunes.',
+    about: 'Sobre este informe',
+    copies: 'Las imágenes son copias reducidas, y el remitente puede facilitar los originales.',
     limits:
-      'Un sello demuestra que nada ha cambiado desde la aprobación. No demuestra que una escena no se preparara ni que quien tiene la clave del servidor sea honesto.',
+      'Un sello es la firma del servidor del emisor, sin terceros. Muestra que las fotos y las horas no han cambiado desde la aprobación. Cubre los archivos, no las circunstancias en que se tomaron.',
     undrawable: '□ sustituye a un carácter que la fuente de este informe no puede dibujar.',
     made: 'Informe creado',
     turnover: 'Id. de la limpieza',
     manifest: 'Registro sellado (SHA-256)',
     key: 'Clave del servidor (SHA-256)',
+  },
+  statement: {
+    host: 'Declaración del anfitrión, fuera del registro',
+    member: 'Declaración de {{name}}, fuera del registro',
+    address: '{{address}} (declaración del anfitrión: dirección actual)',
+    reservation: 'Reserva',
+    checkIn: 'Llegada',
+    cost: 'Coste',
+  },
+  short: {
+    title: 'Informe de limpieza',
+    cleaned: 'La limpieza de esta vivienda estuvo a cargo de {{names}}.',
+    finished: 'Terminó el {{time}}.',
+    started: 'La limpieza a cargo de {{names}} empezó el {{time}} y no se ha terminado.',
+    notStarted: 'La limpieza no ha empezado.',
+    beforeCheckIn: 'Eso fue {{span}} antes de la llegada declarada.',
+    afterCheckIn: 'Eso fue {{span}} después de la llegada declarada.',
+    approved: '{{name}} la aprobó el {{time}}.',
+    fixesRequested: '{{name}} pidió correcciones el {{time}}.',
+    cancelled: 'Se canceló el {{time}}.',
+    someRooms: 'Este informe muestra {{shown}} de {{total}} estancias.',
+    otherRooms: 'Se omiten: {{names}}.',
+    otherFlags: 'Elementos señalados o con incidencia en ellas: {{total}}.',
+    results:
+      'Siguen las fotos de la limpieza. Las horas son las de la vivienda ({{timezone}}, {{offset}}).',
+    note: 'Aviso {{number}}',
+    flaggedIn: 'Señalado en la ronda {{round}}',
+    withoutPhoto: 'Elementos sin foto',
+    leftOut:
+      'Este informe breve omite las fotos de referencia y la cronología. Están en el informe completo.',
+    otherPhotos:
+      'Otras fotos omitidas (de otras estancias, del estado al llegar, adicionales, sustituidas o de incidencias): {{total}}.',
+  },
+  damage: {
+    title: 'Informe de daños',
+    reported: '{{name}} lo comunicó el {{time}}.',
+    earlier: 'La foto de «antes» se tomó {{span}} antes.',
+    approved: '{{name}} aprobó esa limpieza el {{time}}.',
+    before: 'Antes',
+    after: 'Después',
+    chosen: 'Elegida por el anfitrión',
+    noBefore: 'Este informe no tiene una foto anterior.',
+    words: 'Nota de la incidencia comunicada por {{name}}',
+    itemNote: 'Nota de quien limpió sobre este elemento',
+    partly: 'Sellado en parte',
+    seals:
+      'Cada foto indica si está sellada. Las fotos y horas de una limpieza se sellan al aprobarla, y cualquier cambio posterior puede detectarse.',
+    textAtSeal:
+      'El título y la nota de la incidencia son los del momento de la aprobación y forman parte del sello.',
+    textToday:
+      'El título y la nota de la incidencia no están sellados: el equipo puede editarlos y se muestran como están hoy.',
+    hashes: 'El código bajo cada imagen es la huella SHA-256 del original.',
+    removed: 'Fotos quitadas de la incidencia, que se omiten: {{total}}.',
   },
   readme: {
     report: 'Lee esto primero: el resumen, las fotos con sus horas y la cronología.',
@@ -70,6 +125,6 @@ export default {
       'Estas fotos han cambiado o faltan en el servidor. No se incluyen, así que la comprobación las señalará:',
     commands:
       'Para comprobar los archivos, ejecuta estos comandos en esta carpeta. Todos deben terminar bien, y un archivo que no figure en SHA256SUMS no forma parte de las pruebas.',
-    key: 'Una clave dentro de un ZIP no demuestra quién firmó. Compara public-key.pem con la clave que el servidor publica en /evidence-key.',
+    key: 'Para confirmar quién firmó, compara public-key.pem con la clave publicada en {{keyUrl}}',
   },
 };

@@ -51,13 +51,68 @@ export default {
       'L’heure de prise vient de l’appareil qui a pris la photo ; l’heure d’envoi vient du serveur.',
     originals:
       'Les photos de ce rapport sont des copies réduites. Le code de chacune est l’empreinte SHA-256 de l’original. Demandez le ZIP de preuves à l’expéditeur : il contient les originaux et explique comment les vérifier avec des outils courants.',
+    about: 'À propos de ce rapport',
+    copies: 'Les images sont des copies réduites, et l’expéditeur peut fournir les originaux.',
     limits:
-      'Un sceau montre que rien n’a changé depuis l’approbation. Il ne prouve ni l’absence de mise en scène, ni l’honnêteté du détenteur de la clé du serveur.',
+      'Un sceau est la signature du serveur de l’émetteur, sans tiers. Il montre que les photos et les heures sont inchangées depuis l’approbation. Il porte sur les fichiers, non sur les circonstances de la prise de vue.',
     undrawable: '□ remplace un caractère que la police de ce rapport ne peut pas afficher.',
     made: 'Rapport créé',
     turnover: 'Id. du ménage',
     manifest: 'Dossier scellé (SHA-256)',
     key: 'Clé du serveur (SHA-256)',
+  },
+  statement: {
+    host: 'Déclaration de l’hôte, hors dossier',
+    member: 'Déclaration de {{name}}, hors dossier',
+    address: '{{address}} (déclaration de l’hôte : adresse actuelle)',
+    reservation: 'Réservation',
+    checkIn: 'Arrivée',
+    cost: 'Coût',
+  },
+  short: {
+    title: 'Rapport de ménage',
+    cleaned: 'Ce logement a été nettoyé par {{names}}.',
+    finished: 'Le ménage s’est terminé le {{time}}.',
+    started: 'Le ménage par {{names}} a commencé le {{time}} et n’est pas terminé.',
+    notStarted: 'Le ménage n’a pas commencé.',
+    beforeCheckIn: 'C’était {{span}} avant l’arrivée déclarée.',
+    afterCheckIn: 'C’était {{span}} après l’arrivée déclarée.',
+    approved: '{{name}} l’a approuvé le {{time}}.',
+    fixesRequested: '{{name}} a demandé des corrections le {{time}}.',
+    cancelled: 'Il a été annulé le {{time}}.',
+    someRooms: 'Ce rapport montre {{shown}} des {{total}} pièces.',
+    otherRooms: 'Sont omises : {{names}}.',
+    otherFlags: 'Éléments signalés ou avec un problème dans ces pièces : {{total}}.',
+    results:
+      'Voici les photos du ménage. Les heures sont celles du logement ({{timezone}}, {{offset}}).',
+    note: 'Remarque {{number}}',
+    flaggedIn: 'Signalé au passage {{round}}',
+    withoutPhoto: 'Éléments sans photo',
+    leftOut:
+      'Ce rapport court omet les photos de référence et la chronologie. Elles figurent dans le rapport complet.',
+    otherPhotos:
+      'Autres photos omises (autres pièces, état à l’arrivée, supplémentaires, remplacées ou de problèmes) : {{total}}.',
+  },
+  damage: {
+    title: 'Rapport de dommages',
+    reported: '{{name}} l’a signalé le {{time}}.',
+    earlier: 'La photo « avant » a été prise {{span}} plus tôt.',
+    approved: '{{name}} a approuvé ce ménage le {{time}}.',
+    before: 'Avant',
+    after: 'Après',
+    chosen: 'Choisie par l’hôte',
+    noBefore: 'Ce rapport n’a pas de photo antérieure.',
+    words: 'Note du problème signalé par {{name}}',
+    itemNote: 'Note de l’agent de ménage sur cet élément',
+    partly: 'Partiellement scellé',
+    seals:
+      'Chaque photo indique si elle est scellée. Les photos et heures d’un ménage sont scellées à son approbation, et toute modification ultérieure est détectable.',
+    textAtSeal:
+      'Le titre et la note du problème sont ceux du moment de l’approbation et font partie du sceau.',
+    textToday:
+      'Le titre et la note du problème ne sont pas scellés : l’équipe peut les modifier, et ils figurent dans leur état actuel.',
+    hashes: 'Le code sous chaque image est l’empreinte SHA-256 de l’original.',
+    removed: 'Photos retirées du problème, et omises ici : {{total}}.',
   },
   readme: {
     report: 'À lire en premier : le résumé, les photos avec leurs heures et la chronologie.',
@@ -70,6 +125,6 @@ export default {
       'Ces photos ont changé ou manquent sur le serveur. Elles sont omises ; la vérification les signalera :',
     commands:
       'Pour vérifier les fichiers, lancez ces commandes dans ce dossier. Chacune doit réussir, et un fichier absent de SHA256SUMS ne fait pas partie des preuves.',
-    key: 'Une clé contenue dans un ZIP ne prouve pas qui a signé. Comparez public-key.pem à la clé que le serveur publie sous /evidence-key.',
+    key: 'Pour confirmer qui a signé, comparez public-key.pem à la clé publiée sur {{keyUrl}}',
   },
 };

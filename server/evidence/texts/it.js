@@ -51,13 +51,68 @@ export default {
       'L’ora dello scatto viene dal dispositivo che ha scattato la foto; quella di caricamento dal server.',
     originals:
       'Le foto qui sono copie ridotte. Il codice di ciascuna è l’impronta SHA-256 dell’originale. Chiedi al mittente lo ZIP delle prove: contiene gli originali e spiega come verificarli con strumenti comuni.',
+    about: 'Su questo rapporto',
+    copies: 'Le immagini sono copie ridotte, e il mittente può fornire gli originali.',
     limits:
-      'Un sigillo dimostra che nulla è cambiato dall’approvazione. Non dimostra che una scena non sia stata allestita, né che chi detiene la chiave del server sia onesto.',
+      'Un sigillo è la firma del server di chi emette il rapporto, senza terzi. Mostra che foto e orari sono invariati dall’approvazione. Riguarda i file, non le circostanze dello scatto.',
     undrawable: '□ sostituisce un carattere che il font di questo rapporto non può mostrare.',
     made: 'Rapporto creato',
     turnover: 'ID della pulizia',
     manifest: 'Dati sigillati (SHA-256)',
     key: 'Chiave del server (SHA-256)',
+  },
+  statement: {
+    host: 'Dichiarazione dell’host, esterna ai dati registrati',
+    member: 'Dichiarazione di {{name}}, esterna ai dati registrati',
+    address: '{{address}} (dichiarazione dell’host: indirizzo attuale)',
+    reservation: 'Prenotazione',
+    checkIn: 'Check-in',
+    cost: 'Costo',
+  },
+  short: {
+    title: 'Rapporto di pulizia',
+    cleaned: 'Questo alloggio è stato pulito da {{names}}.',
+    finished: 'Il lavoro è finito il {{time}}.',
+    started: 'La pulizia a cura di {{names}} è iniziata il {{time}} e non è finita.',
+    notStarted: 'La pulizia non è iniziata.',
+    beforeCheckIn: 'Cioè {{span}} prima del check-in dichiarato.',
+    afterCheckIn: 'Cioè {{span}} dopo il check-in dichiarato.',
+    approved: '{{name}} lo ha approvato il {{time}}.',
+    fixesRequested: '{{name}} ha chiesto correzioni il {{time}}.',
+    cancelled: 'È stata annullata il {{time}}.',
+    someRooms: 'Questo rapporto mostra {{shown}} di {{total}} stanze.',
+    otherRooms: 'Omesse: {{names}}.',
+    otherFlags: 'Voci segnalate o con un problema in quelle stanze: {{total}}.',
+    results:
+      'Seguono le foto della pulizia. Gli orari sono quelli dell’alloggio ({{timezone}}, {{offset}}).',
+    note: 'Avviso {{number}}',
+    flaggedIn: 'Segnalato al giro {{round}}',
+    withoutPhoto: 'Voci senza foto',
+    leftOut:
+      'Questo rapporto breve omette le foto di riferimento e la cronologia. Sono nel rapporto completo.',
+    otherPhotos:
+      'Altre foto omesse (altre stanze, stato all’arrivo, aggiuntive, sostituite o di problemi): {{total}}.',
+  },
+  damage: {
+    title: 'Rapporto danni',
+    reported: '{{name}} lo ha segnalato il {{time}}.',
+    earlier: 'La foto «prima» è stata scattata {{span}} prima.',
+    approved: '{{name}} ha approvato quella pulizia il {{time}}.',
+    before: 'Prima',
+    after: 'Dopo',
+    chosen: 'Scelta dall’host',
+    noBefore: 'Questo rapporto non ha una foto precedente.',
+    words: 'Nota del problema segnalato da {{name}}',
+    itemNote: 'Nota di chi ha pulito su questa voce',
+    partly: 'Sigillato in parte',
+    seals:
+      'Ogni foto indica se è sigillata. Foto e orari di una pulizia sono sigillati all’approvazione, e ogni modifica successiva è rilevabile.',
+    textAtSeal:
+      'Titolo e nota del problema sono quelli del momento dell’approvazione e fanno parte del sigillo.',
+    textToday:
+      'Titolo e nota del problema non sono sigillati: il team può modificarli e compaiono come sono oggi.',
+    hashes: 'Il codice sotto ogni immagine è l’impronta SHA-256 dell’originale.',
+    removed: 'Foto rimosse dal problema, qui omesse: {{total}}.',
   },
   readme: {
     report: 'Da leggere per primo: il riepilogo, le foto con gli orari e la cronologia.',
@@ -70,6 +125,6 @@ export default {
       'Queste foto sono cambiate o mancano sul server. Sono escluse, quindi la verifica le segnalerà:',
     commands:
       'Per verificare i file, esegui questi comandi in questa cartella. Devono riuscire tutti, e un file non elencato in SHA256SUMS non fa parte delle prove.',
-    key: 'Una chiave dentro uno ZIP non dimostra chi ha firmato. Confronta public-key.pem con la chiave che il server pubblica in /evidence-key.',
+    key: 'Per confermare chi ha firmato, confronta public-key.pem con la chiave pubblicata su {{keyUrl}}',
   },
 };

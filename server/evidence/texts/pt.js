@@ -49,13 +49,67 @@ export default {
     times: 'O horário da foto vem do aparelho que a tirou; o de envio vem do servidor.',
     originals:
       'As fotos aqui são cópias reduzidas. O código de cada uma é a impressão digital SHA-256 do original. Peça ao remetente o ZIP de provas: ele contém os originais e explica como verificá-los com ferramentas comuns.',
+    about: 'Sobre este relatório',
+    copies: 'As imagens são cópias reduzidas, e o remetente pode fornecer os originais.',
     limits:
-      'Um selo mostra que nada mudou desde a aprovação. Ele não prova que uma cena não foi montada, nem que quem detém a chave do servidor é honesto.',
+      'Um selo é a assinatura do servidor do emissor, sem terceiros. Ele mostra que as fotos e os horários não mudaram desde a aprovação. Abrange os arquivos, não as circunstâncias em que foram feitos.',
     undrawable: '□ substitui um caractere que a fonte deste relatório não consegue exibir.',
     made: 'Relatório criado',
     turnover: 'ID da limpeza',
     manifest: 'Registro selado (SHA-256)',
     key: 'Chave do servidor (SHA-256)',
+  },
+  statement: {
+    host: 'Declaração do anfitrião, fora do registro',
+    member: 'Declaração de {{name}}, fora do registro',
+    address: '{{address}} (declaração do anfitrião: endereço atual)',
+    reservation: 'Reserva',
+    checkIn: 'Check-in',
+    cost: 'Custo',
+  },
+  short: {
+    title: 'Relatório de limpeza',
+    cleaned: 'Este imóvel foi limpo por {{names}}.',
+    finished: 'O trabalho terminou em {{time}}.',
+    started: 'A limpeza por {{names}} começou em {{time}} e não foi concluída.',
+    notStarted: 'A limpeza não começou.',
+    beforeCheckIn: 'Isso foi {{span}} antes do check-in declarado.',
+    afterCheckIn: 'Isso foi {{span}} depois do check-in declarado.',
+    approved: '{{name}} o aprovou em {{time}}.',
+    fixesRequested: '{{name}} pediu correções em {{time}}.',
+    cancelled: 'Ela foi cancelada em {{time}}.',
+    someRooms: 'Este relatório mostra {{shown}} de {{total}} cômodos.',
+    otherRooms: 'Omitidos: {{names}}.',
+    otherFlags: 'Itens sinalizados ou com problema neles: {{total}}.',
+    results: 'Seguem as fotos da limpeza. Os horários são os do imóvel ({{timezone}}, {{offset}}).',
+    note: 'Aviso {{number}}',
+    flaggedIn: 'Sinalizado na rodada {{round}}',
+    withoutPhoto: 'Itens sem foto',
+    leftOut:
+      'Este relatório curto omite as fotos de referência e a linha do tempo. Elas estão no relatório completo.',
+    otherPhotos:
+      'Outras fotos omitidas (outros cômodos, estado na chegada, extras, substituídas ou de problemas): {{total}}.',
+  },
+  damage: {
+    title: 'Relatório de danos',
+    reported: '{{name}} relatou isto em {{time}}.',
+    earlier: 'A foto de “antes” foi tirada {{span}} antes.',
+    approved: '{{name}} aprovou essa limpeza em {{time}}.',
+    before: 'Antes',
+    after: 'Depois',
+    chosen: 'Escolhida pelo anfitrião',
+    noBefore: 'Este relatório não tem uma foto anterior.',
+    words: 'Nota do problema relatado por {{name}}',
+    itemNote: 'Nota de quem limpou sobre este item',
+    partly: 'Selado em parte',
+    seals:
+      'Cada foto indica se está selada. As fotos e os horários de uma limpeza são selados na aprovação, e qualquer alteração posterior pode ser detectada.',
+    textAtSeal:
+      'O título e a nota do problema são os do momento da aprovação e fazem parte do selo.',
+    textToday:
+      'O título e a nota do problema não estão selados: a equipe pode editá-los, e aparecem como estão hoje.',
+    hashes: 'O código sob cada imagem é a impressão digital SHA-256 do original.',
+    removed: 'Fotos removidas do problema, aqui omitidas: {{total}}.',
   },
   readme: {
     report: 'Leia primeiro: o resumo, as fotos com seus horários e a linha do tempo.',
@@ -68,6 +122,6 @@ export default {
       'Estas fotos mudaram ou estão ausentes no servidor. Elas ficaram de fora, então a verificação vai apontá-las:',
     commands:
       'Para verificar os arquivos, execute estes comandos nesta pasta. Todos devem dar certo, e um arquivo que não conste em SHA256SUMS não faz parte das provas.',
-    key: 'Uma chave dentro de um ZIP não prova quem assinou. Compare public-key.pem com a chave que o servidor publica em /evidence-key.',
+    key: 'Para confirmar quem assinou, compare public-key.pem com a chave publicada em {{keyUrl}}',
   },
 };

@@ -5,10 +5,8 @@ import { writeFile } from 'node:fs/promises';
 import { after, before, test } from 'node:test';
 import { sql } from 'kysely';
 import { HOUR_MS } from '#core';
-import { readRows } from '../../db/rows.js';
 import { streamArchive } from '../../evidence/archive.js';
 import { checkArchive } from '../../evidence/checkArchive.js';
-import { openDossier } from '../../evidence/dossier.js';
 import { turns } from '../../turns.js';
 import {
   addMember,
@@ -23,6 +21,7 @@ import {
 } from '../../../tests/support/index.js';
 import {
   damageStored,
+  dossierOf,
   evidenceOf,
   filesOf,
   manifestIn,
@@ -131,7 +130,7 @@ test('a download is kept alive while its photos are being checked', async () => 
   archive.on('data', (chunk) => chunks.push(chunk));
   while (!Buffer.concat(chunks).includes('<<\n>>\nendobj')) await once(archive, 'data');
 
-  open(openDossier(server.app, (await readRows(server.app.db, 'turnovers', 'id', [id]))[0]));
+  open(dossierOf(server, { id }));
   await once(archive, 'end');
   const path = await pack(server, []);
   await writeFile(path, chunks);

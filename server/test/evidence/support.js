@@ -1,14 +1,23 @@
-import { randomUUID } from 'node:crypto';
+import assert from 'node:assert/strict';
+import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { chmod, readFile, writeFile } from 'node:fs/promises';
+import { chmod, readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
+import sharp from 'sharp';
 import yauzl from 'yauzl';
 import yazl from 'yazl';
 import { readRows } from '../../db/rows.js';
+import { openDamageDossier } from '../../evidence/damageDossier.js';
 import { openDossier } from '../../evidence/dossier.js';
+import { readIssuer } from '../../evidence/issuer.js';
+import { layOutDamageReport } from '../../evidence/report/damage.js';
 import { layOutReport } from '../../evidence/report/layout.js';
+import { layOutShortReport } from '../../evidence/report/short.js';
+import { PAGE } from '../../evidence/report/style.js';
+import { widthOf } from '../../evidence/report/type.js';
+import { openShortDossier } from '../../evidence/shortDossier.js';
 import { wordingFor } from '../../evidence/wording.js';
 import { addPhoto, bodyOf } from '../../../tests/support/index.js';
 
@@ -60,16 +69,68 @@ export const damageStored = async (server, photo) => {
   await writeFile(path, withFlippedBit(await readFile(path)));
 };
 
-/** The report's pages as laid out: each one's text, and its photo marks. */
-export const reportPages = async ({ app }, { id }, language = 'en') => {
-  const [turnover] = await readRows(app.db, 'turnovers', 'id', [id]);
-  const dossier = await openDossier(app, turnover);
-  const pages = await layOutReport(dossier, wordingFor(dossier, language));
-  return pages.map(({ marks }) => ({
+const openAs = async ({ app }, table, { id }, open, query, client) => {
+  const [row] = await readRows(app.db, table, 'id', [id]);
+  const [member] = client ? await readRows(app.db, 'members', 'id', [client.memberId]) : [];
+  const request = { server: app, protocol: 'https', host: 'clean.example.com' };
+  const issuer = await readIssuer(request, row.workspaceId);
+  return { ...(await open(app, row, query, member)), issuer };
+};
+
+/** What the routes make a turnover's full report and ZIP from. */
+export const dossierOf = (server, turnover) => openAs(server, 'turnovers', turnover, openDossier);
+
+/** A report's pages as laid out: each one's text, and its photo marks. */
+const pagesOf = async (layOut, dossier, language = 'en') =>
+  (await layOut(dossier, wordingFor(dossier, language))).map(({ marks }) => ({
     marks,
     text: marks.flatMap((mark) => mark.text ?? []).join(' '),
     photos: marks.filter((mark) => mark.kind === 'photo'),
   }));
+
+export const reportPages = async (server, turnover, language) =>
+  pagesOf(layOutReport, await dossierOf(server, turnover), language);
+
+const claimPages =
+  (table, open, layOut) =>
+  async (client, row, query = {}) =>
+    pagesOf(layOut, await openAs(client.server, table, row, open, query, client), query.lang);
+
+export const shortPages = claimPages('turnovers', openShortDossier, layOutShortReport);
+export const damagePages = claimPages('issues', openDamageDossier, layOutDamageReport);
+
+export const textOf = (pages) => pages.map((page) => page.text).join(' ');
+
+export const photoIdsOn = (...pages) =>
+  pages.flatMap((page) => page.photos.map(({ photo }) => photo.id));
+
+export const assertInsideMargins = (pages) => {
+  for (const mark of pages.flatMap((page) => page.marks)) {
+    const width = mark.kind === 'line' ? widthOf(mark.text, mark.style) : mark.width;
+    // The warning above a page that is not sealed spans the whole sheet.
+    assert.ok(width === PAGE.width || mark.x + width <= PAGE.width - PAGE.margin + 0.01, mark.text);
+    assert.ok(mark.y + (mark.height ?? mark.style.size) < PAGE.height - 10, mark.text);
+  }
+};
+
+/** Cycles through `jpegs`, with a tail that makes each file a different one. */
+export const cycle = (jpegs) => {
+  let count = 0;
+  return () => Buffer.concat([jpegs[count % jpegs.length], Buffer.from(String((count += 1)))]);
+};
+
+/** Noise as coarse as a report's own pixels, which no reduction can smooth away. */
+export const staticPhoto = (width, height) =>
+  sharp(createHash('shake128', { outputLength: width * height * 3 }).digest(), {
+    raw: { width, height, channels: 3 },
+  })
+    .jpeg({ quality: 70 })
+    .toBuffer();
+
+/** The room photos in `PHOTO_SAMPLES`. */
+export const samplePhotos = async () => {
+  const folder = join(process.env.PHOTO_SAMPLES, 'rooms');
+  return Promise.all((await readdir(folder)).map((name) => readFile(join(folder, name))));
 };
 
 export const pageCount = (pdf) => pdf.toString('latin1').match(/\/Type \/Page\b/g).length;

@@ -33,7 +33,9 @@ const addWork = async (team) => {
   team.turnover = await approvedTurnover(team, checklist);
   team.link = await makeLink(owner, team.turnover);
   const issueId = await raiseIssue(owner, checklist, { assigneeId: otherCleaner.memberId });
+  team.issueId = issueId;
   team.issuePhoto = await addPhoto(owner, { issueId });
+  await owner.perform('issue.save', { id: issueId, photoIds: [team.issuePhoto.id] });
   team.unusedReference = await addPhoto(owner, { itemId: checklist.items[0].id });
   const left = await scheduleTurnover({ owner, cleaner: removed }, checklist);
   team.leftBehind = await runTurnover(removed, left, { upload: false });
@@ -107,10 +109,16 @@ const TABLE = [
   download("an issue's", (team) => team.issuePhoto, only([...HOSTS, 'otherCleaner'])),
   download("the removed member's", ({ leftBehind }) => leftBehind.photos[0], only(HOSTS)),
 
-  ...['verify', 'evidence.pdf', 'evidence.zip'].flatMap((path) => [
+  ...['verify', 'evidence.pdf', 'evidence.zip', 'claim.pdf'].flatMap((path) => [
     evidence(path, 'approved', (team) => team.turnover, ASSIGNED),
     evidence(path, "the removed member's", (team) => team.leftBehind, only(HOSTS)),
   ]),
+  named(
+    'GET /issues/:id/claim.pdf',
+    'which a cleaner holds',
+    (client, { issueId }) => client.request('GET', `/issues/${issueId}/claim.pdf`),
+    only(HOSTS),
+  ),
 
   {
     route: 'GET /shared/:token',
