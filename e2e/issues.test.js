@@ -69,6 +69,8 @@ test('acceptance 10: filtering to urgent shows only urgent issues', async (t) =>
     return rows.map((row) => row.split('\n')[0]);
   };
   await eventually(titles, ['No hot water', 'Gas smell', 'Torn curtain', 'Loose handle']);
+  const chosenStatus = dropdown(page, 'Status').locator('option:checked');
+  assert.equal(await chosenStatus.textContent(), 'Open');
   await showsPicture(card(page, 'Gas smell'));
   await checkScreen(page, 'issues');
 

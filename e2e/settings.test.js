@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import { issueResetCode } from '../server/auth/resetCodes.js';
-import { createTeam, signIn as signInByApi } from '../tests/support/index.js';
+import { createChecklist, createTeam, signIn as signInByApi } from '../tests/support/index.js';
 import {
   button,
   card,
@@ -21,6 +22,8 @@ after(() => world.close());
 
 test('acceptance check 11: Portuguese from the device, German at once from Settings', async (t) => {
   const { owner } = await createTeam(world.server);
+  const { propertyId } = await createChecklist(owner, { references: false });
+  await owner.perform('issue.save', { id: randomUUID(), propertyId, title: 'Tap drips' });
   const viewport = { width: 320, height: 640 };
   const { page, context } = await world.newPhone({ locale: 'pt-BR', viewport });
   t.after(() => context.close());
@@ -33,10 +36,20 @@ test('acceptance check 11: Portuguese from the device, German at once from Setti
   await field(page, 'Senha').fill(owner.password);
   await button(page, 'Entrar').click();
 
+  await tab(page, 'Problemas').click();
+  await card(page, 'Tap drips')
+    .getByText(/\d+ de .* de \d{4}/)
+    .waitFor();
   await tab(page, 'Ajustes').click();
   await dropdown(page, 'Idioma').selectOption('de');
   await tab(page, 'Objekte').waitFor();
   await checkScreen(page, 'settings-de');
+  await tab(page, 'Mängel').click();
+  await card(page, 'Tap drips')
+    .getByText(/\d\d\.\d\d\.\d{4}/)
+    .waitFor();
+  await checkScreen(page, 'issues-de');
+  await tab(page, 'Optionen').click();
   await page.reload();
   for (const name of [
     'Arbeitsbereich bearbeiten',
@@ -113,6 +126,13 @@ test('a name is corrected, and saving an untouched workspace name undoes nothing
   await page.getByText('Harbour Stays ·').waitFor({ state: 'attached' });
   await button(page, 'Save').click();
   await text(page, 'Saved').click();
+  await field(page, 'Workspace name').fill('Harbour Homes');
+  await goBack(page);
+  await button(page, 'Cancel').click();
+  await owner.perform('workspace.save', { name: 'Harbour Rooms' });
+  await button(page, 'Use theirs').waitFor();
+  await checkScreen(page, 'workspace-clash');
+  await button(page, 'Use theirs').click();
   await goBack(page);
 
   await card(page, 'Change name').click();
@@ -122,6 +142,6 @@ test('a name is corrected, and saving an untouched workspace name undoes nothing
   await card(page, 'Hugo Brandão').waitFor();
   await text(page, 'Everything is sent').waitFor();
   const { workspaces, members } = await owner.sync();
-  assert.equal(workspaces[0].name, 'Harbour Stays');
+  assert.equal(workspaces[0].name, 'Harbour Rooms');
   assert.ok(members.some(({ displayName }) => displayName === 'Hugo Brandão'));
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
@@ -11,6 +12,8 @@ import Photo from '../photos/Photo';
 import IssuePills from './IssuePills';
 
 const IssueRow = ({ issue, showProperty }) => {
+  // Memoised, so only this redraws its date and names in a newly chosen language.
+  useTranslation();
   const navigation = useNavigation();
   return (
     <Card

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../components/common/AppText';
 import Card from '../../components/common/Card';
 import { showSuccess } from '../../components/common/errorText';
-import { useCheckedForm } from '../../components/common/forms';
+import { useCheckedForm, useDiscardGuard } from '../../components/common/forms';
 import Page from '../../components/common/Page';
 import SubmitButton from '../../components/common/SubmitButton';
 import TextField from '../../components/common/TextField';
@@ -23,6 +23,7 @@ const NameForm = ({ op, label, stored, button, onDone }) => {
     },
     fieldOfRefusal: { name_mismatch: 'name' },
   });
+  useDiscardGuard(Boolean(stored) && form.formState.isDirty);
   return (
     <>
       <TextField control={form.control} name="name" label={label} />
