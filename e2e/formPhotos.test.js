@@ -102,6 +102,8 @@ test('a photo whose room is deleted under the form waits in "Not sent"', async (
   const { owner, page, room } = await shootInNewItem(t);
   await owner.perform('room.delete', { id: room.id });
   await notSentStrip(page).click();
+  await page.getByText('What it was for is gone').waitFor();
+  assert.equal(await button(page, 'Continue').count(), 0);
   await button(page, 'Share').waitFor();
   await button(page, 'Discard').click();
   await button(page.getByRole('dialog'), 'Discard').click();
@@ -182,7 +184,7 @@ test('an issue’s photo that was killed before it had a row is reported after a
 
   await page.goto('/');
   await notSentStrip(page).click();
-  await text(page, 'Photo of an issue').waitFor();
+  await page.getByText('Photo of an issue').waitFor();
   await button(page, 'Continue').click();
   await showsPicture(button(page, 'Enlarge: Photo 1'));
   await checkScreen(page, 'issue-continued');

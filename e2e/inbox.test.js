@@ -1,8 +1,18 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
-import { createChecklist, createTeam, scheduleTurnover } from '../tests/support/index.js';
-import { button, card, field, goBack, onServer, phoneOf, tab, text } from './hostSteps.js';
+import { createChecklist, createTeam, invite, scheduleTurnover } from '../tests/support/index.js';
+import {
+  button,
+  card,
+  eventually,
+  field,
+  goBack,
+  onServer,
+  phoneOf,
+  tab,
+  text,
+} from './hostSteps.js';
 import { checkScreen, startWorld } from './support/index.js';
 
 let world;
@@ -28,42 +38,53 @@ test('a switched-off notification is listed without a toast, and opens its issue
   await onServer(cleaner, ({ notifications }) => Boolean(notifications[0].readAt), true);
 });
 
-test('work refused after a reassignment waits in Not sent, and goes on Retry', async (t) => {
+test('the Inbox tells of changed plans in every workspace, and old news does not mislead', async (t) => {
   const team = await createTeam(world.server);
   const { owner, cleaner } = team;
-  const turnover = await scheduleTurnover(team, await createChecklist(owner));
-  const assignTo = ({ memberId }) =>
-    owner.perform('turnover.reassign', { id: turnover.id, cleanerId: memberId });
-  const { page, context } = await phoneOf(t, world, cleaner);
-  await tab(page, 'Inbox').click();
-  await card(page, 'Turnover assigned to you').click();
-  await onServer(owner, ({ turnovers }) => turnovers[0].state, 'in_progress');
-
-  await context.setOffline(true);
-  await page
-    .getByRole('button', { name: /Report issue/ })
-    .first()
-    .click();
-  await field(page, 'Title').fill('Mirror cracked');
-  await button(page, 'Save').click();
-  await text(page, 'Towels folded').waitFor();
-  await goBack(page);
+  const { owner: neighbour } = await createTeam(world.server, { name: 'City Lofts', roles: [] });
+  const invitation = await invite(neighbour, cleaner.email, 'cohost');
+  cleaner.workspaceId = neighbour.workspaceId;
+  await cleaner.perform('member.accept', invitation);
+  cleaner.workspaceId = owner.workspaceId;
+  const { id } = await scheduleTurnover(team, await createChecklist(owner));
+  const { page } = await phoneOf(t, world, cleaner);
+  const row = (words) => card(page, words).filter({ hasText: /Seaside Stays|City Lofts/ });
   await tab(page, 'Settings').click();
-  await button(page, 'Sign out').click();
-  await text(page, 'Sign out with unsent work?').waitFor();
-  await button(page, 'Cancel').click();
-  await card(page, 'Not sent').click();
-  await page.getByText('There is no connection.').waitFor();
-  await checkScreen(page, 'outbox-waiting');
+  for (const name of ['Due time changed', 'Turnover withdrawn from you', 'High or urgent issue']) {
+    await page.getByRole('switch', { name }).uncheck();
+  }
+  await card(page, 'Workspaces').click();
+  await card(page, 'Seaside Stays').filter({ visible: true }).click();
+  await tab(page, 'Inbox').click();
 
-  await assignTo(owner);
-  await context.setOffline(false);
-  await text(page, 'Mirror cracked').waitFor();
-  await text(page, 'This turnover is no longer assigned to you.').first().waitFor();
-  await checkScreen(page, 'outbox-refused');
+  await owner.perform('turnover.reassign', { id, dueAt: '2040-03-02T10:00:00.000Z' });
+  await row('Due time changed').getByText('Casa Azul · Due Mar 2, 2040').waitFor();
+  await row('Turnover assigned to you').getByText('Now due Mar 2, 2040').waitFor();
 
-  await assignTo(cleaner);
-  await button(page, 'Retry').click();
-  await text(page, 'Everything is sent').waitFor();
-  await onServer(owner, ({ issues }) => issues.map(({ title }) => title), ['Mirror cracked']);
+  await owner.perform('turnover.reassign', { id, cleanerId: owner.memberId });
+  const { propertyId } = await createChecklist(neighbour, { name: 'Loft', references: false });
+  const issue = { id: randomUUID(), propertyId, title: 'Gas smell', priority: 'urgent' };
+  await neighbour.perform('issue.save', issue);
+  await row('High or urgent issue').getByText('City Lofts').waitFor();
+  await row('Earlier assignment').getByText('No longer yours').waitFor();
+  assert.equal(await row('assigned to you').count(), 0);
+  await tab(page, 'Inbox').getByText('2', { exact: true }).waitFor();
+  await checkScreen(page, 'inbox-plans');
+
+  await row('Turnover withdrawn from you').getByText('Casa Azul').click();
+  await page.getByRole('alert').getByText('given to someone else').click();
+  await row('Gas smell').click();
+  await eventually(() => field(page, 'Title').inputValue(), 'Gas smell');
+  await goBack(page);
+
+  await tab(page, 'Inbox').click();
+  await owner.perform('turnover.reassign', { id, cleanerId: cleaner.memberId });
+  await row('Turnover withdrawn from you').getByText('Assigned to you again').waitFor();
+  await owner.perform('turnover.cancel', { id });
+  await eventually(() => row('Earlier assignment').filter({ hasText: 'Cancelled' }).count(), 2);
+  await button(page, 'Mark all as read').click();
+  await onServer(cleaner, ({ notifications }) => notifications.every((news) => news.readAt), true);
+  await row('Turnover withdrawn from you').first().click();
+  await text(page, 'Towels folded').waitFor();
+  await checkScreen(page, 'inbox-opened-cancelled');
 });

@@ -125,7 +125,7 @@ const ABOUT = {
 };
 const cleaner = { ...member, role: 'cleaner' };
 const SCREEN_QUERIES = [
-  ...`checklistQuery itemQuery listNotifications countUnread notificationTarget outboxSubject
+  ...`checklistQuery itemQuery listNotifications countUnread notificationTarget
     issueListQuery propertyChoicesQuery issueQuery homeQuery propertyQuery deletedPropertiesQuery
     turnoverInFull runQuery listTeam findTeamMember historyQuery planQuery sameDayQuery`
     .split(/\s+/)

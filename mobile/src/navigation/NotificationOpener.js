@@ -3,10 +3,10 @@ import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import Toast from 'react-native-toast-message';
 import { describeErrorCode, showError } from '../components/common/errorText';
-import { OpenNotificationContext } from '../components/inbox/openNotification';
+import { markRead, OpenNotificationContext } from '../components/inbox/openNotification';
 import { turnoverRoute } from '../components/turnovers/turnoverRoute';
 import { notificationTarget } from '../queries/inbox';
-import { chooseWorkspace, perform, subscribeToAlerts } from '../store/actions';
+import { chooseWorkspace, subscribeToAlerts } from '../store/actions';
 import { useAccount, useLocalQuery } from '../store/hooks';
 import { describeNotification } from '../utils/notificationText';
 
@@ -30,43 +30,50 @@ const showAlert = (alert, open) => {
   return Toast.show({ type: 'info', text1: title, text2: body, visibilityTime: TOAST_MS, onPress });
 };
 
-// Mounted only once the notification's workspace is the chosen one.
-const Arrival = ({ notification, member, onDone }) => {
-  const { id, type, targetId, readAt } = notification;
-  const { data } = useLocalQuery(notificationTarget, { targetId });
+const explainAbsence = ({ type, subject }) => {
+  const text2 = t(type === 'turnover_withdrawn' ? 'inbox.withdrawnDetail' : 'common.goneDetail');
+  Toast.show({ type: 'warning', text1: subject, text2, visibilityTime: TOAST_MS });
+};
+
+const openTarget = ({ turnover, issue }, member) => {
+  // Pushed, so that a form that is open keeps what was typed in it.
+  if (issue) navigationRef.dispatch(StackActions.push('IssueEdit', { issueId: issue.id }));
+  else navigationRef.navigate(turnoverRoute(member, turnover), { turnoverId: turnover.id });
+};
+
+// The workspace changes only if there is something to open in it.
+const Arrival = ({ notification, onDone }) => {
+  const { member } = useAccount();
+  const { data } = useLocalQuery(notificationTarget, { targetId: notification.targetId });
   useEffect(() => {
     if (!data) return;
-    onDone(null);
-    if (!readAt) perform('notification.read', { id }).catch(showError);
-    if (type === 'issue_assigned') {
-      // Pushed, so that a form that is open keeps what was typed in it.
-      navigationRef.dispatch(StackActions.push('IssueEdit', { issueId: targetId }));
-    } else if (data.turnover) {
-      navigationRef.navigate(turnoverRoute(member, data.turnover), { turnoverId: targetId });
-    } else {
-      Toast.show({ type: 'warning', text1: t('common.gone'), text2: t('common.goneDetail') });
+    const found = data.turnover ?? data.issue;
+    if (found && notification.memberId !== member.id) {
+      chooseWorkspace(notification.workspaceId).catch(showError);
+      return;
     }
-  }, [data, id, member, onDone, readAt, targetId, type]);
+    onDone(null);
+    if (!notification.readAt) markRead([notification]).catch(showError);
+    if (found) openTarget(data, member);
+    else explainAbsence(notification);
+  }, [data, member, notification, onDone]);
   return null;
 };
 
 /** Shows alerts, and takes a tapped notification to its turnover or issue, in any workspace. */
 const NotificationOpener = ({ children }) => {
-  const { member, memberships } = useAccount();
+  const { member: chosen, memberships } = useAccount();
   const [tapped, setTapped] = useState(null);
-  const inChosenWorkspace = Boolean(tapped) && tapped.memberId === member?.id;
-  const stillMember = memberships.some((membership) => membership.member.id === tapped?.memberId);
+  const stillMember = memberships.some(({ member }) => member.id === tapped?.memberId);
 
   useEffect(() => subscribeToAlerts((alert) => showAlert(alert, setTapped)), []);
-  useEffect(() => {
-    if (stillMember && !inChosenWorkspace) chooseWorkspace(tapped.workspaceId).catch(showError);
-  }, [inChosenWorkspace, stillMember, tapped]);
 
   return (
     <OpenNotificationContext value={setTapped}>
       {children}
-      {inChosenWorkspace && (
-        <Arrival key={tapped.id} notification={tapped} member={member} onDone={setTapped} />
+      {/* Begun anew after a switch, so that it acts once that workspace's screens are there. */}
+      {stillMember && (
+        <Arrival key={`${tapped.id} ${chosen.id}`} notification={tapped} onDone={setTapped} />
       )}
     </OpenNotificationContext>
   );

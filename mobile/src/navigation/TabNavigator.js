@@ -12,8 +12,8 @@ const BADGE_LIMIT = 99;
 const TabNavigator = () => {
   const { t } = useTranslation();
   const { member } = useAccount();
-  const count = useUnreadByMember()[member.id];
-  const badges = { Inbox: count > BADGE_LIMIT ? `${BADGE_LIMIT}+` : count };
+  const count = Object.values(useUnreadByMember()).reduce((sum, unread) => sum + unread, 0);
+  const badges = { Inbox: count > BADGE_LIMIT ? `${BADGE_LIMIT}+` : count || undefined };
   return (
     <Tab.Navigator
       screenOptions={{

@@ -1,4 +1,5 @@
 import downloadService from '../services/downloadService';
+import { loadZip } from '../services/loadZip';
 import { SHARED_FORMATS } from '../services/sharedFormats';
 import shareTargetService from '../services/shareTargetService';
 import { backoffMs } from '../sync/retry';
@@ -26,6 +27,29 @@ const shareCopy = async ({ format, fileName }, fill) => {
 export const sharePhoto = async (photoId, fileName) => {
   const bytes = await readPhotoBytes(photoId);
   await shareCopy({ format: 'jpg', fileName }, (append) => append(bytes));
+};
+
+/** A share sheet takes one file, so `photos` (each `{photoId, fileName}`) and `text` go as a ZIP. */
+export const sharePhotosWithText = async (photos, text, fileName) => {
+  const { strToU8, Zip, ZipPassThrough } = await loadZip();
+  await shareCopy({ format: 'zip', fileName }, async (append) => {
+    // Thrown inside the callback, an error would only be handed back to it.
+    const chunks = [];
+    const zip = new Zip((_, chunk) => chunks.push(chunk));
+    const flush = () => chunks.splice(0).forEach((chunk) => append(chunk));
+    const add = (name, bytes) => {
+      const file = new ZipPassThrough(name);
+      zip.add(file);
+      file.push(bytes, true);
+      flush();
+    };
+    add('notes.txt', strToU8(text));
+    for (const [index, photo] of photos.entries()) {
+      add(`${index + 1}_${photo.fileName}`, new Uint8Array(await readPhotoBytes(photo.photoId)));
+    }
+    zip.end();
+    flush();
+  });
 };
 
 /**

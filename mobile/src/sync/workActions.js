@@ -56,7 +56,7 @@ export const createWorkActions = ({ platform, store, gate, runSaga }) => {
   return {
     newId: platform.newId,
     perform: async (op, payload) => performIn(lastWorkspaceId, [[op, payload]]),
-    performAll: async (pairs) => performIn(lastWorkspaceId, pairs),
+    performAll: async (pairs, workspaceId = lastWorkspaceId) => performIn(workspaceId, pairs),
     saveForm: async (form) => saveForm(needVault(), lastWorkspaceId, form),
     chooseWorkspace,
     syncNow,

@@ -1,114 +1,55 @@
-import { useNavigation } from '@react-navigation/native';
-import { can } from '@rental-checklist/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { outboxSubject } from '../../queries/inbox';
-import { discardEntry, retryEntry } from '../../store/actions';
-import { useAccount, useLocalQuery } from '../../store/hooks';
-import { sharePhoto } from '../../store/sharing';
+import { View } from 'react-native';
 import { layout } from '../../theme';
-import { formatDateTime } from '../../utils/dates';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import { confirm } from '../common/confirm';
-import { describeErrorCode } from '../common/errorText';
-import { shareText } from '../common/shareText';
-import Photo from '../photos/Photo';
+import NotSentLine from './NotSentLine';
+import NotSentRemedies from './NotSentRemedies';
+import { describeCard } from './notSentWords';
+import { shareCard } from './shareCard';
 
-const TYPED_FIELDS = ['name', 'title', 'email', 'addressNote', 'instruction', 'naReason', 'note'];
+// A turnover may have a hundred photos here, and its buttons should stay in reach.
+const FIRST_LINES = 4;
 
-const typedTextOf = (payload) =>
-  TYPED_FIELDS.map((field) => payload?.[field])
-    .filter(Boolean)
-    .join('\n');
-
-/** Opens the form that an unsaved photo was taken in, if the member can do that from here. */
-const ContinueButton = ({ entry: { workspaceId, photoId, purpose, place } }) => {
+/** The work on one turnover or other subject that the server does not have. */
+const NotSentCard = ({ card, stuck }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { member } = useAccount();
-  const forItem = purpose === 'reference';
-  if (member?.workspaceId !== workspaceId || (forItem && !can(member, 'manage'))) return null;
+  const [showsAll, setShowsAll] = useState(false);
+  const { title, detail } = describeCard(card);
+  const lines = showsAll ? card.lines : card.lines.slice(0, FIRST_LINES);
   return (
-    <ActionButton
-      small
-      title={t('outbox.continue')}
-      onPress={() =>
-        navigation.replace(forItem ? 'ItemEdit' : 'IssueEdit', { ...place, unsavedIds: [photoId] })
-      }
-    />
-  );
-};
-
-const PHOTO_NAMES = {
-  result: 'outbox.what.photo',
-  reference: 'checklist.reference',
-  issue: 'outbox.what.issuePhoto',
-};
-
-/** One piece of work that the server does not have: what it is, why, and what can be done. */
-const NotSentCard = ({ entry }) => {
-  const { t } = useTranslation();
-  const { id, op, payload, photoId, turnoverId, at, state, lastError } = entry;
-  const isPhoto = entry.kind === 'photo';
-  const hasFile = isPhoto && state !== 'lost';
-  const typed = typedTextOf(payload);
-  const { data: subject } = useLocalQuery(outboxSubject, {
-    turnoverId,
-    turnoverItemId: (entry.place ?? payload)?.turnoverItemId ?? payload?.id,
-  });
-  const what = isPhoto
-    ? t(PHOTO_NAMES[entry.purpose])
-    : t([`outbox.step.${op.replace('.', '_')}`, `outbox.what.${op.split('.')[0]}`]);
-
-  const share = () =>
-    hasFile
-      ? sharePhoto(photoId, `${at.replace(/\D/g, '')}.jpg`)
-      : shareText([subject, typed].filter(Boolean).join('\n'));
-  const discard = async () => {
-    const agreed = await confirm({
-      title: t('outbox.discardQuestion'),
-      message: t('outbox.discardDetail'),
-      confirmLabel: t('common.discard'),
-      danger: true,
-    });
-    if (agreed) await discardEntry(id);
-  };
-
-  return (
-    <Card>
-      <View style={layout.row}>
-        {hasFile && <Photo photoId={photoId} label={what} style={styles.photo} />}
-        <View style={layout.fill}>
-          <AppText variant="cardTitle">{what}</AppText>
-          {Boolean(subject) && <AppText>{subject}</AppText>}
-          <AppText variant="meta">{formatDateTime(at)}</AppText>
-        </View>
+    <Card role="group" aria-label={title}>
+      <View>
+        <AppText variant="cardTitle">{title}</AppText>
+        {Boolean(detail) && <AppText variant="meta">{detail}</AppText>}
       </View>
-      {Boolean(typed) && <AppText selectable>{typed}</AppText>}
-      <AppText variant="error">{describeErrorCode(lastError ?? state)}</AppText>
-      <AppText variant="meta">{t(`outbox.advice.${state}`)}</AppText>
-      <View style={layout.wrap}>
-        {state === 'unsaved' ? (
-          <ContinueButton entry={entry} />
-        ) : (
+      {lines.map((line) => (
+        <NotSentLine key={line.id} line={line} />
+      ))}
+      {lines.length < card.lines.length && (
+        <ActionButton
+          small
+          variant="text"
+          title={t('outbox.showAll', { total: card.lines.length })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+      {stuck ? (
+        <NotSentRemedies card={card} />
+      ) : (
+        <View style={layout.wrap}>
           <ActionButton
             small
             variant="outline"
-            title={t('common.retry')}
-            onPress={() => retryEntry(id)}
+            title={t('common.share')}
+            onPress={() => shareCard(card)}
           />
-        )}
-        {(hasFile || Boolean(typed)) && (
-          <ActionButton small variant="outline" title={t('common.share')} onPress={share} />
-        )}
-        <ActionButton small variant="dangerText" title={t('common.discard')} onPress={discard} />
-      </View>
+        </View>
+      )}
     </Card>
   );
 };
-
-const styles = StyleSheet.create({ photo: { width: 96 } });
 
 export default NotSentCard;

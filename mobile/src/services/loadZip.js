@@ -1,0 +1,3 @@
+import * as fflate from 'fflate/browser';
+
+export const loadZip = async () => fflate;
