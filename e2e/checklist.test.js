@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { arrangeChecklist } from '#core';
-import { createChecklist, createTeam } from '../tests/support/index.js';
+import { addMember, createChecklist, createTeam } from '../tests/support/index.js';
 import {
   button,
   card,
+  dropdown,
   eventually,
   field,
+  goBack,
   onServer,
   phoneOf,
   pickFromGallery,
@@ -155,7 +157,7 @@ test('rooms and items are moved, renamed and deleted without dragging', async (t
     references: true,
     photoFor: (_, index) => roomPhoto(index),
   });
-  await text(page, 'Edits apply to future turnovers only.').waitFor();
+  await page.getByText('due after today that have not begun').waitFor();
   await showsPicture(card(page, 'Bed made'));
   await checkScreen(page, 'builder');
 
@@ -191,4 +193,115 @@ test('rooms and items are moved, renamed and deleted without dragging', async (t
   await page.goBack();
   await page.getByRole('heading', { name: 'Galley' }).waitFor();
   await checkScreen(page, 'property-checklist');
+});
+
+test('three flats are set up offline from the starter list and from copies', async (t) => {
+  const { owner } = await createTeam(world.server, { roles: [] });
+  const { page, context } = await phoneOf(t, world, owner);
+  const addFlat = async (name) => {
+    await button(page, 'Add property').first().click();
+    await field(page, 'Name').fill(name);
+    await button(page, 'Save').click();
+    await text(page, 'No rooms yet').waitFor();
+  };
+  await addFlat('Flat A');
+  await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
+  await context.setOffline(true);
+  assert.equal(await button(page, 'Copy another checklist').count(), 0);
+  await button(page, 'Use the starter list').click();
+  await page.getByRole('heading', { name: 'Kitchen' }).waitFor();
+
+  await button(page, 'Edit checklist').click();
+  await button(page, 'Options for Hob clean').click();
+  await checkScreen(page, 'builder-item-options');
+  await button(page, 'Move to Before leaving').click();
+  await card(page, 'Hob clean').click();
+  await field(page, 'Instruction').fill('Gas off');
+  await button(page, 'Save').click();
+  await button(page, 'Add room').waitFor();
+  await goBack(page);
+  await button(page, 'Edit checklist').waitFor();
+  await goBack(page);
+
+  await addFlat('Flat B');
+  await checkScreen(page, 'checklist-empty');
+  await button(page, 'Copy another checklist').click();
+  await text(page, '7 items').first().waitFor();
+  await checkScreen(page, 'checklist-copy');
+  await button(page, 'Copy checklist').click();
+  await card(page, 'Worktops wiped').click();
+  await field(page, 'Title').fill('Island wiped');
+  await button(page, 'Save').click();
+  await card(page, 'Island wiped').waitFor();
+  await goBack(page);
+
+  await addFlat('Flat C');
+  await button(page, 'Copy another checklist').click();
+  await dropdown(page, 'Copy from').selectOption('Flat B');
+  await button(page, 'Copy checklist').click();
+  await card(page, 'Island wiped').waitFor();
+
+  await context.setOffline(false);
+  await onServer(owner, ({ items }) => items.length, 90);
+  const { properties, rooms, items } = await owner.sync();
+  const [a, b, c] = ['Flat A', 'Flat B', 'Flat C'].map((name) => {
+    const { id } = properties.find((property) => property.name === name);
+    const own = rooms.filter((room) => room.propertyId === id);
+    return arrangeChecklist(own, items).flatMap((room) =>
+      room.items.map((item) => [room.name, item.title, item.instruction, item.photoRequired]),
+    );
+  });
+  assert.deepEqual(a.slice(-2), [
+    ['Before leaving', 'Guest keys in place', null, false],
+    ['Before leaving', 'Hob clean', 'Gas off', true],
+  ]);
+  assert.deepEqual([a[0][1], b[0][1]], ['Worktops wiped', 'Island wiped']);
+  assert.deepEqual([b.slice(1), c], [a.slice(1), b]);
+});
+
+test("a save leaves another host's edits alone, and of two orders one wins whole", async (t) => {
+  const { owner, page, context } = await openBuilder(t, {
+    rooms: { Hall: ['Mat', 'Mirror', 'Lamp', 'Keys'], Loft: [] },
+  });
+  const cohost = await addMember(owner, 'cohost');
+  const { rooms, items } = await cohost.sync();
+  const idOf = (name) => [...rooms, ...items].find((row) => (row.name ?? row.title) === name).id;
+
+  await button(page, 'Options for Hall').click();
+  await context.setOffline(true);
+  await cohost.performAll([
+    ['room.save', { id: idOf('Hall'), name: 'Entrance' }],
+    ['item.save', { id: idOf('Mirror'), sortOrder: 0 }],
+    ['item.save', { id: idOf('Mat'), sortOrder: 1 }],
+  ]);
+  await button(page, 'Rename').click();
+  await button(page, 'Options for Keys').click();
+  await button(page, 'Move up').click();
+  await text(page, 'Position 3 of 4').waitFor();
+  await button(page, 'Close').click();
+  await context.setOffline(false);
+  await onServer(owner, outline, [['Entrance', 'Mat', 'Mirror', 'Keys', 'Lamp'], ['Loft']]);
+
+  await card(page, 'Mat').click();
+  await field(page, 'Instruction').fill('Shake it out');
+  await cohost.perform('item.save', { id: idOf('Mat'), title: 'Rug', roomId: idOf('Loft') });
+  await eventually(() => field(page, 'Title').inputValue(), 'Rug');
+  await button(page, 'Save').click();
+  const rug = (rows) => rows.items.find(({ id }) => id === idOf('Mat'));
+  await onServer(owner, (rows) => rug(rows).instruction, 'Shake it out');
+  assert.deepEqual(outline(await owner.sync())[1], ['Loft', 'Rug']);
+
+  await button(page, 'Add item').click();
+  await field(page, 'Title').fill('Umbrellas');
+  await cohost.perform('room.delete', { id: idOf('Hall') });
+  await page.getByText('You can still save what you entered').waitFor();
+  // In one go, so that the typing falls within the save.
+  await field(page, 'Title').evaluate(async (input) => {
+    input.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter', bubbles: true }));
+    await new Promise((resolve) => setTimeout(resolve));
+    document.execCommand('insertText', false, 'Coat hooks');
+  });
+  await eventually(() => field(page, 'Title').inputValue(), 'Coat hooks');
+  await button(page, 'Save').click();
+  await onServer(owner, (rows) => outline(rows)[0], ['Entrance', 'Umbrellas', 'Coat hooks']);
 });

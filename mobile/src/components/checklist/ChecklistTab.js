@@ -7,10 +7,10 @@ import { layout, space } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import EmptyState from '../common/EmptyState';
 import Page from '../common/Page';
 import QueryView from '../common/QueryView';
 import StartTurnoverButton from '../turnovers/StartTurnoverButton';
+import EmptyChecklist from './EmptyChecklist';
 import ItemSummary from './ItemSummary';
 
 const renderItem = ({ item }) => (
@@ -55,13 +55,9 @@ const ChecklistTab = ({ property: { id: propertyId, workspaceId } }) => {
               blank ? null : <ActionButton {...edit} small variant="outline" icon="list-outline" />
             }
             ListEmptyComponent={
-              <EmptyState
-                icon="checkbox-outline"
-                title={t('checklist.noRooms')}
-                message={t('checklist.noRoomsHint')}
-              >
-                <ActionButton {...edit} />
-              </EmptyState>
+              <EmptyChecklist propertyId={propertyId}>
+                <ActionButton {...edit} variant="text" />
+              </EmptyChecklist>
             }
           />
         )}

@@ -13,7 +13,8 @@ import { showSuccess } from '../common/errorText';
 import Fact from '../common/Fact';
 import FieldFrame from '../common/FieldFrame';
 import FormProblem from '../common/FormProblem';
-import { changedValues, useCheckedForm, useDiscardGuard } from '../common/forms';
+import { useHeldSubject } from '../common/FormSubject';
+import { useCheckedForm, useDiscardGuard } from '../common/forms';
 import Page from '../common/Page';
 import TextField from '../common/TextField';
 import ToggleRow from '../common/ToggleRow';
@@ -31,41 +32,59 @@ const BLANK = { title: '', instruction: null, photoRequired: true, photoOnArriva
 
 const saveItem = (id, changes, { photoId, unsavedId, linkedPhotoId }) => {
   const removal = linkedPhotoId && !photoId && { referencePhotoId: null };
+  const fieldsToSave = { ...changes, ...removal };
   return saveForm({
-    before: [['item.save', { id, ...changes, ...removal }]],
+    before: Object.keys(fieldsToSave).length > 0 ? [['item.save', { id, ...fieldsToSave }]] : [],
     photoIds: unsavedId ? [unsavedId] : [],
     place: { itemId: id },
   });
+};
+
+/** Empties the form for the next item, but for what has been entered since it was `submitted`. */
+const startNextItem = (form, submitted) => {
+  const entered = Object.entries(form.getValues()).filter(([name, now]) => now !== submitted[name]);
+  form.reset(BLANK, { keepFieldsRef: true });
+  for (const [name, now] of entered) {
+    const saved = submitted[name];
+    const typedOn = typeof saved === 'string' && now.startsWith(saved);
+    form.setValue(name, typedOn ? now.slice(saved.length) : now, { shouldDirty: true });
+  }
+  if (entered.length === 0) form.setFocus('title');
 };
 
 /** Edits `item`, or adds items to the end of `room`, which is at `sortOrder`. */
 const ItemForm = ({ room, item, sortOrder }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [original] = useState(() => (item ? schema.parse(item) : BLANK));
   const photo = useReferencePhoto(item);
   const [storing, setStoring] = useState(false);
   const addingAnother = useRef(false);
   // A quick typist adds the next item before the room has been read again.
   const lastPlace = useRef(-1);
 
-  const save = async (values) => {
+  const save = async (values, changes) => {
+    const submitted = { ...form.getValues() };
     lastPlace.current = Math.max(sortOrder, lastPlace.current + 1);
-    const changes = item
-      ? changedValues(values, original)
-      : { ...values, roomId: room.id, sortOrder: lastPlace.current };
-    await saveItem(item?.id ?? newId(), changes, photo);
+    const place = !item && { roomId: room.id, sortOrder: lastPlace.current };
+    await saveItem(item?.id ?? newId(), { ...changes, ...place }, photo);
     if (addingAnother.current) {
       showSuccess(t('checklist.added', { name: values.title }));
       photo.reset();
-      form.reset(BLANK, { keepFieldsRef: true });
-      form.setFocus('title');
+      startNextItem(form, submitted);
     } else {
       allowLeaving();
       navigation.goBack();
     }
   };
-  const form = useCheckedForm({ schema, defaultValues: original, onSubmit: save });
+  const form = useCheckedForm({
+    schema,
+    stored: item,
+    defaultValues: BLANK,
+    onSubmit: save,
+    // A new item brings its deleted room back.
+    savesWhenGone: !item,
+  });
+  useHeldSubject(Boolean(photo.unsavedId) || storing);
   const photoChanged = photo.photoId !== photo.linkedPhotoId;
   const allowLeaving = useDiscardGuard(
     form.formState.isDirty || photoChanged || storing,
@@ -88,7 +107,11 @@ const ItemForm = ({ room, item, sortOrder }) => {
           onPress={submit(true)}
         />
       )}
-      <ActionButton title={t('common.save')} disabled={storing} onPress={submit(false)} />
+      <ActionButton
+        title={t('common.save')}
+        disabled={storing || form.stranded}
+        onPress={submit(false)}
+      />
     </>
   );
   return (

@@ -8,14 +8,15 @@ import TextField from '../common/TextField';
 
 const schema = z.object({ name: fields.name });
 
-/** Asks for a new room's name, or renames the room called `name`. Children go beneath. */
-const RoomSheet = ({ title, name = '', onSave, onClose, children }) => {
+/** Asks for a new room's name, or renames `room`. `onSave` gets what has changed. */
+const RoomSheet = ({ title, room, onSave, onClose, children }) => {
   const { t } = useTranslation();
   const form = useCheckedForm({
     schema,
-    defaultValues: { name },
-    onSubmit: async (values) => {
-      await onSave(values);
+    stored: room,
+    defaultValues: { name: '' },
+    onSubmit: async (_, changes) => {
+      await onSave(changes);
       onClose();
     },
   });
@@ -25,10 +26,10 @@ const RoomSheet = ({ title, name = '', onSave, onClose, children }) => {
         control={form.control}
         name="name"
         label={t('checklist.roomName')}
-        autoFocus={!name}
+        autoFocus={!room}
         onSubmitEditing={form.submit}
       />
-      <SubmitButton form={form} title={name ? t('checklist.rename') : t('common.save')} />
+      <SubmitButton form={form} title={room ? t('checklist.rename') : t('common.save')} />
       {children}
     </Sheet>
   );

@@ -1,16 +1,19 @@
+import { bySortOrder } from '@rental-checklist/core';
 import { t } from 'i18next';
-import { perform, performAll } from '../../store/actions';
+import { nextSortOrder } from '../../queries/checklist';
+import { newId, perform, performAll } from '../../store/actions';
 import { confirm } from '../common/confirm';
 
 // A `kind` is `room` or `item`.
 
-/** Saves the order of `rows`, writing only those whose place changed. */
+/**
+ * Saves the order of `rows`, and resolves to whether it is a new one. Every place is written, so
+ * that of two hosts' orders the later wins whole.
+ */
 export const saveOrder = async (kind, rows) => {
-  const ops = rows.flatMap(({ id, sortOrder }, place) =>
-    sortOrder === place ? [] : [[`${kind}.save`, { id, sortOrder: place }]],
-  );
-  if (ops.length > 0) await performAll(ops);
-  return ops.length > 0;
+  const isNew = [...rows].sort(bySortOrder).some((row, place) => row !== rows[place]);
+  if (isNew) await performAll(rows.map(({ id }, sortOrder) => [`${kind}.save`, { id, sortOrder }]));
+  return isNew;
 };
 
 export const moveBy = (kind, rows, row, step) => {
@@ -18,6 +21,33 @@ export const moveBy = (kind, rows, row, step) => {
   others.splice(rows.indexOf(row) + step, 0, row);
   return saveOrder(kind, others);
 };
+
+export const moveToRoom = ({ id }, room) =>
+  perform('item.save', { id, roomId: room.id, sortOrder: nextSortOrder(room.items) });
+
+// A reference photo is left behind: it would be sealed as the standard of a home that it does not show.
+const copyOfItem = ({ title, instruction = null, photoRequired, photoOnArrival = false }) => ({
+  id: newId(),
+  title,
+  instruction,
+  photoRequired,
+  photoOnArrival,
+});
+
+/** Fills an empty checklist with copies of `rooms` and their items, all or none. */
+export const addRooms = (propertyId, rooms) =>
+  performAll(
+    rooms.flatMap(({ name, items }, place) => {
+      const roomId = newId();
+      return [
+        ['room.save', { id: roomId, propertyId, name, sortOrder: place }],
+        ...items.map((item, sortOrder) => [
+          'item.save',
+          { ...copyOfItem(item), roomId, sortOrder },
+        ]),
+      ];
+    }),
+  );
 
 /** Resolves to whether the user agreed. */
 export const deleteAfterAsking = async (kind, { id, name, title }) => {

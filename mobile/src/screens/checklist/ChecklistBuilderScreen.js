@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import BuilderList from '../../components/checklist/BuilderList';
+import EmptyChecklist from '../../components/checklist/EmptyChecklist';
 import OptionsSheet from '../../components/checklist/OptionsSheet';
 import RoomSheet from '../../components/checklist/RoomSheet';
 import ActionButton from '../../components/common/ActionButton';
-import EmptyState from '../../components/common/EmptyState';
 import Fact from '../../components/common/Fact';
 import { useGestures } from '../../components/common/gestures';
 import Page from '../../components/common/Page';
@@ -21,7 +21,6 @@ const Builder = ({ gestures, propertyId, rooms }) => {
   const [openRoomId, setOpenRoomId] = useState(rooms[0]?.id);
   const [adding, setAdding] = useState(false);
   const [options, setOptions] = useState(null);
-  const openItems = rooms.find(({ id }) => id === openRoomId)?.items ?? [];
 
   const addRoom = async ({ name }) => {
     const id = newId();
@@ -42,13 +41,7 @@ const Builder = ({ gestures, propertyId, rooms }) => {
         ListHeaderComponent={
           <Fact icon="information-circle-outline">{t('checklist.futureOnly')}</Fact>
         }
-        ListEmptyComponent={
-          <EmptyState
-            icon="bed-outline"
-            title={t('checklist.noRooms')}
-            message={t('checklist.noRoomsHint')}
-          />
-        }
+        ListEmptyComponent={<EmptyChecklist propertyId={propertyId} />}
       />
       {adding && (
         <RoomSheet
@@ -60,7 +53,8 @@ const Builder = ({ gestures, propertyId, rooms }) => {
       {options && (
         <OptionsSheet
           {...options}
-          siblings={options.kind === 'room' ? rooms : openItems}
+          rooms={rooms}
+          onOpenRoom={setOpenRoomId}
           onClose={() => setOptions(null)}
         />
       )}
