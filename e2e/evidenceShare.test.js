@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { after, before, test } from 'node:test';
 import exifr from 'exifr';
+import sharp from 'sharp';
 import { checkArchive } from '../server/evidence/checkArchive.js';
 import { scheduleTurnover, sha256Of, submittedTurnover } from '../tests/support/index.js';
 import {
@@ -57,6 +58,11 @@ test('a photo from the app’s camera, the report and the full set are downloade
     Object.keys(exif).filter((tag) => /gps|latitude|longitude/i.test(tag)),
     [],
   );
+
+  const copy = await download(page, button(shot, 'Share a copy with a caption'));
+  await checkScreen(page, 'evidence-captioned');
+  assert.equal(copy.name, photo.name.replace('.jpg', '_captioned.jpg'));
+  assert.ok((await sharp(copy.bytes).metadata()).height > stored.height);
 
   await button(page, 'Share').click();
   await checkScreen(page, 'evidence-share');

@@ -1,10 +1,9 @@
-import contentDisposition from 'content-disposition';
-import Negotiator from 'negotiator';
 import * as z from 'zod';
-import { canSeeTurnover, ensure, fields, isHost, LANGUAGES } from '#core';
+import { canSeeTurnover, ensure, fields, isHost } from '#core';
 import { findMember } from '../auth/membership.js';
 import { readRows } from '../db/rows.js';
 import { holdTurn } from '../http/holdTurn.js';
+import { attachment, languageOf } from '../http/negotiation.js';
 import { turns } from '../turns.js';
 import { readIssuer } from './issuer.js';
 import { unlessSlow } from './report/stream.js';
@@ -42,12 +41,6 @@ export const serveChecked = (app, { table, path, ...schema }, answer) =>
       return answer({ row, parties, inTurn }, request, reply);
     },
   );
-
-const languageOf = (request) =>
-  request.query.lang ?? new Negotiator(request).language(LANGUAGES) ?? 'en';
-
-// Old clients read only the ASCII name; the library's own stand-in for it holds question marks.
-const attachment = (name) => contentDisposition(name, { fallback: name.replace(/[^ -~]/g, '_') });
 
 /**
  * Serves a download. `open(app, row, query, member)` gives its dossier, which gains the issuer, and

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { damageReportFileName, evidenceFileName, fields, shortReportFileName } from '#core';
 import { readRows } from '../db/rows.js';
 import { streamArchive } from './archive.js';
+import { needPicture, streamCaptioned } from './caption.js';
 import { checkEvidence } from './check.js';
 import { openDamageDossier } from './damageDossier.js';
 import { openDossier } from './dossier.js';
@@ -61,6 +62,20 @@ const evidenceRoutes = async (app) => {
     nameOf: shortReportFileName,
     open: openShortDossier,
     stream: streamShortReport,
+  });
+
+  serveExport(app, {
+    table: 'turnovers',
+    path: 'captioned.jpg',
+    summary: 'A copy of one photo, above a strip with its times',
+    query: { photo: fields.id },
+    type: 'image/jpeg',
+    nameOf: (turnover) => evidenceFileName(turnover, 'jpg'),
+    async open(_, turnover, query) {
+      const dossier = await openDossier(app, turnover);
+      return { ...dossier, photo: needPicture(dossier, query.photo) };
+    },
+    stream: streamCaptioned,
   });
 
   serveExport(app, {

@@ -110,15 +110,38 @@ const fontRuns = (text, font) => {
   return RIGHT_TO_LEFT.test(text) ? runs.reverse() : runs;
 };
 
+/** A line's runs from left to right, each in one font and one direction. */
+const runsOf = (text, font) =>
+  (RIGHT_TO_LEFT.test(text) ? directionRuns(text) : [text]).flatMap((run) => fontRuns(run, font));
+
+const baselineOf = (y, font, size) => y + (size * faceOf(font).ascent) / faceOf(font).unitsPerEm;
+
+/** A line as an SVG path. */
+export const outlineOf = ({ text, style: { font, size, color }, x, y }) => {
+  const baseline = baselineOf(y, font, size);
+  const shapes = [];
+  let left = x;
+  for (const run of runsOf(text, font)) {
+    const face = faceOf(run.isFallback ? 'fallback' : font);
+    const scale = size / face.unitsPerEm;
+    const { glyphs: shaped, positions } = face.layout(run.text);
+    for (const [index, { xAdvance, xOffset, yOffset }] of positions.entries()) {
+      const at = [left + xOffset * scale, baseline - yOffset * scale];
+      shapes.push(shaped[index].path.transform(scale, 0, 0, -scale, ...at).toSVG());
+      left += xAdvance * scale;
+    }
+  }
+  return `<path fill="${color}" d="${shapes.join('')}"/>`;
+};
+
 export const drawLine = (doc, { text, style: { font, size, color }, x, y }) => {
   const isMixed = RIGHT_TO_LEFT.test(text);
-  const runs = (isMixed ? directionRuns(text) : [text]).flatMap((run) => fontRuns(run, font));
   // With `features`, PDFKit shapes a run as a whole instead of word by word.
   const options = { lineBreak: false, baseline: 'alphabetic', ...(isMixed && { features: [] }) };
-  const baseline = y + (size * faceOf(font).ascent) / faceOf(font).unitsPerEm;
+  const baseline = baselineOf(y, font, size);
   doc.fontSize(size).fillColor(color);
   let left = x;
-  for (const run of runs) {
+  for (const run of runsOf(text, font)) {
     // The fallback has no bold, so its outline is thickened.
     const stroke = run.isFallback && font === 'bold';
     if (stroke)

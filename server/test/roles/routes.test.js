@@ -120,6 +120,17 @@ const TABLE = [
     only(HOSTS),
   ),
 
+  named(
+    'GET /turnovers/:id/captioned.jpg',
+    'a result',
+    (client, team) =>
+      client.request(
+        'GET',
+        `/turnovers/${team.turnover.id}/captioned.jpg?photo=${resultPhoto(team).id}`,
+      ),
+    ASSIGNED,
+  ),
+
   {
     route: 'GET /shared/:token',
     call: (client) => client.request('GET', home.link.path),

@@ -9,6 +9,7 @@ import PhotoNotes from '../photos/PhotoNotes';
 import RecordedPhoto, { useHasFile } from '../photos/RecordedPhoto';
 import { useTrail } from '../turnovers/TrailContext';
 import { viewOf } from '../turnovers/viewOf';
+import CaptionedShare from './CaptionedShare';
 import CheckPill from './CheckPill';
 import ValueList from './ValueList';
 
@@ -27,8 +28,8 @@ const EvidencePhoto = ({ photo, size: wanted, turnover }) => {
   const view = viewOf(photo, name, title, trail);
   // This device may hold a sound copy of a photo that is damaged on the server.
   const picture = <RecordedPhoto photo={photo} label={view.label} set={[view]} />;
-  const share = () =>
-    sharePhoto(photo.id, sharedPhotoFileName({ ...turnover, title, capturedAt: photo.capturedAt }));
+  const fileName = () => sharedPhotoFileName({ ...turnover, title, capturedAt: photo.capturedAt });
+  const share = () => sharePhoto(photo.id, fileName());
 
   return (
     <View role="group" aria-label={view.label} style={styles.photo}>
@@ -52,6 +53,9 @@ const EvidencePhoto = ({ photo, size: wanted, turnover }) => {
       <PhotoNotes photo={photo} notes={photo.notes}>
         <ValueList rows={[...facts, hash && ['SHA-256', hash]]} />
       </PhotoNotes>
+      {!photo.absence && (
+        <CaptionedShare turnoverId={turnover.id} photoId={photo.id} nameOfOriginal={fileName} />
+      )}
     </View>
   );
 };
