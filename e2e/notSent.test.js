@@ -22,9 +22,10 @@ test('a cleaner is told in German what is waiting, why, and what to do', async (
   await button(page, 'Fotografieren').click();
   await context.setOffline(true);
   await shoot(page, 'Towels folded', 'Foto aufnehmen');
-  await aimingAt(page, 'Mirror clean').waitFor();
+  await shoot(page, 'Mirror clean', 'Foto aufnehmen');
+  await aimingAt(page, 'Mirror clean').waitFor({ state: 'hidden' });
   await button(page, 'Kamera schließen').click();
-  const banner = page.getByRole('button', { name: /Offline · 1 Foto wartet auf Upload/ });
+  const banner = page.getByRole('button', { name: /Offline · 2 Fotos warten auf Upload/ });
   await banner.waitFor();
   await checkScreen(page, 'banner-de');
   await banner.click();
@@ -34,6 +35,7 @@ test('a cleaner is told in German what is waiting, why, and what to do', async (
   world.server.faults.refuse('photo_too_large', { path: '/photos' });
   await context.setOffline(false);
   await text(page, 'Bitte prüfen').waitFor();
+  await button(page, 'Jetzt senden').waitFor({ state: 'hidden' });
   await page.getByRole('group', { name: 'Casa Azul' }).getByText(/5 MB/).waitFor();
   await page.getByText('Es bleibt auf diesem Gerät.').waitFor();
   await showsPicture(page.getByRole('group', { name: 'Casa Azul' }));
@@ -43,11 +45,13 @@ test('a cleaner is told in German what is waiting, why, and what to do', async (
   await button(page, 'Wiederholen').click();
   await text(page, 'Alles ist gesendet').waitFor();
   const arrived = ({ photos }) => photos.filter((photo) => photo.turnoverId && photo.uploadedAt);
-  await onServer(owner, (rows) => arrived(rows).length, 1);
+  await onServer(owner, (rows) => arrived(rows).length, 2);
 });
 
 test('after a removal, a turnover’s work is one named card, to share and discard', async (t) => {
-  const { page, context, owner, cleaner } = await startRun(t, world);
+  const titles = ['Towels folded', 'Mirror clean', 'Tub dry', 'Bin empty'];
+  const rooms = { Bathroom: [...titles, 'Floor mopped'] };
+  const { page, context, owner, cleaner } = await startRun(t, world, { rooms });
   await onServer(owner, stateOf, 'in_progress');
   await context.setOffline(true);
   await button(itemCard(page, 'Mirror clean'), 'Report issue').click();
@@ -55,7 +59,8 @@ test('after a removal, a turnover’s work is one named card, to share and disca
   await field(page, 'Note').fill('Top left corner.');
   await button(page, 'Save').click();
   await button(page, 'Take photos').click();
-  for (const title of ['Towels folded', 'Mirror clean']) await shoot(page, title);
+  for (const title of titles) await shoot(page, title);
+  await aimingAt(page, 'Floor mopped').waitFor();
   await button(page, 'Close camera').click();
   await goBack(page);
   await tab(page, 'Settings').click();
@@ -65,6 +70,7 @@ test('after a removal, a turnover’s work is one named card, to share and disca
   await card(page, 'Not sent').click();
   const work = page.getByRole('group', { name: 'Casa Azul' });
   await page.getByText('There is no connection.').waitFor();
+  await button(work, 'Show all 5').waitFor();
   await showsPicture(button(work, 'Enlarge: Bathroom · Towels folded'));
   await checkScreen(page, 'outbox-waiting');
 
@@ -73,11 +79,13 @@ test('after a removal, a turnover’s work is one named card, to share and disca
   await page.getByText('You are no longer a member of Seaside Stays').waitFor();
   await page.goto('/not-sent');
   await text(work, 'You are no longer a member of this workspace.').waitFor();
+  await button(page, 'Send now').waitFor({ state: 'hidden' });
   await work.getByText('Seaside Stays · Due').waitFor();
   await work.getByText('Top left corner.').waitFor();
   await showsPicture(work);
   await checkScreen(page, 'outbox-refused');
-  await button(work, 'Enlarge: Bathroom · Mirror clean').click();
+  await button(work, 'Show all 5').click();
+  await button(work, 'Enlarge: Bathroom · Bin empty').click();
   await showsPicture(page.getByRole('dialog'));
   await button(page, 'Close').click();
 
@@ -89,14 +97,13 @@ test('after a removal, a turnover’s work is one named card, to share and disca
   assert.match(strFromU8(notes), /Mirror cracked\nTop left corner\./);
   assert.deepEqual(
     Object.entries(photos).map(([name, bytes]) => [name.split('_')[2], bytes[1]]),
-    [
-      ['Bathroom-Towels-folded', JPEG_MARK],
-      ['Bathroom-Mirror-clean', JPEG_MARK],
-    ],
+    titles.map((title) => [`Bathroom-${title.replace(' ', '-')}`, JPEG_MARK]),
   );
 
   await button(work, 'Discard').click();
-  await page.getByText('Its 2 photos are deleted.').waitFor();
+  await page.getByText('Its 4 photos are deleted.').waitFor();
   await button(page.getByRole('dialog'), 'Discard').click();
   await text(page, 'Everything is sent').waitFor();
+  await goBack(page);
+  await button(page, 'Create workspace').waitFor();
 });

@@ -6,10 +6,11 @@ import { join } from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
+import { strFromU8, unzipSync } from 'fflate/browser';
 import { Provider } from 'react-redux';
 import ShareSheet from '../src/components/evidence/ShareSheet';
 import { engine, store } from '../src/store';
-import { shareExport } from '../src/store/sharing';
+import { shareExport, sharePhotosWithText } from '../src/store/sharing';
 import { signInCleaner } from './cleaner';
 import { disk } from './device/disk';
 import { system } from './device/system';
@@ -161,4 +162,10 @@ test.each([
   await expect(shareJpeg(answer)).rejects.toMatchObject({ code });
   room.restore();
   expect([copies('jpg'), shareAsync.mock.calls]).toEqual([[], []]);
+});
+
+test('a ZIP that is made on the phone keeps its text', async () => {
+  await sharePhotosWithText([], 'Spiegel gesprungen – 5 €', 'notes.zip');
+  const files = unzipSync(new Uint8Array(readFileSync(disk.pathOf(shareAsync.mock.lastCall[0]))));
+  expect(strFromU8(files['notes.txt'])).toBe('Spiegel gesprungen – 5 €');
 });

@@ -17,6 +17,7 @@ const TOAST_MS = 8000;
 const showAlert = (alert, open) => {
   if (alert.kind === 'opened') return open(alert.notification);
   if (alert.kind === 'refused') {
+    if (navigationRef.getCurrentRoute()?.name === 'Outbox') return undefined;
     return Toast.show({
       type: 'error',
       text1: t('common.screen.Outbox'),

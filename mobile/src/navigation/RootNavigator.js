@@ -6,7 +6,7 @@ import { useAccount } from '../store/hooks';
 import { colors } from '../theme';
 import AwakeWhileSending from './AwakeWhileSending';
 import { clearLeftoversOf } from './leftovers';
-import { deepLinks } from './links';
+import { deepLinksFor } from './links';
 import NotificationOpener, { navigationRef } from './NotificationOpener';
 import { ACCOUNT_ROUTES, routesFor, SIGNED_OUT_ROUTES, WORKSPACE_ROUTES } from './routes';
 import TabNavigator from './TabNavigator';
@@ -39,7 +39,7 @@ const RootNavigator = () => {
   const { t } = useTranslation();
   const account = useAccount();
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} linking={deepLinks}>
+    <NavigationContainer ref={navigationRef} theme={theme} linking={deepLinksFor(account)}>
       <AwakeWhileSending />
       <NotificationOpener>
         <Stack.Navigator

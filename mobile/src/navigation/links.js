@@ -6,14 +6,19 @@ const pathsOf = (routes) =>
     routes.map(({ name, path, screens }) => [name, screens ? { path, screens } : path]),
   );
 
-export const deepLinks = {
+/** `home` is the screen that a linked or reloaded one goes back to. */
+const linksAbove = (home) => ({
   prefixes: [APP_SCHEME],
   config: {
-    // A linked or reloaded screen still has somewhere to go back to.
-    initialRouteName: 'Main',
+    initialRouteName: home,
     screens: {
       Main: { screens: pathsOf(TAB_ROUTES) },
       ...pathsOf([...SIGNED_OUT_ROUTES, ...WORKSPACE_ROUTES, ...ACCOUNT_ROUTES]),
     },
   },
-};
+});
+
+const [IN_WORKSPACE, WITHOUT_WORKSPACE] = ['Main', 'Workspaces'].map(linksAbove);
+
+export const deepLinksFor = ({ status, member }) =>
+  status === 'signedIn' && !member ? WITHOUT_WORKSPACE : IN_WORKSPACE;

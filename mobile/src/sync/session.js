@@ -74,11 +74,12 @@ export const createSession = ({ vault, serverUrl, token, store, alerts, onExpire
     async announceRefusals(refused) {
       const ids = new Set(refused.flatMap(({ id, photoId }) => [id, photoId]));
       const { notSent } = await db.read(session.readEntries);
-      for (const entry of notSent.filter(({ id }) => ids.has(id))) {
-        const { op, lastError: code, attempts } = entry;
+      const joined = notSent.filter(({ id }) => ids.has(id));
+      for (const { op, lastError: code, attempts } of joined) {
         platform.crashReports.reportFailedOp({ op, code, attempts });
-        alerts.onRefused(entry);
       }
+      // The later ones are often refused only because the first was.
+      if (joined.length > 0) alerts.onRefused(joined[0]);
     },
   };
   return session;
