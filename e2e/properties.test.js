@@ -137,6 +137,10 @@ test('home shows each role its properties, under what waits for it', async (t) =
   await page.setViewportSize({ width: 1280, height: 800 });
   await showsPicture(card(page, '2 open issues'));
   await checkScreen(page, 'properties-laptop');
+  await card(page, '2 open issues').click();
+  await tab(page, 'Issues').click();
+  await eventually(() => card(page, 'Dripping tap').count(), 2);
+  assert.equal(await dropdown(page, 'Status').locator(':checked').innerText(), 'Open');
 
   const toClean = cleanerPhone.getByRole('group', { name: 'Later' }).getByRole('button');
   await toClean.nth(1).getByText('Ready offline').waitFor();
