@@ -12,8 +12,9 @@ export const createReplica = () => {
         for (const row of restored || resetWorkspaces.length > 0 ? rows.values() : []) {
           if (restored || resetWorkspaces.includes(row.workspaceId)) rows.delete(row.id);
         }
-        for (const id of removed[table]) rows.delete(id);
-        for (const row of records[table]) rows.set(row.id, row);
+        // An earlier release's server has fewer tables.
+        for (const id of removed[table] ?? []) rows.delete(id);
+        for (const row of records[table] ?? []) rows.set(row.id, row);
       }
       replica.cursor = cursor;
     },

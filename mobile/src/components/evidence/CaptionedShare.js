@@ -15,6 +15,8 @@ const CaptionedShare = ({ turnoverId, photoId, nameOfOriginal }) => {
       format: 'jpg',
       fileName: nameOfOriginal().replace(/\.jpg$/, '_captioned.jpg'),
     });
+  // The photo is on screen, so it is the route that the server lacks.
+  const problem = status.problem === 'not_found' ? 'server_outdated' : status.problem;
   return (
     <>
       <ActionButton
@@ -25,7 +27,7 @@ const CaptionedShare = ({ turnoverId, photoId, nameOfOriginal }) => {
         onPress={share}
         style={styles.button}
       />
-      <ExportStatus {...status} />
+      <ExportStatus {...status} problem={problem} />
     </>
   );
 };
