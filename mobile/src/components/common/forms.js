@@ -60,10 +60,6 @@ export const useCheckedForm = ({
   return { ...form, submit, clashing, gone, stranded };
 };
 
-/** The values that the user changed, which is all that a `save` on an existing row may carry. */
-export const changedValues = (values, original) =>
-  Object.fromEntries(Object.entries(values).filter(([name, value]) => value !== original[name]));
-
 const confirmDiscard = (message) =>
   confirm({
     title: t('common.discardTitle'),

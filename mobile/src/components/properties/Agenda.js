@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSyncStatus } from '../../store/hooks';
 import { colors, space } from '../../theme';
 import { nameNearDay } from '../../utils/dates';
 import ActionButton from '../common/ActionButton';
@@ -52,11 +53,17 @@ const Section = ({ section, now, onShowMore }) => {
   ));
 };
 
+// Until every row has arrived, nobody can say that all is well.
+const Calm = () => {
+  const { t } = useTranslation();
+  const { historyLoaded } = useSyncStatus();
+  if (!historyLoaded) return null;
+  return <Remark tone="success" icon="checkmark-circle" text={t('properties.agenda.calm')} />;
+};
+
 /** What needs this member, from `readAgenda`. */
 const Agenda = ({ sections, ...props }) => {
-  const { t } = useTranslation();
-  if (sections.length === 0)
-    return <Remark tone="success" icon="checkmark-circle" text={t('properties.agenda.calm')} />;
+  if (sections.length === 0) return <Calm />;
   return sections.map((section) => <Section key={section.id} section={section} {...props} />);
 };
 
