@@ -6,15 +6,24 @@ import { after, before, test } from 'node:test';
 import exifr from 'exifr';
 import sharp from 'sharp';
 import { checkArchive } from '../server/evidence/checkArchive.js';
-import { scheduleTurnover, sha256Of, submittedTurnover } from '../tests/support/index.js';
+import { raiseIssue } from '../server/test/evidence/support.js';
+import {
+  addPhoto,
+  approvedTurnover,
+  scheduleTurnover,
+  sha256Of,
+  submittedTurnover,
+} from '../tests/support/index.js';
 import {
   button,
   card,
   openAs,
+  roomPhoto,
   sees,
   serverRow,
   setUpProperty,
   shootAndFinish,
+  showsImages,
 } from './reviewSupport.js';
 import { checkScreen, startWorld } from './support/index.js';
 
@@ -66,12 +75,81 @@ test('a photo from the app’s camera, the report and the full set are downloade
 
   await button(page, 'Share').click();
   await checkScreen(page, 'evidence-share');
-  const report = await download(page, button(page, 'PDF report'));
+  const report = await download(page, button(page, 'Full report (PDF)'));
   assert.match(report.name, /^Casa-Azul_\d{4}-\d\d-\d\d_evidence\.pdf$/);
   assert.equal(report.bytes.toString('latin1', 0, 5), '%PDF-');
   const archive = await download(page, button(page, 'Full set (ZIP)'));
   assert.equal(archive.name, report.name.replace('.pdf', '.zip'));
   assert.deepEqual((await checkArchive(archive.path)).failures, []);
+});
+
+test('from the home screen, a host answers a complaint and claims for damage', async (t) => {
+  const { team, checklist } = await setUpProperty(world, { timezone: 'Asia/Tokyo' });
+  const { owner, cleaner } = team;
+  const last = await approvedTurnover(team, checklist, { photoFor: roomPhoto });
+  const current = await scheduleTurnover(team, checklist);
+  const [{ id: turnoverItemId }] = current.items;
+  await cleaner.perform('turnover.open', { id: current.id, round: 1 });
+  await addPhoto(cleaner, { turnoverItemId, purpose: 'found' }, { bytes: await roomPhoto() });
+  const words = { title: 'Wine stain', note: 'It does not come out.', priority: 'high' };
+  const about = { turnoverItemId, ...words };
+  const issue = await raiseIssue(cleaner, current, about, { bytes: await roomPhoto() });
+
+  const { page } = await openAs(t, world, owner);
+  const tap = (name) => page.getByRole('button', { name }).filter({ visible: true }).last().click();
+  const report = async (name) => {
+    const [request, file] = await Promise.all([
+      page.waitForRequest(/claim\.pdf/),
+      download(page, button(page, name)),
+    ]);
+    const pictures = file.bytes.toString('latin1').match(/\/DCTDecode/g).length;
+    return { ...file, pictures, query: Object.fromEntries(new URL(request.url()).searchParams) };
+  };
+
+  await tap(/Wine stain/);
+  await button(page, 'Damage report').waitFor();
+  await checkScreen(page, 'issue-with-damage');
+  await button(page, 'Damage report').click();
+  await showsImages(card(page, 'Before: Towels folded'), 1);
+  await checkScreen(page, 'damage-report');
+  await page.getByLabel('Cost (optional)').fill('€120');
+  const claim = await report('Share the report (PDF)');
+  assert.match(claim.name, /^Casa-Azul_Wine-stain_[\d-]+_damage-report\.pdf$/);
+  assert.deepEqual(claim.query, { cost: '€120', before: last.photos[0].id, lang: 'en' });
+  assert.equal(claim.pictures, 3);
+  const original = await download(page, button(card(page, 'After: Issue photo'), 'Original'));
+  assert.deepEqual(original.bytes, issue.photo.bytes);
+
+  await button(page, 'Choose another “before”').click();
+  await showsImages(page.getByRole('dialog'), 2);
+  await checkScreen(page, 'damage-before');
+  await page.getByRole('radio', { name: 'Kitchen · Sink clean' }).click();
+  await card(page, 'Before: Sink clean').waitFor();
+  assert.equal((await report('Share the report (PDF)')).query.before, last.photos[1].id);
+
+  await page.goto('/');
+  await tap(/^Casa Azul/);
+  await tap(/Approved/);
+  await button(page, 'Share').click();
+  await checkScreen(page, 'short-report-empty');
+  await page.getByRole('checkbox', { name: 'Kitchen' }).click();
+  await page.getByLabel('Reservation (optional)').fill('HM42 & co');
+  await button(page, 'Add the check-in time').click();
+  const checkIn = page.getByLabel('Check-in', { exact: true });
+  await checkIn.fill('');
+  await button(page, 'Short report (PDF)').click();
+  await sees(page, 'Enter a date and time.');
+  await checkIn.fill('2031-05-04T16:00');
+  await checkScreen(page, 'short-report');
+  const short = await report('Short report (PDF)');
+  assert.match(short.name, /^Casa-Azul_[\d-]+_short-report\.pdf$/);
+  assert.deepEqual(short.query, {
+    reservation: 'HM42 & co',
+    checkIn: '2031-05-04T07:00:00.000Z',
+    rooms: checklist.rooms[1].id,
+    lang: 'en',
+  });
+  assert.equal(short.pictures, 1);
 });
 
 test('a failed download gives a reason and no file; an unsealed one is marked', async (t) => {
@@ -95,9 +173,9 @@ test('a failed download gives a reason and no file; an unsealed one is marked', 
   };
   const oneTime = { path: '/turnovers', times: 1 };
   world.server.faults.refuse('not_found', oneTime);
-  const refused = await failsWith('PDF report');
+  const refused = await failsWith('Full report (PDF)');
   world.server.faults.fail(200, oneTime);
-  const loginPage = await failsWith('PDF report');
+  const loginPage = await failsWith('Full report (PDF)');
   assert.notEqual(refused, loginPage);
 
   const { body } = await team.owner.request('GET', `/turnovers/${id}/evidence.zip`);
@@ -109,7 +187,7 @@ test('a failed download gives a reason and no file; an unsealed one is marked', 
   await context.setOffline(false);
   assert.deepEqual(files, []);
 
-  const report = await download(page, button(page, 'PDF report'));
+  const report = await download(page, button(page, 'Full report (PDF)'));
   assert.match(report.name, /_evidence_UNSEALED\.pdf$/);
 });
 

@@ -125,6 +125,6 @@ test('review and evidence fit a small phone in German', async (t) => {
   await button(page, 'Teilen').click();
   await checkScreen(page, 'evidence-german-share');
   const request = page.waitForRequest('**/evidence.pdf?lang=de');
-  await button(page, 'PDF-Bericht').click();
+  await button(page, 'Vollständiger Bericht (PDF)').click();
   await request;
 });

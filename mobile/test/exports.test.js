@@ -59,12 +59,12 @@ const turnover = {
   timezoneSnapshot: 'UTC',
   sealedAt: '2027-01-06T15:00:00Z',
 };
-const evidence = { sealed: true, seal: { state: 'sealed' }, photos: [] };
+const evidence = { sealed: true, seal: { state: 'sealed' }, photos: [], rooms: [] };
 const tapReport = () =>
   replyTo(() => {
     const sheet = <ShareSheet {...{ turnover, evidence }} />;
     render(<Provider store={store}>{sheet}</Provider>);
-    fireEvent.press(screen.getByRole('button', { name: 'PDF report' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Full report (PDF)' }));
   });
 
 const PIECE = 'x'.repeat(100_000);

@@ -94,7 +94,7 @@ test('a host zooms, flags, approves, verifies and shares', async () => {
   expect(screen.getByText(`${fingerprint.slice(0, 16)}…`)).toBeOnTheScreen();
 
   await press('Share');
-  const report = await shareBy('PDF report');
+  const report = await shareBy('Full report (PDF)');
   expect([report.mimeType, report.bytes.toString('latin1', 0, 4)]).toEqual([
     'application/pdf',
     '%PDF',

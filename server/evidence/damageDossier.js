@@ -34,7 +34,8 @@ export const openDamageDossier = async (app, issue, query, member) => {
   const getMany = (table, ids) => readRows(db, table, 'id', ids);
   const turnovers = await readRows(db, 'turnovers', 'propertyId', [issue.propertyId]);
   const usual = await findUsualBefore(getMany, issue, turnovers);
-  const before = query.before ? await readChosen(db, issue, query.before) : usual;
+  const isBeforeChosen = Boolean(query.before) && query.before !== usual?.id;
+  const before = isBeforeChosen ? await readChosen(db, issue, query.before) : usual;
   const rows = [before, ...(await readRows(db, 'photos', 'issueId', [issue.id]))].filter(Boolean);
 
   const dossiers = [];
@@ -61,7 +62,7 @@ export const openDamageDossier = async (app, issue, query, member) => {
     ...(await readStatements(db, issue.propertyId, query, member)),
     damage,
     dossiers,
-    isBeforeChosen: before?.id !== usual?.id,
+    isBeforeChosen,
     home: damage.turnover ?? { propertyName: property.name, timezone: property.timezone },
     madeAt: new Date(app.now()).toISOString(),
     members: new Map(members.map((member) => [member.id, member])),

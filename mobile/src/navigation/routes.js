@@ -4,6 +4,7 @@ import SignInScreen from '../screens/auth/SignInScreen';
 import SignUpScreen from '../screens/auth/SignUpScreen';
 import ChecklistBuilderScreen from '../screens/checklist/ChecklistBuilderScreen';
 import ItemEditScreen from '../screens/checklist/ItemEditScreen';
+import DamageReportScreen from '../screens/evidence/DamageReportScreen';
 import EvidenceScreen from '../screens/evidence/EvidenceScreen';
 import InboxScreen from '../screens/inbox/InboxScreen';
 import OutboxScreen from '../screens/inbox/OutboxScreen';
@@ -78,6 +79,7 @@ export const WORKSPACE_ROUTES = [
     right: 'review',
   },
   { name: 'Evidence', component: EvidenceScreen, path: 'evidence/:turnoverId' },
+  { name: 'DamageReport', component: DamageReportScreen, path: 'damage/:issueId', right: 'manage' },
   { name: 'IssueEdit', component: IssueEditScreen, path: 'edit-issue' },
   { name: 'Invite', component: InviteScreen, path: 'new-member', right: 'manage' },
   { name: 'Member', component: MemberScreen, path: 'member/:memberId', right: 'manage' },

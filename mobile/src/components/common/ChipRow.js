@@ -2,15 +2,18 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colors, layout, radius, space } from '../../theme';
 import Tappable from './Tappable';
 
-/** One choice among a few `{value, label}` options. With `fill` they share the whole width. */
-const ChipRow = ({ label, options, value, onChange, fill }) => (
-  <View role="radiogroup" aria-label={label} style={layout.wrap}>
+/**
+ * One choice among a few `{value, label}` options. With `fill` they share the whole width. With
+ * `many`, `value` lists the chosen ones, and `onChange` gets the one that was tapped.
+ */
+const ChipRow = ({ label, options, value, onChange, fill, many }) => (
+  <View role={many ? 'group' : 'radiogroup'} aria-label={label} style={layout.wrap}>
     {options.map((option) => {
-      const chosen = option.value === value;
+      const chosen = many ? value.includes(option.value) : option.value === value;
       return (
         <Tappable
           key={String(option.value)}
-          role="radio"
+          role={many ? 'checkbox' : 'radio'}
           aria-checked={chosen}
           onPress={() => onChange(option.value)}
           style={[styles.chip, fill && styles.filling, chosen && styles.chosen]}

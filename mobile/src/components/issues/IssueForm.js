@@ -16,6 +16,7 @@ import Page from '../common/Page';
 import SubmitButton from '../common/SubmitButton';
 import TextField from '../common/TextField';
 import { propertyOptions, statusOptions } from './choices';
+import DamageReportButton from './DamageReportButton';
 import IssueOrigin from './IssueOrigin';
 import IssuePhotos from './IssuePhotos';
 import PriorityField from './PriorityField';
@@ -109,6 +110,7 @@ const IssueForm = (found) => {
           ]}
         />
       )}
+      {issue && <DamageReportButton issue={issue} />}
       <TextField
         control={control}
         name="title"

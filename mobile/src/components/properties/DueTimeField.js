@@ -6,7 +6,7 @@ import { addDays, dayOf, moveToDay } from '../../utils/wallClock';
 import ChipRow from '../common/ChipRow';
 import FieldClash from '../common/FieldClash';
 import FieldFrame from '../common/FieldFrame';
-import DateTimeInput from './DateTimeInput';
+import DateTimeInput from '../common/DateTimeInput';
 import { useNow } from './useNow';
 
 // Up to the same weekday next week.

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { colors, layout } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
-import AppText from '../common/AppText';
-import Icon from '../common/Icon';
-import Tappable from '../common/Tappable';
+import AppText from './AppText';
+import Icon from './Icon';
+import Tappable from './Tappable';
 
 /** `value` is an ISO instant, picked on the clocks of `timeZone`. */
 const DateTimeInput = ({ label, value, timeZone, onChange }) => {
