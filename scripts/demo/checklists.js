@@ -37,8 +37,8 @@ const VIEWS = Object.fromEntries(
 
 let takes = 0;
 
-/** A new photo of the item with this title. */
-export const photoOf = ({ title }, stained = false) =>
-  drawRoom({ ...VIEWS[title], take: takes++, stained })
+/** A new photo of the item with this title. `closeUp` may give another `focus`. */
+export const photoOf = ({ title }, stained = false, closeUp = {}) =>
+  drawRoom({ ...VIEWS[title], ...closeUp, take: takes++, stained })
     .jpeg({ quality: 70 })
     .toBuffer();

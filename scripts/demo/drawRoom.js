@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { sceneOf, STAIN } from './roomScenes.js';
+import { sceneOf, STAINS } from './roomScenes.js';
 
 /**
  * A 4:3 picture of a room, as a sharp pipeline. `focus` is [x, y, zoom] on the scene's canvas.
@@ -17,7 +17,7 @@ export const drawRoom = ({ room, focus = [200, 150, 1.12], take = 0, stained, wi
           <stop offset=".4" stop-color="#fff4dd" stop-opacity=".05"/>
           <stop offset="1" stop-color="#2b1d0e" stop-opacity=".3"/>
         </radialGradient>
-        <g transform="${framing}">${sceneOf(room)}${stained ? STAIN : ''}</g>
+        <g transform="${framing}">${sceneOf(room)}${stained ? STAINS[room] : ''}</g>
         <rect width="400" height="300" fill="url(#light)"/>
       </svg>`),
   ).removeAlpha();

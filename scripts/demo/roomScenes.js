@@ -172,5 +172,18 @@ export const ROOMS = Object.keys(SCENES);
 
 export const sceneOf = (room) => SCENES[room].flat(Infinity).join('');
 
-/** A mark on the bathroom's folded towels. */
-export const STAIN = oval(166, 139, 7, 3.2, '#9a6a35bb') + oval(175, 141, 2.5, 1.5, '#9a6a35bb');
+const WINE = '#6d1230e0';
+
+/** By room: a mark on the folded towels, and wine on the sofa and its pale cushion. */
+export const STAINS = {
+  bathroom: oval(166, 139, 7, 3.2, '#9a6a35bb') + oval(175, 141, 2.5, 1.5, '#9a6a35bb'),
+  living: [
+    shape(
+      'M266 172q6-8 13-3t10 6q2 7-3 12q9 3 6 10t-15 6q-8 4-19 1t-8-9q3-6 13-8q-2-8 3-15z',
+      WINE,
+    ),
+    line('M268 203v13M279 203v8', WINE, 2.4),
+    oval(247, 194, 2.6, 1.5, WINE),
+    oval(286, 165, 1.6, 1.8, WINE),
+  ].join(''),
+};

@@ -19,6 +19,7 @@ export const ACCOUNTS = Object.fromEntries(
 );
 
 const TOWELS = 'Towels folded';
+const SOFA = 'Sofa and table';
 
 /**
  * Plays ten days of a small rental business through the API, and ends at the present.
@@ -40,14 +41,18 @@ export const seedDemo = async (url, clock) => {
     return story.scheduleTurnover(team, checklist, { dueAt });
   };
 
-  const clean = async (checklist, { count = Infinity, stained = false, offlineMs = 0 } = {}) => {
+  const clean = async (
+    checklist,
+    { count = Infinity, stained = [], offlineMs = 0, onArrival } = {},
+  ) => {
     const turnover = await schedule(checklist);
     const { id, round, items } = turnover;
     await cleaner.perform('turnover.open', { id, round });
+    await onArrival?.(turnover);
     const held = [];
     for (const item of items.slice(0, count)) {
       clock.advance(7.3 * MINUTE_MS);
-      const bytes = await photoOf(item, stained && item.title === TOWELS);
+      const bytes = await photoOf(item, stained.includes(item.title));
       const target = { turnoverItemId: item.id };
       const photo = await story.addPhoto(cleaner, target, { bytes, upload: !offlineMs });
       await cleaner.perform('turnoverItem.complete', { id: item.id, photoId: photo.id });
@@ -71,7 +76,30 @@ export const seedDemo = async (url, clock) => {
   const raise = (client, { propertyId }, issue) =>
     client.perform('issue.save', { id: randomUUID(), propertyId, ...issue });
 
+  const reportWine = async (turnover) => {
+    const sofa = turnover.items.find(({ title }) => title === SOFA);
+    const shoot = async (target, closeUp) => {
+      clock.advance(MINUTE_MS);
+      return story.addPhoto(cleaner, target, { bytes: await photoOf(sofa, true, closeUp) });
+    };
+    const id = randomUUID();
+    await shoot({ turnoverItemId: sofa.id, purpose: 'found' });
+    await raise(cleaner, turnover, {
+      id,
+      turnoverItemId: sofa.id,
+      title: 'Red wine on the sofa',
+      note: 'It was there when I arrived. It has soaked into the seat and does not come out.',
+      priority: 'high',
+    });
+    const photo = await shoot({ issueId: id }, { focus: [240, 180, 2] });
+    await cleaner.perform('issue.save', { id, photoIds: [photo.id] });
+  };
+
   const casa = await addProperty('Casa Azul', planFor());
+  await owner.perform('property.save', {
+    id: casa.propertyId,
+    address: 'Rua do Farol 12, Cascais',
+  });
   const loft = await addProperty('Harbour Loft', planFor(['Bedroom', 'Bathroom']));
 
   travelTo(8 * DAY_MS);
@@ -79,7 +107,7 @@ export const seedDemo = async (url, clock) => {
   await raise(cleaner, casa, { title: 'Bedside bulb is out', priority: 'low', status: 'resolved' });
 
   travelTo(DAY_MS);
-  await review(await clean(loft, { stained: true }), 'turnover.requestFixes', {
+  await review(await clean(loft, { stained: [TOWELS] }), 'turnover.requestFixes', {
     [TOWELS]: 'Stain on towel',
   });
   await raise(inspector, loft, {
@@ -90,7 +118,7 @@ export const seedDemo = async (url, clock) => {
   });
 
   travelTo(3 * HOUR_MS);
-  await clean(casa, { stained: true });
+  await clean(casa, { stained: [TOWELS, SOFA], onArrival: reportWine });
   await raise(cleaner, casa, { title: 'Dishwasher tablets are running low', priority: 'medium' });
 
   travelTo(HOUR_MS / 2);

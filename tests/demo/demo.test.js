@@ -20,7 +20,10 @@ test('the demo has a turnover in each state, sign-ins that work, and leaves noth
     'submitted',
   ]);
   assert.ok(photos.every((photo) => photo.uploadedAt && !photo.reused));
-  assert.equal(issues.length, 4);
+  assert.equal(issues.length, 5);
+  const damage = issues.find(({ photoIds }) => photoIds.length > 0);
+  const report = await owner.request('GET', `/issues/${damage.id}/claim.pdf`);
+  assert.equal(report.body.toString('latin1').match(/\/DCTDecode/g).length, 3);
   for (const { email } of members) await signIn(server, { email, password: owner.password });
 
   const { code, stdout } = await server.stop('SIGINT');
