@@ -9,10 +9,14 @@ import { makeBackup } from '../../server/backup/makeBackup.js';
 import { restoreBackup } from '../../server/backup/restoreBackup.js';
 import { commandLine, makeFolder } from '../../server/test/cli/command.js';
 import {
+  damagePages,
   damageStored,
   evidenceOf,
   filesOf,
   manifestIn,
+  photoIdsOn,
+  shortPages,
+  textOf,
   unpack,
 } from '../../server/test/evidence/support.js';
 import * as story from '../support/index.js';
@@ -121,6 +125,22 @@ const describeUpgrade = (set, prepare) => () => {
       }
       const edit = server.app.db.updateTable('turnoverItems').set({ titleSnapshot: 'Edited' });
       await assert.rejects(edit.where('turnoverId', '=', id).execute(), /immutable/);
+    }
+  });
+
+  test('the short and the damage report draw on what an earlier release stored', async () => {
+    const { issues } = await owner.sync();
+    for (const id of set.sealedIds) {
+      const pages = await shortPages(owner, { id });
+      assert.match(textOf(pages), /approved it on .* Sealed on/);
+      assert.ok(photoIdsOn(...pages).length > 0);
+    }
+    const withPhoto = issues.filter(({ photoIds }) => photoIds.length > 0);
+    assert.ok(withPhoto.length > 0);
+    for (const issue of withPhoto) {
+      const pages = await damagePages(owner, issue);
+      assert.ok(photoIdsOn(...pages).includes(issue.photoIds[0]));
+      assert.match(textOf(pages), /title and note are not sealed/);
     }
   });
 

@@ -66,7 +66,8 @@ export const layOutShortReport = async (dossier, wording) => {
     const boxes = [...opening, ...(await collect([rowsIn(grid)])), ...rest];
     const end = closing(leftOut, identifiers(context), context, boxes.some(lacksGlyph));
     pages = paginate([...boxes, end]);
-    if (pages.length <= shortLimitsFor(excerpt).pages) break;
+    const isSmallPrintAlone = pages.at(-1).length === 1;
+    if (pages.length <= shortLimitsFor(excerpt).pages && !isSmallPrintAlone) break;
   }
   return framePages(pages, turnoverFrame(context), context);
 };

@@ -8,6 +8,7 @@ import { pipeline } from 'node:stream/promises';
 import sharp from 'sharp';
 import yauzl from 'yauzl';
 import yazl from 'yazl';
+import { findMember } from '../../auth/membership.js';
 import { readRows } from '../../db/rows.js';
 import { openDamageDossier } from '../../evidence/damageDossier.js';
 import { openDossier } from '../../evidence/dossier.js';
@@ -71,7 +72,7 @@ export const damageStored = async (server, photo) => {
 
 const openAs = async ({ app }, table, { id }, open, query, client) => {
   const [row] = await readRows(app.db, table, 'id', [id]);
-  const [member] = client ? await readRows(app.db, 'members', 'id', [client.memberId]) : [];
+  const member = client && (await findMember(app.db, client.user.id, row.workspaceId));
   const request = { server: app, protocol: 'https', host: 'clean.example.com' };
   const issuer = await readIssuer(request, row.workspaceId);
   return { ...(await open(app, row, query, member)), issuer };
