@@ -91,7 +91,8 @@ test('history opens read-only evidence that a checklist edit does not change', a
   const controls = await page
     .getByRole('button')
     .evaluateAll((all) => all.map((control) => control.ariaLabel ?? control.textContent));
-  const harmless = /^(Enlarge: .*|Share|Share this photo|Verify|.*back)$/i;
+  const harmless =
+    /^(Enlarge: .*|Share|Share this photo|Share a copy with a caption|Verify|.*back)$/i;
   assert.deepEqual(
     controls.filter((name) => !harmless.test(name)),
     [],

@@ -98,9 +98,12 @@ test('a retake replaces the photo, and leaving deletes it only after asking', as
   await expectNothingKept(page);
 });
 
-test('a photo whose room is deleted under the form waits in "Not sent"', async (t) => {
+test('a photo whose room is deleted stays in its form, and after a kill in "Not sent"', async (t) => {
   const { owner, page, room } = await shootInNewItem(t);
   await owner.perform('room.delete', { id: room.id });
+  await page.getByText('You can still save what you entered').waitFor();
+  await showsPicture(formPhoto(page));
+  await page.goto('/');
   await notSentStrip(page).click();
   await page.getByText('What it was for is gone').waitFor();
   assert.equal(await button(page, 'Continue').count(), 0);
