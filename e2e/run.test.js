@@ -124,7 +124,7 @@ test('a turnover given to someone else says so', async (t) => {
   const { page, owner, turnover } = await startRun(t, world);
   await onServer(owner, stateOf, 'in_progress');
   await owner.perform('turnover.reassign', { id: turnover.id, cleanerId: owner.memberId });
-  await text(page, 'This turnover is assigned to someone else').waitFor();
+  await text(page, 'This turnover is no longer assigned to you').waitFor();
   await checkScreen(page, 'run-reassigned');
 });
 

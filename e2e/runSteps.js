@@ -33,15 +33,18 @@ export const roomsOf = (count) =>
     ]),
   );
 
-/** A team with one scheduled turnover. `rooms` and `photoFor` are `createChecklist`'s. */
-export const planTurnover = async (server, { rooms, photoFor = (item, at) => roomPhoto(at) }) => {
+/** A team with one scheduled turnover. `rooms` and `photoFor` are `createChecklist`'s, the rest the turnover's. */
+export const planTurnover = async (
+  server,
+  { rooms, photoFor = (item, at) => roomPhoto(at), ...plan },
+) => {
   const team = await createTeam(server);
   const checklist = await createChecklist(team.owner, { rooms, photoFor });
   await team.owner.perform('property.save', {
     id: checklist.propertyId,
     addressNote: ADDRESS_NOTE,
   });
-  return { ...team, turnover: await scheduleTurnover(team, checklist) };
+  return { ...team, turnover: await scheduleTurnover(team, checklist, plan) };
 };
 
 /** Signs the cleaner in and opens the turnover from the home screen. */

@@ -17,6 +17,8 @@ import PropertyScreen from '../screens/properties/PropertyScreen';
 import TurnoverPlanScreen from '../screens/properties/TurnoverPlanScreen';
 import TurnoverReviewScreen from '../screens/review/TurnoverReviewScreen';
 import CaptureScreen from '../screens/run/CaptureScreen';
+import ReferenceCameraScreen from '../screens/run/ReferenceCameraScreen';
+import ReportCameraScreen from '../screens/run/ReportCameraScreen';
 import TurnoverRunScreen from '../screens/run/TurnoverRunScreen';
 import AccountDeleteScreen from '../screens/settings/AccountDeleteScreen';
 import PasswordChangeScreen from '../screens/settings/PasswordChangeScreen';
@@ -72,6 +74,14 @@ export const WORKSPACE_ROUTES = [
   { name: 'TurnoverPlan', component: TurnoverPlanScreen, path: 'plan', right: 'manage' },
   { name: 'TurnoverRun', component: TurnoverRunScreen, path: 'run/:turnoverId' },
   { name: 'Capture', component: CaptureScreen, path: 'camera/:turnoverId', headerShown: false },
+  { name: 'ReportCamera', component: ReportCameraScreen, path: 'report', headerShown: false },
+  {
+    name: 'ReferenceCamera',
+    component: ReferenceCameraScreen,
+    path: 'references/:propertyId',
+    headerShown: false,
+    right: 'manage',
+  },
   {
     name: 'TurnoverReview',
     component: TurnoverReviewScreen,

@@ -1,4 +1,6 @@
 import { bySortOrder } from '@rental-checklist/core';
+import { readAbout } from '../sync/outbox/about.js';
+import { selectOps } from '../sync/outbox/table.js';
 import { getInWorkspace } from './getInWorkspace.js';
 
 /** All that the camera needs. It runs again after every shot, so it reads nothing else. */
@@ -39,3 +41,17 @@ export const portraitIdsQuery = async (db, photoIds) =>
   (await db.getMany('photos', photoIds))
     .filter(({ width, height }) => height > width)
     .map((photo) => photo.id);
+
+/** The ids and names of the item at which an issue is being reported. */
+export const reportPlaceQuery = async (db, { turnoverItemId, workspaceId }) => {
+  const get = (table, id) => getInWorkspace(db, table, id, workspaceId);
+  const about = await readAbout(get, { turnoverItemId });
+  return about.propertyId ? about : null;
+};
+
+/** The ids of this turnover's Finishes that the server refused, as over an item added meanwhile. */
+export const refusedFinishesQuery = (db, turnoverId) =>
+  db.direct(['outbox'], async (sql) => {
+    const refused = `state = 'refused' AND op = 'turnover.submit' AND turnoverId = ?`;
+    return (await selectOps(sql, refused, turnoverId)).map((op) => op.id);
+  });

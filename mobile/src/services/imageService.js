@@ -4,7 +4,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import pLimit from 'p-limit';
 import { fitWithin } from './fitWithin';
 import { stampJpeg, undecodable } from './photoFormat';
-import { bmpOnWhite, hasTransparency } from './transparency';
+import { bmpOnWhite, decodePng, hasTransparency } from './transparency';
 
 // A decoded 12-megapixel photo takes 48 MB, which the garbage collector does not see.
 const oneAtATime = pLimit(1);
@@ -59,15 +59,21 @@ const encode = (original, longEdge, options) =>
 
 const toJpeg = (picture) => encode(picture, LIMITS.photoLongEdge, JPEG);
 
-// JPEG has no transparency. Android would make it black, and the manipulator fills no background.
-const toJpegOnWhite = async (picture) => {
-  const file = new File(Paths.cache, 'on-white.bmp');
+// The manipulator reads only files.
+const withBytes = async (name, bytes, work) => {
+  const file = new File(Paths.cache, name);
   try {
-    file.write(bmpOnWhite((await encode(picture, LIMITS.photoLongEdge, PNG)).bytes));
-    return await withFile(file.uri, toJpeg);
+    file.write(bytes);
+    return await withFile(file.uri, work);
   } finally {
     if (file.exists) file.delete();
   }
+};
+
+// JPEG has no transparency. Android would make it black, and the manipulator fills no background.
+const toJpegOnWhite = async (picture) => {
+  const { bytes } = await encode(picture, LIMITS.photoLongEdge, PNG);
+  return withBytes('on-white.bmp', bmpOnWhite(bytes), toJpeg);
 };
 
 const compress = (uri) =>
@@ -79,6 +85,13 @@ const compress = (uri) =>
 const imageService = {
   /** Rejects as `prepare` would, if the file cannot be decoded. */
   check: (uri) => oneAtATime(withFile, uri, () => {}),
+
+  /** The RGBA pixels of a JPEG, shrunk to about `edge` a side. */
+  sample: (jpeg, edge) =>
+    oneAtATime(withBytes, 'sample.jpg', jpeg, async (picture) => {
+      const { bytes } = await encode(picture, edge, PNG);
+      return decodePng(bytes).rgba;
+    }),
 
   /** The bytes that are hashed and kept: `{bytes, width, height}`. */
   prepare: (uri, capturedAt) =>

@@ -18,6 +18,16 @@ const compress = async (uri) => {
 const imageService = {
   check: (uri) => oneAtATime(compress, uri),
 
+  async sample(jpeg, edge) {
+    // The browser decodes and shrinks it off the main thread.
+    const size = { resizeWidth: edge, resizeHeight: edge };
+    const bitmap = await createImageBitmap(new Blob([jpeg]), size);
+    const context = new OffscreenCanvas(edge, edge).getContext('2d', { willReadFrequently: true });
+    context.drawImage(bitmap, 0, 0);
+    bitmap.close();
+    return context.getImageData(0, 0, edge, edge).data;
+  },
+
   prepare: (uri, capturedAt) =>
     oneAtATime(async () => {
       const { jpeg, ...size } = await compress(uri);

@@ -3,13 +3,13 @@ import UPNG from '@pdf-lib/upng';
 const OPAQUE = 255;
 const BMP_HEADER_BYTES = 54;
 
-const decode = (png) => {
+export const decodePng = (png) => {
   const image = UPNG.decode(png);
   return { ...image, rgba: new Uint8Array(UPNG.toRGBA8(image)[0]) };
 };
 
 export const hasTransparency = (png) =>
-  decode(png).rgba.some((value, at) => at % 4 === 3 && value !== OPAQUE);
+  decodePng(png).rgba.some((value, at) => at % 4 === 3 && value !== OPAQUE);
 
 const blankBmp = (width, height, rowBytes) => {
   const bmp = new Uint8Array(BMP_HEADER_BYTES + rowBytes * height);
@@ -27,7 +27,7 @@ const blankBmp = (width, height, rowBytes) => {
 
 /** A PNG laid on white, as a BMP: phones read that, and it takes no compressing in JavaScript. */
 export const bmpOnWhite = (png) => {
-  const { width, height, rgba } = decode(png);
+  const { width, height, rgba } = decodePng(png);
   const rowBytes = Math.ceil((width * 3) / 4) * 4;
   const bmp = blankBmp(width, height, rowBytes);
   // Rows run from the bottom up, and each pixel is blue, green, red.

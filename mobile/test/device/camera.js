@@ -19,11 +19,11 @@ const IPHONE_SENSOR = [2048, 1536];
 /** The room between the camera screen's heading and its controls. */
 export const VIEWFINDER = { width: 390, height: 600 };
 
-const AT_REST = { allowed: true, hold: null, sideways: false };
+const AT_REST = { allowed: true, hold: null, sideways: false, unlit: false };
 
 /**
- * Tests set `allowed`, `sideways` (with rotation locked) and `hold`, a promise that shots wait for.
- * `processed` is the size of the last picture that the shutter had to wait for.
+ * Tests set `allowed`, `unlit`, `sideways` (with rotation locked) and `hold`, a promise that shots
+ * wait for. `processed` is the size of the last picture that the shutter had to wait for.
  */
 export const lens = { ...AT_REST, shots: 0, reset: () => Object.assign(lens, AT_REST) };
 
@@ -56,9 +56,9 @@ const expose = async (props) => {
   lens.processed = `${long}x${short}`;
   lens.shots += 1;
   const [width, height] = lens.sideways ? [long, short] : [short, long];
-  const background = { r: (lens.shots * 60) % 200, g: 120, b: 160 };
+  const background = lens.unlit ? '#0c0a08' : { r: (lens.shots * 60) % 200, g: 120, b: 160 };
   const room = await sharp({ create: { width, height: height - 200, channels: 3, background } })
-    .extend({ top: 200, background: 'white' })
+    .extend({ top: 200, background: lens.unlit ? background : 'white' })
     .jpeg()
     .toBuffer();
   if (Platform.OS === 'android') return room;

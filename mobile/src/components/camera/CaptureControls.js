@@ -1,24 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
-import { colors, layout, radius, space } from '../../theme';
+import { colors, layout, space, TAP_SIZE } from '../../theme';
 import Tappable from '../common/Tappable';
 import Photo from '../photos/Photo';
+import CameraButton from './CameraButton';
 
-const SideButton = ({ title, onPress }) => (
-  <Tappable onPress={onPress} style={styles.button}>
-    <Text style={styles.label}>{title}</Text>
-  </Tappable>
-);
-
-/** The row under the thumb. `lastShot` has no `photoId` until it is safe on the device. */
-const CaptureControls = ({ shutter, lastShot, onRetake, onNotApplicable, onSkip }) => {
+/**
+ * The row under the thumb. `lastShot` has no `photoId` until it is safe on the device. `actions` are
+ * up to two of `{title, onPress}`.
+ */
+const CaptureControls = ({ shutter, lastShot, onRetake, actions }) => {
   const { t } = useTranslation();
   return (
     <View style={[layout.row, styles.row]}>
       <View style={[layout.fill, styles.side]}>
         {lastShot && (
           <Tappable
-            aria-label={t('run.retakeOf', { title: lastShot.item.titleSnapshot })}
+            aria-label={t('run.retakeOf', { title: lastShot.step.title })}
             onPress={onRetake}
             style={styles.retake}
           >
@@ -29,27 +27,24 @@ const CaptureControls = ({ shutter, lastShot, onRetake, onNotApplicable, onSkip 
       </View>
       {shutter}
       <View style={[layout.fill, styles.side]}>
-        <SideButton title={t('common.na')} onPress={onNotApplicable} />
-        <SideButton title={t('run.skip')} onPress={onSkip} />
+        {actions.map((action) => (
+          <CameraButton key={action.title} {...action} style={styles.button} />
+        ))}
       </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { gap: space.md },
+  // As high as two buttons, so that the shutter never moves.
+  row: { gap: space.md, minHeight: 2 * TAP_SIZE + space.sm },
   side: { alignItems: 'center', gap: space.sm },
   retake: { alignItems: 'center', gap: space.xs },
   last: { width: 76, backgroundColor: colors.ink },
   button: {
     width: '100%',
     maxWidth: 112,
-    justifyContent: 'center',
     paddingHorizontal: space.xs,
-    borderWidth: 1,
-    borderRadius: radius.round,
-    borderColor: colors.body,
-    backgroundColor: colors.ink,
   },
   label: { fontSize: 14, fontWeight: '600', textAlign: 'center', color: colors.onDark },
 });

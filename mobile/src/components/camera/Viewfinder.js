@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { layout, space } from '../../theme';
+import { useWhen } from '../../utils/useWhen';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import Banner from '../common/Banner';
@@ -25,9 +27,12 @@ const Obstacle = ({ title, message, actionLabel, onAction }) => (
 const Viewfinder = ({ camera, deniedHint, children }) => {
   const { t } = useTranslation();
   const { status, failure, restart } = camera;
+  // A phone runs one camera at a time, and the screen on top may want it.
+  const live = useIsFocused() || camera.isShooting();
+  useWhen(!live, restart);
   return (
     <View style={layout.fill}>
-      <Lens key={camera.starts} {...camera.lens} />
+      {live && <Lens key={camera.starts} {...camera.lens} />}
       {(status === 'asking' || status === 'starting') && <Spinner />}
       {(status === 'starting' || status === 'ready') && children}
       {status === 'denied' && (

@@ -2,11 +2,12 @@ import { fields } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import ChipRow from '../common/ChipRow';
+import { confirm } from '../common/confirm';
 import { guardClosing, useCheckedForm } from '../common/forms';
 import Sheet from '../common/Sheet';
 import SubmitButton from '../common/SubmitButton';
 import TextField from '../common/TextField';
-import { markNotApplicable } from './runActions';
+import { hasPhoto, markNotApplicable } from './runActions';
 
 const schema = z.object({ naReason: fields.naReason });
 
@@ -14,10 +15,18 @@ const schema = z.object({ naReason: fields.naReason });
 const NotApplicableSheet = ({ turnover, item, onSaved, onClose }) => {
   const { t } = useTranslation();
   const saved = item.naReason ?? '';
+  const mayDropPhoto = () =>
+    confirm({
+      title: t('run.na.dropQuestion'),
+      message: t('run.na.dropEffect'),
+      confirmLabel: t('run.na.drop'),
+      danger: true,
+    });
   const form = useCheckedForm({
     schema,
     defaultValues: { naReason: saved },
     onSubmit: async ({ naReason }) => {
+      if ((await hasPhoto(turnover, item)) && !(await mayDropPhoto())) return;
       await markNotApplicable(turnover, item, naReason);
       onSaved();
     },

@@ -9,35 +9,35 @@ import Tappable from '../common/Tappable';
 import Photo from '../photos/Photo';
 
 /** The reference over a corner of the live picture. A tap enlarges it. */
-const ReferenceInset = ({ item, next }) => {
+const ReferenceInset = ({ step, next }) => {
   const { t } = useTranslation();
   const [enlargedId, setEnlargedId] = useState(null);
-  const enlarged = enlargedId === item.id;
+  const enlarged = enlargedId === step.id;
   // The next reference loads unseen, so that it is there the moment the camera moves on.
-  const layers = [item, next].filter((layer) => layer?.referencePhotoIdSnapshot);
-  const photoIds = layers.map((layer) => layer.referencePhotoIdSnapshot);
+  const layers = [step, next].filter((layer) => layer?.referenceId);
+  const photoIds = layers.map((layer) => layer.referenceId);
   const { data: portraitIds } = useLocalQuery(portraitIdsQuery, photoIds);
-  if (!item.referencePhotoIdSnapshot || !portraitIds) return null;
+  if (!step.referenceId || !portraitIds) return null;
 
   const corner = portraitIds.includes(photoIds[0]) ? styles.portrait : styles.landscape;
-  const label = t('run.referenceOf', { title: item.titleSnapshot });
+  const label = t('run.referenceOf', { title: step.title });
   return (
     <Tappable
       aria-label={label}
       aria-expanded={enlarged}
-      onPress={() => setEnlargedId(enlarged ? null : item.id)}
+      onPress={() => setEnlargedId(enlarged ? null : step.id)}
       style={[styles.inset, enlarged ? styles.enlarged : corner]}
     >
       {layers.map((layer) => (
         <View
           key={layer.id}
-          aria-hidden={layer !== item}
-          style={[StyleSheet.absoluteFill, layer !== item && styles.unseen]}
+          aria-hidden={layer !== step}
+          style={[StyleSheet.absoluteFill, layer !== step && styles.unseen]}
         >
           <Photo
-            photoId={layer.referencePhotoIdSnapshot}
+            photoId={layer.referenceId}
             label={label}
-            size={enlarged && layer === item ? 'full' : 'thumb'}
+            size={enlarged && layer === step ? 'full' : 'thumb'}
             fit="contain"
             style={styles.photo}
           />

@@ -2,16 +2,19 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, layout, radius, space } from '../../theme';
-import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
 import Pill from '../common/Pill';
+import Remark from '../common/Remark';
 import Tappable from '../common/Tappable';
 import Photo from '../photos/Photo';
 import SideBySide from '../photos/SideBySide';
 import ZoomablePhoto from '../photos/ZoomablePhoto';
+import FurtherPhotos from './FurtherPhotos';
+import ItemActions from './ItemActions';
 import { PhotoProblem, RedoReason } from './ItemNotes';
+import { isNewlyAdded } from './runState';
 
 const StatusPill = ({ item: { status, photoRequired } }) => {
   const { t } = useTranslation();
@@ -40,31 +43,18 @@ const EmptyResult = ({ item, editable, onShoot, style }) => {
   );
 };
 
-const ItemActions = ({ item, actions }) => {
-  const { t } = useTranslation();
-  const button = (title, icon, action, variant = 'text') => (
-    <ActionButton
-      small
-      {...{ title, icon, variant }}
-      onPress={() => action(item)}
-      style={variant === 'text' && styles.textAction}
-    />
-  );
-  const pending = item.status === 'pending';
-  const shootTitle = item.photoId ? t('run.retake') : t('run.addPhoto');
-  const canTick = !item.photoRequired && item.status !== 'done';
-  return (
-    <View style={styles.actions}>
-      {button(t('run.reportIssue'), 'alert-circle-outline', actions.reportIssue)}
-      {button(t('common.na'), 'remove-circle-outline', actions.notApplicable)}
-      {!pending && button(shootTitle, 'camera-outline', actions.shoot)}
-      {canTick && button(t('run.markDone'), 'checkmark', actions.markDone, 'outline')}
-    </View>
-  );
-};
-
 /** `actions` is null once the turnover can no longer be changed. `redo` marks a second round. */
-const RunItemCard = ({ item, actions, portrait, redo, earlierPhoto, stuck, reported }) => {
+const RunItemCard = ({
+  item,
+  actions,
+  portrait,
+  redo,
+  earlierPhoto,
+  further,
+  toFind,
+  stuck,
+  reported,
+}) => {
   const { t } = useTranslation();
   const title = item.titleSnapshot;
   const editable = Boolean(actions);
@@ -79,6 +69,7 @@ const RunItemCard = ({ item, actions, portrait, redo, earlierPhoto, stuck, repor
         </View>
         <StatusPill item={item} />
       </View>
+      {editable && isNewlyAdded(item) && <Pill tone="blue" label={t('run.added.pill')} />}
       {item.instructionSnapshot && <AppText>{item.instructionSnapshot}</AppText>}
       {redo && <RedoReason {...{ item, earlierPhoto }} />}
       <SideBySide
@@ -103,9 +94,11 @@ const RunItemCard = ({ item, actions, portrait, redo, earlierPhoto, stuck, repor
         }
       />
       {item.naReason && <AppText>{t('run.na.given', { reason: item.naReason })}</AppText>}
+      {further && <FurtherPhotos title={title} photos={further} />}
+      {Boolean(item.note) && <Remark tone="info" icon="chatbox-outline" text={item.note} />}
       <PhotoProblem {...{ item, stuck, editable }} onRetake={shoot} />
       {reported && <Pill tone="blue" label={t('run.issueReported')} />}
-      {editable && <ItemActions {...{ item, actions }} />}
+      {editable && <ItemActions {...{ item, actions, toFind }} />}
     </Card>
   );
 };
@@ -125,14 +118,6 @@ const styles = StyleSheet.create({
   },
   portrait: { aspectRatio: 3 / 4 },
   slotLabel: { fontSize: 14, fontWeight: '700', textAlign: 'center', color: colors.accentStrong },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.xs,
-    marginBottom: -space.xs,
-  },
-  textAction: { paddingHorizontal: space.xs },
 });
 
 export default memo(RunItemCard);

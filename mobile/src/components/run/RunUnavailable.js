@@ -5,7 +5,7 @@ import EmptyState from '../common/EmptyState';
 import Page from '../common/Page';
 import QueryView from '../common/QueryView';
 
-/** Loading, failed or gone. A turnover that leaves while it is on screen was given to someone else. */
+/** Loading, failed or gone. A turnover that leaves while it is on screen was reassigned or withdrawn. */
 const RunUnavailable = ({ query, wasHere }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -15,7 +15,7 @@ const RunUnavailable = ({ query, wasHere }) => {
       {takenAway ? (
         <EmptyState
           icon="people-outline"
-          title={t('run.reassigned.title')}
+          title={t('run.reassigned.gone')}
           message={t('run.reassigned.message')}
         >
           <ActionButton title={t('common.back')} onPress={() => navigation.popToTop()} />

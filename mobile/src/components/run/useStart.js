@@ -3,19 +3,21 @@ import { useEffect, useRef, useState } from 'react';
 import photoFileService from '../../services/photoFileService';
 import { perform } from '../../store/actions';
 import { showError } from '../common/errorText';
-import { canStart } from './runState';
+import { canStart, isFarAhead } from './runState';
 
 const open = ({ id, round }) => perform('turnover.open', { id, round });
 
 /**
- * Opening the screen starts the turnover, unless storage is low. One that comes back for fixes
- * while the screen is open waits for `start`: the cleaner may not be looking.
+ * Opening the screen starts the turnover, unless storage is low or it is due so far ahead that the
+ * screen is `asking`. One that comes back for fixes while the screen is open waits for `start`: the
+ * cleaner may not be looking.
  */
 export const useStart = (member, turnover) => {
   const startable = canStart(member, turnover);
-  const [automatic, setAutomatic] = useState(startable);
+  const [asking, setAsking] = useState(() => startable && isFarAhead(turnover));
+  const [automatic, setAutomatic] = useState(startable && !asking);
   const [lowStorage, setLowStorage] = useState(false);
-  const onArrival = useRef(startable && turnover);
+  const onArrival = useRef(automatic && turnover);
 
   useEffect(() => {
     if (!startable) return;
@@ -38,5 +40,11 @@ export const useStart = (member, turnover) => {
     offered: startable && !automatic,
     lowStorage: startable && lowStorage,
     start: () => open(turnover),
+    asking: startable && asking,
+    // With low storage the warning comes first.
+    async answer(startNow) {
+      if (startNow && !lowStorage) await open(turnover);
+      setAsking(false);
+    },
   };
 };

@@ -1,16 +1,26 @@
-import { groupByRoom, isOpenWork, itemsBlockingFinish, itemsToRedo } from '@rental-checklist/core';
+import {
+  groupByRoom,
+  isItemComplete,
+  isOpenWork,
+  itemsBlockingFinish,
+  itemsToRedo,
+} from '@rental-checklist/core';
 import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import ActionButton from '../../components/common/ActionButton';
+import FormSubject from '../../components/common/FormSubject';
 import Page from '../../components/common/Page';
+import { ArrivalBar, ArrivalList } from '../../components/run/Arrival';
+import EarlyStartSheet from '../../components/run/EarlyStartSheet';
 import FinishBar from '../../components/run/FinishBar';
+import ItemSheet from '../../components/run/ItemSheet';
 import RoomTabs from '../../components/run/RoomTabs';
 import RunDetails from '../../components/run/RunDetails';
 import RunHeader from '../../components/run/RunHeader';
 import RunItemList from '../../components/run/RunItemList';
 import RunNotice from '../../components/run/RunNotice';
-import { canStart, canWorkOn } from '../../components/run/runState';
+import { canStart, canWorkOn, itemsToFind } from '../../components/run/runState';
 import RunUnavailable from '../../components/run/RunUnavailable';
 import { useStart } from '../../components/run/useStart';
 import { runQuery } from '../../queries/run';
@@ -43,14 +53,27 @@ const RunView = ({ run, member, chosenRoomId, navigation }) => {
   const nextRoom = !redo && rooms[rooms.indexOf(room) + 1];
   const chooseRoom = (roomId) => navigation.setParams({ roomId });
   const shoot = useCallback(
-    ({ id, status, photoLost }) => {
+    ({ id, status, photoLost }, purpose) => {
       const retake = status !== 'pending' || photoLost;
-      navigation.navigate('Capture', { turnoverId, turnoverItemId: id, ...(retake && { retake }) });
+      const how = purpose ? { purpose } : retake && { retake };
+      navigation.navigate('Capture', { turnoverId, turnoverItemId: id, ...how });
     },
     [navigation, turnoverId],
   );
 
+  const [asked, setAsked] = useState(null);
+  const [pastArrival, setPastArrival] = useState(false);
+  const toFind = itemsToFind(turnover, items, photos);
+  const arriving = editable && !pastArrival && toFind.length > 0 && !items.some(isItemComplete);
+
   const mainAction = () => {
+    if (arriving) {
+      const begin = () => {
+        setPastArrival(true);
+        shoot(toFind[0], 'found');
+      };
+      return <ArrivalBar onBegin={begin} onSkip={() => setPastArrival(true)} />;
+    }
     if (editable) return <FinishBar {...{ turnover, items }} roomId={room.id} onShoot={shoot} />;
     if (start.offered) {
       const label = start.lowStorage ? t('run.lowStorage.startAnyway') : t('run.start');
@@ -66,39 +89,47 @@ const RunView = ({ run, member, chosenRoomId, navigation }) => {
 
   const progress = (
     <RunHeader {...{ turnover, items, working }}>
-      {!redo && <RoomTabs rooms={rooms} roomId={room.id} onChoose={chooseRoom} />}
+      {!redo && !arriving && <RoomTabs rooms={rooms} roomId={room.id} onChoose={chooseRoom} />}
     </RunHeader>
+  );
+  const header = (
+    <View style={layout.stack}>
+      {cramped && progress}
+      <RunNotice
+        {...{ member, turnover, items, photos }}
+        redoCount={toRedo.length}
+        lowStorage={start.lowStorage}
+      />
+      {working && <RunDetails {...{ turnover, property }} />}
+    </View>
   );
   return (
     <Page scroll={false} footer={mainAction()}>
       {!cramped && progress}
-      <RunItemList
-        // A new room or a new notice starts at the top.
-        key={`${redo || room.id} ${editable}`}
-        {...{ run, member, editable, redo }}
-        items={redo ? toRedo : room.items}
-        onShoot={shoot}
-        header={
-          <View style={layout.stack}>
-            {cramped && progress}
-            <RunNotice
-              {...{ member, turnover, photos }}
-              redoCount={toRedo.length}
-              lowStorage={start.lowStorage}
-            />
-            {working && <RunDetails {...{ turnover, property }} />}
-          </View>
-        }
-        footer={
-          nextRoom ? (
-            <ActionButton
-              variant="outline"
-              title={t('run.nextRoom', { name: nextRoom.name })}
-              onPress={() => chooseRoom(nextRoom.id)}
-            />
-          ) : null
-        }
-      />
+      {arriving ? (
+        <ArrivalList items={toFind} header={header} />
+      ) : (
+        <RunItemList
+          // A new room or a new notice starts at the top.
+          key={`${redo || room.id} ${editable}`}
+          {...{ run, member, editable, redo }}
+          items={redo ? toRedo : room.items}
+          onShoot={shoot}
+          onAsk={setAsked}
+          header={header}
+          footer={
+            nextRoom ? (
+              <ActionButton
+                variant="outline"
+                title={t('run.nextRoom', { name: nextRoom.name })}
+                onPress={() => chooseRoom(nextRoom.id)}
+              />
+            ) : null
+          }
+        />
+      )}
+      {start.asking && <EarlyStartSheet turnover={turnover} onAnswer={start.answer} />}
+      {asked && <ItemSheet {...{ run, editable }} {...asked} onClose={() => setAsked(null)} />}
     </Page>
   );
 };
@@ -114,11 +145,15 @@ const TurnoverRunScreen = ({ route: { params }, navigation }) => {
     if (shownId) setSeenId(shownId);
   }, [shownId]);
 
-  if (!query.data || query.error) {
-    return <RunUnavailable query={query} wasHere={seenId === turnoverId} />;
-  }
   return (
-    <RunView key={shownId} run={query.data} chosenRoomId={roomId} {...{ member, navigation }} />
+    <FormSubject
+      subject={!query.error && query.data}
+      otherwise={<RunUnavailable query={query} wasHere={seenId === turnoverId} />}
+    >
+      {(run) => (
+        <RunView key={run.turnover.id} chosenRoomId={roomId} {...{ run, member, navigation }} />
+      )}
+    </FormSubject>
   );
 };
 
