@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,6 +19,7 @@ import { space } from '../../theme';
 
 const Builder = ({ gestures, propertyId, rooms }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [openRoomId, setOpenRoomId] = useState(rooms[0]?.id);
   const [adding, setAdding] = useState(false);
   const [options, setOptions] = useState(null);
@@ -29,7 +31,18 @@ const Builder = ({ gestures, propertyId, rooms }) => {
   };
 
   const footer = (
-    <ActionButton icon="add" title={t('checklist.addRoom')} onPress={() => setAdding(true)} />
+    <>
+      {rooms.some((room) => room.items.length > 0) && (
+        <ActionButton
+          small
+          variant="outline"
+          icon="camera-outline"
+          title={t('run.shootReferences')}
+          onPress={() => navigation.navigate('ReferenceCamera', { propertyId })}
+        />
+      )}
+      <ActionButton icon="add" title={t('checklist.addRoom')} onPress={() => setAdding(true)} />
+    </>
   );
   return (
     <Page scroll={false} footer={footer}>
