@@ -60,6 +60,7 @@ test('a host makes a link, a stranger opens it without scripts, and the host rev
   await button(page, 'Revoke').click();
   await button(page.getByRole('dialog', { name: 'Revoke this link?' }), 'Revoke').click();
   await sees(page, 'The revoked link still works');
+  assert.equal(await page.getByText('has not sent yet will be left out').count(), 0);
   await checkScreen(page, 'link-revoking');
   await context.setOffline(false);
   await eventually(() => page.getByText('The revoked link still works').count(), 0);

@@ -31,7 +31,9 @@ const ShareSheet = ({ turnover, evidence, onClose }) => {
   const { t, i18n } = useTranslation();
   const [shareExport, status] = useExport();
   const turnoverId = turnover.id;
-  const unsent = useOutbox().waiting.some((entry) => entry.turnoverId === turnoverId);
+  const unsent = useOutbox().waiting.some(
+    (entry) => entry.turnoverId === turnoverId && !entry.op?.startsWith('link.'),
+  );
 
   const [asked, setAsked] = useState(null);
   const share = (name, { query, ...file }) => {
