@@ -21,7 +21,7 @@ let world;
 before(async () => (world = await startWorld()));
 after(() => world.close());
 
-test('a long turnover is reviewed offline on the previews fetched when it opened', async (t) => {
+test('a long turnover is reviewed offline on the previews that came ahead', async (t) => {
   const titles = Array.from({ length: 40 }, (_, index) => `Shelf ${index + 1}`);
   const { team, checklist } = await setUpProperty(world, {
     rooms: { Pantry: titles },
@@ -38,9 +38,10 @@ test('a long turnover is reviewed offline on the previews fetched when it opened
   });
   await signIn(page, team.owner);
   await page.evaluate(() => navigator.serviceWorker.ready);
-  await page.goto(`/review/${id}`);
   for (const count of [20, 40, 60, 80])
     await eventually(() => new Set(fetched).size >= count, true);
+  await page.goto(`/review/${id}`);
+  await showsImages(card(page, 'Shelf 1'), 2);
   assert.deepEqual(
     fetched.filter((url) => !url.endsWith('size=thumb')),
     [],

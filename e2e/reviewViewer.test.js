@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { submittedTurnover } from '../tests/support/index.js';
+import { createChecklist, submittedTurnover } from '../tests/support/index.js';
 import {
+  approve,
   button,
   card,
   openAs,
   roomPhoto,
   sees,
+  serverRow,
   setUpProperty,
   showsImages,
 } from './reviewSupport.js';
@@ -90,6 +92,52 @@ test('a mouse zooms by double click, wheel and buttons, and drags', async (t) =>
 
   await page.keyboard.press('Escape');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
+});
+
+test('a host reviews in the viewer, keeps a result as the reference and moves on', async (t) => {
+  const { team, checklist } = await setUpProperty(world, {
+    rooms: { Bath: [{ title: 'Towels folded', instruction: 'In thirds' }, 'Sink clean'] },
+  });
+  const { id, photos } = await submittedTurnover(team, checklist, { photoFor: roomPhoto });
+  const next = await submittedTurnover(team, await createChecklist(team.owner, { name: 'Loft' }));
+  const { page, context } = await openAs(t, world, team.owner, `/review/${id}`);
+  const viewer = (title) => page.getByRole('dialog', { name: `Result: ${title}` });
+  await button(page, 'Enlarge: Result: Towels folded').click();
+  await sees(viewer('Towels folded'), 'In thirds');
+  await button(viewer('Towels folded'), 'OK: Towels folded').click();
+  await button(page, 'Next item').click();
+  await button(viewer('Sink clean'), 'Flag: Sink clean').click();
+  await page.getByLabel('Note', { exact: true }).fill('Crumbs');
+  await button(page, 'Flag item').click();
+  await sees(viewer('Sink clean'), 'Crumbs');
+  assert.ok(await button(page, 'Next item').isDisabled());
+  assert.equal(await button(page, 'Use as reference').count(), 0, 'it is not approved yet');
+  await checkScreen(page, 'review-viewer-flagged');
+  await button(page, 'Close').click();
+  await sees(page, '2 of 2 reviewed');
+  await approve(page);
+  await sees(page, 'Sealed');
+  await checkScreen(page, 'review-next');
+
+  await button(page, 'View evidence').click();
+  await context.setOffline(true);
+  await button(page, 'Enlarge: Turnover photo: Towels folded').click();
+  await button(page, 'Use as reference').waitFor();
+  await checkScreen(page, 'viewer-use-as-reference');
+  await button(page, 'Use as reference').click();
+  await button(page, 'Set reference').click();
+  await sees(page, 'This is the item’s current reference');
+  await button(page, 'Close').click();
+  await context.setOffline(false);
+  const copy = await serverRow(team.owner, 'photos', (row) => row.copiedFromId === photos[0].id);
+  await serverRow(team.owner, 'items', (item) => item.referencePhotoId === copy.id);
+
+  await page.goBack();
+  await button(page, 'Review next: Loft').click();
+  await page.waitForURL(`**/review/${next.id}`);
+  await approve(page);
+  await button(page, 'View evidence').waitFor();
+  assert.equal(await page.getByRole('button', { name: /^Review next/ }).count(), 0);
 });
 
 test('review and evidence fit a small phone in German', async (t) => {

@@ -1,7 +1,7 @@
 import { shapeOf } from '@rental-checklist/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { photoRow } from '../../queries/review';
 import { useLocalQuery, usePhotoSource } from '../../store/hooks';
@@ -11,6 +11,7 @@ import AppModal from '../common/AppModal';
 import AppText from '../common/AppText';
 import { useGestures } from '../common/gestures';
 import IconButton from '../common/IconButton';
+import UseAsReference from './UseAsReference';
 import ZoomStage from './ZoomStage';
 
 const describeShortfall = (status, smaller, t) => {
@@ -20,11 +21,15 @@ const describeShortfall = (status, smaller, t) => {
   return smaller ? t('review.viewer.previewOnly') : ' ';
 };
 
-/** Flipping between `photos` keeps the zoom, so the same corner can be compared in each. */
-const PhotoViewer = ({ photos, firstId, onClose }) => {
+/**
+ * Flipping between `photos` keeps the zoom, so the same corner can be compared in each. Another
+ * `firstId` starts afresh. The children stand at the foot.
+ */
+const PhotoViewer = ({ photos, firstId, onClose, children }) => {
   const { t } = useTranslation();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const [chosenId, setChosenId] = useState(firstId);
+  const [choice, setChoice] = useState({});
+  const chosenId = choice.firstId === firstId ? choice.photoId : firstId;
   const { photoId, label, caption } = photos.find((p) => p.photoId === chosenId) ?? photos[0];
   const preview = usePhotoSource(photoId, 'thumb');
   const full = usePhotoSource(photoId, 'full');
@@ -60,6 +65,7 @@ const PhotoViewer = ({ photos, firstId, onClose }) => {
           />
         </View>
         <ZoomStage
+          key={firstId}
           gestures={gestures}
           label={label}
           shape={row ? shapeOf(row) : 4 / 3}
@@ -75,7 +81,13 @@ const PhotoViewer = ({ photos, firstId, onClose }) => {
             )}
           </AppText>
           {photos.length > 1 && (
-            <View role="radiogroup" aria-label={t('review.viewer.compare')} style={layout.wrap}>
+            <ScrollView
+              horizontal
+              role="radiogroup"
+              aria-label={t('review.viewer.compare')}
+              style={styles.choices}
+              contentContainerStyle={layout.row}
+            >
               {photos.map((photo) => (
                 <ActionButton
                   key={photo.photoId}
@@ -84,11 +96,13 @@ const PhotoViewer = ({ photos, firstId, onClose }) => {
                   aria-checked={photo.photoId === photoId}
                   title={photo.name}
                   variant={photo.photoId === photoId ? 'filled' : 'grey'}
-                  onPress={() => setChosenId(photo.photoId)}
+                  onPress={() => setChoice({ firstId, photoId: photo.photoId })}
                 />
               ))}
-            </View>
+            </ScrollView>
           )}
+          <UseAsReference photoId={photoId} />
+          {children}
         </View>
       </gestures.GestureHandlerRootView>
     </AppModal>
@@ -99,6 +113,7 @@ const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: colors.dark },
   bar: { paddingHorizontal: space.page, paddingVertical: space.sm },
   foot: { alignItems: 'center', gap: space.sm, paddingBottom: space.page },
+  choices: { flexGrow: 0, maxWidth: '100%' },
   text: { color: colors.onDark },
 });
 

@@ -6,16 +6,19 @@ import PhotoViewer from './PhotoViewer';
 
 /**
  * A `Photo` that a tap opens full screen. `set` lists the photos to flip between there, this one
- * included, each as `{photoId, label, name, caption?}`.
+ * included, each as `{photoId, label, name, caption?}`. With `onOpen` the caller shows the viewer.
  */
-const ZoomablePhoto = ({ set, ...photo }) => {
+const ZoomablePhoto = ({ set, onOpen, ...photo }) => {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const { photoId, label } = photo;
   if (!photoId) return <Photo {...photo} />;
   return (
     <>
-      <Tappable aria-label={t('review.viewer.open', { label })} onPress={() => setOpen(true)}>
+      <Tappable
+        aria-label={t('review.viewer.open', { label })}
+        onPress={() => (onOpen ? onOpen(photoId) : setOpen(true))}
+      >
         <Photo {...photo} />
       </Tappable>
       {open && (

@@ -1,50 +1,87 @@
-import { awaitedPhotos, itemsNeedingFixes } from '@rental-checklist/core';
-import { useTranslation } from 'react-i18next';
-import { perform } from '../../store/actions';
+import { useNavigation } from '@react-navigation/native';
+import {
+  isHost,
+  itemsNeedingFixes,
+  partsToReassign,
+  photosBlockingApproval,
+} from '@rental-checklist/core';
+import { notHeldQuery } from '../../queries/review';
+import { discardEntry, perform } from '../../store/actions';
+import { useAccount, useLocalQuery, useSyncStatus } from '../../store/hooks';
 import { layout } from '../../theme';
 import AppText from '../common/AppText';
 import ButtonPair from '../common/ButtonPair';
 import { confirm } from '../common/confirm';
 import { useTrail } from '../turnovers/TrailContext';
+import { approvalQuestion } from './approvalQuestion';
+import { useLostDecisions } from './useLostDecisions';
 
-const sentences = (parts) => parts.filter(Boolean).join('\n\n');
+/** Those of the photos that the server has, and of which this device has not even a preview. */
+const useUnseen = (photos) => {
+  const stored = photos.filter((photo) => !photo.absence);
+  const storedIds = stored.map(({ id }) => id);
+  const notHeld = new Set(useLocalQuery(notHeldQuery, storedIds).data);
+  return stored.filter(({ id }) => notHeld.has(id));
+};
 
 /** Approve and Request fixes for a submitted turnover, with the reason when one is not available. */
-const DecisionBar = ({ rows: { turnover, turnoverItems, photos, issues, complete } }) => {
-  const { t } = useTranslation();
-  const { nameOf } = useTrail();
-  const counted = (key, count) => count > 0 && t(key, { count });
-  const awaited = awaitedPhotos(turnover, photos).length;
-  const toFix = itemsNeedingFixes(turnoverItems, photos);
-  const flagged = toFix.filter((item) => item.status === 'flagged').length;
-  const openIssues = issues.filter((issue) => issue.status !== 'resolved').length;
+const DecisionBar = ({ review }) => {
+  const { turnover, turnoverItems, photos, members, complete } = review;
+  const trail = useTrail();
+  const { t, nameOf } = trail;
+  const navigation = useNavigation();
+  const { member } = useAccount();
+  const { online, receiveFailing } = useSyncStatus();
+  const unseen = useUnseen(review.shownPhotos);
+  const refused = useLostDecisions(turnover.id).filter(({ payload }) => payload.id === turnover.id);
 
-  const decide = async (op, question) => {
-    if (await confirm(question)) await perform(op, { id: turnover.id, round: turnover.round });
+  const counted = (key, count) => count > 0 && t(key, { count });
+  const { needed, optional } = photosBlockingApproval(turnover, turnoverItems, photos);
+  const waiting = (some) => some.filter((photo) => !photo.uploadedAt).length;
+  const toFix = itemsNeedingFixes(turnoverItems, photos);
+  const cleanerGone = partsToReassign(turnover, members).includes('cleanerId');
+  const needsHost = toFix.length > 0 && cleanerGone && !isHost(member);
+
+  const decide = async (op, question, covered) => {
+    if (!(await confirm(question))) return;
+    await perform(op, { id: turnover.id, round: turnover.round, ...covered });
+    // This decision takes their place.
+    for (const { id } of refused) await discardEntry(id);
   };
-  const approve = () =>
-    decide('turnover.approve', {
-      title: t('review.approveTitle'),
-      message: sentences([
-        t('review.approveFinal'),
-        counted('review.approveFlagged', flagged),
-        counted('review.approveOpenIssues', openIssues),
-        counted('review.approveMissing', toFix.length - flagged),
-      ]),
-      confirmLabel: t('review.approveConfirm'),
-    });
-  const requestFixes = () =>
-    decide('turnover.requestFixes', {
+  const approve = () => {
+    const { question, covered } = approvalQuestion(review, unseen, trail);
+    return decide('turnover.approve', question, covered);
+  };
+  const requestFixes = () => {
+    const unflagged = toFix.filter((item) => item.status !== 'flagged');
+    const paragraphs = [
+      t('review.fixesBody', { count: toFix.length, name: nameOf(turnover.cleanerId) }),
+      counted('review.fixesMissing', unflagged.length),
+    ];
+    return decide('turnover.requestFixes', {
       title: t('review.fixesTitle'),
-      message: sentences([
-        t('review.fixesBody', { count: toFix.length, name: nameOf(turnover.cleanerId) }),
-        counted('review.fixesMissing', toFix.length - flagged),
-      ]),
+      message: paragraphs.filter(Boolean).join('\n\n'),
       confirmLabel: t('review.fixesConfirm'),
     });
+  };
+  const offerReassigning = async () => {
+    const agreed = await confirm({
+      title: t('review.gone.cleanerId'),
+      message: t('review.gone.beforeFixes'),
+      confirmLabel: t('review.gone.reassign'),
+    });
+    if (agreed) navigation.navigate('TurnoverPlan', { turnoverId: turnover.id });
+  };
 
   const reasons = complete
-    ? [counted('review.whyNoApprove', awaited), toFix.length === 0 && t('review.whyNoFixes')]
+    ? [
+        waiting(needed) > 0
+          ? counted('review.whyNoApprove', waiting([...needed, ...optional]))
+          : counted('review.stillWaiting', waiting(optional)),
+        counted('review.whyDamaged', needed.length - waiting(needed)),
+        (!online || receiveFailing) && counted('review.unseen', unseen.length),
+        needsHost && t('errors.cleaner_gone'),
+      ]
     : [t('review.whyNotYet')];
   return (
     <>
@@ -55,13 +92,15 @@ const DecisionBar = ({ rows: { turnover, turnoverItems, photos, issues, complete
       ))}
       <ButtonPair
         secondary={{
+          small: true,
           title: t('review.requestFixes'),
-          disabled: !complete || toFix.length === 0,
-          onPress: requestFixes,
+          disabled: !complete || toFix.length === 0 || needsHost,
+          onPress: cleanerGone ? offerReassigning : requestFixes,
         }}
         primary={{
+          small: true,
           title: t('review.approve'),
-          disabled: !complete || awaited > 0,
+          disabled: !complete || needed.length > 0,
           onPress: approve,
         }}
       />

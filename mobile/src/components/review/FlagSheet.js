@@ -10,27 +10,32 @@ import TextField from '../common/TextField';
 // The note is all that tells the cleaner what to redo.
 const schema = z.object({ note: fields.note.refine(Boolean, 'required') });
 
-const FlagSheet = ({ item, round, onClose }) => {
+/** `closed` is true once `round` can no longer be reviewed. What was typed can then be copied. */
+const FlagSheet = ({ entry, round, closed, onClose }) => {
   const { t } = useTranslation();
+  const { id, title, verdict, flagNote, issue } = entry;
   const form = useCheckedForm({
     schema,
-    defaultValues: { note: item.status === 'flagged' ? item.reviewNote : '' },
-    async onSubmit({ note }) {
-      await perform('turnoverItem.review', { id: item.id, verdict: 'flagged', note, round });
+    stored: { note: flagNote },
+    gone: closed,
+    async onSubmit({ note }, changes) {
+      if (verdict !== 'flagged' || 'note' in changes) {
+        await perform('turnoverItem.review', { id, verdict: 'flagged', note, round });
+      }
       onClose();
     },
   });
 
   return (
     <Sheet
-      title={t('review.flagTitle', { title: item.titleSnapshot })}
+      title={t('review.flagTitle', { title })}
       onClose={guardClosing(form.formState.isDirty, onClose)}
     >
       <TextField
         control={form.control}
         name="note"
         label={t('review.note')}
-        hint={t('review.noteHint')}
+        hint={t(issue ? 'review.noteHintAgain' : 'review.noteHint')}
         placeholder={t('review.notePlaceholder')}
         multiline
         autoFocus

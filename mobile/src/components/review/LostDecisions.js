@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { discardEntry } from '../../store/actions';
-import { useOutbox } from '../../store/hooks';
 import { layout } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
@@ -10,26 +9,18 @@ import Banner from '../common/Banner';
 import Card from '../common/Card';
 import { describeErrorCode } from '../common/errorText';
 import Sheet from '../common/Sheet';
-
-const DECISIONS = {
-  'turnoverItem.review': ({ verdict }) => verdict,
-  'turnover.approve': () => 'approve',
-  'turnover.requestFixes': () => 'fixes',
-};
+import { useLostDecisions } from './useLostDecisions';
 
 /** This reviewer's decisions that the server refused. It stays above the list until it is read. */
 const LostDecisions = ({ turnover, turnoverItems }) => {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const lost = useOutbox().notSent.filter(
-    ({ op, state, turnoverId }) =>
-      turnoverId === turnover.id && state === 'refused' && op in DECISIONS,
-  );
+  const lost = useLostDecisions(turnover.id);
   if (lost.length === 0) return null;
 
   const title = t('review.lost.title', { count: lost.length });
-  const describe = ({ op, payload }) =>
-    t(`review.lost.${DECISIONS[op](payload)}`, {
+  const describe = ({ decision, payload }) =>
+    t(`review.lost.${decision}`, {
       title: turnoverItems.find((item) => item.id === payload.id)?.titleSnapshot,
     });
   const dismiss = async () => {

@@ -1,73 +1,54 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { layout } from '../../theme';
-import AppText from '../common/AppText';
+import { layout, space } from '../../theme';
+import Pill from '../common/Pill';
 import Photo from '../photos/Photo';
 import RecordedPhoto, { frameOf } from '../photos/RecordedPhoto';
-import SideBySide from '../photos/SideBySide';
 import { useTrail } from '../turnovers/TrailContext';
+import { isViewable, labelOf } from './reviewViews';
 
-/** The reference and the result: side by side, or with `large`, the result at the card's width. */
-const ReviewPair = ({ title, reference, earlier, photo, neverArrived, large, children }) => {
-  const { t } = useTranslation();
-  const { timeOf } = useTrail();
-  const view = (row, name) => ({
-    photoId: row.id,
-    name,
-    label: t('review.photoOf', { name, title }),
-    caption: `${t('trail.captured')} ${timeOf(row.capturedAt)}`,
+/** The reference and the result: side by side, or with `large`, the result at the full width. */
+const ReviewPair = ({ reference, result, large, onOpen }) => {
+  const trail = useTrail();
+  const { t } = trail;
+  const enlarged = large && result;
+  const style = frameOf(enlarged ? reference : (result ?? reference));
+  // A photo that is still on its way from this device opens by itself.
+  const opening = (photo) => ({
+    label: labelOf(photo, trail),
+    ...(isViewable(photo) && { onOpen }),
   });
-  const views = {
-    reference: reference && view(reference, t('common.reference')),
-    earlier: earlier && view(earlier, t('trail.round', { round: earlier.round })),
-    result: photo && view(photo, t('common.result')),
-  };
-  const set = Object.values(views).filter(Boolean);
-  const enlarged = large && photo;
-  const style = frameOf(enlarged ? reference : (photo ?? reference));
 
   const referenceSide = reference ? (
-    <RecordedPhoto photo={reference} label={views.reference.label} set={set} style={style} />
+    <>
+      <RecordedPhoto photo={reference} {...opening(reference)} style={style} />
+      <Pill label={t('common.reference')} style={styles.badge} />
+    </>
   ) : (
     <Photo emptyText={t('common.noReference')} style={style} />
   );
-  const resultSide = photo ? (
-    <RecordedPhoto
-      photo={photo}
-      neverArrived={neverArrived}
-      label={views.result.label}
-      size={enlarged ? 'full' : 'thumb'}
-      set={set}
-    />
+  const resultSide = result ? (
+    <RecordedPhoto photo={result} {...opening(result)} size={enlarged ? 'full' : 'thumb'} />
   ) : (
     <Photo emptyIcon="camera-outline" emptyText={t('trail.noPhoto')} style={style} />
   );
 
-  if (!enlarged) {
-    return (
-      <>
-        <SideBySide reference={referenceSide} result={resultSide} />
-        {children}
-      </>
-    );
-  }
-  return (
+  return enlarged ? (
     <>
       {resultSide}
-      <View style={[layout.row, styles.beneath]}>
-        <View style={styles.reference}>
-          {referenceSide}
-          <AppText variant="meta">{t('common.reference')}</AppText>
-        </View>
-        <View style={layout.fill}>{children}</View>
-      </View>
+      {reference && <View style={styles.beneath}>{referenceSide}</View>}
     </>
+  ) : (
+    <View style={styles.pair}>
+      <View style={layout.fill}>{referenceSide}</View>
+      <View style={layout.fill}>{resultSide}</View>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  beneath: { alignItems: 'flex-start' },
-  reference: { width: '36%', gap: 2 },
+  pair: { flexDirection: 'row', gap: space.xs },
+  beneath: { width: '40%' },
+  badge: { position: 'absolute', left: space.xs, bottom: space.xs, pointerEvents: 'none' },
 });
 
 export default ReviewPair;

@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import {
-  describeEvidence,
   displayState,
-  flagIssueIdFor,
   isOpenWork,
   itemsToRedo,
+  partsToReassign,
   progressOf,
 } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
@@ -13,11 +11,11 @@ import { layout } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import AppText from '../common/AppText';
 import Banner from '../common/Banner';
-import LinkCard from '../common/LinkCard';
 import SealBanner from '../turnovers/SealBanner';
 import { useTrail } from '../turnovers/TrailContext';
 import TurnoverHeading from '../turnovers/TurnoverHeading';
 import PlanButton from './PlanButton';
+import ReportedIssue from './ReportedIssue';
 
 /** Where the work stands while it is in the cleaner's hands. */
 const WorkBanner = ({ turnover, turnoverItems }) => {
@@ -41,10 +39,9 @@ const WorkBanner = ({ turnover, turnoverItems }) => {
   );
 };
 
-const ReviewSummary = ({ rows }) => {
-  const { turnover, turnoverItems, photos, issues, complete } = rows;
+const ReviewSummary = ({ review }) => {
+  const { turnover, turnoverItems, photos, members, complete, evidence, workerId } = review;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { nameOf } = useTrail();
   const open = isOpenWork(turnover);
   const finished = ['submitted', 'approved'].includes(turnover.state);
@@ -52,33 +49,42 @@ const ReviewSummary = ({ rows }) => {
     finished ? turnover.submittedAt : turnover.dueAt,
     turnover.timezoneSnapshot,
   );
-  // A flag's issue is on its item's card.
-  const reported = issues.filter(({ id, turnoverItemId }) => id !== flagIssueIdFor(turnoverItemId));
+  // Finished work needs its cleaner again only for fixes, and Request fixes says so.
+  const vacant = partsToReassign(turnover, members).filter(
+    (part) => !finished || part !== 'cleanerId',
+  );
 
   return (
     <View style={layout.stack}>
       <TurnoverHeading {...{ turnover, complete }} state={displayState(turnover, photos)}>
         <AppText>
           {t(finished ? 'review.finishedBy' : 'review.dueFor', {
-            name: nameOf(turnover.cleanerId),
+            name: nameOf(workerId),
             time,
           })}
         </AppText>
+        {open && workerId !== turnover.cleanerId && (
+          <AppText>{t('review.nowWith', { name: nameOf(turnover.cleanerId) })}</AppText>
+        )}
         {turnover.inspectorId && (
           <AppText>{t('review.inspector', { name: nameOf(turnover.inspectorId) })}</AppText>
         )}
       </TurnoverHeading>
-      {!open && <SealBanner evidence={describeEvidence(rows)} />}
-      {open && !finished && <WorkBanner {...{ turnover, turnoverItems }} />}
-      {!finished && <PlanButton turnover={turnover} variant="outline" />}
-      {reported.map((issue) => (
-        <LinkCard
-          key={issue.id}
-          icon={issue.status === 'resolved' ? 'checkmark-circle-outline' : 'alert-circle-outline'}
-          title={issue.title}
-          detail={t('review.reportedBy', { name: nameOf(issue.createdBy) })}
-          onPress={() => navigation.navigate('IssueEdit', { issueId: issue.id })}
+      {!open && <SealBanner evidence={evidence} />}
+      {open && !finished && !vacant.includes('cleanerId') && (
+        <WorkBanner {...{ turnover, turnoverItems }} />
+      )}
+      {vacant.map((part) => (
+        <Banner
+          key={part}
+          tone="warning"
+          title={t(`review.gone.${part}`)}
+          message={t('review.gone.body')}
         />
+      ))}
+      {(!finished || vacant.length > 0) && <PlanButton turnover={turnover} variant="outline" />}
+      {review.reported.map((issue) => (
+        <ReportedIssue key={issue.id} issue={issue} />
       ))}
     </View>
   );

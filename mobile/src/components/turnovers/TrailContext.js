@@ -1,15 +1,21 @@
 import { evidenceName, formatEvidenceTime } from '@rental-checklist/core';
 import { createContext, useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatDateTime, formatTime } from '../../utils/dates';
+import { dayOf } from '../../utils/wallClock';
 
 const TrailContext = createContext(null);
 
-/** How one turnover's people and times are written: `{t, nameOf, timeOf}`, as core's words take it. */
+/**
+ * How one turnover's people and times are written: `{t, nameOf, timeOf}`, as core's words take it.
+ * `shortTimeOf` has no seconds, and no date on the day that the turnover was finished, or else due.
+ */
 export const useTrail = () => useContext(TrailContext);
 
 export const TrailProvider = ({ rows, children }) => {
   const { t, i18n } = useTranslation();
   const timezone = rows?.turnover.timezoneSnapshot;
+  const day = rows && dayOf(rows.turnover.submittedAt ?? rows.turnover.dueAt, timezone);
   // Held by value, so that a change elsewhere in the turnover does not redraw every card.
   const names = JSON.stringify(rows?.members.map((m) => [m.id, evidenceName(m, t)]) ?? []);
 
@@ -19,7 +25,9 @@ export const TrailProvider = ({ rows, children }) => {
       t,
       nameOf: (memberId) => nameById.get(memberId) ?? evidenceName(null, t),
       timeOf: (iso) => formatEvidenceTime(iso, timezone, i18n.language),
+      shortTimeOf: (iso) =>
+        (dayOf(iso, timezone) === day ? formatTime : formatDateTime)(iso, timezone),
     };
-  }, [names, timezone, t, i18n.language]);
+  }, [names, timezone, day, t, i18n.language]);
   return <TrailContext value={trail}>{children}</TrailContext>;
 };

@@ -14,10 +14,14 @@ const TurnoverHeading = ({ turnover, state, complete, children }) => {
   return (
     <>
       <View style={styles.heading}>
-        <AppText variant="title">{turnover.propertyNameSnapshot}</AppText>
-        <View style={layout.wrap}>
-          <StatePill state={state} />
-          {turnover.round > 1 && <Pill label={t('trail.round', { round: turnover.round })} />}
+        <View style={[layout.wrap, styles.title]}>
+          <AppText variant="title" style={layout.shrink}>
+            {turnover.propertyNameSnapshot}
+          </AppText>
+          <StatePill state={state} style={styles.pill} />
+          {turnover.round > 1 && (
+            <Pill label={t('trail.round', { round: turnover.round })} style={styles.pill} />
+          )}
         </View>
         {children}
       </View>
@@ -33,6 +37,10 @@ const TurnoverHeading = ({ turnover, state, complete, children }) => {
   );
 };
 
-const styles = StyleSheet.create({ heading: { gap: space.xs } });
+const styles = StyleSheet.create({
+  heading: { gap: space.xs },
+  title: { rowGap: space.xs },
+  pill: { alignSelf: 'center' },
+});
 
 export default TurnoverHeading;

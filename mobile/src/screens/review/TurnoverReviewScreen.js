@@ -3,19 +3,20 @@ import { useCallback, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/common/ActionButton';
 import Page from '../../components/common/Page';
-import QueryView from '../../components/common/QueryView';
+import QueryPage from '../../components/common/QueryPage';
 import DecisionBar from '../../components/review/DecisionBar';
 import LostDecisions from '../../components/review/LostDecisions';
+import NextStepBar from '../../components/review/NextStepBar';
 import ReviewList from '../../components/review/ReviewList';
 import { TrailProvider } from '../../components/turnovers/TrailContext';
 import { useTurnoverInFull } from '../../components/turnovers/useTurnoverInFull';
+import { reviewQuery } from '../../queries/review';
 
 const TurnoverReviewScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { turnoverId } = route.params;
-  const query = useTurnoverInFull(turnoverId);
-  const turnover = query.data?.turnover;
-  const open = Boolean(turnover) && isOpenWork(turnover);
+  const query = useTurnoverInFull(turnoverId, reviewQuery);
+  const open = Boolean(query.data) && isOpenWork(query.data.turnover);
 
   const showEvidence = useCallback(
     () => navigation.navigate('Evidence', { turnoverId }),
@@ -27,23 +28,24 @@ const TurnoverReviewScreen = ({ navigation, route }) => {
     navigation.setOptions({ headerRight: open ? () => button : undefined });
   }, [navigation, open, showEvidence, t]);
 
-  const footer = open
-    ? turnover.state === 'submitted' && <DecisionBar rows={query.data} />
-    : turnover && <ActionButton title={t('review.viewEvidence')} onPress={showEvidence} />;
+  const footerOf = (review) => {
+    const { turnover, next } = review;
+    if (!isOpenWork(turnover)) return <NextStepBar next={next} onShowEvidence={showEvidence} />;
+    if (turnover.state === 'submitted') return <DecisionBar review={review} />;
+    return next && <NextStepBar next={next} />;
+  };
 
   return (
-    <TrailProvider rows={query.data}>
-      <Page scroll={false} footer={footer}>
-        <QueryView query={query}>
-          {(rows) => (
-            <>
-              <LostDecisions {...rows} />
-              <ReviewList key={rows.turnover.id} rows={rows} />
-            </>
-          )}
-        </QueryView>
-      </Page>
-    </TrailProvider>
+    <QueryPage query={query}>
+      {(review) => (
+        <TrailProvider key={review.turnover.id} rows={review}>
+          <Page scroll={false} footer={footerOf(review)}>
+            <LostDecisions {...review} />
+            <ReviewList review={review} />
+          </Page>
+        </TrailProvider>
+      )}
+    </QueryPage>
   );
 };
 

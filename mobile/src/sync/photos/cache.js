@@ -1,6 +1,7 @@
 import { IN_LIST } from '../database/connection.js';
 import { isDeviceFull } from '../../utils/syncError.js';
 import { EVICTABLE, forgetFiles } from './heldFiles.js';
+import { readPhotosToReview } from './previews.js';
 import { readAssignedReferences } from './references.js';
 
 const CACHE_BYTES = 300 * 1024 * 1024;
@@ -28,10 +29,12 @@ const evict = async (vault, entries) => {
 const readExcess = async (sql, userId, maxBytes) => {
   let { total } = await sql.first(`SELECT total(bytes) AS total FROM ${EVICTABLE}`);
   if (total <= maxBytes) return [];
-  const needed = (await readAssignedReferences(sql, userId)).map(({ id }) => id);
+  const references = (await readAssignedReferences(sql, userId)).map(({ id }) => id);
+  // They would only be downloaded again. A full device gives them up, and downloads none ahead.
+  const toReview = maxBytes > 0 ? await readPhotosToReview(sql, userId) : [];
   const candidates = await sql.all(
     `SELECT fileName, bytes FROM ${EVICTABLE} WHERE photoId NOT ${IN_LIST} ORDER BY own, turn`,
-    needed,
+    [...references, ...toReview],
   );
   return candidates.filter(({ bytes }) => {
     const over = total > maxBytes * SHARE_KEPT;
@@ -40,7 +43,7 @@ const readExcess = async (sql, userId, maxBytes) => {
   });
 };
 
-/** Past `maxBytes`, evicts the oldest files, except the references of open work. */
+/** Past `maxBytes`, evicts the oldest files, except what open work needs offline. */
 export const trimCache = async (vault, maxBytes = CACHE_BYTES) =>
   evict(vault, await vault.db.read((sql) => readExcess(sql, vault.user.id, maxBytes)));
 

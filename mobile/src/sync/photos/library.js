@@ -1,9 +1,9 @@
-import { IN_LIST } from '../database/connection.js';
 import { getRow } from '../database/rows.js';
 import { SyncError } from '../../utils/syncError.js';
 import { NoAnswer } from '../link/noAnswer.js';
 import { photoFileName } from './fileNames.js';
 import { HELD_FILES } from './heldFiles.js';
+import { readNotHeld } from './previews.js';
 import { readAssignedReferences } from './references.js';
 
 // A photo's row does not tell its size.
@@ -74,20 +74,35 @@ export const createLibrary = (vault, api) => {
     return downloads.get(key);
   };
 
+  const uriOf = async (photoId, size) => {
+    const { full, thumb } = await locate(photoId);
+    const thumbUri = thumb && (await files.uriOf(thumb));
+    const held = (size === 'thumb' && thumbUri) || (full && (await files.uriOf(full)));
+    if (held) return held;
+    try {
+      return await files.uriOf(await download(photoId, size));
+    } catch (error) {
+      // Offline, a preview is better than nothing.
+      if (thumbUri) return thumbUri;
+      // A copied reference is the same file as its result, which may be at hand.
+      const photo = await db.read((sql) => getRow(sql, 'photos', photoId));
+      if (photo?.copiedFromId) return uriOf(photo.copiedFromId, size);
+      throw error;
+    }
+  };
+
+  const prefetchPreview = async (photoId) => {
+    const { full, thumb } = await locate(photoId);
+    if (full || thumb) return;
+    await download(photoId, 'thumb').then(
+      () => vault.photoChanges.emit([photoId]),
+      unlessAboutThisPhoto,
+    );
+  };
+
   return {
-    async uriOf(photoId, size) {
-      const { full, thumb } = await locate(photoId);
-      const thumbUri = thumb && (await files.uriOf(thumb));
-      const held = (size === 'thumb' && thumbUri) || (full && (await files.uriOf(full)));
-      if (held) return held;
-      try {
-        return await files.uriOf(await download(photoId, size));
-      } catch (error) {
-        // Offline, a preview is better than nothing.
-        if (thumbUri) return thumbUri;
-        throw error;
-      }
-    },
+    uriOf,
+    prefetchPreview,
 
     async readBytes(photoId) {
       const { full } = await locate(photoId);
@@ -97,12 +112,8 @@ export const createLibrary = (vault, api) => {
     /** Caches previews one at a time, which leaves room for those on screen. Never rejects. */
     async prefetchPreviews(photoIds) {
       try {
-        const cached = await db.read((sql) =>
-          sql.column(`SELECT photoId FROM ${HELD_FILES} WHERE photoId ${IN_LIST}`, photoIds),
-        );
-        for (const photoId of photoIds.filter((id) => !cached.includes(id))) {
-          const { full, thumb } = await locate(photoId);
-          if (!full && !thumb) await download(photoId, 'thumb').catch(unlessAboutThisPhoto);
+        for (const photoId of await db.read((sql) => readNotHeld(sql, photoIds))) {
+          await prefetchPreview(photoId);
         }
       } catch {
         // The server is out of reach; the screen asks again when it is back.

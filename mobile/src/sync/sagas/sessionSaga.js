@@ -15,6 +15,7 @@ import {
   syncRequested,
 } from '../state.js';
 import { commitTo, keepDraining, reportUnexpected, signal } from './effects.js';
+import { previewSaga } from './previewSaga.js';
 import { pullSaga } from './pullSaga.js';
 import { pushSaga } from './pushSaga.js';
 import { referenceSaga } from './referenceSaga.js';
@@ -64,6 +65,7 @@ export function* sessionSaga(session) {
     call(uploadSaga, session),
     call(keepDraining, vault.platform, [commitTo(['captures'])], () => compressNextShot(vault)),
     call(referenceSaga, session),
+    call(previewSaga, session),
     after([commitTo(['cache']), photosDelivered.type], tendCache),
     after([], tidyOnce),
     call(reviveSaga, session),
