@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { createChecklist, createTeam } from '../tests/support/index.js';
-import { button, field, onServer, phoneOf, showsPicture, text } from './hostSteps.js';
+import { button, field, goBack, onServer, phoneOf, showsPicture, text } from './hostSteps.js';
 import { aimingAt, finish, itemCard, shoot, shutter, startRun, stateOf } from './runSteps.js';
 import { checkScreen, eventually, startWorld } from './support/index.js';
 
@@ -183,6 +183,8 @@ test('the arrival can be skipped, and a photo left in a form is not called sent'
   await button(page, 'Continue').click();
   await showsPicture(button(page, 'Enlarge: Photo 1'));
   await button(page, 'Save').click();
+  await text(page, 'Everything is sent').waitFor();
+  await goBack(page);
   await text(page, 'Sent for review').waitFor();
 });
 
