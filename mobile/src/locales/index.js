@@ -46,10 +46,16 @@ const deviceLanguage = () =>
     .map(({ languageCode }) => languageCode)
     .find((code) => LANGUAGES.includes(code)) ?? 'en';
 
+// A browser treats this as an uncaught error, which fails its tests, and draws the screen anyway.
+const reportMissingText = (languages, namespace, key) =>
+  (globalThis.reportError ?? console.warn)(new Error(`Missing text: ${key}`));
+
 i18next.use(initReactI18next).init({
   lng: deviceLanguage(),
   fallbackLng: 'en',
   resources: Object.fromEntries(LANGUAGES.map((code) => [code, { translation: textsIn(code) }])),
+  saveMissing: true,
+  missingKeyHandler: reportMissingText,
   // React shows text as text.
   interpolation: { escapeValue: false },
 });

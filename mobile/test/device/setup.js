@@ -1,5 +1,6 @@
 // A phone for Jest: only native modules are replaced, and the app's own services run unchanged.
 import 'react-native-gesture-handler/jestSetup';
+import i18next from 'i18next';
 import './system';
 import { disk } from './disk';
 import './hermes';
@@ -76,5 +77,9 @@ jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock
 
 global.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
 global.FormData = require('react-native/Libraries/Network/FormData').default;
+
+const missingTexts = [];
+i18next.on('missingKey', (languages, namespace, key) => missingTexts.push(key));
+afterEach(() => expect({ missingTexts: missingTexts.splice(0) }).toEqual({ missingTexts: [] }));
 
 afterAll(disk.erase);
