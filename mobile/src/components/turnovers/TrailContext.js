@@ -12,12 +12,12 @@ const TrailContext = createContext(null);
  */
 export const useTrail = () => useContext(TrailContext);
 
-export const TrailProvider = ({ rows, children }) => {
+/** The trail of anything with `members` and a `timezone`, whose day is that of `at`. */
+export const PlainTrailProvider = ({ members = [], timezone, at, children }) => {
   const { t, i18n } = useTranslation();
-  const timezone = rows?.turnover.timezoneSnapshot;
-  const day = rows && dayOf(rows.turnover.submittedAt ?? rows.turnover.dueAt, timezone);
+  const day = at && dayOf(at, timezone);
   // Held by value, so that a change elsewhere in the turnover does not redraw every card.
-  const names = JSON.stringify(rows?.members.map((m) => [m.id, evidenceName(m, t)]) ?? []);
+  const names = JSON.stringify(members.map((m) => [m.id, evidenceName(m, t)]));
 
   const trail = useMemo(() => {
     const nameById = new Map(JSON.parse(names));
@@ -30,4 +30,17 @@ export const TrailProvider = ({ rows, children }) => {
     };
   }, [names, timezone, day, t, i18n.language]);
   return <TrailContext value={trail}>{children}</TrailContext>;
+};
+
+export const TrailProvider = ({ rows, children }) => {
+  const { timezoneSnapshot, submittedAt, dueAt } = rows?.turnover ?? {};
+  return (
+    <PlainTrailProvider
+      members={rows?.members}
+      timezone={timezoneSnapshot}
+      at={submittedAt ?? dueAt}
+    >
+      {children}
+    </PlainTrailProvider>
+  );
 };

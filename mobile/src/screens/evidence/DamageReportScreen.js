@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import QueryPage from '../../components/common/QueryPage';
 import DamageReportForm from '../../components/evidence/DamageReportForm';
-import { TrailProvider } from '../../components/turnovers/TrailContext';
+import { PlainTrailProvider } from '../../components/turnovers/TrailContext';
 import { damageQuery } from '../../queries/damage';
 import { useAccount, useLocalQuery } from '../../store/hooks';
 
@@ -12,9 +12,13 @@ const DamageReportPage = ({ issueId }) => {
   return (
     <QueryPage query={query}>
       {({ members, ...damage }) => (
-        <TrailProvider rows={{ turnover: { timezoneSnapshot: damage.home.timezone }, members }}>
+        <PlainTrailProvider
+          members={members}
+          timezone={damage.home.timezone}
+          at={damage.words.createdAt}
+        >
           <DamageReportForm {...damage} onChooseBefore={setBeforeId} />
-        </TrailProvider>
+        </PlainTrailProvider>
       )}
     </QueryPage>
   );
