@@ -75,6 +75,13 @@ test('every kind of photo shows, and an approval names those that it goes withou
   await button(bed, 'Compare with last approved').click();
   await showsImages(card(page, 'Last approved'), 1);
   await button(page, 'Close').click();
+  await button(page, 'Enlarge: Result: Lamp dusted').click();
+  await page.getByRole('radio', { name: 'Last approved' }).click();
+  await showsImages(page.getByRole('dialog', { name: 'Last approved: Lamp dusted' }), 1);
+  await button(page, 'Previous item').click();
+  await page.getByRole('radio', { name: 'Extra photo' }).click();
+  await checkScreen(page, 'review-viewer-extra');
+  await button(page, 'Close').click();
   await card(page, 'Lamp dusted').scrollIntoViewIfNeeded();
   await checkScreen(page, 'review-found');
 

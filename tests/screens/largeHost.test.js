@@ -9,6 +9,7 @@ import * as review from '../../mobile/src/queries/review.js';
 import * as run from '../../mobile/src/queries/run.js';
 import * as team from '../../mobile/src/queries/team.js';
 import * as turnovers from '../../mobile/src/queries/turnovers.js';
+import { readPhotosToReview } from '../../mobile/src/sync/photos/previews.js';
 import { times } from '../support/times.js';
 import { deviceHolding, workspaceId } from './deviceHolding.js';
 
@@ -24,7 +25,7 @@ const QUERIES = {
 };
 const { historyQuery, homeQuery, issueListQuery } = QUERIES;
 
-const member = { id: 'owner', workspaceId, role: 'owner', state: 'active' };
+const member = { id: 'owner', workspaceId, role: 'owner', state: 'active', userId: 'olivia' };
 
 const day = (index) => new Date(Date.UTC(2030, 0, 1) + index * DAY_MS).toISOString();
 
@@ -111,6 +112,7 @@ const ABOUT = {
   workspaceId,
   member,
   memberId: member.id,
+  viewerId: member.id,
   memberIds: [member.id],
   propertyId: 'p1',
   roomId: 'p1-0',
@@ -127,7 +129,7 @@ const cleaner = { ...member, role: 'cleaner' };
 const SCREEN_QUERIES = [
   ...`checklistQuery itemQuery listNotifications countUnread notificationTarget
     issueListQuery propertyChoicesQuery issueQuery homeQuery propertyQuery deletedPropertiesQuery
-    turnoverInFull runQuery listTeam findTeamMember historyQuery planQuery sameDayQuery`
+    turnoverInFull reviewQuery runQuery listTeam findTeamMember historyQuery planQuery sameDayQuery`
     .split(/\s+/)
     .map((name) => [QUERIES[name], ABOUT]),
   [homeQuery, { ...ABOUT, member: cleaner }],
@@ -145,6 +147,44 @@ test("no screen's query scans a table", async () => {
   }
   const withoutIndex = (db) => db.find('photos', { where: { workspaceId } });
   assert.deepEqual(scansIn(await large(withoutIndex)), ['SCAN photos']);
+});
+
+test('the photos to download ahead are found without reading the history', async () => {
+  const { data, plan } = await large((db) =>
+    db.direct([], (sql) => readPhotosToReview(sql, 'olivia')),
+  );
+  assert.ok(data.length > 0);
+  assert.deepEqual(
+    scansIn({ plan }).filter((step) => /photos|turnover/.test(step)),
+    [],
+  );
+});
+
+test('history names who finished a turnover that was reassigned afterwards', async () => {
+  const reassigned = { propertyId: 'p', cleanerId: 'owner', formerCleanerIds: ['cleaner'] };
+  const device = await deviceHolding({
+    members,
+    turnovers: ['approved', 'needs_fixes'].map((state, index) => ({
+      ...reassigned,
+      id: state,
+      state,
+      dueAt: day(index),
+    })),
+    events: ['approved', 'needs_fixes'].map((id) => ({
+      id,
+      turnoverId: id,
+      type: 'submitted',
+      actorId: 'cleaner',
+    })),
+  });
+  const { data } = await device(historyQuery, { workspaceId, propertyId: 'p', limit: 2 });
+  assert.deepEqual(
+    data.rows.map(({ state, cleaner }) => [state, cleaner.id]),
+    [
+      ['needs_fixes', 'owner'],
+      ['approved', 'cleaner'],
+    ],
+  );
 });
 
 test('the measure notices a query that reads every issue', async () => {

@@ -1,4 +1,4 @@
-import { displayState, partsToReassign } from '@rental-checklist/core';
+import { byPosition, displayState, partsToReassign } from '@rental-checklist/core';
 import { spanOfDay } from '../utils/wallClock.js';
 import { readRooms } from './checklist.js';
 import { getInWorkspace } from './getInWorkspace.js';
@@ -28,15 +28,28 @@ export const withShownState = async (db, turnovers) => {
   }));
 };
 
+/** By turnover id, who finished it. That can differ from its cleaner only after a reassignment. */
+const readFinishers = async (db, turnovers) => {
+  const turnoverId = turnovers
+    .filter(({ state }) => ['submitted', 'approved'].includes(state))
+    .filter(({ formerCleanerIds }) => formerCleanerIds.length > 0)
+    .map(({ id }) => id);
+  const where = { turnoverId, type: 'submitted' };
+  const finishes = turnoverId.length > 0 ? await db.find('events', { where }) : [];
+  return new Map(finishes.sort(byPosition).map((event) => [event.turnoverId, event.actorId]));
+};
+
 /** Also adds the `cleaner`, and the parts that are `vacant`. Submitted work needs no cleaner. */
-export const describeTurnovers = async (db, turnovers, members) =>
-  (await withShownState(db, turnovers)).map((turnover) => ({
+export const describeTurnovers = async (db, turnovers, members) => {
+  const finishers = await readFinishers(db, turnovers);
+  return (await withShownState(db, turnovers)).map((turnover) => ({
     ...turnover,
-    cleaner: members.find(({ id }) => id === turnover.cleanerId),
+    cleaner: members.find(({ id }) => id === (finishers.get(turnover.id) ?? turnover.cleanerId)),
     vacant: partsToReassign(turnover, members).filter(
       (part) => part !== 'cleanerId' || turnover.state !== 'submitted',
     ),
   }));
+};
 
 /** A property's earliest turnover in one of these states. */
 export const readFirstTurnover = async (db, propertyId, state) => {

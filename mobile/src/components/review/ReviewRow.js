@@ -9,7 +9,7 @@ import ItemRemarks from './ItemRemarks';
 import PhotoRemarks from './PhotoRemarks';
 import PhotoTiles from './PhotoTiles';
 import ReviewPair from './ReviewPair';
-import { captionOf } from './reviewViews';
+import { captionOf, kindOf } from './reviewViews';
 import VerdictButtons from './VerdictButtons';
 
 /** One line where it fits. A verdict takes the instruction's place, so that a tap moves nothing. */
@@ -41,6 +41,7 @@ const RowHeading = ({ entry, workerId }) => {
  */
 const ReviewRow = ({ entry, workerId, finished, large, verdicts, onView }) => {
   const { id, title, reference, result, found, others } = entry;
+  const trail = useTrail();
   const hasPair = Boolean(result || reference);
   const onOpen = (photoId) => onView(id, photoId);
   return (
@@ -51,6 +52,9 @@ const ReviewRow = ({ entry, workerId, finished, large, verdicts, onView }) => {
           {hasPair && <ReviewPair {...{ reference, result, large, onOpen }} />}
           <ItemRemarks {...{ entry, finished }} deciding={Boolean(verdicts)} />
           {found && <FoundPair {...{ title, found, result }} />}
+          {found && found.takenBy !== workerId && (
+            <AppText variant="meta">{`${kindOf(found, trail)} · ${captionOf(found, trail)}`}</AppText>
+          )}
           <PhotoTiles photos={others} onOpen={onOpen} />
           <PhotoRemarks photos={[reference, found, ...others]} />
         </View>
