@@ -64,10 +64,12 @@ const RunView = ({ run, member, chosenRoomId, navigation }) => {
   const [asked, setAsked] = useState(null);
   const [pastArrival, setPastArrival] = useState(false);
   const toFind = itemsToFind(turnover, items, photos);
-  const arriving = editable && !pastArrival && toFind.length > 0 && !items.some(isItemComplete);
+  // Also while the turnover is starting, so that the whole list does not flash past.
+  const underWay = working && !start.offered;
+  const arriving = underWay && !pastArrival && toFind.length > 0 && !items.some(isItemComplete);
 
   const mainAction = () => {
-    if (arriving) {
+    if (arriving && editable) {
       const begin = () => {
         setPastArrival(true);
         shoot(toFind[0], 'found');
