@@ -95,6 +95,9 @@ test('from the home screen, a host answers a complaint and claims for damage', a
   const about = { turnoverItemId, ...words };
   const issue = await raiseIssue(cleaner, current, about, { bytes: await roomPhoto() });
 
+  const loose = await raiseIssue(owner, { id: null, propertyId: checklist.propertyId });
+  await cleaner.perform('turnoverItem.annotate', { id: turnoverItemId, note: 'Left as found' });
+
   const { page } = await openAs(t, world, owner);
   const tap = (name) => page.getByRole('button', { name }).filter({ visible: true }).last().click();
   const report = async (name) => {
@@ -111,6 +114,7 @@ test('from the home screen, a host answers a complaint and claims for damage', a
   await checkScreen(page, 'issue-with-damage');
   await button(page, 'Damage report').click();
   await showsImages(card(page, 'Before: Towels folded'), 1);
+  await sees(page, 'Cleaner’s note: Left as found');
   await checkScreen(page, 'damage-report');
   await page.getByLabel('Cost (optional)').fill('€120');
   const claim = await report('Share the report (PDF)');
@@ -126,6 +130,12 @@ test('from the home screen, a host answers a complaint and claims for damage', a
   await page.getByRole('radio', { name: 'Kitchen · Sink clean' }).click();
   await card(page, 'Before: Sink clean').waitFor();
   assert.equal((await report('Share the report (PDF)')).query.before, last.photos[1].id);
+
+  // An issue with no item has no usual "before", so the choice opens by itself.
+  await page.goto(`/damage/${loose.id}`);
+  await page.getByRole('radio', { name: 'Kitchen · Sink clean' }).click();
+  await card(page, 'Before: Sink clean').waitFor();
+  assert.equal((await report('Share the report (PDF)')).pictures, 2);
 
   await page.goto('/');
   await tap(/^Casa Azul/);

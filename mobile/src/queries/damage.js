@@ -29,7 +29,7 @@ export const damageQuery = async (db, { issueId, beforeId, workspaceId }) => {
   const damage = describeDamage(issue, first?.id, sources);
   return {
     issue,
-    words: damage.issue,
+    words: { ...damage.issue, itemNote: damage.item?.note },
     home: damage.turnover ?? { propertyName: property.name, timezone: property.timezone },
     before: damage.before && withoutSource(damage.before),
     after: damage.after.map(withoutSource),

@@ -86,6 +86,7 @@ const DamageReportForm = ({ issue, words, home, before, after, earlier, onChoose
         <AppText variant="meta">{t('evidence.damage.noneEarlier')}</AppText>
       )}
       {Boolean(words.note) && <AppText>{t('trail.quoted', { text: words.note })}</AppText>}
+      {words.itemNote && <AppText>{t('trail.cleanerNote', { note: words.itemNote })}</AppText>}
       <TextField
         control={control}
         name="cost"
