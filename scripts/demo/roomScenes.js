@@ -172,18 +172,16 @@ export const ROOMS = Object.keys(SCENES);
 
 export const sceneOf = (room) => SCENES[room].flat(Infinity).join('');
 
-const WINE = '#6d1230e0';
+const WINE = '#6d1230b8';
 
-/** By room: a mark on the folded towels, and wine on the sofa and its pale cushion. */
+/** By room: a mark on the folded towels, and a glass of wine spilt on the sofa. */
 export const STAINS = {
   bathroom: oval(166, 139, 7, 3.2, '#9a6a35bb') + oval(175, 141, 2.5, 1.5, '#9a6a35bb'),
   living: [
-    shape(
-      'M266 172q6-8 13-3t10 6q2 7-3 12q9 3 6 10t-15 6q-8 4-19 1t-8-9q3-6 13-8q-2-8 3-15z',
-      WINE,
-    ),
-    line('M268 203v13M279 203v8', WINE, 2.4),
-    oval(247, 194, 2.6, 1.5, WINE),
-    oval(286, 165, 1.6, 1.8, WINE),
+    shape('M238 192q8-5 17-3t14-1q12-1 17 4t2 8q-1 6-10 6t-15 1q-9 1-14-3t-11-4q-5-4 0-8z', WINE),
+    shape('M246 195q9-4 17-1t15 1q3 6-6 8t-14-1q-12 0-12-8z', WINE),
+    line('M250 204v5M259 206v9M265 207v15M277 206v6', WINE, 2),
+    shape('M238 190q-10-4-15 1q2 7 13 6z', '#e8f1f5cc'),
+    line('M223 191l-9-2M215 185l-2 8', '#e8f1f5', 1.2),
   ].join(''),
 };
