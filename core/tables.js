@@ -204,7 +204,7 @@ export const TABLES = {
 export const TABLE_NAMES = Object.keys(TABLES);
 
 /** Tables whose rows also carry `fieldClocks` (see merge.js). The server never sends it. */
-export const MERGED_TABLES = [
+const MERGED_TABLES = [
   'workspaces',
   'members',
   'properties',

@@ -2,8 +2,7 @@ import { ensure } from '../errors.js';
 import { can, canReview, canRun, everCleanerIds } from '../roles.js';
 import { TRANSITIONS, workingRound } from '../turnovers.js';
 
-export const ensureUnsealed = (turnover) =>
-  ensure(turnover.state !== 'approved', 'turnover_sealed');
+const ensureUnsealed = (turnover) => ensure(turnover.state !== 'approved', 'turnover_sealed');
 
 export const ensureOpenWork = (turnover) => {
   ensureUnsealed(turnover);

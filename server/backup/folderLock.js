@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 
-export const LOCK_FILE = 'in-use.lock';
+const LOCK_FILE = 'in-use.lock';
 export const STILL_RUNNING = 'A server is using this data. Stop it first.';
 
 // Of two processes that ask at the same moment, this lets one win.

@@ -3,7 +3,7 @@ import { readRows } from '../db/rows.js';
 const PRODUCT = 'Rental Checklist';
 
 /** `PUBLIC_URL`, or without it the address that the request came to. It has no closing slash. */
-export const publicAddressOf = ({ server, protocol, host }) => {
+const publicAddressOf = ({ server, protocol, host }) => {
   const asked = `${protocol}://${host}`;
   // Of a Host header, which is the caller's text, only a well-formed origin is kept.
   return server.publicUrl ?? (URL.canParse(asked) ? new URL(asked).origin : '');

@@ -110,7 +110,7 @@ const pdfChunks = async function* (plan, language) {
 };
 
 /** A PDF, drawn a page at a time as it is read. `plan()` resolves to `{pages, maxBytes, info}`. */
-export const streamPdf = (plan, language) =>
+const streamPdf = (plan, language) =>
   Readable.from(pdfChunks(plan, language), { objectMode: false });
 
 /** Gives `stream(opening, language)` for one kind of report, of what `opening` resolves to. */

@@ -4,7 +4,7 @@ import { moveCaptures } from './table.js';
 /** Selects that op in the Outbox, given the photo's id. */
 export const RECORDING = `op = 'photo.add' AND photoId = ?`;
 
-export const photosRecordedBy = (ops) =>
+const photosRecordedBy = (ops) =>
   ops.filter(({ op }) => op === 'photo.add').map(({ photoId }) => photoId);
 
 export const followAnswers = async (sql, applied, refused) => {
