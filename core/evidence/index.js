@@ -6,5 +6,5 @@ export * from './formats/index.js';
 export * from './lastApproved.js';
 export * from './record.js';
 export * from './texts/index.js';
-export { formatEvidenceTime, zonedTime } from './time.js';
+export { formatEvidenceTime, fromWallClock, toWallClock, zonedTime } from './time.js';
 export * from './words.js';

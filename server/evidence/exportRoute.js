@@ -4,6 +4,7 @@ import { findMember } from '../auth/membership.js';
 import { readRows } from '../db/rows.js';
 import { holdTurn } from '../http/holdTurn.js';
 import { attachment, languageOf } from '../http/negotiation.js';
+import { lang } from '../http/query.js';
 import { turns } from '../turns.js';
 import { readIssuer } from './issuer.js';
 import { unlessSlow } from './report/stream.js';
@@ -47,7 +48,7 @@ export const serveChecked = (app, { table, path, ...schema }, answer) =>
  * `stream(opening, language, app)` its bytes.
  */
 export const serveExport = (app, { query, type, nameOf, open, stream, ...route }) => {
-  const querystring = z.object({ ...query, lang: fields.language.optional() });
+  const querystring = z.object({ ...query, lang });
   serveChecked(app, { ...route, querystring }, async ({ row, parties, inTurn }, request, reply) => {
     const name = await nameOf(row);
     const withIssuer = async (current, member) => ({

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { damageReportFileName, evidenceFileName, fields, shortReportFileName } from '#core';
 import { readRows } from '../db/rows.js';
+import { optional } from '../http/query.js';
 import { streamArchive } from './archive.js';
 import { needPicture, streamCaptioned } from './caption.js';
 import { checkEvidence } from './check.js';
@@ -12,10 +13,19 @@ import { openShortDossier } from './shortDossier.js';
 
 const PDF = 'application/pdf';
 
-// A form sends the fields that were left empty, too.
-const optional = (schema) => z.preprocess((value) => value || undefined, schema.optional());
+const rooms = optional(z.array(z.string()), (ids) => ids.toLowerCase().match(/[^\s,]+/g));
 
-const idList = z.preprocess((ids) => String(ids).split(','), z.array(fields.id));
+const checkIn = optional(
+  z.iso.datetime({ local: true, offset: true, error: 'Give a time such as 2027-01-06T15:00.' }),
+  // An offset's plus that was not escaped arrives as a space.
+  (time) =>
+    time
+      .trim()
+      .replace(/^(\S{10}) /, '$1T')
+      .replace(' ', '+'),
+);
+
+const before = optional(z.guid('Give the id of a photo.').toLowerCase());
 
 const evidenceRoutes = async (app) => {
   app.get('/evidence-key', { schema: { summary: 'The public keys of the seals' } }, (_, reply) =>
@@ -55,8 +65,8 @@ const evidenceRoutes = async (app) => {
     summary: 'The short report',
     query: {
       reservation: optional(fields.statement),
-      checkIn: optional(fields.time),
-      rooms: optional(idList),
+      checkIn,
+      rooms,
     },
     type: PDF,
     nameOf: shortReportFileName,
@@ -83,7 +93,7 @@ const evidenceRoutes = async (app) => {
     path: 'claim.pdf',
     summary: 'The damage report',
     query: {
-      before: optional(fields.id),
+      before,
       cost: optional(fields.statement),
       reservation: optional(fields.statement),
     },

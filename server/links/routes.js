@@ -4,6 +4,7 @@ import { openDossier } from '../evidence/dossier.js';
 import { readIssuer } from '../evidence/issuer.js';
 import { wordingFor } from '../evidence/wording.js';
 import { attachment, languageOf, prefersHtml } from '../http/negotiation.js';
+import { lang } from '../http/query.js';
 import { prepareRefusal, sendRefusal } from '../http/refusals.js';
 import { checkPhoto } from '../photos/damage.js';
 import { sendPhotoFile } from '../photos/send.js';
@@ -62,7 +63,7 @@ const linkRoutes = async (app) => {
       schema: {
         summary: "An approved turnover's page, for whoever has its link",
         params,
-        querystring: z.object({ lang: fields.language.optional() }),
+        querystring: z.object({ lang }),
       },
     },
     sendPage,

@@ -1,4 +1,4 @@
-import { zonedTime } from '#core';
+import { issuesIntro, zonedTime } from '#core';
 import { section, space, text } from './boxes.js';
 import { closing } from './closing.js';
 import { collect, framePages, lacksGlyph, paginate, turnoverFrame } from './pages.js';
@@ -45,7 +45,7 @@ const withBriefTimes = (context) => {
 /** The short report as pages, with the largest pictures that its page limit allows. */
 export const layOutShortReport = async (dossier, wording) => {
   const context = { ...dossier, ...wording };
-  const { excerpt, t } = context;
+  const { evidence, excerpt, t } = context;
   const pictured = excerpt.items.filter((item) => item.result);
   const others = excerpt.items.filter((item) => !item.result);
   const brief = withBriefTimes(context);
@@ -56,7 +56,11 @@ export const layOutShortReport = async (dossier, wording) => {
   if (pictured.length > 0) opening.push(text(brief.intro, muted(TEXT.note)), ...legend, space(4));
   const rest = await collect([
     section(t('short.withoutPhoto'), null, itemsAsText(others, context)),
-    section(t('trail.issues.title'), null, issuesAsText(excerpt.issues, context)),
+    section(
+      t('trail.issues.title'),
+      issuesIntro(evidence, context),
+      issuesAsText(excerpt.issues, context),
+    ),
   ]);
   const { photos: total } = excerpt.leftOut;
   const leftOut = [t('short.leftOut'), total > 0 && t('short.otherPhotos', { total })];

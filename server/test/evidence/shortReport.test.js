@@ -143,6 +143,11 @@ test('empty fields are passed over, and wrong ones are named', async () => {
     'rooms=&checkIn=&reservation=',
     `rooms=${one},${other}`,
     `rooms=${one}&rooms=${one}`,
+    `rooms=${one}, ${other},`,
+    'lang=',
+    'lang=pt-BR',
+    'checkIn=2027-01-06T15:00:00+01:00',
+    'checkIn=2027-01-06 15:00',
   ];
   for (const query of [...good, 'checkIn=9999-12-31T23:59:59-10:00']) {
     assert.equal(pageCount(await evidenceOf(owner, turnover, `claim.pdf?${query}`)), 1, query);
@@ -157,7 +162,25 @@ test('empty fields are passed over, and wrong ones are named', async () => {
     const { status, body } = await ask(query);
     assert.equal(status, 400, query);
     assert.ok(body.error.message.startsWith(query.split('=')[0]), body.error.message);
+    assert.match(body.error.message, /rooms of this turnover|such as 2027|80 characters/);
   }
+});
+
+test('a check-in with no offset is read on the home’s clock', async () => {
+  const checklist = await createChecklist(owner);
+  await owner.perform('property.save', { id: checklist.propertyId, timezone: 'Asia/Tokyo' });
+  const turnover = await approvedTurnover(team, checklist);
+  for (const checkIn of ['2027-01-06T15:00', '2027-01-06T15:00:00', '2027-01-06T01:00:00-05:00']) {
+    const text = textOf(await shortPages(owner, turnover, { checkIn }));
+    assert.match(text, /Check-in Jan 6, 2027, 15:00:00 UTC\+09:00/, checkIn);
+  }
+});
+
+test('it says whether the seal holds the issues’ words', async () => {
+  const turnover = await submittedTurnover(team, await createChecklist(owner));
+  await raiseIssue(owner, turnover);
+  await owner.perform('turnover.approve', { id: turnover.id, round: 1 });
+  assert.match(textOf(await shortPages(owner, turnover)), /As they stood at the approval.*Cracked/);
 });
 
 const assertFitsDispute = async (jpegs, { note = () => 'Ein Kratzer, der schon da war.' } = {}) => {

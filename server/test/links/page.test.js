@@ -77,6 +77,7 @@ test('the page is in each language, and is neither indexed, cached nor logged', 
     assert.doesNotMatch(page, />\s*(link|trail|check|issuer)\.\w|{{|undefined/);
   }
   assert.match(await pageAt(server, `${link.path}?lang=de`), /Original herunterladen/);
+  assert.match(await pageAt(server, `${link.path}?lang=pt-BR`), /<html lang="pt">/);
   const refused = await pageAt(server, `${link.path}?lang=%22%3E`, { accept: 'text/html' });
   assert.match(refused, /<html lang="en">.*This cannot be shown/s);
 
