@@ -32,6 +32,8 @@ export const canBeBefore = (photo, issue) =>
 const sealStateOf = (source, isHeld) =>
   isHeld && ['sealed', 'broken'].includes(source?.seal?.state) ? source.seal.state : 'unsealed';
 
+const itemsOf = (source) => source?.rooms?.flatMap((room) => room.items) ?? [];
+
 const overallState = (states) => {
   if (states.includes('broken')) return 'broken';
   return new Set(states).size === 1 ? states[0] : 'partly';
@@ -53,15 +55,14 @@ export const describeDamage = (issue, beforeId, sources) => {
     ),
   );
   const own = sources.find(({ turnover }) => turnover && turnover.id === issue.turnoverId);
-  const item = own?.rooms
-    .flatMap((room) => room.items)
-    .find(({ id }) => id === issue.turnoverItemId);
+  const item = itemsOf(own).find(({ id }) => id === issue.turnoverItemId);
   const asSealed = own?.issuesSealed && own.issues.find(({ id }) => id === issue.id);
   const { title, note, createdAt, createdBy } = asSealed || issue;
 
   const before = photos.get(beforeId);
-  // What was found on arrival is older than that same turnover's result.
-  const found = before?.source === own ? undefined : photos.get(item?.found?.id);
+  // What was found on arrival is older than that same turnover's result, and than any later one's.
+  const isFoundOlder = before?.source === own || item?.found?.capturedAt < before?.capturedAt;
+  const found = isFoundOlder ? undefined : photos.get(item?.found?.id);
   const damage = issue.photoIds
     .filter((id) => photos.has(id))
     .map((id) => ({ ...photos.get(id), role: 'issue' }));
@@ -75,6 +76,8 @@ export const describeDamage = (issue, beforeId, sources) => {
     turnover: own?.turnover,
     item,
     before,
+    // The item whose result the "before" is, if it is one.
+    beforeItem: itemsOf(before?.source).find(({ result }) => result?.id === beforeId),
     after,
     removedPhotos: [...photos.values()].filter(
       ({ id, issueId }) => issueId === issue.id && !issue.photoIds.includes(id),

@@ -18,7 +18,8 @@ const QUALITY = 85;
 
 /** The dossier's photo `id`, if it has a picture. */
 export const needPicture = ({ evidence }, id) => {
-  const photo = evidence.photos.find((each) => each.id === id);
+  // A photo that came after its seal is listed twice, and the later entry has its file.
+  const photo = evidence.photos.findLast((each) => each.id === id);
   ensure(photo, 'not_found');
   ensure(photo.uploadedAt, 'photo_not_arrived');
   ensure(!photo.absence, isDamaged(photo) ? 'photo_damaged' : 'not_found');

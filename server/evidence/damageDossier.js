@@ -8,6 +8,7 @@ import {
 } from '#core';
 import { readRows } from '../db/rows.js';
 import { checkPhotos } from '../photos/damage.js';
+import { measurePhoto } from '../photos/measure.js';
 import { openDossier } from './dossier.js';
 import { readStatements } from './statements.js';
 
@@ -20,7 +21,16 @@ const readChosen = async (db, issue, photoId) => {
 
 const describeLoose = async (app, photos) => {
   const statuses = await checkPhotos(app, photos);
-  const verdict = { photos: [...statuses].map(([id, status]) => ({ id, status })) };
+  const verdict = { photos: [] };
+  for (const { id, fileWidth, storagePath, workspaceId } of photos) {
+    const status = statuses.get(id);
+    // The first release took a photo's size on trust.
+    const measured =
+      status === 'intact' &&
+      !fileWidth &&
+      (await measurePhoto(app.photoStore.pathOf(storagePath), workspaceId));
+    verdict.photos.push({ id, status, measured });
+  }
   const unmarked = photos.map((photo) => ({ ...photo, damagedAt: null }));
   return describeLoosePhotos(unmarked, verdict);
 };
@@ -47,10 +57,9 @@ export const openDamageDossier = async (app, issue, query, member) => {
       ),
     );
   }
-  const isShown = ({ id }) => id === before?.id || issue.photoIds.includes(id);
   const loose = await describeLoose(
     app,
-    rows.filter((photo) => !photo.turnoverId && isShown(photo)),
+    rows.filter((photo) => !photo.turnoverId),
   );
   const sources = [...dossiers.map(({ evidence }) => evidence), loose];
   const damage = describeDamage(issue, before?.id, sources);

@@ -40,14 +40,15 @@ const spaced = (box) => stack([box, space(GAP)]);
 const sealTitle = (state, t) =>
   t(state === 'partly' ? 'damage.partly' : `trail.seal.${state}.title`);
 
-const story = ({ damage: { issue, item, before }, t, timeOf, nameOf }) => {
+const story = ({ damage: { issue, item, before, beforeItem }, t, timeOf, nameOf }) => {
   const { createdAt, createdBy, title } = issue;
   const gap = Date.parse(createdAt) - Date.parse(before?.capturedAt);
   const { state, reviewerId, reviewedAt } = before?.source.turnover ?? {};
   const sentences = [
     t('damage.reported', { name: nameOf(createdBy), time: timeOf(createdAt) }),
     gap >= 0 && t('damage.earlier', { span: describeSpan(gap, t) }),
-    state === 'approved' &&
+    beforeItem &&
+      state === 'approved' &&
       t('damage.approved', { name: nameOf(reviewerId), time: timeOf(reviewedAt) }),
   ];
   return stack(
@@ -64,8 +65,12 @@ const originOf = (photo, context) => {
   const { damage, isBeforeChosen, t } = context;
   const { name } = photoWords(photo, context);
   if (photo !== damage.before) return name;
-  if (!isBeforeChosen) return t('trail.compare.lastApproved');
-  return [t('damage.chosen'), name, photo.title].filter(Boolean).join(' · ');
+  const origin = isBeforeChosen
+    ? [t('damage.chosen'), name, photo.title]
+    : [t('trail.compare.lastApproved')];
+  // A turnover can be approved over a flag, and then its photo may show the damage already.
+  const flag = damage.beforeItem?.status === 'flagged' && t('trail.status.flagged');
+  return [...origin, flag].filter(Boolean).join(' · ');
 };
 
 const label = (photo, width, context) => {

@@ -76,3 +76,13 @@ test('only a sound photo of that turnover gets a caption', async () => {
   assert.deepEqual(await refusalFor(other, other.photos[1]), [500, 'photo_damaged']);
   assert.match(await captionOf(other, 'en'), /Does not match its seal/);
 });
+
+test('a photo that arrived after the seal gets a caption that says so', async () => {
+  const turnover = await story.submittedTurnover(team, await createChecklist(team.owner));
+  const { id, items } = turnover;
+  const about = { turnoverItemId: items[0].id, purpose: 'extra' };
+  const late = await story.addPhoto(team.cleaner, about, { upload: false });
+  await team.owner.perform('turnover.approve', { id, round: 1, withoutPhotoIds: [late.id] });
+  story.bodyOf(await team.cleaner.upload(late));
+  assert.match(await captionOf({ id, photos: [late] }, 'en'), /Extra photo · Not sealed/);
+});

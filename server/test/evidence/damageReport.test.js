@@ -140,9 +140,56 @@ test('the host may choose any earlier photo of that home, and no other', async (
   for (const photo of [newer, issue.photo]) assert.equal(await statusWith(photo), 400);
   for (const photo of [elsewhere, foreign]) assert.equal(await statusWith(photo), 404);
 
+  assert.match((await ask(issue, { before: 'latest' })).body.error.message, /id of a photo/);
+
   const bare = { id: randomUUID(), propertyId: checklist.propertyId, title: 'No picture' };
   await owner.perform('issue.save', bare);
   assert.equal((await ask(bare)).body.error.code, 'issue_without_photo');
+});
+
+test('an as-found photo that is older than the “before” is not called “after”', async () => {
+  const { checklist, current } = await damageCase();
+  await finish(current);
+  await owner.perform('turnover.approve', { id: current.id, round: 1 });
+  later();
+  const next = await approvedTurnover(team, checklist);
+  later();
+  const issue = await raiseIssue(owner, current, { turnoverItemId: current.items[0].id });
+  const pages = await damagePages(owner, issue);
+  assert.deepEqual(photoIdsOn(...pages), [next.photos[0].id, issue.photo.id]);
+});
+
+test('a “before” says that it was flagged, and claims no approval that it never had', async () => {
+  const { checklist, current } = await damageCase();
+  await finish(current);
+  await owner.performAll([
+    ['turnoverItem.review', { id: current.items[0].id, verdict: 'flagged', note: 'Stained' }],
+    ['turnover.approve', { id: current.id, round: 1 }],
+  ]);
+  later();
+  const { photo } = await raiseIssue(owner, current);
+  later();
+  const next = await submittedTurnover(team, checklist);
+  const issue = await raiseIssue(owner, next, { turnoverItemId: next.items[0].id });
+  const textWith = async (query) => textOf(await damagePages(owner, issue, query));
+  assert.match(await textWith(), /approved that cleaning.*Last approved · Flagged/);
+  assert.doesNotMatch(await textWith({ before: photo.id }), /approved that cleaning|Flagged/);
+});
+
+test('an issue outside any turnover counts its removed photos, and measures old ones', async () => {
+  const { propertyId } = await createChecklist(owner);
+  const issue = await raiseIssue(owner, { id: null, propertyId });
+  const id = randomUUID();
+  await owner.performAll([
+    ['photo.add', { ...issue.photo.payload, id, width: 1, height: 4096 }],
+    ['issue.save', { id: issue.id, photoIds: [id], removePhotoIds: [issue.photo.id] }],
+  ]);
+  // An arrival as the first release stored it: with no measurement.
+  const arrival = { uploadedAt: owner.time(), storagePath: issue.photo.storagePath };
+  await server.app.db.updateTable('photos').set(arrival).where('id', '=', id).execute();
+  const pages = await damagePages(owner, issue);
+  assert.match(textOf(pages), /size of 1×4096.*left out: 1/);
+  assert.ok(pages[0].photos[0].width > 100);
 });
 
 test('a photo that is damaged or still on its way is named, and not drawn', async () => {
