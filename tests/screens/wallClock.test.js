@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { createRequire } from 'node:module';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { fields } from '#core';
-import { fromWallClock, toWallClock } from '../../mobile/src/utils/wallClock.js';
+import { fields, fromWallClock, toWallClock } from '#core';
 
 const ZONES = createRequire(import.meta.url)('@vvo/tzdb/time-zones-names.json');
 

@@ -1,7 +1,5 @@
 import { DAY_MS, fromWallClock, toWallClock, zonedTime } from '@rental-checklist/core';
 
-export { fromWallClock, toWallClock };
-
 // A day is written `2027-03-28`.
 
 export const dayOf = (iso, timeZone) => zonedTime(iso, timeZone).day;

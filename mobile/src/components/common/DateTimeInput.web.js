@@ -1,7 +1,7 @@
+import { fromWallClock, toWallClock } from '@rental-checklist/core';
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { colors, layout, radius } from '../../theme';
-import { fromWallClock, toWallClock } from '../../utils/wallClock';
 
 const instantIn = (input, timeZone) =>
   input.validity.valid ? fromWallClock(input.value, timeZone) : null;

@@ -1,10 +1,10 @@
-import { fields } from '@rental-checklist/core';
+import { fields, fromWallClock } from '@rental-checklist/core';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod';
 import { layout } from '../../theme';
-import { addDays, dayOf, fromWallClock } from '../../utils/wallClock';
+import { addDays, dayOf } from '../../utils/wallClock';
 import ActionButton from '../common/ActionButton';
 import ChipRow from '../common/ChipRow';
 import DateTimeInput from '../common/DateTimeInput';
