@@ -142,7 +142,7 @@ test('rooms and items are dragged into order, also far down a long list', async 
 
   await card(page, 'Pantry').click();
   await card(page, 'Shelf 12').waitFor();
-  await swipe(page, { x: 200, y: 720 }, -640);
+  await swipe(page, { x: 200, y: 680 }, -640);
   await eventually(async () => (await card(page, 'Shelf 12').boundingBox()).y < 700, true);
   const pantryEnd = (rows) => outline(rows)[2].slice(-4);
   await drag(page, 'Shelf 11', 'Shelf 9');
