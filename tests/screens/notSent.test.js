@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { SECOND_MS } from '#core';
+import { HOUR_MS, SECOND_MS } from '#core';
 import { notSentQuery } from '../../mobile/src/queries/notSent.js';
 import { watchQuery } from '../../mobile/src/sync/database/liveQuery.js';
+import { htmlPage } from '../sync/support/network.js';
 import { cleanerAtWork, goOffline, goOnline } from '../sync/support/world.js';
 
 const cardsOn = (phone) =>
@@ -57,6 +58,19 @@ test('a turnover and an issue are a card each, and one refusal alerts once', asy
   const { title, note } = stuck[1].lines[0].payload;
   assert.deepEqual([title, note], ['Leak', 'Under the sink.']);
   assert.equal(phone.alerts.filter(({ kind }) => kind === 'refused').length, 1);
+});
+
+test('a lost photo shares no card, and so no Discard, with one that will still be sent', async (t) => {
+  const { world, phone } = await cleanerAtWork(t);
+  const [gone, slow] = await world.runTurnover(phone);
+  phone.folder().remove(`${gone.id}.jpg`);
+  phone.transport.fault = ({ data }) => data?.get?.('id') === slow.id && { answer: htmlPage(500) };
+  await world.pass(HOUR_MS);
+  const { stuck } = await cardsOn(phone);
+  assert.deepEqual(
+    stuck.map(({ entries }) => entries.map(({ id, state }) => [id, state])),
+    [[[gone.id, 'lost']], [[slow.id, 'failed']]],
+  );
 });
 
 test('work that 0.1.0 stored without names gets them from the rows', async (t) => {

@@ -19,7 +19,8 @@ const withNames = async (db, entry) => {
 // Unsaved photos go together only if one form can take them all back.
 const subjectOf = ({ id, state, purpose, place, about, workspaceId }) => {
   if (state === 'unsaved') return purpose === 'issue' ? workspaceId + JSON.stringify(place) : id;
-  return about.turnoverId ?? about.issueId ?? about.propertyId ?? workspaceId;
+  // A card has one piece of advice and one Discard, so lost work takes no sound work with it.
+  return `${state} ${about.turnoverId ?? about.issueId ?? about.propertyId ?? workspaceId}`;
 };
 
 /** Several saves of one row read as one. */
