@@ -21,7 +21,7 @@ const turnoverSince = ({ type, memberId, dueAt }, turnover) => {
 const SINCE = { issues: issueSince, turnovers: turnoverSince };
 
 /** The newest of all these members'. `since` says what has overtaken one, if anything has. */
-export const listNotifications = async (db, { memberIds, limit }) => {
+export const listNotifications = async (db, { memberIds, limit, historyLoaded }) => {
   // One member at a time, so that an index finds the page without sorting them all.
   const found = [];
   for (const memberId of memberIds) {
@@ -38,7 +38,9 @@ export const listNotifications = async (db, { memberIds, limit }) => {
   return {
     rows: newest.map((news) => {
       const target = targets.get(news.targetId);
-      return { ...news, since: SINCE[tableOf(news)](news, target), dueNow: target?.dueAt };
+      // On a new device, a target that is missing may only be late.
+      const since = target || historyLoaded ? SINCE[tableOf(news)](news, target) : null;
+      return { ...news, since, dueNow: target?.dueAt };
     }),
     unread: await db.find('notifications', { where: { memberId: memberIds, readAt: null } }),
   };

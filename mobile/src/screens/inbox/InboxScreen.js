@@ -7,7 +7,7 @@ import PagedList from '../../components/common/PagedList';
 import NotificationRow from '../../components/inbox/NotificationRow';
 import { markRead } from '../../components/inbox/openNotification';
 import { listNotifications } from '../../queries/inbox';
-import { useAccount } from '../../store/hooks';
+import { useAccount, useSyncStatus } from '../../store/hooks';
 import { usePagedQuery } from '../../store/usePagedQuery';
 
 const PAGE_SIZE = 40;
@@ -16,7 +16,8 @@ const InboxScreen = () => {
   const { t } = useTranslation();
   const { memberships } = useAccount();
   const memberIds = memberships.map(({ member }) => member.id);
-  const query = usePagedQuery(listNotifications, { memberIds }, PAGE_SIZE);
+  const { historyLoaded } = useSyncStatus();
+  const query = usePagedQuery(listNotifications, { memberIds }, PAGE_SIZE, { historyLoaded });
   const workspaceNameOf = ({ workspaceId }) =>
     memberships.length > 1 &&
     memberships.find(({ workspace }) => workspace.id === workspaceId)?.workspace.name;
