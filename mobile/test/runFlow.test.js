@@ -2,14 +2,16 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { Alert, Linking, Modal, Platform } from 'react-native';
 import sharp from 'sharp';
 import { stampOf } from '../../tests/photos/cases';
 import App from '../App';
+import { runItemsQuery } from '../src/queries/run';
 import imageService from '../src/services/imageService';
 import { engine } from '../src/store';
-import { discardEntry } from '../src/store/actions';
+import { discardEntry, syncNow } from '../src/store/actions';
+import { readOnce } from '../src/store/readOnce';
 import { signInCleaner } from './cleaner';
 import { lens, shapeOnShow, VIEWFINDER } from './device/camera';
 import { disk } from './device/disk';
@@ -140,6 +142,55 @@ test('closing the camera loses neither a shot on its way nor one being compresse
   compression.open();
   const photos = await arrivedPhotos(turnover, 2);
   expect(photos.every(({ capturedAt }) => capturedAt <= tapped)).toBe(true);
+});
+
+test('a slow shot is kept though its turnover is cancelled meanwhile', async () => {
+  const turnover = await openTurnover('Casa Lenta', ['Towels folded', 'Mirror clean']);
+  await screen.findByText('Ready offline');
+  await press('Take photos');
+  await act(async () => setOnline(false));
+  await host.ask('cancelTurnovers');
+  const camera = gate();
+  lens.hold = camera.passed;
+  await shoot('Towels folded');
+  await act(async () => setOnline(true));
+  await act(syncNow);
+  // A query that began after the cancellation arrived is answered after the screen's own.
+  await act(() => readOnce(runItemsQuery, { turnoverId: turnover.id }));
+  camera.open();
+  await waitFor(() => expect(screen.queryByTestId('camera')).toBeNull());
+  await arrivedPhotos(turnover, 1);
+});
+
+test('a slow shot does not move the camera from where the cleaner has turned it', async () => {
+  const turnover = await openTurnover('Casa Tarda', ['Towels folded', 'Mirror clean', 'Bin empty']);
+  const shootSlowly = async (title, meanwhile, progress) => {
+    const camera = gate();
+    lens.hold = camera.passed;
+    await shoot(title);
+    await press(meanwhile);
+    camera.open();
+    await screen.findByText(progress);
+  };
+  await press('Take photos');
+  await shoot('Towels folded');
+  await shootSlowly('Mirror clean', /^Retake/, '2/3');
+  expect(screen.getByRole('heading', { name: 'Towels folded' })).toBeTruthy();
+  await shoot('Towels folded');
+  await arrivedPhotos(turnover, 3);
+  await screen.findByRole('heading', { name: 'Bin empty' });
+});
+
+test('N/A stays with its item when a slow shot moves the camera on', async () => {
+  await openTurnover('Casa Nula', ['Towels folded', 'Mirror clean', 'Bin empty']);
+  await press('Take photos');
+  const camera = gate();
+  lens.hold = camera.passed;
+  await shoot('Towels folded');
+  await press('N/A');
+  camera.open();
+  await screen.findByText('1/3', { includeHiddenElements: true });
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Towels folded')).toBeTruthy();
 });
 
 test('a dark shot is kept and retaken by torch, and a report borrows the one camera', async () => {

@@ -4,6 +4,7 @@ import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { AppState, StyleSheet, useWindowDimensions, View } from 'react-native';
 import shutterService from '../../services/shutterService';
 import { makeRoomForShot } from '../../store/actions';
+import { useHeldSubject } from '../common/FormSubject';
 
 /** Asks once, and looks again when the user comes back from the settings. */
 const usePermission = () => {
@@ -19,10 +20,11 @@ const usePermission = () => {
   return permission?.granted;
 };
 
-/** A camera that is closed drops the shot it is taking, so leaving the screen waits for that. */
+/** A closed camera drops the shot it is taking. So leaving waits for that, as does losing the subject. */
 const useStayWhile = (shooting) => {
   const navigation = useNavigation();
   const leaving = useRef(null);
+  useHeldSubject(shooting);
   usePreventRemove(shooting, ({ data }) => (leaving.current = data.action));
   useEffect(() => {
     if (shooting || !leaving.current) return;

@@ -18,14 +18,22 @@ export const usePass = ({ first, nextAfter, save, onEnd }) => {
   const [dark, setDark] = useState(null);
   const [ended, setEnded] = useState(false);
   const saving = useRef(null);
+  // A slow camera answers after the user may have skipped on, or turned back for a retake.
+  const shownId = useRef(step.id);
   const latestShots = useRef(new Map()).current;
   const next = nextAfter(step, passed);
 
   useWhen(useIsFocused() && ended, () => onEnd(step));
 
+  const turnTo = (other) => {
+    shownId.current = other.id;
+    setStep(other);
+  };
+  const isStillShown = () => shownId.current === step.id;
+
   const advance = () => {
-    setPassed(new Set(passed).add(step.id));
-    setStep(next);
+    setPassed((ids) => new Set(ids).add(step.id));
+    if (isStillShown()) turnTo(next);
   };
 
   const finish = async () => {
@@ -47,16 +55,16 @@ export const usePass = ({ first, nextAfter, save, onEnd }) => {
       const tooDark = await isDark(photoId);
       if (latestShots.get(step.id) !== shot) return;
       if (tooDark) setDark({ step, wasLast: !next });
-      else if (!next) await finish();
+      else if (!next && isStillShown()) await finish();
     } catch (error) {
       showError(error);
       setLastShot(null);
-      setStep(step);
+      turnTo(step);
     }
   };
 
   const retake = (earlier) => {
-    setStep(earlier);
+    turnTo(earlier);
     setLastShot(null);
     if (dark?.step.id === earlier.id) setDark(null);
   };

@@ -14,7 +14,8 @@ const Capture = ({ run, askedId, purpose, retake, navigation }) => {
   const { t } = useTranslation();
   const { turnover, items } = run;
   const { id: turnoverId, round } = turnover;
-  const [askingWhy, setAskingWhy] = useState(false);
+  // The item's id, since a slow shot may move the camera on beneath the sheet.
+  const [askingWhy, setAskingWhy] = useState(null);
   const kind = ITEM_PASSES[purpose];
   const wanted = retake ? [] : kind.wanted(run);
 
@@ -46,7 +47,7 @@ const Capture = ({ run, askedId, purpose, retake, navigation }) => {
   };
   const withoutPhoto =
     item.photoRequired || item.photoId
-      ? { title: t('common.na'), onPress: () => setAskingWhy(true) }
+      ? { title: t('common.na'), onPress: () => setAskingWhy(item.id) }
       : { title: t('run.markDone'), onPress: tick };
   const skip = { title: t('run.skip'), onPress: moveOn };
   const report = () => navigation.navigate('ReportCamera', { turnoverItemId: item.id });
@@ -63,10 +64,10 @@ const Capture = ({ run, askedId, purpose, retake, navigation }) => {
       {askingWhy && (
         <ItemSheet
           kind="na"
-          itemId={item.id}
+          itemId={askingWhy}
           run={run}
-          onSaved={moveOn}
-          onClose={() => setAskingWhy(false)}
+          onSaved={() => askingWhy === item.id && moveOn()}
+          onClose={() => setAskingWhy(null)}
         />
       )}
     </PassCamera>
