@@ -144,6 +144,16 @@ describe(`${COMMIT} beside today's release`, { skip, timeout: 3 * MINUTE_MS }, (
       assert.deepEqual((await team.owner.download(id)).body, bytes);
   });
 
+  test('a timezone that was corrected under it reaches work that has not begun', async (t) => {
+    const { team, checklist, update } = await startSite(t, released);
+    await team.owner.perform('property.save', { id: checklist.propertyId, timezone: 'Asia/Tokyo' });
+    const zoneNow = async (release) =>
+      (await freshPull(team.owner, release)).turnovers[0].timezoneSnapshot;
+    assert.equal(await zoneNow(released), 'Europe/Lisbon');
+    await update();
+    assert.equal(await zoneNow(today), 'Asia/Tokyo');
+  });
+
   test("today's app works with its server, and has everything once that is updated", async (t) => {
     const site = await startSite(t, released);
     const { team } = site;

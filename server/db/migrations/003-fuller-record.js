@@ -45,6 +45,10 @@ const fillIn = (listOf) => [
     select cast(${listOf}(distinct "memberId") as text) ${EARLIER_CLEANERS})
     where exists (select 1 ${EARLIER_CLEANERS})`,
   `update "turnovers" set "sealFormat" = 1 where "sealedAt" is not null`,
+  // Work that has not begun follows its property's timezone.
+  `update "turnovers" set "timezoneSnapshot" = (
+    select "timezone" from "properties" where "id" = "turnovers"."propertyId")
+    where "state" = 'scheduled'`,
   `update "photos" set "purpose" = case when "turnoverItemId" is not null then 'result'
     when "itemId" is not null then 'reference' else 'issue' end`,
 ];
