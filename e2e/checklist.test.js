@@ -142,7 +142,8 @@ test('rooms and items are dragged into order, also far down a long list', async 
 
   await card(page, 'Pantry').click();
   await card(page, 'Shelf 12').waitFor();
-  await swipe(page, { x: 200, y: 680 }, -640);
+  // To the very end, since a drag near the edge would scroll the rest of the way.
+  for (const distance of [-500, -300]) await swipe(page, { x: 200, y: 680 }, distance);
   await eventually(async () => (await card(page, 'Shelf 12').boundingBox()).y < 700, true);
   const pantryEnd = (rows) => outline(rows)[2].slice(-4);
   await drag(page, 'Shelf 11', 'Shelf 9');

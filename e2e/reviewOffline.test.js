@@ -27,7 +27,7 @@ test('a long turnover is reviewed offline on the previews that came ahead', asyn
     rooms: { Pantry: titles },
     photoFor: undefined,
   });
-  const { id } = await submittedTurnover(team, checklist, {
+  await submittedTurnover(team, checklist, {
     photoFor: (item) => drawPhoto(item.id, 640),
   });
   const { page, context } = await world.newPhone();
@@ -40,7 +40,8 @@ test('a long turnover is reviewed offline on the previews that came ahead', asyn
   await page.evaluate(() => navigator.serviceWorker.ready);
   for (const count of [20, 40, 60, 80])
     await eventually(() => new Set(fetched).size >= count, true);
-  await page.goto(`/review/${id}`);
+  // Loading a page instead could cut short the storing of the last preview.
+  await page.getByText('Casa Azul').first().click();
   await showsImages(card(page, 'Shelf 1'), 2);
   assert.deepEqual(
     fetched.filter((url) => !url.endsWith('size=thumb')),
