@@ -5,6 +5,7 @@ export * from './firstRelease.js';
 export * from './grace.js';
 export * from './ids.js';
 export * from './limits.js';
+export * from './groupBy.js';
 export * from './links.js';
 export * from './merge.js';
 export * from './ops/apply.js';

@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy.js';
 import { fileNotes, photoNotes, withConclusions } from './formats/format2.js';
 import { buildEvidence } from './record.js';
 import { summarise } from './summary.js';
@@ -62,15 +63,6 @@ export const describeLoosePhotos = (photos, verdict = {}) => {
   return { photos: photos.map((row) => describePhoto(entryOf(row), context)) };
 };
 
-const groupBy = (things, field) => {
-  const groups = new Map();
-  for (const thing of things) {
-    if (!groups.has(thing[field])) groups.set(thing[field], []);
-    groups.get(thing[field]).push(thing);
-  }
-  return groups;
-};
-
 const describeItem = (item, photos = []) => {
   const ofRole = (...roles) => photos.filter(({ role }) => roles.includes(role));
   const arrivals = ofRole('found');
@@ -90,7 +82,11 @@ const describeItem = (item, photos = []) => {
 };
 
 const asEntries = (photos) =>
-  [...groupBy(photos, 'subjectId')].map(([id, own]) => ({ id, title: own[0].title, photos: own }));
+  [...groupBy(photos, (photo) => photo.subjectId)].map(([id, own]) => ({
+    id,
+    title: own[0].title,
+    photos: own,
+  }));
 
 const sealOf = ({ sealed, turnover }, photos, verdict, markedBroken) => {
   const faults = ['signatureValid', 'recordMatches'].filter((test) => verdict[test] === false);
@@ -126,7 +122,7 @@ export const describeEvidence = (rows, verdict = {}, evidence = buildEvidence(ro
     describePhoto({ ...entry, afterSeal: true }, context),
   );
 
-  const photosOf = groupBy(photos, 'subjectId');
+  const photosOf = groupBy(photos, (photo) => photo.subjectId);
   const items = numbered.map((item) => describeItem(item, photosOf.get(item.id)));
   const issues = hasIssues
     ? record.issues.map((issue) => ({
@@ -141,7 +137,7 @@ export const describeEvidence = (rows, verdict = {}, evidence = buildEvidence(ro
     sealed: record.sealed,
     seal: sealOf(record, photos, verdict, rows.turnover.sealBrokenAt),
     summary: summarise({ ...record, items, photos, issues, laterPhotos }),
-    rooms: [...groupBy(items, 'roomId')].map(([id, own]) => ({
+    rooms: [...groupBy(items, (item) => item.roomId)].map(([id, own]) => ({
       id,
       name: own[0].roomName,
       items: own,

@@ -1,9 +1,11 @@
-import { can, OPS } from '@rental-checklist/core';
+import { can, groupBy, OPS } from '@rental-checklist/core';
 import { readDepartures } from '../sync/departures.js';
 import { idsIn, readAbout } from '../sync/outbox/about.js';
 import { ENTRY_TABLES } from '../sync/outbox/entries.js';
 import { itemQuery } from './checklist.js';
 import { issueQuery } from './issues.js';
+
+export const hasFile = ({ kind, state }) => kind === 'photo' && state !== 'lost';
 
 // Work from 0.1.0 was stored without its names, and a member's is never stored.
 const withNames = async (db, entry) => {
@@ -34,15 +36,11 @@ const linesOf = (entries) => {
 };
 
 const cardsOf = async (db, entries, workspaceNames) => {
-  const subjects = new Map();
-  for (const stored of entries) {
-    if (stored.kind === 'op' && OPS[stored.op].quiet) continue;
-    const entry = await withNames(db, stored);
-    const id = subjectOf(entry);
-    if (!subjects.has(id)) subjects.set(id, []);
-    subjects.get(id).push(entry);
+  const shown = [];
+  for (const entry of entries) {
+    if (entry.kind !== 'op' || !OPS[entry.op].quiet) shown.push(await withNames(db, entry));
   }
-  return [...subjects].map(([id, group]) => {
+  return [...groupBy(shown, subjectOf)].map(([id, group]) => {
     const [{ workspaceId }] = group;
     const named = (name) => group.findLast(({ about }) => about[name])?.about[name];
     return {

@@ -1,15 +1,9 @@
-import { byPosition, flagIssueIdFor, lastFlagNote } from '@rental-checklist/core';
+import { byPosition, flagIssueIdFor, groupBy, lastFlagNote } from '@rental-checklist/core';
 
 const isVerdict = (type) => type === 'ok' || type === 'flagged';
 
-const eventsByItem = (events) => {
-  const grouped = new Map();
-  for (const event of [...events].sort(byPosition).reverse()) {
-    if (!grouped.has(event.turnoverItemId)) grouped.set(event.turnoverItemId, []);
-    grouped.get(event.turnoverItemId).push(event);
-  }
-  return grouped;
-};
+const eventsByItem = (events) =>
+  groupBy([...events].sort(byPosition).reverse(), (event) => event.turnoverItemId);
 
 const redoOf = (item, turnover, outcome) => {
   if (item.redoRound > turnover.round) return 'asked';

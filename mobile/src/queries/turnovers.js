@@ -1,4 +1,4 @@
-import { byPosition, displayState, partsToReassign } from '@rental-checklist/core';
+import { byPosition, displayState, isOpenWork, partsToReassign } from '@rental-checklist/core';
 import { spanOfDay } from '../utils/wallClock.js';
 import { readRooms } from './checklist.js';
 import { getInWorkspace } from './getInWorkspace.js';
@@ -9,8 +9,8 @@ export const BEGUN = ['in_progress', 'submitted', 'needs_fixes'];
 /** A filter for the turnovers that have not been called off. */
 export const STANDING = { cancelledAt: null, withdrawnAt: null };
 
-export const isOverdue = ({ state, dueAt, cancelledAt, withdrawnAt }, now) =>
-  TO_CLEAN.includes(state) && !cancelledAt && !withdrawnAt && dueAt <= now;
+export const isOverdue = (turnover, now) =>
+  TO_CLEAN.includes(turnover.state) && isOpenWork(turnover) && turnover.dueAt <= now;
 
 /** Adds `shownState`. Only a submitted turnover's depends on photos, so only those are read. */
 export const withShownState = async (db, turnovers) => {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { fields } from '@rental-checklist/core';
 import { useRef, useState } from 'react';
-import { Controller } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import * as z from 'zod';
@@ -50,6 +50,19 @@ const startNextItem = (form, submitted) => {
     form.setValue(name, typedOn ? now.slice(saved.length) : now, { shouldDirty: true });
   }
   if (entered.length === 0) form.setFocus('title');
+};
+
+const ItemSwitch = ({ control, name }) => {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name });
+  return (
+    <ToggleRow
+      label={t(`checklist.${name}`)}
+      hint={t(`checklist.${name}Hint`)}
+      value={field.value}
+      onChange={field.onChange}
+    />
+  );
 };
 
 /** Edits `item`, or adds items to the end of `room`, which is at `sortOrder`. */
@@ -132,30 +145,8 @@ const ItemForm = ({ room, item, sortOrder }) => {
         hint={t('checklist.instructionHint')}
         multiline
       />
-      <Controller
-        control={form.control}
-        name="photoRequired"
-        render={({ field }) => (
-          <ToggleRow
-            label={t('checklist.photoRequired')}
-            hint={t('checklist.photoRequiredHint')}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      <Controller
-        control={form.control}
-        name="photoOnArrival"
-        render={({ field }) => (
-          <ToggleRow
-            label={t('checklist.photoOnArrival')}
-            hint={t('checklist.photoOnArrivalHint')}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <ItemSwitch control={form.control} name="photoRequired" />
+      <ItemSwitch control={form.control} name="photoOnArrival" />
       <FieldFrame
         label={t('checklist.reference')}
         hint={!photo.photoId && t('checklist.referenceHint')}

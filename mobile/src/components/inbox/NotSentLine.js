@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { hasFile } from '../../queries/notSent';
 import { colors, layout, space } from '../../theme';
 import AppText from '../common/AppText';
 import ZoomablePhoto from '../photos/ZoomablePhoto';
-import { describeLine, hasFile } from './notSentWords';
+import { describeLine } from './notSentWords';
 
 const NotSentLine = ({ line }) => {
   const { name, detail, typed } = describeLine(line);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { hasFile } from '../../queries/notSent';
 import { discardEntry, retryEntry } from '../../store/actions';
 import { useAccount } from '../../store/hooks';
 import { layout } from '../../theme';
@@ -8,7 +9,7 @@ import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import { confirm } from '../common/confirm';
 import Remark from '../common/Remark';
-import { hasFile, reasonsOf } from './notSentWords';
+import { reasonsOf } from './notSentWords';
 import { shareCard } from './shareCard';
 
 const adviceFor = ({ entries: [{ state }], formOpens, workspaceId }, chosenWorkspace) => {

@@ -8,8 +8,6 @@ const KNOCK_ON = ['not_found', 'photo_unknown', 'items_pending', 'invalid_transi
 
 const distinct = (values) => [...new Set(values)].filter(Boolean);
 
-export const hasFile = ({ kind, state }) => kind === 'photo' && state !== 'lost';
-
 const kindOf = ({ kind, purpose, op }) =>
   kind === 'photo'
     ? t(`outbox.photo.${purpose}`)

@@ -1,8 +1,9 @@
 import { sharedPhotoFileName } from '@rental-checklist/core';
+import { hasFile } from '../../queries/notSent';
 import { sharePhoto, sharePhotosWithText } from '../../store/sharing';
 import { typedTextOf } from '../../utils/typedText';
 import { shareText } from '../common/shareText';
-import { describeCard, describeLine, hasFile } from './notSentWords';
+import { describeCard, describeLine } from './notSentWords';
 
 /** Everything on a "Not sent" card, in the plainest form that holds it: a text, a JPEG or a ZIP. */
 export const shareCard = (card) => {

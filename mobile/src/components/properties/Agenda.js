@@ -1,3 +1,4 @@
+import { groupBy } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSyncStatus } from '../../store/hooks';
@@ -14,13 +15,10 @@ const ALARMING = ['overdue', 'issues'];
 
 /** `[title, rows]` for each heading of a section. Work on later days goes under its weekday. */
 const groupsOf = (t, { id, rows }, now) => {
-  const groups = new Map();
-  for (const row of rows) {
-    const day = id === 'later' && nameNearDay(row.dueAt, row.timezoneSnapshot, now);
-    const title = day || t(`properties.agenda.${id}`);
-    groups.set(title, [...(groups.get(title) ?? []), row]);
-  }
-  return [...groups];
+  const titleOf = (row) =>
+    (id === 'later' && nameNearDay(row.dueAt, row.timezoneSnapshot, now)) ||
+    t(`properties.agenda.${id}`);
+  return [...groupBy(rows, titleOf)];
 };
 
 const Section = ({ section, now, onShowMore }) => {

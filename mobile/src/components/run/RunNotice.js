@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { awaitedPhotos, canRun, LIMITS } from '@rental-checklist/core';
 import { useTranslation } from 'react-i18next';
+import { hasFile } from '../../queries/notSent';
 import { useOutbox, useSyncStatus } from '../../store/hooks';
 import Banner from '../common/Banner';
 import NotificationOffer from '../common/NotificationOffer';
 import { isFarAhead, isNewlyAdded, titlesOf } from './runState';
 
 const NAMED_AS_ADDED = 12;
-
-const hasFile = ({ kind, state }) => kind === 'photo' && state !== 'lost';
 
 const SubmittedNotice = ({ member, turnover, photos }) => {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { canRun, DAY_MS, isItemComplete, isOpenWork } from '@rental-checklist/core';
+import { canRun, DAY_MS, groupBy, isItemComplete, isOpenWork } from '@rental-checklist/core';
 
 export const canWorkOn = (member, turnover) =>
   canRun(member, turnover) && turnover.state === 'in_progress' && isOpenWork(turnover);
@@ -27,14 +27,10 @@ export const itemsToShoot = (turnover, items) =>
 
 /** The as-found and extra photos, by item, oldest first. */
 export const furtherPhotos = (photos) => {
-  const byItem = new Map();
   const further = photos
     .filter(({ purpose, lostAt }) => ['found', 'extra'].includes(purpose) && !lostAt)
     .sort((a, b) => Date.parse(a.capturedAt) - Date.parse(b.capturedAt));
-  for (const photo of further) {
-    byItem.set(photo.turnoverItemId, [...(byItem.get(photo.turnoverItemId) ?? []), photo]);
-  }
-  return byItem;
+  return groupBy(further, (photo) => photo.turnoverItemId);
 };
 
 /** The items that still lack their as-found photo. Once one is cleaned, it is too late for that. */
