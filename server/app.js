@@ -9,6 +9,7 @@ import { claimForServer } from './backup/folderLock.js';
 import { openDatabase } from './db/open.js';
 import { loadSigningKey } from './evidence/key.js';
 import evidenceRoutes from './evidence/routes.js';
+import { acceptBurstsFirst } from './http/bursts.js';
 import { addApiHeaders, applyConventions } from './http/conventions.js';
 import { withoutSecrets } from './http/logging.js';
 import { describeApi } from './http/openApi.js';
@@ -82,6 +83,7 @@ export const buildServer = async (options) => {
     throw error;
   }
   app.decorateRequest('user', null).decorateRequest('tokenHash', null);
+  acceptBurstsFirst(app);
   applyConventions(app);
   drainOnClose(app);
   scheduleUpkeep(app);

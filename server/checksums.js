@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
+import { withFile } from './withFile.js';
 
 const READ_BYTES = 256 * 1024;
 
@@ -17,10 +17,19 @@ export const sha256OfStream = async (stream) => {
   return hash.digest('hex');
 };
 
+// Fresh buffers for each of a turnover's files would set off one garbage collection after another.
+const spareBuffers = [];
+
+const chunksOf = async function* (file) {
+  const buffer = spareBuffers.pop() ?? Buffer.allocUnsafe(READ_BYTES);
+  for (let size; (size = (await file.read(buffer)).bytesRead);) yield buffer.subarray(0, size);
+  spareBuffers.push(buffer);
+};
+
 /** `intact`, `changed`, or `missing`, which includes a file that the disk can no longer read. */
 export const checkFile = async (path, expected) => {
   try {
-    const found = await sha256OfStream(createReadStream(path, { highWaterMark: READ_BYTES }));
+    const found = await withFile(path, (file) => sha256OfStream(chunksOf(file)));
     return found === expected ? 'intact' : 'changed';
   } catch (error) {
     if (!isFaultOfFile(error)) throw error;

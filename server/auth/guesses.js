@@ -37,9 +37,12 @@ export const settleGuess = async (app, { limits, lockKeys = [], refusal }, judge
 /** Runs `work(trx, user, wake)` if the request's password is right, and still is by then. */
 export const withPassword = async (app, request, work) => {
   const { email } = request.user ?? request.body;
-  const user = (await findUser(app.db, email)) ?? { email };
-  const limits = await guessLimits(app.db, user, `password:${user.passwordHash}`, request);
-  await ensureAttemptsLeft(app.db, limits, app.now());
+  const { user, limits } = await turns.visitors([networkOf(request.ip)], async () => {
+    const user = (await findUser(app.db, email)) ?? { email };
+    const limits = await guessLimits(app.db, user, `password:${user.passwordHash}`, request);
+    await ensureAttemptsLeft(app.db, limits, app.now());
+    return { user, limits };
+  });
   const matches = await passwordMatches(user, request);
   // A 401 would sign the user out.
   const refusal = request.user ? 'wrong_password' : 'wrong_credentials';

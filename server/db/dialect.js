@@ -65,7 +65,7 @@ export const lock = (trx, keys) =>
     : sql`delete from "meta" where false`
   ).execute(trx);
 
-const LOST_A_RACE = ['23505', '40P01'];
+const LOST_A_RACE = ['23505', '40P01', 'SQLITE_CONSTRAINT_PRIMARYKEY'];
 const TRIES = 3;
 
 const writeWithRetries = async (db, keys, work) => {
@@ -91,6 +91,11 @@ export const writeLocked = (db, keys, work) =>
 /** Runs `work(trx)` on one unchanging state of the database. */
 export const readSnapshot = (db, work) =>
   db.transaction().setIsolationLevel('repeatable read').execute(work);
+
+/** Moves SQLite's write-ahead log into its file now. Otherwise that would prolong a later commit. */
+export const checkpoint = async (db) => {
+  if (!isPostgres(db)) await sql`pragma wal_checkpoint(passive)`.execute(db);
+};
 
 const FLUSH = { tries: 200, pauseMs: 50 };
 

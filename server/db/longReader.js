@@ -4,9 +4,11 @@ import { Kysely, sql, SqliteDialect, SqliteDriver } from 'kysely';
 import { isPostgres } from './dialect.js';
 
 const THREAD = new URL('readerThread.js', import.meta.url);
+// By default each thread would keep 48 MB for its short-lived objects.
+const LIMITS = { maxYoungGenerationSizeMb: 6 };
 
 const connect = (file) => {
-  const thread = new Worker(THREAD, { workerData: file, execArgv: [] });
+  const thread = new Worker(THREAD, { workerData: file, execArgv: [], resourceLimits: LIMITS });
   const exited = new Promise((resolve) => thread.once('exit', resolve));
   const connection = {
     failure: null,

@@ -3,6 +3,7 @@ import { readRows } from '../db/rows.js';
 import { checkPhotos } from '../photos/damage.js';
 import { storeChanges } from '../sync/storeChanges.js';
 import { transact } from '../sync/transact.js';
+import { turns } from '../turns.js';
 import { AFTER_SEAL_FOLDER } from './format.js';
 import { findKeyOfSeal } from './key.js';
 import { readEvidenceRows } from './rows.js';
@@ -33,7 +34,9 @@ export const checkEvidence = async (app, requested) => {
     .executeTakeFirst();
   // An approval may have committed since `requested` was read.
   const [turnover] = seal ? await readRows(db, 'turnovers', 'id', [requested.id]) : [requested];
-  const rows = await readEvidenceRows(db, turnover);
+  // Each of these takes a tenth of a second for a turnover with thousands of photos.
+  const step = (work) => turns.steps([turnover.workspaceId], work);
+  const rows = await step(() => readEvidenceRows(db, turnover));
   const statuses = await checkPhotos(app, rows.photos);
   const statusOf = ({ id }) => statuses.get(id) ?? 'missing';
   const checkedAt = new Date(app.now()).toISOString();
@@ -43,10 +46,10 @@ export const checkEvidence = async (app, requested) => {
   }));
 
   const { withFiles, writeManifest } = formatOf(turnover);
-  const current = buildEvidence(rows);
-  const currentManifest = writeManifest(current.record);
+  const current = await step(() => buildEvidence(rows));
+  const currentManifest = await step(() => writeManifest(current.record));
   const sealed = Boolean(seal) || current.record.sealed;
-  const signer = findSigner(seal, signingKey.published);
+  const signer = await step(() => findSigner(seal, signingKey.published));
   const recordMatches = sealed ? seal?.manifest === currentManifest : null;
   const isBroken = sealed && !(signer && recordMatches);
   rows.turnover = { ...turnover, sealBrokenAt: isBroken ? checkedAt : null };
@@ -54,7 +57,7 @@ export const checkEvidence = async (app, requested) => {
     await markSeal(app, turnover, rows.turnover.sealBrokenAt);
   }
 
-  const record = JSON.parse(signer ? seal.manifest : currentManifest);
+  const record = await step(() => JSON.parse(signer ? seal.manifest : currentManifest));
   const laterPhotos = withFiles(current.laterPhotos, record.items, AFTER_SEAL_FOLDER);
   const results = (photos, afterSeal) =>
     photos

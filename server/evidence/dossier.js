@@ -2,6 +2,7 @@ import pMap from 'p-map';
 import { describeEvidence } from '#core';
 import { readRows } from '../db/rows.js';
 import { measurePhoto } from '../photos/measure.js';
+import { turns } from '../turns.js';
 import { checkEvidence } from './check.js';
 
 const MEASURED_AT_ONCE = 2;
@@ -27,7 +28,9 @@ export const openDossier = async (app, turnover) => {
   };
   const files = await pMap(entries, examine, { concurrency: MEASURED_AT_ONCE });
 
-  const evidence = describeEvidence(rows, { ...verdict, photos: files }, checked);
+  const evidence = await turns.steps([turnover.workspaceId], () =>
+    describeEvidence(rows, { ...verdict, photos: files }, checked),
+  );
   return {
     evidence,
     home: evidence.turnover,

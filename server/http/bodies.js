@@ -1,5 +1,6 @@
+import { isUtf8 } from 'node:buffer';
 import { promisify } from 'node:util';
-import { LIMITS, Refusal } from '#core';
+import { ensure, LIMITS, Refusal } from '#core';
 import { noteVisit, turns } from '../turns.js';
 import { holdTurn } from './holdTurn.js';
 
@@ -11,15 +12,17 @@ const senderOf = (request) => request.user?.id ?? request.ip;
 const mayBeLarge = (headers) =>
   headers['content-length'] > LARGE_BYTES || 'transfer-encoding' in headers;
 
+const [QUOTE, ESCAPE, COMMA, LIST, OBJECT] = Buffer.from('"\\,[{');
+
 // Parsing costs by the value, not by the byte: 2 MB of `{},` would take a quarter of a second.
 const hasTooManyValues = (json) => {
   let values = 0;
   let inText = false;
   for (let index = 0; index < json.length && values <= LIMITS.jsonValues; index += 1) {
-    const character = json[index];
-    if (character === '"') inText = !inText;
-    else if (character === '\\') index += 1;
-    else if (!inText && (character === ',' || character === '[' || character === '{')) values += 1;
+    const byte = json[index];
+    if (byte === QUOTE) inText = !inText;
+    else if (byte === ESCAPE) index += 1;
+    else if (!inText && (byte === COMMA || byte === LIST || byte === OBJECT)) values += 1;
   }
   return values > LIMITS.jsonValues;
 };
@@ -55,13 +58,19 @@ export const readBodiesInTurn = (app) => {
   });
 
   const parseJson = promisify(app.getDefaultJsonParser('remove', 'remove'));
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, async (request, text) => {
-    if (!text) return undefined;
-    const parse = () => {
-      ensureFewValues(request, text);
-      return parseJson(request, text);
+  app.addContentTypeParser('application/json', { parseAs: 'buffer' }, async (request, bytes) => {
+    if (bytes.length === 0) return undefined;
+    const parse = async (rest) => {
+      ensure(isUtf8(bytes), 'malformed_request');
+      ensureFewValues(request, bytes);
+      await rest?.();
+      const text = String(bytes);
+      await rest?.();
+      const body = await parseJson(request, text);
+      await rest?.();
+      return body;
     };
-    return text.length > LARGE_BYTES ? turns.longWork([senderOf(request)], parse) : parse();
+    return bytes.length > LARGE_BYTES ? turns.longWork([senderOf(request)], parse) : parse();
   });
   // Some clients give an empty POST this type.
   app.addContentTypeParser(

@@ -1,7 +1,7 @@
-import { open } from 'node:fs/promises';
 import sharp from 'sharp';
 import { LIMITS } from '#core';
 import { turns } from '../turns.js';
+import { withFile } from '../withFile.js';
 
 const END_MARKER = Buffer.from([0xff, 0xd9]);
 const SCAN_MARKER = 0xffda;
@@ -21,16 +21,11 @@ const headerIn = (start) => {
   return null;
 };
 
-const readEnds = async (path) => {
-  const file = await open(path);
-  try {
-    const [start, end] = [Buffer.alloc(START_BYTES), Buffer.alloc(END_MARKER.length)];
-    await file.read(start, { position: 0 });
-    await file.read(end, { position: Math.max(0, (await file.stat()).size - end.length) });
-    return { header: headerIn(start), isWhole: end.equals(END_MARKER) };
-  } finally {
-    await file.close();
-  }
+const readEnds = async (file) => {
+  const [start, end] = [Buffer.alloc(START_BYTES), Buffer.alloc(END_MARKER.length)];
+  const [{ size }] = await Promise.all([file.stat(), file.read(start, { position: 0 })]);
+  await file.read(end, { position: Math.max(0, size - end.length) });
+  return { header: headerIn(start), isWhole: end.equals(END_MARKER) };
 };
 
 const decodesDownTo = (path, row) =>
@@ -58,7 +53,7 @@ export const measurePhoto = async (path, workspaceId) => {
   const metadata = sharp(path, { limitInputPixels: false, failOn: 'none' }).metadata();
   const [{ format, height, isProgressive, autoOrient }, { header, isWhole }] = await Promise.all([
     metadata.catch(() => ({})),
-    readEnds(path),
+    withFile(path, readEnds),
   ]);
   if (format !== 'jpeg') return null;
   const decodes = await (isWhole && !isProgressive

@@ -1,8 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, stat, unlink, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat, unlink, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { withFile } from '../withFile.js';
 
 const WRITE_BYTES = 512 * 1024;
 
@@ -10,14 +11,7 @@ const WRITE_BYTES = 512 * 1024;
 export const INCOMING_FOLDER = 'photos/.incoming';
 
 /** Makes a file's bytes, or a folder's names, outlast a power cut. */
-export const flushPath = async (path) => {
-  const handle = await open(path, 'r');
-  try {
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
-};
+export const flushPath = (path) => withFile(path, (handle) => handle.sync());
 
 const writeHashed = async (path, stream) => {
   const hash = createHash('sha256');

@@ -71,9 +71,9 @@ export const createUploadHandler = (app) => {
   const recordArrival = createArrivalRecorder(app);
   const waitingRoom = createWaitingRoom();
   return async (request) => {
-    const arriving = receivePhoto(app, waitingRoom, request);
-    const photo = await recordArrival(arriving);
-    const { storagePath } = await arriving;
+    const arrival = await receivePhoto(app, waitingRoom, request);
+    const { storagePath } = arrival;
+    const photo = await recordArrival(arrival);
     // A purge took the photo's record while its bytes were on their way.
     if (!photo) await app.photoStore.erase(storagePath);
     ensure(photo, 'photo_unknown');

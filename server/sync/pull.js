@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { deriveId, KNOWN_OPS, Refusal, RELEASE } from '#core';
+import { deriveId, KNOWN_OPS, Refusal, RELEASE, TABLE_NAMES } from '#core';
 import { adoptRestore } from '../auth/afterRestore.js';
 import { readSnapshot } from '../db/dialect.js';
 import { encodeCursor, openCursor, readCounters } from './cursor.js';
@@ -57,9 +57,13 @@ const changedGrantEdges = async (db, held, target) => {
   return (await sql`select ${count('fromSeq')}, ${count('untilSeq')}`.execute(db)).rows[0];
 };
 
+// An invite is two rows, found by their ids, and a pull carries few invites.
+const involvesWork = ({ held, pass, target }) =>
+  [held, pass, target].some((state) => TURNS[state?.view] === 0);
+
 const isQuick = async (db, standings) => {
   let changes = 0;
-  for (const standing of standings.filter((each) => !isCurrent(each))) {
+  for (const standing of standings.filter((each) => !isCurrent(each) && involvesWork(each))) {
     const { held, target } = standing;
     const buildsOn = held && isSameViewer(held, target) && !mustStartOver(standing);
     const edges =
@@ -73,6 +77,18 @@ const isQuick = async (db, standings) => {
   return true;
 };
 
+const LAST_CHANGES = sql.raw(
+  TABLE_NAMES.map(
+    (table) => `(select max("seq") from "${table}" where "workspaceId" = w."id") as "${table}"`,
+  ).join(),
+);
+
+/** The number of each table's latest change: one query, which spares one for each unchanged table. */
+const readLastChanges = async (db, workspaceId) => {
+  const query = sql`select ${LAST_CHANGES} from (select cast(${workspaceId} as text) as "id") as w`;
+  return (await query.execute(db)).rows[0];
+};
+
 const hasBegun = (pass) => pass?.step > 0 || pass?.after > 0;
 
 /** Takes one workspace's pass as far as the page has room for. */
@@ -81,10 +97,12 @@ const advance = async (db, page, standing, { withHistory }) => {
   const steps = stepsOf(workspaceId, held, pass);
   const resuming = hasBegun(pass);
   const edges = steps.some((step) => step.edge) && (await changedGrantEdges(db, held, pass));
+  const lastChanges = steps.some((step) => step.above) && (await readLastChanges(db, workspaceId));
   for (; pass.step < steps.length; pass.step += 1) {
     const step = steps[pass.step];
     if (page.room === 0 || (step.history && !withHistory)) return;
     if (step.edge && !edges[step.edge]) continue;
+    if (step.above && lastChanges[step.table] <= step.above) continue;
     pass.after = (await page.add(step, { after: pass.after, member, resuming })) ?? 0;
     if (pass.after) return;
   }

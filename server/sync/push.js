@@ -1,32 +1,13 @@
 import { ensure, LIMITS, OPS, parseOp } from '#core';
 import { newInviteCode, newLinkToken } from '../auth/secrets.js';
-import { needTokenUser } from '../auth/tokens.js';
 import { checkBeforeSeal } from '../evidence/seal.js';
-import { createLane, turns } from '../turns.js';
+import { createLane, mapInSteps, turns } from '../turns.js';
 import { openCursor } from './cursor.js';
-import { applySlice, followSlice, readOutdatedTurnovers, SLICE } from './slice.js';
-import { transact } from './transact.js';
-
-// Checking an op takes microseconds, or a millisecond if it holds the worst of texts.
-const PARSING = { ops: 10, ms: 15 };
+import { runSlice } from './runSlice.js';
+import { planFollowing, planOps, readOutdatedTurnovers, SLICE } from './slice.js';
 
 // A push goes on after its sender has given up. The retry waits here, and then finds its results.
 const inOrderSent = createLane({});
-const parsing = createLane({ rests: true });
-
-const laneAfter = (done, firstLane) => (done.length === 0 ? firstLane : turns.longWork);
-
-const parseOps = async (user, sent) => {
-  const ops = [];
-  while (ops.length < sent.length) {
-    await laneAfter(ops, parsing)([user.id], () => {
-      const end = performance.now() + PARSING.ms;
-      do ops.push(...sent.slice(ops.length, ops.length + PARSING.ops).map(parseOp));
-      while (ops.length < sent.length && performance.now() < end);
-    });
-  }
-  return ops;
-};
 
 // A seal is made from stored rows, so an op that seals has a slice to itself.
 const canShareSlice = (first, op) =>
@@ -47,13 +28,11 @@ const applyOps = async (app, tokenHash, ops, context) => {
     const [{ op, workspaceId }] = run;
     const parties = [user.id, workspaceId];
     if (OPS[op].seals) await turns.checks(parties, () => checkBeforeSeal(app, user, run[0]));
-    const sliceErrors = await laneAfter(errors, turns.writes)(parties, () =>
-      transact(app, [user.email, workspaceId], async (trx, wake) => {
-        // The account may have been deleted since the push arrived.
-        await needTokenUser(trx, tokenHash);
-        const now = new Date(app.now()).toISOString();
-        return applySlice(app, trx, wake, run, { now, ...context });
-      }),
+    const lane = errors.length === 0 ? turns.writes : turns.longWork;
+    const sliceErrors = await lane(parties, (rest) =>
+      runSlice(app, { workspaceId, email: user.email, tokenHash, rest }, (trx, now) =>
+        planOps(app, trx, run, { now, ...context }),
+      ),
     );
     errors.push(...sliceErrors);
     // Rows that are read for ops which do not fit are read in vain.
@@ -66,10 +45,8 @@ const followChecklists = async (app, user, ops) => {
   const edits = ops.filter(({ op }) => OPS[op].right === 'manage');
   for (const workspaceId of new Set(edits.map((op) => op.workspaceId))) {
     while ((await readOutdatedTurnovers(app.db, workspaceId)).length > 0) {
-      await turns.longWork([user.id, workspaceId], () =>
-        transact(app, [workspaceId], (trx, wake) =>
-          followSlice(trx, wake, workspaceId, new Date(app.now()).toISOString()),
-        ),
+      await turns.longWork([user.id, workspaceId], (rest) =>
+        runSlice(app, { workspaceId, rest }, (trx, now) => planFollowing(trx, workspaceId, now)),
       );
     }
   }
@@ -83,7 +60,7 @@ export const answerPush = async (app, { user, tokenHash, arrivedAt, body }) => {
     if (body.since && (await openCursor(app.db, user.id, body.since)).restored) {
       return { results: [], restored: true };
     }
-    const ops = await parseOps(user, body.ops);
+    const ops = await mapInSteps([user.id], body.ops, parseOp);
     const wellFormed = ops.filter((op) => !op.refusal);
     const errors = await applyOps(app, tokenHash, wellFormed, {
       user,

@@ -39,34 +39,38 @@ const applyWithinLimits = async (trx, rows, op, context) => {
   return result;
 };
 
+const planOf = (rows, store) => ({ isFull: rows.effort() >= SLICE.effort, store });
+
 /**
- * Applies as many of one workspace's `ops` as make a slice, and stores their results with their
- * effects. Resolves to the error, or null, of each op that it got to. An op that seals comes alone.
+ * Runs as many of one workspace's `ops` as make a slice. `store` stores their results with their
+ * effects, and resolves to the error, or null, of each op that it got to. An op that seals comes alone.
  */
-export const applySlice = async (app, trx, wake, ops, context) => {
+export const planOps = async (app, reader, ops, context) => {
   const userId = context.user.id;
-  const outcomes = await readOutcomes(trx, userId, ops);
+  const outcomes = await readOutcomes(reader, userId, ops);
   const isNew = (op) => !outcomes.has(op.id);
-  const tally = createTally(trx);
-  const rows = createWorkingSet(readerOf(trx, ops[0].workspaceId), tally.admit);
+  const tally = createTally(reader);
+  const rows = createWorkingSet(readerOf(reader, ops[0].workspaceId), tally.admit);
   await preloadOps(rows, ops.filter(isNew), context);
 
   const [errors, fresh] = [[], []];
   for (const op of ops) {
     if (isNew(op)) {
       if (fresh.length > 0 && rows.effort() + tally.effort() >= SLICE.effort) break;
-      outcomes.set(op.id, (await applyWithinLimits(trx, rows, op, context)).error ?? null);
+      outcomes.set(op.id, (await applyWithinLimits(reader, rows, op, context)).error ?? null);
       fresh.push(op);
     }
     errors.push(outcomes.get(op.id));
   }
-  await storeChanges(trx, rows.changes(), wake);
-  const sealing = fresh.find((op) => OPS[op.op].seals && !outcomes.get(op.id));
-  if (sealing) {
-    await sealTurnover({ trx, signingKey: app.signingKey, turnoverId: sealing.payload.id });
-  }
-  await storeOutcomes(trx, userId, fresh, outcomes);
-  return errors;
+  return planOf(rows, async (trx, wake) => {
+    await storeChanges(trx, rows.changes(), wake);
+    const sealing = fresh.find((op) => OPS[op.op].seals && !outcomes.get(op.id));
+    if (sealing) {
+      await sealTurnover({ trx, signingKey: app.signingKey, turnoverId: sealing.payload.id });
+    }
+    await storeOutcomes(trx, userId, fresh, outcomes);
+    return errors;
+  });
 };
 
 /** The ids of some turnovers that have yet to get their edited checklist. */
@@ -78,11 +82,11 @@ export const readOutdatedTurnovers = async (db, workspaceId) => {
 };
 
 /** Copies edited checklists to as many turnovers as make a slice. */
-export const followSlice = async (trx, wake, workspaceId, now) => {
-  const rows = createWorkingSet(readerOf(trx, workspaceId));
-  for (const id of await readOutdatedTurnovers(trx, workspaceId)) {
+export const planFollowing = async (reader, workspaceId, now) => {
+  const rows = createWorkingSet(readerOf(reader, workspaceId));
+  for (const id of await readOutdatedTurnovers(reader, workspaceId)) {
     if (rows.effort() >= SLICE.effort) break;
     await followChecklist(rows, id, now);
   }
-  await storeChanges(trx, rows.changes(), wake);
+  return planOf(rows, (trx, wake) => storeChanges(trx, rows.changes(), wake));
 };

@@ -31,6 +31,8 @@ const condition = (table, { memberId, view }, inForce) => {
   const { everyone, own, personal, team } = whoSees(table);
   if (view === 'none') return null;
   if (everyone || (view === 'host' && !personal)) return sql`true`;
+  // Nobody writes to an invitee, and to look would search a stranger's workspace.
+  if (personal && view === 'invited') return null;
   if (personal || view === 'invited') return own ? sql`${sql.ref(`r.${own}`)} = ${memberId}` : null;
   const granted = (target, holder = memberId) => sql`exists (select 1 from "grants" as g
     where g."targetId" = ${target} and g."holderId" = ${holder} and ${inForce})`;

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
 import fc from 'fast-check';
 import { times } from '../../tests/support/index.js';
-import { createLane } from '../turns.js';
+import { createLane, mapInSteps } from '../turns.js';
 
 test('parties take turns, however much each has asked for', async () => {
   const inTurn = createLane({ atOnce: 1 });
@@ -63,4 +63,20 @@ test('the event loop runs between two turns, even if the work never waits', asyn
   await setImmediate();
   assert.equal(done, 1);
   await all;
+});
+
+test('a long map keeps its order, and lets the event loop run on the way', async () => {
+  const passes = [];
+  let pass = 0;
+  const counting = setInterval(() => (pass += 1));
+  const doubled = await mapInSteps(['a'], times(40, Number), (value) => {
+    Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 2);
+    passes.push(pass);
+    return 2 * value;
+  }).finally(() => clearInterval(counting));
+  assert.deepEqual(
+    doubled,
+    times(40, (value) => 2 * value),
+  );
+  assert.ok(new Set(passes).size >= 4);
 });

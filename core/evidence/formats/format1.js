@@ -117,13 +117,17 @@ const byId = (a, b) => (a.id < b.id ? -1 : 1);
 const byCapture = (a, b) =>
   a.round - b.round || Date.parse(a.capturedAt) - Date.parse(b.capturedAt) || byId(a, b);
 
+const finderBy = (field, photos) => {
+  const groups = new Map(photos.map((photo) => [photo[field], []]));
+  for (const photo of photos) groups.get(photo[field]).push(photo);
+  return (value) => groups.get(value) ?? [];
+};
+
 /** Each item's reference and then its shots, in checklist order; the issues' photos last. */
 const placePhotos = (items, photos) => {
   const sorted = [...photos].sort(byCapture);
-  const ofItem = (item) => [
-    ...sorted.filter((photo) => photo.id === item.referencePhotoIdSnapshot),
-    ...sorted.filter((photo) => photo.turnoverItemId === item.id),
-  ];
+  const [withId, shotsOf] = [finderBy('id', sorted), finderBy('turnoverItemId', sorted)];
+  const ofItem = (item) => [...withId(item.referencePhotoIdSnapshot), ...shotsOf(item.id)];
   return [
     ...items.flatMap((item) => ofItem(item).map((photo) => ({ photo, item }))),
     ...sorted.filter((photo) => photo.issueId).map((photo) => ({ photo })),
@@ -142,7 +146,8 @@ const isSelfReviewed = ({ reviewerId, cleanerId }, events) =>
 export const buildRecord = ({ turnover, turnoverItems, photos, events }) => {
   const items = [...turnoverItems].sort((a, b) => a.sortOrder - b.sortOrder || byId(a, b));
   const placed = placePhotos(items, photos);
-  const wasMissing = ({ photo }) => turnover.missingAtSeal.includes(photo.id);
+  const missingAtSeal = new Set(turnover.missingAtSeal);
+  const wasMissing = ({ photo }) => missingAtSeal.has(photo.id);
   const asAtSeal = (place) =>
     wasMissing(place)
       ? photoEntry({ ...place, photo: { ...place.photo, ...NOT_ARRIVED } }, turnover, true)

@@ -18,7 +18,7 @@ const DENSITIES = [
 ];
 
 const arrange = async (context, density) => {
-  const boxes = await collect([pairs(context, density), ...appendix(context, density)]);
+  const boxes = await collect([pairs(context, density), ...appendix(context, density)], context);
   const undrawable = [...summary(context, []), ...boxes].some(lacksGlyph);
   const body = paginate([...boxes, ...howToCheck(context, undrawable)]);
   const openingOf = (length) => {

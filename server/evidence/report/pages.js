@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { mapInSteps } from '../../turns.js';
 import { layered, moved, rectangle, stack, text } from './boxes.js';
 import { BODY, muted, PAGE, SEAL_TONES, TEXT, tinted } from './style.js';
 import { STAND_IN } from './type.js';
@@ -20,12 +20,10 @@ export const paginate = (boxes) => {
 export const titlesOn = (page) => page.map((box) => box.bookmark).filter(Boolean);
 
 // A box takes a millisecond or so, and there may be thousands: other requests run in between.
-export const collect = async (parts) => {
+export const collect = async (parts, { issuer }) => {
   const boxes = [];
-  for (const part of parts) {
-    for (const box of part) boxes.push(await setImmediate(box));
-  }
-  return boxes;
+  for (const part of parts) boxes.push(await mapInSteps([issuer.workspaceId], part));
+  return boxes.flat();
 };
 
 export const lacksGlyph = (box) => box.marks.some((mark) => mark.text?.includes(STAND_IN));

@@ -54,20 +54,23 @@ export const layOutShortReport = async (dossier, wording) => {
 
   const opening = shortOpening(context);
   if (pictured.length > 0) opening.push(text(brief.intro, muted(TEXT.note)), ...legend, space(4));
-  const rest = await collect([
-    section(t('short.withoutPhoto'), null, itemsAsText(others, context)),
-    section(
-      t('trail.issues.title'),
-      issuesIntro(evidence, context),
-      issuesAsText(excerpt.issues, context),
-    ),
-  ]);
+  const rest = await collect(
+    [
+      section(t('short.withoutPhoto'), null, itemsAsText(others, context)),
+      section(
+        t('trail.issues.title'),
+        issuesIntro(evidence, context),
+        issuesAsText(excerpt.issues, context),
+      ),
+    ],
+    context,
+  );
   const { photos: total } = excerpt.leftOut;
   const leftOut = [t('short.leftOut'), total > 0 && t('short.otherPhotos', { total })];
 
   let pages;
   for (const grid of gridsFor(pictured)) {
-    const boxes = [...opening, ...(await collect([rowsIn(grid)])), ...rest];
+    const boxes = [...opening, ...(await collect([rowsIn(grid)], context)), ...rest];
     const end = closing(leftOut, identifiers(context), context, boxes.some(lacksGlyph));
     pages = paginate([...boxes, end]);
     const isSmallPrintAlone = pages.at(-1).length === 1;

@@ -1,7 +1,8 @@
 import { Readable } from 'node:stream';
-import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
 import { SECOND_MS } from '#core';
+import { mapInSteps, turns } from '../../turns.js';
 import { wordingFor } from '../wording.js';
 import { moved } from './boxes.js';
 import { DAMAGE_LIMITS, layOutDamageReport } from './damage.js';
@@ -9,7 +10,7 @@ import { layOutReport, limitsFor } from './layout.js';
 import { pixelsOf, reducePhoto } from './reduce.js';
 import { layOutShortReport, shortLimitsFor } from './short.js';
 import { PAGE } from './style.js';
-import { drawLine, FONT_FILES } from './type.js';
+import { drawLine } from './type.js';
 
 // Upper bounds of what all else adds to the file. Each glyph that is used is embedded once.
 const BYTES_PER = { file: 12_000, page: 600, mark: 40, photo: 300, character: 1, glyph: 200 };
@@ -27,11 +28,11 @@ const PAINTERS = {
     doc.roundedRect(x, y, width, height, radius).fill(fill),
   photo(doc, { jpeg, instead, x, y, width, height }) {
     if (jpeg) doc.image(jpeg, x, y, { fit: [width, height] });
-    else paint(doc, moved(instead, x, y).marks);
+    else for (const mark of moved(instead, x, y).marks) paint(doc, mark);
   },
 };
 
-const paint = (doc, marks) => marks.forEach((mark) => PAINTERS[mark.kind](doc, mark));
+const paint = (doc, mark) => PAINTERS[mark.kind](doc, mark);
 
 const isPhoto = (mark) => mark.kind === 'photo';
 
@@ -51,18 +52,15 @@ const bytesBesidePhotos = (pages) => {
   return Object.keys(totals).reduce((sum, name) => sum + totals[name] * BYTES_PER[name], 0);
 };
 
-const newDocument = (language) => {
-  const doc = new PDFDocument({
+const newDocument = (language) =>
+  new PDFDocument({
     autoFirstPage: false,
     size: [PAGE.width, PAGE.height],
     margin: 0,
-    font: FONT_FILES.regular,
+    font: null,
     lang: language,
     displayTitle: true,
   });
-  Object.entries(FONT_FILES).forEach(([name, file]) => doc.registerFont(name, file));
-  return doc;
-};
 
 const unsent = function* (doc) {
   for (let chunk = doc.read(); chunk; chunk = doc.read()) yield chunk;
@@ -77,7 +75,7 @@ const pdfChunks = async function* (plan, language) {
     doc.ref({}).end();
     yield* unsent(doc);
   }
-  const { pages, maxBytes, info } = await planning;
+  const { pages, maxBytes, info, parties } = await planning;
   Object.assign(doc.info, info);
 
   const photos = pages.flatMap((page) => page.marks.filter(isPhoto));
@@ -99,17 +97,16 @@ const pdfChunks = async function* (plan, language) {
   for (const [index, { bookmarks }] of pages.entries()) {
     ahead.push(prepare(pages[index + 2]));
     const marks = await ahead.shift();
-    // Drawing blocks the thread, so other requests get a turn between pages.
-    await setImmediate();
-    paint(doc.addPage(), marks);
+    doc.addPage();
+    await mapInSteps(parties, marks, (mark) => paint(doc, mark));
     bookmarks.forEach((title) => doc.outline.addItem(title));
     yield* unsent(doc);
   }
-  doc.end();
+  await turns.laterSteps(parties, () => doc.end());
   yield* doc;
 };
 
-/** A PDF, drawn a page at a time as it is read. `plan()` resolves to `{pages, maxBytes, info}`. */
+/** A PDF, drawn a page at a time as it is read. `plan()` resolves to `{pages, maxBytes, info, parties}`. */
 const streamPdf = (plan, language) =>
   Readable.from(pdfChunks(plan, language), { objectMode: false });
 
@@ -122,6 +119,7 @@ const streamOf = (layOut, maxBytesOf, titleKey) => (opening, language) =>
     return {
       pages: await layOut(dossier, wording),
       maxBytes: maxBytesOf(dossier),
+      parties: [issuer.workspaceId],
       info: {
         Title: `${wording.t(titleKey)}: ${home.propertyName}`,
         Author: issuer.workspace,

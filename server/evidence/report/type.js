@@ -5,7 +5,7 @@ import { openSync } from 'fontkit';
 const { resolve } = createRequire(import.meta.url);
 const fontFile = (name) => resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
 
-export const FONT_FILES = {
+const FONT_FILES = {
   regular: fontFile('DejaVuSansCondensed'),
   bold: fontFile('DejaVuSansCondensed-Bold'),
   mono: fontFile('DejaVuSansMono'),
@@ -16,6 +16,7 @@ const FALLBACK_FILE = resolve('@fontsource/unifont/files/unifont-latin-400-norma
 
 export const STAND_IN = '□';
 
+// Shared by all documents, since unpacking one keeps the thread for up to a third of a second.
 const faces = {};
 const faceOf = (font) => (faces[font] ??= openSync(FONT_FILES[font] ?? FALLBACK_FILE));
 
@@ -149,8 +150,7 @@ export const drawLine = (doc, { text, style: { font, size, color }, x, y }) => {
         .strokeColor(color)
         .lineWidth(size / 30)
         .lineJoin('round');
-    // The opened fallback is shared, since unpacking it takes a third of a second.
-    doc.font(run.isFallback ? faceOf('fallback') : font);
+    doc.font(faceOf(run.isFallback ? 'fallback' : font));
     doc.text(run.text, left, baseline, { ...options, fill: true, stroke });
     left += doc.widthOfString(run.text, options);
   }

@@ -13,6 +13,7 @@ import {
   startTestServer,
   times,
 } from '../../../tests/support/index.js';
+import { turns } from '../../turns.js';
 
 let server;
 before(async () => (server = await startTestServer()));
@@ -98,6 +99,16 @@ const flood = async (victim, count) => {
   ]);
   assert.ok((await stranger.push(ops)).results.every(({ status }) => status === 'applied'));
 };
+
+test("a pull that brings strangers' invites does not wait with the long ones", async () => {
+  const { cleaner } = await createTeam(server);
+  await cleaner.sync();
+  await flood(cleaner, 10);
+  const { records } = await turns.longReads(['one'], () =>
+    turns.longReads(['another'], () => cleaner.pull({ since: cleaner.replica.cursor })),
+  );
+  assert.equal(records.workspaces.length, 10);
+});
 
 test("strangers' invites neither swell a cursor nor hold up work, even a row at a time", async () => {
   const { owner, cleaner } = await createTeam(server);

@@ -26,6 +26,7 @@ test('each malformed request and passed limit is refused by name', async (t) => 
   const signUpWith = (changes) => ['POST', '/auth/signup', { ...account, ...changes }];
   const cases = [
     [400, 'malformed_request', push('{"ops": [', JSON_TYPE)],
+    [400, 'malformed_request', push(Buffer.from('{"ops": "é"}', 'latin1'), JSON_TYPE)],
     [400, 'malformed_request', push('<ops/>', { 'content-type': 'text/xml' })],
     [400, 'malformed_request', ['GET', '/photos/%E0%A4%A']],
     [400, 'invalid_input', push()],

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
-import { DAY_MS } from '#core';
+import { DAY_MS, parseOp } from '#core';
 import {
   createChecklist,
   createTeam,
@@ -17,6 +17,8 @@ import {
 } from '../../../tests/support/index.js';
 import { lock } from '../../db/dialect.js';
 import { readRows } from '../../db/rows.js';
+import { runSlice } from '../../sync/runSlice.js';
+import { planOps } from '../../sync/slice.js';
 import { turns } from '../../turns.js';
 
 let server;
@@ -76,6 +78,20 @@ test('others are served in the middle of a long push, and see only whole ops', a
     },
   );
   assert.deepEqual(statusesOf(reply), Array(5).fill('applied'));
+});
+
+test('a large op is made again if its workspace changed before it could be stored', async () => {
+  const { owner, workspaceId, checklist, plans, stored } = await setUp(300);
+  const [op] = plans(1);
+  const context = { user: owner.user, deviceId: 'phone', onServer: true };
+  const edits = [() => owner.perform('item.delete', { id: checklist.items[0].id })];
+  const errors = await runSlice(
+    server.app,
+    { workspaceId, rest: () => edits.pop()?.() },
+    (trx, now) => planOps(server.app, trx, [parseOp(op)], { now, ...context }),
+  );
+  assert.deepEqual(errors, [null]);
+  assert.equal((await stored('turnoverItems')).length, 299);
 });
 
 test('a push that is cut off keeps what it has done, and its retry does the rest', async () => {
