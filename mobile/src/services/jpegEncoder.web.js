@@ -10,7 +10,7 @@ const startWorker = () => {
   return started;
 };
 
-/** Loads the worker ahead of the first photo, while the network may still be there. */
+/** Loads the worker at once: a first visit may lose its signal before the app is cached. */
 export const warmUpEncoder = () => (worker ??= startWorker());
 
 /** `{jpeg, width, height}` from a file or a camera frame, off the main thread. A frame is used up. */

@@ -1,4 +1,4 @@
-import { encodeJpeg, warmUpEncoder } from './jpegEncoder.web';
+import { encodeJpeg } from './jpegEncoder.web';
 
 // A browser gives 640×480 unless it is asked for more.
 const CAMERA = { facingMode: 'environment', width: 1920, height: 1440 };
@@ -33,10 +33,7 @@ const catchFrame = (video) =>
  */
 const shutterService = {
   /** Resolves to the camera's stream. The browser asks the user whenever it has to. */
-  async open() {
-    warmUpEncoder();
-    return navigator.mediaDevices.getUserMedia({ video: CAMERA });
-  },
+  open: async () => navigator.mediaDevices.getUserMedia({ video: CAMERA }),
 
   /** Turns autofocus on and sets the torch, on a camera that has them. */
   async adjust(track, torch) {

@@ -1,3 +1,5 @@
+import { warmUpEncoder } from './jpegEncoder.web';
+
 // On a reload, the page being replaced holds the lock for a moment longer.
 const LOCK_PATIENCE_MS = 2000;
 
@@ -90,6 +92,7 @@ const webAppService = {
     if (obstacle) return obstacle;
     // Asks the browser not to evict unsent photos when the disk runs low.
     navigator.storage.persist();
+    warmUpEncoder();
     // A failure, as when offline, is made up for at the next launch.
     if (!__DEV__) keepForOffline().catch(() => {});
     return null;
