@@ -20,7 +20,7 @@ import { checkScreen, startWorld } from './support/index.js';
 
 let world;
 before(async () => {
-  world = await startWorld();
+  world = await startWorld({ cachesApp: true });
 });
 after(() => world.close());
 

@@ -226,7 +226,7 @@ test('a cancelled turnover keeps its photos, unsealed, for its cleaner too', asy
 test('a turnover whose rows have not all arrived says so', async (t) => {
   const { team, checklist } = await setUpProperty(world);
   const { id } = await approvedTurnover(team, checklist);
-  const { page, context } = await world.newPhone({ serviceWorkers: 'block' });
+  const { page, context } = await world.newPhone();
   t.after(() => context.close());
   // The events come in a later page than the turnover, as they may in a long history.
   const whole = await team.owner.pull();

@@ -7,7 +7,7 @@ import { button, eventually, field, phoneOf, tab, text } from './hostSteps.js';
 import { checkScreen, startWorld } from './support/index.js';
 
 let world;
-before(async () => (world = await startWorld()));
+before(async () => (world = await startWorld({ cachesApp: true, wholeBrowser: true })));
 after(() => world.close());
 
 const setHidden = (page, hidden) =>

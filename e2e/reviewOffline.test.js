@@ -18,7 +18,7 @@ import {
 import { checkScreen, eventually, signIn, startWorld } from './support/index.js';
 
 let world;
-before(async () => (world = await startWorld()));
+before(async () => (world = await startWorld({ cachesApp: true })));
 after(() => world.close());
 
 test('a long turnover is reviewed offline on the previews that came ahead', async (t) => {

@@ -96,7 +96,7 @@ test('every kind of photo shows, and an approval names those that it goes withou
 test('an offline approval names what was not seen, and is asked again after a flag', async (t) => {
   const { team, checklist } = await setUpProperty(world);
   const { id, items, photos } = await submittedTurnover(team, checklist, { photoFor: roomPhoto });
-  const { page, context } = await world.newPhone({ serviceWorkers: 'block' });
+  const { page, context } = await world.newPhone();
   t.after(() => context.close());
   const sinkPhoto = `**/photos/${photos[1].id}*`;
   await context.route(sinkPhoto, (route) => route.fulfill({ status: 503 }));

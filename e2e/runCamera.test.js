@@ -17,7 +17,7 @@ import { checkScreen, eventually, startWorld } from './support/index.js';
 
 let world;
 before(async () => {
-  world = await startWorld();
+  world = await startWorld({ wholeBrowser: true });
 });
 after(() => world.close());
 

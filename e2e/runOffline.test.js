@@ -11,7 +11,7 @@ const ITEMS = 40;
 
 let world;
 before(async () => {
-  world = await startWorld();
+  world = await startWorld({ cachesApp: true });
 });
 after(() => world.close());
 

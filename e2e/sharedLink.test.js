@@ -6,7 +6,7 @@ import { button, openAs, roomPhoto, sees, setUpProperty, showsImages } from './r
 import { checkScreen, eventually, startWorld } from './support/index.js';
 
 let world;
-before(async () => (world = await startWorld()));
+before(async () => (world = await startWorld({ cachesApp: true })));
 after(() => world.close());
 
 const approveOne = async () => {

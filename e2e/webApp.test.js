@@ -15,6 +15,8 @@ let world;
 let owner;
 before(async () => {
   world = await startWorld({
+    cachesApp: true,
+    wholeBrowser: true,
     browserArgs: [`--host-resolver-rules=MAP ${PLAIN_HOST} 127.0.0.1`, '--no-proxy-server'],
   });
   ({ owner } = await createTeam(world.server, { roles: [] }));
@@ -116,7 +118,10 @@ test('Sentry hears of errors and failed ops, nothing private, and is not missed'
   t.after(stopSentry);
   const reports = () => received.map(({ body }) => JSON.parse(body.split('\n')[2]));
 
-  const own = await startWorld({ sentryDsn: `http://key@127.0.0.1:${sentry.address().port}/1` });
+  const own = await startWorld({
+    cachesApp: true,
+    sentryDsn: `http://key@127.0.0.1:${sentry.address().port}/1`,
+  });
   t.after(own.close);
   const accounts = { cohost: { email: 'secret@example.com', displayName: 'Secret Name' } };
   const team = await createTeam(own.server, { name: 'Secret Stays', roles: ['cohost'], accounts });

@@ -11,11 +11,17 @@ export const findProgram = (...names) => {
   return found;
 };
 
-export const findChromium = () =>
-  process.env.CHROMIUM_PATH || findProgram('chromium', 'chromium-browser', 'google-chrome');
+const CHROMIUMS = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export const launchBrowser = (args = []) =>
+export const findChromium = (names = CHROMIUMS) =>
+  process.env.CHROMIUM_PATH || findProgram(...names);
+
+// A page lives for seconds, so optimising its code would cost more than it saves.
+const NO_OPTIMISING = '--js-flags=--no-opt --no-maglev --no-wasm-tier-up --no-wasm-dynamic-tiering';
+
+/** The headless shell is lighter, but only the `whole` browser asks for permissions and installs apps. */
+export const launchBrowser = (args = [], { whole } = {}) =>
   chromium.launch({
-    executablePath: findChromium(),
-    args: ['--disable-gpu', '--disable-quic', ...args],
+    executablePath: findChromium(whole ? CHROMIUMS : ['chromium-headless-shell', ...CHROMIUMS]),
+    args: ['--disable-gpu', '--disable-quic', NO_OPTIMISING, ...args],
   });

@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
-import { AxeBuilder } from '@axe-core/playwright';
+
+const AXE = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
 
 export const PATIENCE_MS = Number(process.env.E2E_PATIENCE_MS ?? 90_000);
 
@@ -54,6 +57,14 @@ const findOverflow = () => {
     .map((element) => element.ariaLabel || element.textContent);
 };
 
+// Axe's own wrapper for Playwright would load it twice for each check, and fetch every pass too.
+const findViolations = async (page) => {
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(readFileSync(AXE, 'utf8'));
+  return page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ['violations'] })).violations,
+  );
+};
+
 /** Fails on a serious accessibility fault or sideways overflow. Saves a PNG in SCREENSHOT_DIR. */
 export const checkScreen = async (page, name) => {
   // Half-faded text would fail the contrast check.
@@ -70,8 +81,7 @@ export const checkScreen = async (page, name) => {
     await page.screenshot({ path: join(process.env.SCREENSHOT_DIR, `${name}.png`) });
   }
 
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const faults = violations
+  const faults = (await findViolations(page))
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ help, nodes }) => nodes.map(({ html }) => `${help}: ${html.slice(0, 300)}`));
   const overflow = (await page.evaluate(findOverflow)).map((text) => `Overflows sideways: ${text}`);

@@ -19,15 +19,26 @@ export const copyBuild = () => {
 
 /**
  * A real server on a private copy of the web build, and a browser whose camera sees rooms.
+ * Only with `cachesApp` do phones get the service worker, whose start is a quarter of a short test.
  * Other options go to the server. `close` fails if a page threw or broke its security policy.
  */
-export const startWorld = async ({ browserArgs = [], ...serverOptions } = {}) => {
+export const startWorld = async ({
+  browserArgs = [],
+  wholeBrowser,
+  cachesApp,
+  ...serverOptions
+} = {}) => {
   const { folder, webRoot } = copyBuild();
-  const browser = await launchBrowser([
-    '--use-fake-device-for-media-stream',
-    `--use-file-for-fake-video-capture=${await writeCameraFeed(folder)}`,
-    ...browserArgs,
-  ]);
+  const browser = await launchBrowser(
+    [
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${await writeCameraFeed(folder)}`,
+      // The headless shell asks nobody, and so cannot refuse the camera.
+      ...(wholeBrowser ? [] : ['--auto-accept-camera-and-microphone-capture']),
+      ...browserArgs,
+    ],
+    { whole: wholeBrowser },
+  );
   const server = await startTestServer({ webRoot, ...serverOptions }).catch(async (error) => {
     await browser.close();
     throw error;
@@ -43,6 +54,7 @@ export const startWorld = async ({ browserArgs = [], ...serverOptions } = {}) =>
       viewport: { width: 390, height: 844 },
       deviceScaleFactor: process.env.SCREENSHOT_DIR ? 2 : 1,
       hasTouch: true,
+      serviceWorkers: cachesApp ? 'allow' : 'block',
       ...options,
     });
     // Whatever is not granted is denied without a prompt.

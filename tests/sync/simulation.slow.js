@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { runSeeds, seedRange } from './simulation/run.js';
+import { seedRange } from './simulation/run.js';
+import { runSeedsInWorkers } from './simulation/workers.js';
 
 test('200 seeded runs keep every promise', async () => {
-  const { failures, totals } = await runSeeds(seedRange(1, 200));
+  // The test runner watches every promise of its own process, which would add two thirds to the time.
+  const { failures, totals } = await runSeedsInWorkers(seedRange(1, 200), 2);
   assert.deepEqual(failures, []);
   for (const [name, count] of Object.entries(totals)) assert.ok(count > 0, `no ${name} at all`);
 });

@@ -10,6 +10,16 @@ export const createVirtualClock = (start = Date.parse('2026-06-01T10:00:00Z')) =
   // Latest first; among equals, the one set first runs first.
   const timers = [];
 
+  const placeOf = (at) => {
+    let [low, high] = [0, timers.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (timers[middle].at > at) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  };
+
   const runNext = async () => {
     const { at, callback } = timers.pop();
     now = at;
@@ -23,7 +33,7 @@ export const createVirtualClock = (start = Date.parse('2026-06-01T10:00:00Z')) =
 
     setTimeout(callback, ms) {
       const timer = { at: now + ms, callback };
-      timers.splice(timers.findLastIndex(({ at }) => at > timer.at) + 1, 0, timer);
+      timers.splice(placeOf(timer.at), 0, timer);
       return timer;
     },
     clearTimeout: (timer) => void (timer.callback = null),
