@@ -65,15 +65,15 @@ export const createLane = ({ atOnce = Infinity, each = 1, rests, alike }) => {
     new Promise((resolve, reject) => {
       inQueues(keysOf(parties), async () => {
         let start = performance.eventLoopUtilization();
-        const restIf = async (isOwed) => {
+        const rest = async () => {
           const busyMs = performance.eventLoopUtilization(start).active;
           await setImmediate();
-          if (isOwed() && !isAlone(parties)) await restAfter(busyMs);
+          const isOwed = rests === 'always' || (rests && hasMoreWaiting(parties));
+          if (isOwed && !isAlone(parties)) await restAfter(busyMs);
           start = performance.eventLoopUtilization();
         };
-        const rest = () => restIf(() => true);
         await Promise.resolve(rest).then(work).then(resolve, reject);
-        await restIf(() => rests === 'always' || (rests && hasMoreWaiting(parties)));
+        await rest();
       });
     });
 

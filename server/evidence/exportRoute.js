@@ -44,8 +44,8 @@ export const serveChecked = (app, { table, path, ...schema }, answer) =>
   );
 
 /**
- * Serves a download. `open(app, row, query, member)` gives its dossier, which gains the issuer, and
- * `stream(opening, language, app)` its bytes.
+ * Serves a download. `open(app, row, query, member)` gives its dossier, which gains the issuer and
+ * the parties in whose turns it is drawn, and `stream(opening, language, app)` its bytes.
  */
 export const serveExport = (app, { query, type, nameOf, open, stream, ...route }) => {
   const querystring = z.object({ ...query, lang });
@@ -54,6 +54,7 @@ export const serveExport = (app, { query, type, nameOf, open, stream, ...route }
     const withIssuer = async (current, member) => ({
       ...(await open(app, current, request.query, member)),
       issuer: await readIssuer(request, row.workspaceId),
+      parties,
     });
     const opening = holdTurn(turns.exports, parties, reply).then(() => inTurn(withIssuer));
     // A failure by then gets its own status. A later one cuts the download short.

@@ -9,11 +9,10 @@ const publicAddressOf = ({ server, protocol, host }) => {
   return server.publicUrl ?? (URL.canParse(asked) ? new URL(asked).origin : '');
 };
 
-/** Who issues an export: `{workspaceId, workspace, product, keyUrl}`. */
+/** Who issues an export: `{workspace, product, keyUrl}`. */
 export const readIssuer = async (request, workspaceId) => {
   const [{ name }] = await readRows(request.server.db, 'workspaces', 'id', [workspaceId]);
-  const keyUrl = `${publicAddressOf(request)}/evidence-key`;
-  return { workspaceId, workspace: name, product: PRODUCT, keyUrl };
+  return { workspace: name, product: PRODUCT, keyUrl: `${publicAddressOf(request)}/evidence-key` };
 };
 
 /** `[label, text]` pairs. `t` is from `wordingFor`. */

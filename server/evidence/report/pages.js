@@ -20,9 +20,9 @@ export const paginate = (boxes) => {
 export const titlesOn = (page) => page.map((box) => box.bookmark).filter(Boolean);
 
 // A box takes a millisecond or so, and there may be thousands: other requests run in between.
-export const collect = async (parts, { issuer }) => {
+export const collect = async (parts, { parties }) => {
   const boxes = [];
-  for (const part of parts) boxes.push(await mapInSteps([issuer.workspaceId], part));
+  for (const part of parts) boxes.push(await mapInSteps(parties, part));
   return boxes.flat();
 };
 

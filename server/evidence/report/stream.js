@@ -114,12 +114,12 @@ const streamPdf = (plan, language) =>
 const streamOf = (layOut, maxBytesOf, titleKey) => (opening, language) =>
   streamPdf(async () => {
     const dossier = await opening;
-    const { home, issuer, madeAt } = dossier;
+    const { home, issuer, madeAt, parties } = dossier;
     const wording = wordingFor(dossier, language);
     return {
       pages: await layOut(dossier, wording),
       maxBytes: maxBytesOf(dossier),
-      parties: [issuer.workspaceId],
+      parties,
       info: {
         Title: `${wording.t(titleKey)}: ${home.propertyName}`,
         Author: issuer.workspace,

@@ -75,7 +75,7 @@ const openAs = async ({ app }, table, { id }, open, query, client) => {
   const member = client && (await findMember(app.db, client.user.id, row.workspaceId));
   const request = { server: app, protocol: 'https', host: 'clean.example.com' };
   const issuer = await readIssuer(request, row.workspaceId);
-  return { ...(await open(app, row, query, member)), issuer };
+  return { ...(await open(app, row, query, member)), issuer, parties: [row.workspaceId] };
 };
 
 /** What the routes make a turnover's full report and ZIP from. */
