@@ -4,8 +4,8 @@ import { readCounters } from './cursor.js';
 import { transact } from './transact.js';
 
 /**
- * Runs `plan(trx, now)`, and then the `store(trx, wake)` that it resolves to. A plan that `isFull` may
- * hold one op of 500 rows, so others get the thread and the database between the two. If the workspace
+ * Runs `plan(trx, now)`, and then the `store(trx, wake)` that it resolves to. A plan that `isLarge` may
+ * hold a seal or an op of 500 rows, so others get the thread and the database between the two. If the workspace
  * has changed by then, the plan is made again.
  */
 export const runSlice = async (app, { workspaceId, email, tokenHash, rest }, plan) => {
@@ -19,8 +19,8 @@ export const runSlice = async (app, { workspaceId, email, tokenHash, rest }, pla
   const readSeq = async (trx) => (await readCounters(trx, [workspaceId])).get(workspaceId)?.seq;
 
   let { result, waiting } = await locked(async (trx, wake) => {
-    const { isFull, store } = await planNow(trx);
-    if (isFull) return { waiting: { store, seq: await readSeq(trx) } };
+    const { isLarge, store } = await planNow(trx);
+    if (isLarge) return { waiting: { store, seq: await readSeq(trx) } };
     return { result: await store(trx, wake) };
   });
   if (!waiting) return result;

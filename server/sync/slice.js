@@ -39,7 +39,7 @@ const applyWithinLimits = async (trx, rows, op, context) => {
   return result;
 };
 
-const planOf = (rows, store) => ({ isFull: rows.effort() >= SLICE.effort, store });
+const isFull = (rows) => rows.effort() >= SLICE.effort;
 
 /**
  * Runs as many of one workspace's `ops` as make a slice. `store` stores their results with their
@@ -62,15 +62,16 @@ export const planOps = async (app, reader, ops, context) => {
     }
     errors.push(outcomes.get(op.id));
   }
-  return planOf(rows, async (trx, wake) => {
+  const sealing = fresh.find((op) => OPS[op.op].seals && !outcomes.get(op.id));
+  const store = async (trx, wake) => {
     await storeChanges(trx, rows.changes(), wake);
-    const sealing = fresh.find((op) => OPS[op.op].seals && !outcomes.get(op.id));
     if (sealing) {
       await sealTurnover({ trx, signingKey: app.signingKey, turnoverId: sealing.payload.id });
     }
     await storeOutcomes(trx, userId, fresh, outcomes);
     return errors;
-  });
+  };
+  return { isLarge: Boolean(sealing) || isFull(rows), store };
 };
 
 /** The ids of some turnovers that have yet to get their edited checklist. */
@@ -85,8 +86,8 @@ export const readOutdatedTurnovers = async (db, workspaceId) => {
 export const planFollowing = async (reader, workspaceId, now) => {
   const rows = createWorkingSet(readerOf(reader, workspaceId));
   for (const id of await readOutdatedTurnovers(reader, workspaceId)) {
-    if (rows.effort() >= SLICE.effort) break;
+    if (isFull(rows)) break;
     await followChecklist(rows, id, now);
   }
-  return planOf(rows, (trx, wake) => storeChanges(trx, rows.changes(), wake));
+  return { isLarge: isFull(rows), store: (trx, wake) => storeChanges(trx, rows.changes(), wake) };
 };

@@ -94,8 +94,10 @@ const pdfChunks = async function* (plan, language) {
   };
 
   const ahead = [prepare(pages[0]), prepare(pages[1])];
-  for (const [index, { bookmarks }] of pages.entries()) {
-    ahead.push(prepare(pages[index + 2]));
+  // A page is let go once it is drawn, since hundreds of them take tens of megabytes.
+  while (pages.length > 0) {
+    ahead.push(prepare(pages[2]));
+    const { bookmarks } = pages.shift();
     const marks = await ahead.shift();
     doc.addPage();
     await mapInSteps(parties, marks, (mark) => paint(doc, mark));
