@@ -5,9 +5,22 @@ import { watchQuery } from '../../mobile/src/sync/database/liveQuery.js';
 import { readMeta } from '../../mobile/src/sync/database/meta.js';
 import { addMember, createChecklist, scheduleTurnover } from '../support/index.js';
 import { purgeExpired } from '../../server/upkeep/purge.js';
+import { backlogOn, usualPhotos } from './support/backlog.js';
 import { cleanerAtWork, goOffline, goOnline, onPath, startWorld } from './support/world.js';
 
 const SMALL_PAGES = { pageSizes: { first: 3, later: 3 } };
+
+test('photos on a quick link do not cost a pull each', async (t) => {
+  const shape = { kbps: 20_000, roundTripMs: 20 };
+  const { world, phone, cleaner, drain } = await backlogOn(t, shape, usualPhotos(24));
+  const before = world.network.log.length;
+  await drain();
+  const pulls = world.network.log
+    .slice(before)
+    .filter(({ request }) => request.url === '/sync/pull');
+  assert.ok(pulls.length <= 16, `${pulls.length} pulls`);
+  await world.assertInSync(phone, cleaner);
+});
 
 test('writers commit while a device pages through a pull', async (t) => {
   const world = await startWorld(t, SMALL_PAGES);

@@ -1,4 +1,4 @@
-import { all, call, flush, put, race, take } from 'redux-saga/effects';
+import { all, call, flush, put, race, select, take } from 'redux-saga/effects';
 import { SECOND_MS } from '@rental-checklist/core';
 import { isCut, NoAnswer, wasUnderWay } from '../link/noAnswer.js';
 import { createPageSize } from '../link/pageSize.js';
@@ -18,6 +18,8 @@ import { pause, reportUnexpected, signal } from './effects.js';
 
 // Under the idle timeout of common proxies.
 const WAIT_SECONDS = 25;
+// Each upload wakes the waiting pull, which on a quick link would cost a pull for every photo.
+const PULL_GAP_WHILE_SENDING_MS = 300;
 const MAX_BACKOFF_MS = 20 * SECOND_MS;
 
 const UNREACHED = ['offline', 'server_unreachable'];
@@ -89,8 +91,10 @@ function* pullOnce(session, pages, nudges, mayWait) {
 
   // A server that is shutting down answers a waiting pull at once.
   const spinning = wait && !hasChanges(first.page) && first.page.cursor === cursor;
-  if (!spinning || first.tookMs >= SECOND_MS) return true;
-  const [nudged] = yield race([take(nudges), pause(vault.platform, SECOND_MS)]);
+  const isSending = wait && (yield select(({ sync }) => sync.pendingPhotos > 0));
+  const gapMs = spinning ? SECOND_MS : isSending && PULL_GAP_WHILE_SENDING_MS;
+  if (!gapMs || first.tookMs >= gapMs) return true;
+  const [nudged] = yield race([take(nudges), pause(vault.platform, gapMs)]);
   return !nudged;
 }
 
