@@ -5,10 +5,14 @@ import { isPostgres } from './dialect.js';
 
 const THREAD = new URL('readerThread.js', import.meta.url);
 // By default each thread would keep 48 MB for its short-lived objects.
-const LIMITS = { maxYoungGenerationSizeMb: 6 };
+const THREAD_MEMORY = { maxYoungGenerationSizeMb: 6 };
 
 const connect = (file) => {
-  const thread = new Worker(THREAD, { workerData: file, execArgv: [], resourceLimits: LIMITS });
+  const thread = new Worker(THREAD, {
+    workerData: file,
+    execArgv: [],
+    resourceLimits: THREAD_MEMORY,
+  });
   const exited = new Promise((resolve) => thread.once('exit', resolve));
   const connection = {
     failure: null,

@@ -5,8 +5,8 @@ import { transact } from './transact.js';
 
 /**
  * Runs `plan(trx, now)`, and then the `store(trx, wake)` that it resolves to. A plan that `isLarge` may
- * hold a seal or an op of 500 rows, so others get the thread and the database between the two. If the workspace
- * has changed by then, the plan is made again.
+ * hold a seal or an op of 500 rows, so others get the thread and the database between the two. If the
+ * workspace has changed by then, the plan is made again.
  */
 export const runSlice = async (app, { workspaceId, email, tokenHash, rest }, plan) => {
   const locked = (work) =>

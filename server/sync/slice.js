@@ -45,19 +45,19 @@ const isFull = (rows) => rows.effort() >= SLICE.effort;
  * Runs as many of one workspace's `ops` as make a slice. `store` stores their results with their
  * effects, and resolves to the error, or null, of each op that it got to. An op that seals comes alone.
  */
-export const planOps = async (app, reader, ops, context) => {
+export const planOps = async (app, planTrx, ops, context) => {
   const userId = context.user.id;
-  const outcomes = await readOutcomes(reader, userId, ops);
+  const outcomes = await readOutcomes(planTrx, userId, ops);
   const isNew = (op) => !outcomes.has(op.id);
-  const tally = createTally(reader);
-  const rows = createWorkingSet(readerOf(reader, ops[0].workspaceId), tally.admit);
+  const tally = createTally(planTrx);
+  const rows = createWorkingSet(readerOf(planTrx, ops[0].workspaceId), tally.admit);
   await preloadOps(rows, ops.filter(isNew), context);
 
   const [errors, fresh] = [[], []];
   for (const op of ops) {
     if (isNew(op)) {
       if (fresh.length > 0 && rows.effort() + tally.effort() >= SLICE.effort) break;
-      outcomes.set(op.id, (await applyWithinLimits(reader, rows, op, context)).error ?? null);
+      outcomes.set(op.id, (await applyWithinLimits(planTrx, rows, op, context)).error ?? null);
       fresh.push(op);
     }
     errors.push(outcomes.get(op.id));
@@ -83,9 +83,9 @@ export const readOutdatedTurnovers = async (db, workspaceId) => {
 };
 
 /** Copies edited checklists to as many turnovers as make a slice. */
-export const planFollowing = async (reader, workspaceId, now) => {
-  const rows = createWorkingSet(readerOf(reader, workspaceId));
-  for (const id of await readOutdatedTurnovers(reader, workspaceId)) {
+export const planFollowing = async (planTrx, workspaceId, now) => {
+  const rows = createWorkingSet(readerOf(planTrx, workspaceId));
+  for (const id of await readOutdatedTurnovers(planTrx, workspaceId)) {
     if (isFull(rows)) break;
     await followChecklist(rows, id, now);
   }
