@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { arrangeChecklist } from '#core';
-import { addMember, createChecklist, createTeam } from '../tests/support/index.js';
+import { addMember, createTeam } from '../tests/support/index.js';
+import { openBuilder, outline } from './builderSteps.js';
 import {
   button,
   card,
@@ -24,53 +25,8 @@ before(async () => {
 });
 after(() => world.close());
 
-const outline = ({ rooms, items }) =>
-  arrangeChecklist(rooms, items).map((room) => [room.name, ...room.items.map((one) => one.title)]);
-
-const openBuilder = async (t, checklist) => {
-  const { owner } = await createTeam(world.server, { roles: [] });
-  await createChecklist(owner, { references: false, ...checklist });
-  const phone = await phoneOf(t, world, owner);
-  await card(phone.page, 'Casa Azul').click();
-  await button(phone.page, 'Edit checklist').click();
-  await button(phone.page, 'Add room').waitFor();
-  return { owner, ...phone };
-};
-
-/** Slides a finger `distance` down from `from`, and rests before lifting it. */
-const swipe = async (page, from, distance) => {
-  const device = await page.context().newCDPSession(page);
-  const touch = async (type, ...touchPoints) => {
-    await device.send('Input.dispatchTouchEvent', { type, touchPoints });
-    await page.evaluate(() => new Promise(requestAnimationFrame));
-  };
-  await touch('touchStart', from);
-  for (let step = 1; step <= 25; step += 1) {
-    await touch('touchMove', { x: from.x, y: from.y + (distance * Math.min(step, 15)) / 15 });
-  }
-  await touch('touchEnd');
-};
-
-const handleOf = async (page, name) => {
-  const handle = page.getByTestId(`drag ${name}`);
-  // Waits until the row has stopped moving.
-  await handle.hover();
-  const { x, y, width, height } = await handle.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-};
-
-// The list clears its last drag once the browser is idle, which would end the next one.
-const settled = (page) => page.evaluate(() => new Promise((done) => requestIdleCallback(done)));
-
-/** Drags one row's handle to a little past another's. */
-const drag = async (page, name, pastName) => {
-  await settled(page);
-  const [from, to] = [await handleOf(page, name), await handleOf(page, pastName)];
-  await swipe(page, from, to.y - from.y + Math.sign(to.y - from.y) * 20);
-};
-
 test('acceptance 2: a room, an item and its reference photo are still there after a restart', async (t) => {
-  const { owner, page, context } = await openBuilder(t, { rooms: {} });
+  const { owner, page, context } = await openBuilder(t, world, { rooms: {} });
   await checkScreen(page, 'builder-empty');
   await button(page, 'Add room').click();
   await field(page, 'Room name').fill('Bathroom');
@@ -99,7 +55,7 @@ test('acceptance 2: a room, an item and its reference photo are still there afte
 });
 
 test('items are added one after another, and a refused one keeps what was typed', async (t) => {
-  const { owner, page } = await openBuilder(t, { rooms: { Kitchen: [] } });
+  const { owner, page } = await openBuilder(t, world, { rooms: { Kitchen: [] } });
   await button(page, 'Add item').click();
   await field(page, 'Instruction').fill('No streaks');
   await page.getByRole('switch', { name: 'Photo required' }).click();
@@ -121,39 +77,8 @@ test('items are added one after another, and a refused one keeps what was typed'
   );
 });
 
-test('rooms and items are dragged into order, also far down a long list', async (t) => {
-  const shelves = Array.from({ length: 12 }, (_, index) => `Shelf ${index + 1}`);
-  const rooms = { Bathroom: ['Towels', 'Mirror', 'Shower'], Kitchen: [], Pantry: shelves };
-  const { owner, page } = await openBuilder(t, { rooms });
-
-  await drag(page, 'Towels', 'Shower');
-  const bathroom = ['Bathroom', 'Mirror', 'Shower', 'Towels'];
-  await onServer(owner, outline, [bathroom, ['Kitchen'], ['Pantry', ...shelves]]);
-  await drag(page, 'Kitchen', 'Bathroom');
-  await onServer(owner, outline, [['Kitchen'], bathroom, ['Pantry', ...shelves]]);
-
-  await settled(page);
-  const { x, y } = await handleOf(page, 'Mirror');
-  await handleOf(page, 'Kitchen');
-  await page.mouse.down();
-  await page.mouse.move(x, y - 20, { steps: 30 });
-  await page.mouse.up();
-  await onServer(owner, outline, [bathroom, ['Kitchen'], ['Pantry', ...shelves]]);
-
-  await card(page, 'Pantry').click();
-  await card(page, 'Shelf 12').waitFor();
-  // To the very end, since a drag near the edge would scroll the rest of the way.
-  for (const distance of [-500, -300]) await swipe(page, { x: 200, y: 680 }, distance);
-  await eventually(async () => (await card(page, 'Shelf 12').boundingBox()).y < 700, true);
-  const pantryEnd = (rows) => outline(rows)[2].slice(-4);
-  await drag(page, 'Shelf 11', 'Shelf 9');
-  await onServer(owner, pantryEnd, ['Shelf 11', 'Shelf 9', 'Shelf 10', 'Shelf 12']);
-  await drag(page, 'Shelf 10', 'Shelf 11');
-  await onServer(owner, pantryEnd, ['Shelf 10', 'Shelf 11', 'Shelf 9', 'Shelf 12']);
-});
-
 test('rooms and items are moved, renamed and deleted without dragging', async (t) => {
-  const { owner, page } = await openBuilder(t, {
+  const { owner, page } = await openBuilder(t, world, {
     rooms: { Bedroom: ['Bed made', 'Wardrobe empty'], Kitchen: ['Sink clean'], Terrace: [] },
     references: true,
     photoFor: (_, index) => roomPhoto(index),
@@ -261,7 +186,7 @@ test('three flats are set up offline from the starter list and from copies', asy
 });
 
 test("a save leaves another host's edits alone, and of two orders one wins whole", async (t) => {
-  const { owner, page, context } = await openBuilder(t, {
+  const { owner, page, context } = await openBuilder(t, world, {
     rooms: { Hall: ['Mat', 'Mirror', 'Lamp', 'Keys'], Loft: [] },
   });
   const cohost = await addMember(owner, 'cohost');
